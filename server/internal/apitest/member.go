@@ -1,0 +1,69 @@
+package apitest
+
+import (
+	"net/http"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+)
+
+// Password is the password of every test member.
+const Password = "correct horse battery"
+
+// Member is a signed-in account.
+type Member struct {
+	api.AuthSession
+
+	server   *Server
+	mutex    sync.Mutex
+	issuedAt time.Time
+}
+
+// CreateMember signs up a new address through the API.
+func (s *Server) CreateMember() *Member {
+	s.t.Helper()
+	email := uuid.NewString() + "@example.com"
+	credentials := api.CredentialsWithCode{Email: email, Password: Password, Code: s.RequestCode(email, api.CodePurposeSignUp)}
+	session := Decode[api.AuthSession](s.Send(http.MethodPost, "/auth/accounts", credentials))
+	return &Member{AuthSession: session, server: s, issuedAt: s.Clock.Now()}
+}
+
+// RequestCode asks for a verification code and returns the one that was mailed.
+func (s *Server) RequestCode(email string, purpose api.CodePurpose) string {
+	s.t.Helper()
+	request := api.VerificationCodeRequest{Email: email, Purpose: purpose}
+	s.Send(http.MethodPost, "/auth/codes", request).RequireStatus(http.StatusNoContent)
+	return s.Mailer.GetLastCode(email)
+}
+
+// Send makes a request as the member, first refreshing the tokens if the clock has moved.
+func (m *Member) Send(method, path string, body any, headers ...Header) Response {
+	m.server.t.Helper()
+	return m.server.Send(method, path, body, append([]Header{WithAccessToken(m.getAccessToken())}, headers...)...)
+}
+
+// GetToday returns the member's current day.
+func (m *Member) GetToday() api.Today {
+	m.server.t.Helper()
+	return Decode[api.Today](m.Send(http.MethodGet, "/today", nil))
+}
+
+// UpdateProfile applies patch and returns the user.
+func (m *Member) UpdateProfile(patch api.UserPatch) api.User {
+	m.server.t.Helper()
+	return Decode[api.User](m.Send(http.MethodPatch, "/me", patch))
+}
+
+func (m *Member) getAccessToken() string {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	if now := m.server.Clock.Now(); !now.Equal(m.issuedAt) {
+		request := api.RefreshTokenRequest{RefreshToken: m.RefreshToken}
+		session := Decode[api.AuthSession](m.server.Send(http.MethodPost, "/auth/refresh", request))
+		m.AccessToken, m.RefreshToken, m.issuedAt = session.AccessToken, session.RefreshToken, now
+	}
+	return m.AccessToken
+}

@@ -1,0 +1,58 @@
+// Package apitest runs the whole API on an isolated PostgreSQL database, with an injected clock.
+package apitest
+
+import (
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"tercet/internal/app"
+	"tercet/internal/postgres"
+)
+
+// StartTime is the clock's initial value, a Monday.
+const StartTime = "2026-10-26T12:00:00Z"
+
+// Server is a running API together with the stand-ins that were handed to it.
+type Server struct {
+	URL      string
+	Database *postgres.Database
+	Clock    *Clock
+	Mailer   *Mailer
+
+	t      testing.TB
+	client *http.Client
+}
+
+// Option changes the configuration or the dependencies before the server starts.
+type Option func(config *app.Config, dependencies *app.Dependencies)
+
+// NewServer starts a server on a new database. Both end with the test.
+func NewServer(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	server := &Server{Database: OpenDatabase(t), Clock: &Clock{}, Mailer: &Mailer{}, t: t}
+	server.Clock.Set(StartTime)
+
+	config := app.Config{TokenSecrets: []string{strings.Repeat("s", 32)}, BcryptCost: bcrypt.MinCost}
+	dependencies := app.Dependencies{
+		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Now:      server.Clock.Now,
+		Database: server.Database,
+		Mailer:   server.Mailer,
+	}
+	for _, applyOption := range options {
+		applyOption(&config, &dependencies)
+	}
+	handler, err := app.NewHandler(config, dependencies)
+	require.NoError(t, err)
+
+	httpServer := httptest.NewServer(handler)
+	t.Cleanup(httpServer.Close)
+	server.URL, server.client = httpServer.URL, httpServer.Client()
+	return server
+}

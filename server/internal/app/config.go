@@ -1,0 +1,14 @@
+package app
+
+import "log/slog"
+
+// Config holds the settings that both entries read from the environment.
+type Config struct {
+	DatabaseURL string     `env:"DATABASE_URL,notEmpty"`
+	HTTPAddress string     `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	// TokenSecrets sign tokens and URLs. The first signs; all of them verify.
+	TokenSecrets      []string `env:"TOKEN_SECRETS,notEmpty"`
+	TrustedProxyCount int      `env:"TRUSTED_PROXY_COUNT" envDefault:"0"`
+	BcryptCost        int      `env:"BCRYPT_COST" envDefault:"12"`
+}

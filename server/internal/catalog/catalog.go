@@ -1,0 +1,70 @@
+// Package catalog loads the content that is the same for every member.
+package catalog
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io/fs"
+
+	"tercet/content"
+	"tercet/internal/api"
+)
+
+// Catalog is the embedded content. It does not change while the process runs.
+type Catalog struct {
+	api.Catalog
+	ETag string
+}
+
+// Load reads the embedded content files.
+func Load() (*Catalog, error) {
+	catalog := &Catalog{}
+	err := errors.Join(
+		readLists("exercises/*.json", &catalog.Exercises),
+		readLists("challenges.json", &catalog.Challenges),
+		readLists("quotes.json", &catalog.Quotes),
+		readLists("journal-prompts.json", &catalog.JournalPrompts),
+		readLists("mindset-exercises.json", &catalog.MindsetExercises),
+	)
+	if err != nil {
+		return nil, err
+	}
+	encoded, err := json.Marshal(catalog.Catalog)
+	if err != nil {
+		return nil, fmt.Errorf("encode catalog: %w", err)
+	}
+	catalog.ETag = fmt.Sprintf(`"%x"`, sha256.Sum256(encoded))
+	return catalog, nil
+}
+
+// readLists concatenates the JSON arrays in the files that match pattern, in file name order.
+func readLists[Item any](pattern string, destination *[]Item) error {
+	paths, err := fs.Glob(content.Files, pattern)
+	if err != nil {
+		return fmt.Errorf("match %s: %w", pattern, err)
+	}
+	for _, path := range paths {
+		var items []Item
+		if err := readJSON(path, &items); err != nil {
+			return err
+		}
+		*destination = append(*destination, items...)
+	}
+	return nil
+}
+
+func readJSON[Value any](path string, destination *Value) error {
+	encoded, err := content.Files.ReadFile(path)
+	if err != nil {
+		return err
+	}
+	decoder := json.NewDecoder(bytes.NewReader(encoded))
+	decoder.DisallowUnknownFields()
+	if err := decoder.Decode(destination); err != nil {
+		return fmt.Errorf("decode content/%s: %w", path, err)
+	}
+	return nil
+}

@@ -1,0 +1,28 @@
+package changefeed
+
+import (
+	"context"
+
+	"tercet/internal/api"
+	"tercet/internal/checkin"
+	"tercet/internal/journal"
+	"tercet/internal/pillarday"
+	"tercet/internal/postgres/db"
+	"tercet/internal/record"
+)
+
+// listChangedRecords reads every synced collection. GetChangePageEnd must list the same tables.
+func listChangedRecords(
+	ctx context.Context, queries *db.Queries, revisions record.RevisionRange,
+) (records api.ChangedRecords, err error) {
+	if records.PillarDays, err = pillarday.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.CheckIns, err = checkin.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.JournalEntries, err = journal.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	return records, nil
+}

@@ -1,0 +1,33 @@
+// Package convert maps between database rows and API models.
+package convert
+
+// Slice applies convertItem to every item. The result is never nil, so it encodes as a JSON array.
+func Slice[From, To any](items []From, convertItem func(From) To) []To {
+	converted := make([]To, len(items))
+	for index, item := range items {
+		converted[index] = convertItem(item)
+	}
+	return converted
+}
+
+// Strings converts between slices of string types, such as an enum list and a text array.
+func Strings[To, From ~string](items []From) []To {
+	return Slice(items, func(item From) To { return To(item) })
+}
+
+// OptionalStrings converts an optional enum list to a text array that is NULL when it is absent.
+func OptionalStrings[From ~string](items *[]From) []string {
+	if items == nil {
+		return nil
+	}
+	return Strings[string](*items)
+}
+
+// ValueOrZero dereferences an optional field.
+func ValueOrZero[T any](pointer *T) T {
+	if pointer == nil {
+		var zero T
+		return zero
+	}
+	return *pointer
+}

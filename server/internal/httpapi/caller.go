@@ -1,0 +1,49 @@
+package httpapi
+
+import (
+	"context"
+	"net"
+	"net/http"
+	"strings"
+
+	"tercet/internal/member"
+)
+
+type (
+	memberKey        struct{}
+	clientAddressKey struct{}
+)
+
+// identifyCaller adds the client's address to ctx for a public operation, and the authenticated
+// member for any other.
+func (s *Server) identifyCaller(ctx context.Context, request *http.Request, isPublic bool) (context.Context, error) {
+	if isPublic {
+		return context.WithValue(ctx, clientAddressKey{}, s.resolveClientAddress(request)), nil
+	}
+	scheme, accessToken, _ := strings.Cut(request.Header.Get("Authorization"), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		accessToken = ""
+	}
+	caller, err := s.Auth.Authenticate(ctx, accessToken)
+	return context.WithValue(ctx, memberKey{}, caller), err
+}
+
+// resolveClientAddress reads only the X-Forwarded-For entry that the outermost trusted proxy
+// appended. Entries before it come from the client.
+func (s *Server) resolveClientAddress(request *http.Request) string {
+	forwardedAddresses := strings.FieldsFunc(strings.Join(request.Header.Values("X-Forwarded-For"), ","),
+		func(character rune) bool { return character == ',' || character == ' ' })
+	if s.TrustedProxyCount > 0 && len(forwardedAddresses) >= s.TrustedProxyCount {
+		return forwardedAddresses[len(forwardedAddresses)-s.TrustedProxyCount]
+	}
+	host, _, _ := net.SplitHostPort(request.RemoteAddr)
+	return host
+}
+
+func getMember(ctx context.Context) member.Member {
+	return ctx.Value(memberKey{}).(member.Member)
+}
+
+func getClientAddress(ctx context.Context) string {
+	return ctx.Value(clientAddressKey{}).(string)
+}

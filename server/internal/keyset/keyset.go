@@ -1,0 +1,60 @@
+// Package keyset pages lists that are ordered newest first by time and id.
+package keyset
+
+import (
+	"encoding/base64"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/problem"
+)
+
+const defaultLimit = 20
+
+// Position is the sort key of a row.
+type Position struct {
+	Time time.Time `json:"time"`
+	ID   uuid.UUID `json:"id"`
+}
+
+// Page is a parsed request for the rows before a position.
+type Page struct {
+	Before Position
+	// RowLimit is one more than the requested limit; the extra row shows that another page follows.
+	RowLimit int
+}
+
+// ParsePage reads the optional cursor and limit parameters.
+func ParsePage(cursor *string, limit *int) (Page, error) {
+	page := Page{
+		Before:   Position{Time: time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)},
+		RowLimit: defaultLimit + 1,
+	}
+	if limit != nil {
+		page.RowLimit = *limit + 1
+	}
+	if cursor == nil {
+		return page, nil
+	}
+	decoded, err := base64.RawURLEncoding.DecodeString(*cursor)
+	if err != nil || json.Unmarshal(decoded, &page.Before) != nil {
+		return Page{}, problem.NewInvalidField("cursor", "must be the nextCursor of a previous page")
+	}
+	return page, nil
+}
+
+// TrimRows drops the extra row of a full page and returns the cursor of the next page, if any.
+func TrimRows[Row any](page Page, rows []Row, getPosition func(Row) Position) ([]Row, *string, error) {
+	if len(rows) < page.RowLimit {
+		return rows, nil, nil
+	}
+	rows = rows[:page.RowLimit-1]
+	encoded, err := json.Marshal(getPosition(rows[len(rows)-1]))
+	if err != nil {
+		return nil, nil, fmt.Errorf("encode cursor: %w", err)
+	}
+	return rows, new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+}

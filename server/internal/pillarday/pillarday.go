@@ -1,0 +1,114 @@
+// Package pillarday keeps each day's done flags, and the score and streaks that follow from them.
+package pillarday
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"tercet/internal/api"
+	"tercet/internal/calendar"
+	"tercet/internal/convert"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/record"
+)
+
+var pillars = []api.Pillar{api.PillarPhysical, api.PillarMental, api.PillarSpirit}
+
+// westernmostZone gives the earliest date that any member can have had at an instant. The zone at
+// sign-up is not stored, and travel must not put the sign-up day out of range.
+var westernmostZone = time.FixedZone("UTC-12", -12*60*60)
+
+// MarkDone completes pillar on localDate, within the transaction that saves the activity.
+func MarkDone(ctx context.Context, tx *record.Tx, pillar api.Pillar, localDate calendar.Date) error {
+	return mergeDay(ctx, tx, db.PillarDay{
+		LocalDate:    localDate,
+		PhysicalDone: pillar == api.PillarPhysical,
+		MentalDone:   pillar == api.PillarMental,
+		SpiritDone:   pillar == api.PillarSpirit,
+	})
+}
+
+// MergeFlags sets the flags that are true and leaves the others as they are.
+func MergeFlags(
+	ctx context.Context, store *record.Store, owner member.Member, idempotencyKey *string,
+	localDate calendar.Date, flags api.PillarDayFlags,
+) (api.PillarDay, error) {
+	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.PillarDay, error) {
+		if err := tx.CheckDateRange(localDate, calendar.DateOf(owner.CreatedAt.In(westernmostZone))); err != nil {
+			return api.PillarDay{}, err
+		}
+		if !tx.IsReplay {
+			err := mergeDay(ctx, tx, db.PillarDay{
+				LocalDate:    localDate,
+				PhysicalDone: convert.ValueOrZero(flags.PhysicalDone),
+				MentalDone:   convert.ValueOrZero(flags.MentalDone),
+				SpiritDone:   convert.ValueOrZero(flags.SpiritDone),
+				Celebrated:   convert.ValueOrZero(flags.Celebrated),
+			})
+			if err != nil {
+				return api.PillarDay{}, err
+			}
+		}
+		row, err := tx.GetPillarDay(ctx, db.GetPillarDayParams{UserID: owner.ID, LocalDate: localDate})
+		return ToPillarDay(row), err
+	})
+}
+
+// ListChanged returns the days of one sync page.
+func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.PillarDay, error) {
+	rows, err := queries.ListChangedPillarDays(ctx, db.ListChangedPillarDaysParams(revisions))
+	return convert.Slice(rows, ToPillarDay), err
+}
+
+// ToPillarDay converts a row and computes its score.
+func ToPillarDay(row db.PillarDay) api.PillarDay {
+	return api.PillarDay{
+		LocalDate:    row.LocalDate,
+		PhysicalDone: row.PhysicalDone,
+		MentalDone:   row.MentalDone,
+		SpiritDone:   row.SpiritDone,
+		Celebrated:   row.Celebrated,
+		Score:        ComputeScore(len(listDonePillars(row)), row.RecoveryPct),
+		RecoveryPct:  row.RecoveryPct,
+		Revision:     row.Revision,
+	}
+}
+
+func mergeDay(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
+	_, err := tx.MergePillarDay(ctx, db.MergePillarDayParams{
+		UserID:       tx.Member.ID,
+		LocalDate:    day.LocalDate,
+		PhysicalDone: day.PhysicalDone,
+		MentalDone:   day.MentalDone,
+		SpiritDone:   day.SpiritDone,
+		Celebrated:   day.Celebrated,
+		Revision:     tx.Revision,
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("merge pillar day %s: %w", day.LocalDate, err)
+	}
+	for _, pillar := range listDonePillars(day) {
+		if err := updateStreak(ctx, tx, pillar, day.LocalDate); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func listDonePillars(day db.PillarDay) []api.Pillar {
+	donePillars := make([]api.Pillar, 0, len(pillars))
+	for index, isDone := range []bool{day.PhysicalDone, day.MentalDone, day.SpiritDone} {
+		if isDone {
+			donePillars = append(donePillars, pillars[index])
+		}
+	}
+	return donePillars
+}

@@ -1,0 +1,67 @@
+// Package postgres opens the connection pool, runs transactions and applies migrations.
+package postgres
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"tercet/internal/postgres/db"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Database runs the generated queries on a connection pool.
+type Database struct {
+	*db.Queries
+	Pool *pgxpool.Pool
+}
+
+// Open connects to databaseURL and verifies the connection.
+func Open(ctx context.Context, databaseURL string) (*Database, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.AfterConnect = scanTimestampsAsUTC
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	pingContext, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	if err := pool.Ping(pingContext); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+	}
+	return &Database{Queries: db.New(pool), Pool: pool}, nil
+}
+
+func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// Close waits for the connections in use and closes the pool.
+func (d *Database) Close() {
+	d.Pool.Close()
+}
+
+// RunTransaction commits when run returns nil, and rolls back otherwise.
+func (d *Database) RunTransaction(ctx context.Context, run func(queries *db.Queries) error) error {
+	return pgx.BeginFunc(ctx, d.Pool, func(tx pgx.Tx) error { return run(db.New(tx)) })
+}
+
+// ReadSnapshot runs read-only queries that all see the same committed state.
+func (d *Database) ReadSnapshot(ctx context.Context, read func(queries *db.Queries) error) error {
+	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	return pgx.BeginTxFunc(ctx, d.Pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
+}

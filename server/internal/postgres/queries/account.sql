@@ -1,0 +1,26 @@
+-- name: CreateUser :one
+INSERT INTO users (email, password_hash, created_at) VALUES ($1, $2, $3)
+ON CONFLICT (email) DO NOTHING
+RETURNING *;
+
+-- name: GetUser :one
+SELECT * FROM users WHERE id = $1;
+
+-- name: GetUserByEmail :one
+SELECT * FROM users WHERE email = $1;
+
+-- name: UpdateUserProfile :one
+UPDATE users SET
+    display_name = coalesce(sqlc.narg(display_name), display_name),
+    goals = coalesce(sqlc.narg(goals), goals),
+    experience = coalesce(sqlc.narg(experience), experience),
+    injuries = coalesce(sqlc.narg(injuries), injuries),
+    equipment = coalesce(sqlc.narg(equipment), equipment),
+    weight_unit = coalesce(sqlc.narg(weight_unit), weight_unit),
+    voice = coalesce(sqlc.narg(voice), voice),
+    is_onboarded = coalesce(sqlc.narg(is_onboarded), is_onboarded)
+WHERE id = @id
+RETURNING *;
+
+-- name: UpdateUserTimeZone :exec
+UPDATE users SET time_zone = $2, next_time_zone = $3, next_time_zone_at = $4 WHERE id = $1;

@@ -1,0 +1,14 @@
+-- name: GetChangePageEnd :one
+SELECT revision FROM (
+    SELECT user_id, revision FROM deletions
+    UNION ALL SELECT user_id, revision FROM pillar_days
+    UNION ALL SELECT user_id, revision FROM check_ins
+    UNION ALL SELECT user_id, revision FROM journal_entries
+) AS changes
+WHERE changes.user_id = @user_id::uuid AND changes.revision > @after_revision::bigint
+ORDER BY revision
+LIMIT 1 OFFSET sqlc.arg(page_size)::integer - 1;
+
+-- name: ListDeletions :many
+SELECT * FROM deletions
+WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;

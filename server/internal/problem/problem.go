@@ -1,0 +1,37 @@
+// Package problem defines the errors that features report to API clients.
+package problem
+
+import (
+	"fmt"
+	"time"
+
+	"tercet/internal/api"
+)
+
+// Error is a failure whose code and detail are safe to send to the client.
+type Error struct {
+	Code   api.ProblemCode
+	Detail string
+	// Field is the dotted path of the request field at fault, if there is one.
+	Field string
+	// RetryAfter is how long the client must wait, if it is known.
+	RetryAfter time.Duration
+}
+
+func (e *Error) Error() string {
+	return e.Detail
+}
+
+// New returns an Error with a formatted detail.
+func New(code api.ProblemCode, format string, arguments ...any) *Error {
+	return &Error{Code: code, Detail: fmt.Sprintf(format, arguments...)}
+}
+
+// NewInvalidField returns an invalidRequest Error whose detail starts with the field's name.
+func NewInvalidField(field, format string, arguments ...any) *Error {
+	detail := field + " " + fmt.Sprintf(format, arguments...)
+	return &Error{Code: api.ProblemCodeInvalidRequest, Detail: detail, Field: field}
+}
+
+// ErrNotFound answers both a missing record and another member's record.
+var ErrNotFound = New(api.ProblemCodeNotFound, "the resource does not exist")

@@ -1,0 +1,55 @@
+package record
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/problem"
+)
+
+// ErrDeleted answers a write to a record that has a tombstone.
+var ErrDeleted = problem.New(api.ProblemCodeRecordDeleted, "the record was deleted")
+
+// IsDeleted reports whether the member deleted the record with recordID.
+func (tx *Tx) IsDeleted(ctx context.Context, recordID uuid.UUID) (bool, error) {
+	isDeleted, err := tx.IsRecordDeleted(ctx, db.IsRecordDeletedParams{UserID: tx.Member.ID, RecordID: recordID})
+	if err != nil {
+		return false, fmt.Errorf("look up tombstone of %s: %w", recordID, err)
+	}
+	return isDeleted, nil
+}
+
+// Delete runs deleteRow, which returns the number of rows that it deleted, and leaves a tombstone.
+// Deleting a record again succeeds; an unknown or foreign recordID is problem.ErrNotFound.
+func Delete(
+	ctx context.Context, store *Store, owner member.Member, collection api.Collection, recordID uuid.UUID,
+	deleteRow func(tx *Tx) (int64, error),
+) error {
+	_, err := Write(ctx, store, owner, nil, func(tx *Tx) (struct{}, error) {
+		return struct{}{}, tx.deleteRecord(ctx, collection, recordID, deleteRow)
+	})
+	return err
+}
+
+func (tx *Tx) deleteRecord(
+	ctx context.Context, collection api.Collection, recordID uuid.UUID, deleteRow func(tx *Tx) (int64, error),
+) error {
+	if isDeleted, err := tx.IsDeleted(ctx, recordID); err != nil || isDeleted {
+		return err
+	}
+	rowCount, err := deleteRow(tx)
+	if err != nil {
+		return fmt.Errorf("delete %s from %s: %w", recordID, collection, err)
+	}
+	if rowCount == 0 {
+		return problem.ErrNotFound
+	}
+	return tx.CreateDeletion(ctx, db.CreateDeletionParams{
+		UserID: tx.Member.ID, RecordID: recordID, Collection: string(collection), Revision: tx.Revision,
+	})
+}

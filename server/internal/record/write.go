@@ -1,0 +1,70 @@
+// Package record runs writes to a member's synced records: one transaction under the member's
+// row lock, with a new revision, idempotency and tombstones.
+package record
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/member"
+	"tercet/internal/postgres"
+	"tercet/internal/postgres/db"
+)
+
+// Store is the database together with the server's clock.
+type Store struct {
+	*postgres.Database
+	Now func() time.Time
+}
+
+// Tx is one write of one member.
+type Tx struct {
+	*db.Queries
+	Member member.Member
+	Now    time.Time
+	// Revision goes into every row that the write changes. In a replay it is the original write's.
+	Revision int64
+	// IsReplay is true for a repeated idempotency key. The write must then only read its response.
+	IsReplay bool
+}
+
+// RevisionRange selects the rows of one sync page. It converts to the parameters of each
+// ListChanged query.
+type RevisionRange struct {
+	UserID          uuid.UUID
+	AfterRevision   int64
+	ThroughRevision int64
+}
+
+// Write runs apply in a transaction that holds owner's row lock. idempotencyKey may be nil.
+// A replay is always rolled back.
+func Write[T any](
+	ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, apply func(tx *Tx) (T, error),
+) (T, error) {
+	var zero T
+	transaction, err := store.Pool.Begin(ctx)
+	if err != nil {
+		return zero, fmt.Errorf("begin write: %w", err)
+	}
+	defer func() { _ = transaction.Rollback(ctx) }()
+
+	tx := &Tx{Queries: db.New(transaction), Member: owner, Now: store.Now()}
+	start, err := tx.StartWrite(ctx, db.StartWriteParams{UserID: owner.ID, Key: idempotencyKey, Now: tx.Now})
+	if err != nil {
+		return zero, fmt.Errorf("lock user %s: %w", owner.ID, err)
+	}
+	tx.Revision = start.WriteRevision
+	tx.IsReplay = start.WriteRevision != start.NextRevision
+
+	result, err := apply(tx)
+	if err != nil || tx.IsReplay {
+		return result, err
+	}
+	if err := transaction.Commit(ctx); err != nil {
+		return zero, fmt.Errorf("commit write: %w", err)
+	}
+	return result, nil
+}

@@ -1,0 +1,1 @@
+DROP TABLE deletions, idempotency_keys;

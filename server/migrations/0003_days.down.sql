@@ -1,0 +1,1 @@
+DROP TABLE check_ins, streaks, pillar_days;

@@ -1,0 +1,1470 @@
+openapi: 3.0.3
+info:
+  title: Tercet API
+  version: 0.1.0
+  description: |
+    Errors are RFC 9457 problems with a stable `code`. String limits count Unicode code points.
+    A member's records carry client-generated ids, and a write upserts on the id and its owner.
+    Another member's id answers 404. A write to a deleted record answers 410.
+security:
+  - accessToken: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Answers while the process runs.
+      security: []
+      responses:
+        '200': { description: The process is running. }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Answers 200 while the server can reach its database.
+      security: []
+      responses:
+        '200': { description: The server can take requests. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/codes:
+    post:
+      operationId: sendVerificationCode
+      summary: Mails a 6-digit code. The response is the same whether or not the address has an account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VerificationCodeRequest' }
+      responses:
+        '204': { description: The request was accepted. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/accounts:
+    post:
+      operationId: createAccount
+      summary: Creates an account with a `signUp` code and signs it in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CredentialsWithCode' }
+      responses:
+        '200': { $ref: '#/components/responses/AuthSession' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      summary: Sets the password with a `passwordReset` code, revokes every session and starts a new one.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CredentialsWithCode' }
+      responses:
+        '200': { $ref: '#/components/responses/AuthSession' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/session:
+    post:
+      operationId: createAuthSession
+      summary: Signs in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '200': { $ref: '#/components/responses/AuthSession' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/refresh:
+    post:
+      operationId: refreshAuthSession
+      summary: Rotates both tokens. A refresh token works until its successor is used.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshTokenRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/AuthSession' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sign-out:
+    post:
+      operationId: revokeAuthSession
+      summary: Revokes the session of the refresh token, and with it the access token.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshTokenRequest' }
+      responses:
+        '204': { description: The session no longer exists. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /me:
+    get:
+      operationId: getUser
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateUser
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserPatch' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+  /purchases:
+    post:
+      operationId: redeemPurchase
+      summary: Sets the tier from a verified store receipt. Without a verifier it answers `purchasesClosed`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Purchase' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /today:
+    get:
+      operationId: getToday
+      responses:
+        '200':
+          description: The member's current local day.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Today' }
+        default: { $ref: '#/components/responses/Problem' }
+  /pillar-days/{date}:
+    put:
+      operationId: mergePillarDay
+      summary: Merges the flags by OR, for dates from sign-up to the member's tomorrow.
+      parameters:
+        - name: date
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/LocalDate' }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PillarDayFlags' }
+      responses:
+        '200':
+          description: The merged day.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PillarDay' }
+        default: { $ref: '#/components/responses/Problem' }
+  /checkins:
+    post:
+      operationId: saveCheckIn
+      summary: Saves the one check-in of a date or week. The response keeps the id that was stored first.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CheckInInput' }
+      responses:
+        '200':
+          description: The stored check-in.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CheckIn' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sync:
+    get:
+      operationId: listChanges
+      summary: Pages the member's changes in revision order, deletions included.
+      parameters:
+        - name: cursor
+          in: query
+          description: The `cursor` of the previous page. Omit it to start from the beginning.
+          schema: { $ref: '#/components/schemas/Revision' }
+      responses:
+        '200':
+          description: One page of changes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChangePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /catalog:
+    get:
+      operationId: getCatalog
+      summary: The content that is the same for every member.
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema: { type: string }
+      responses:
+        '200':
+          description: The catalog.
+          headers:
+            ETag:
+              required: true
+              schema: { type: string }
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Catalog' }
+        '304': { description: The catalog is unchanged. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /workouts:
+    get:
+      operationId: listWorkouts
+      summary: Pages finished workouts, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of workouts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WorkoutPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: saveWorkout
+      summary: Upserts a workout and the sets that it lists. A finished workout stays finished.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WorkoutInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Workout' }
+        default: { $ref: '#/components/responses/Problem' }
+  /workouts/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getWorkout
+      responses:
+        '200': { $ref: '#/components/responses/Workout' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteWorkout
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /workouts/{id}/sets:
+    post:
+      operationId: saveWorkoutSets
+      summary: Upserts sets of an existing workout.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WorkoutSetsInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Workout' }
+        default: { $ref: '#/components/responses/Problem' }
+  /personal-records:
+    get:
+      operationId: listPersonalRecords
+      summary: The member's best set of each exercise.
+      responses:
+        '200':
+          description: One record per exercise, newest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/PersonalRecord' }
+        default: { $ref: '#/components/responses/Problem' }
+  /routines:
+    post:
+      operationId: saveRoutine
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoutineInput' }
+      responses:
+        '200':
+          description: The stored routine.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Routine' }
+        default: { $ref: '#/components/responses/Problem' }
+  /routines/{id}:
+    delete:
+      operationId: deleteRoutine
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /custom-exercises:
+    post:
+      operationId: saveCustomExercise
+      summary: Upserts a member's own exercise. It is archived, never deleted, because history refers to it.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CustomExerciseInput' }
+      responses:
+        '200':
+          description: The stored exercise.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CustomExercise' }
+        default: { $ref: '#/components/responses/Problem' }
+  /challenge-completions:
+    post:
+      operationId: saveChallengeCompletion
+      summary: Records a daily challenge, which completes the physical pillar.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChallengeCompletionInput' }
+      responses:
+        '200':
+          description: The stored completion.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChallengeCompletion' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /journal:
+    get:
+      operationId: listJournalEntries
+      summary: Pages entries, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of entries.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JournalEntryPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: saveJournalEntry
+      summary: Upserts an entry.
+      description: |
+        An edit whose `baseRevision` is stale and whose text differs from the stored text is stored as a
+        copy under a new id, and so is an edit (`baseRevision` above 0) of an entry that was deleted
+        meanwhile. The response is the entry as this request stored it. A repeated `Idempotency-Key`
+        answers the same id and revision again, even after later edits.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JournalEntryInput' }
+      responses:
+        '200':
+          description: The stored entry or its copy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JournalEntry' }
+        default: { $ref: '#/components/responses/Problem' }
+  /journal/{id}:
+    delete:
+      operationId: deleteJournalEntry
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /audio-sessions/{audioSessionId}/playback:
+    get:
+      operationId: getAudioPlayback
+      summary: Signed URLs and the timeline of a title. A title outside the tier answers `tierRequired`.
+      parameters:
+        - name: audioSessionId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/ContentId' }
+      responses:
+        '200':
+          description: What a player needs.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AudioPlayback' }
+        default: { $ref: '#/components/responses/Problem' }
+  /spirit-practices:
+    post:
+      operationId: saveSpiritPractice
+      summary: Records time spent in an audio session or timer. 80% played completes the spirit pillar.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SpiritPracticeInput' }
+      responses:
+        '200':
+          description: The stored practice.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SpiritPractice' }
+        default: { $ref: '#/components/responses/Problem' }
+  /objects/{token}/{fileName}:
+    get:
+      operationId: getObject
+      summary: Serves a stored object by its signed URL, with Range support.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema: { type: string, maxLength: 1000 }
+        - name: fileName
+          in: path
+          required: true
+          description: Gives players the file extension.
+          schema: { type: string, maxLength: 200 }
+      responses:
+        '200':
+          description: The object, or with status 206 the requested range.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /community/posts:
+    get:
+      operationId: listPosts
+      summary: Pages the feed, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of posts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PostPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createPost
+      summary: Publishes a post. Repeating an id answers the existing post.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PostInput' }
+      responses:
+        '200':
+          description: The published post.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/posts/{id}:
+    delete:
+      operationId: deletePost
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+components:
+  securitySchemes:
+    accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A request that repeats a key changes nothing.
+      schema: { type: string, minLength: 1, maxLength: 100 }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 200 }
+    Limit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 100, default: 20 }
+
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+    Deleted:
+      description: The record is deleted.
+    AuthSession:
+      description: The session's tokens and its user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/AuthSession' }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Workout:
+      description: The workout with all of its sets.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Workout' }
+
+  schemas:
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { $ref: '#/components/schemas/ProblemCode' }
+        detail: { type: string }
+        errors:
+          type: array
+          items: { $ref: '#/components/schemas/FieldError' }
+    ProblemCode:
+      type: string
+      enum:
+        - invalidRequest
+        - invalidCredentials
+        - invalidCode
+        - unauthenticated
+        - forbidden
+        - tierRequired
+        - purchasesClosed
+        - notFound
+        - methodNotAllowed
+        - recordDeleted
+        - dateOutOfRange
+        - bodyTooLarge
+        - rateLimited
+        - unavailable
+        - internal
+    FieldError:
+      type: object
+      required: [field, detail]
+      properties:
+        field:
+          type: string
+          description: The dotted path of the field, such as `sets.0.reps`.
+        detail: { type: string }
+
+    LocalDate:
+      type: string
+      format: date
+      description: A calendar date in the member's time zone.
+      x-go-type: calendar.Date
+      x-go-type-import: { path: tercet/internal/calendar }
+    TimeZone:
+      type: string
+      description: An IANA zone name. On a record it is the profile zone in force at the record's instant, and defaults to the stored one.
+      minLength: 1
+      maxLength: 64
+    Revision:
+      type: integer
+      format: int64
+      description: A value of the member's change counter.
+      minimum: 0
+    ContentId:
+      type: string
+      description: The slug of a catalog item, or the UUID of a custom exercise.
+      pattern: '^[a-z0-9-]{1,64}$'
+    Rating: { type: integer, minimum: 1, maximum: 5 }
+
+    Email:
+      type: string
+      description: Letter case and surrounding spaces are ignored.
+      maxLength: 320
+    Password:
+      type: string
+      description: From 8 characters to 72 bytes.
+      minLength: 8
+      maxLength: 72
+    Credentials:
+      type: object
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+    CredentialsWithCode:
+      type: object
+      required: [email, password, code]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+        code: { type: string, pattern: '^[0-9]{6}$' }
+    CodePurpose: { type: string, enum: [signUp, passwordReset] }
+    VerificationCodeRequest:
+      type: object
+      required: [email, purpose]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        purpose: { $ref: '#/components/schemas/CodePurpose' }
+    RefreshTokenRequest:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: { type: string, maxLength: 2000 }
+    AuthSession:
+      type: object
+      required: [accessToken, refreshToken, user]
+      properties:
+        accessToken: { type: string }
+        refreshToken: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    Role: { type: string, enum: [member, coach, admin] }
+    Tier: { type: string, enum: [free, aligned, elite] }
+    Feature:
+      type: string
+      enum: [fullLibrary, wearables, progressPhotos, coaching, formVideos, concierge]
+    Experience: { type: string, enum: [beginner, intermediate, advanced] }
+    Goal: { type: string, enum: [strength, muscle, endurance, mobility, calm, consistency] }
+    Voice: { type: string, enum: [coach, guide] }
+    WeightUnit: { type: string, enum: [kg, lb] }
+    BodyPart:
+      type: string
+      enum:
+        - neck
+        - shoulder
+        - chest
+        - upperBack
+        - lowerBack
+        - abdomen
+        - upperArm
+        - elbow
+        - wrist
+        - hip
+        - thigh
+        - hamstring
+        - knee
+        - calf
+        - ankle
+    Equipment:
+      type: string
+      enum:
+        - barbell
+        - rack
+        - bench
+        - dumbbell
+        - kettlebell
+        - cable
+        - machine
+        - pullUpBar
+        - dipBars
+        - band
+        - medicineBall
+        - box
+        - jumpRope
+        - foamRoller
+        - rower
+        - bike
+        - treadmill
+        - stairClimber
+        - sled
+        - battleRopes
+    Goals:
+      type: array
+      maxItems: 20
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Goal' }
+    BodyParts:
+      type: array
+      maxItems: 40
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/BodyPart' }
+    EquipmentList:
+      type: array
+      maxItems: 40
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Equipment' }
+    TimeZoneChange:
+      type: object
+      required: [timeZone, effectiveAt]
+      properties:
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        effectiveAt: { type: string, format: date-time }
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - role
+        - tier
+        - displayName
+        - timeZone
+        - goals
+        - experience
+        - injuries
+        - equipment
+        - weightUnit
+        - voice
+        - isOnboarded
+        - createdAt
+        - revision
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        tier: { $ref: '#/components/schemas/Tier' }
+        displayName:
+          type: string
+          description: Empty until the member sets it.
+        timeZone:
+          type: string
+          description: The zone in force now. `UTC` until the member sets one.
+        timeZoneChange: { $ref: '#/components/schemas/TimeZoneChange' }
+        goals: { $ref: '#/components/schemas/Goals' }
+        experience: { $ref: '#/components/schemas/Experience' }
+        injuries: { $ref: '#/components/schemas/BodyParts' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+        weightUnit: { $ref: '#/components/schemas/WeightUnit' }
+        voice: { $ref: '#/components/schemas/Voice' }
+        isOnboarded: { type: boolean }
+        coachId: { type: string, format: uuid }
+        createdAt: { type: string, format: date-time }
+        revision: { $ref: '#/components/schemas/Revision' }
+    UserPatch:
+      type: object
+      description: The first `timeZone` takes effect at once, and a later one at the old zone's next midnight.
+      additionalProperties: false
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 50 }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        timeZoneObservedAt:
+          type: string
+          format: date-time
+          description: When the device first reported `timeZone`. The default is now.
+        goals: { $ref: '#/components/schemas/Goals' }
+        experience: { $ref: '#/components/schemas/Experience' }
+        injuries: { $ref: '#/components/schemas/BodyParts' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+        weightUnit: { $ref: '#/components/schemas/WeightUnit' }
+        voice: { $ref: '#/components/schemas/Voice' }
+        isOnboarded: { type: boolean }
+    Purchase:
+      type: object
+      required: [receipt]
+      properties:
+        receipt: { type: string, minLength: 1, maxLength: 20000 }
+
+    Pillar: { type: string, enum: [physical, mental, spirit] }
+    PillarDayFlags:
+      type: object
+      properties:
+        physicalDone: { type: boolean }
+        mentalDone: { type: boolean }
+        spiritDone: { type: boolean }
+        celebrated: { type: boolean }
+    PillarDay:
+      type: object
+      required: [localDate, physicalDone, mentalDone, spiritDone, celebrated, score, revision]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        physicalDone: { type: boolean }
+        mentalDone: { type: boolean }
+        spiritDone: { type: boolean }
+        celebrated: { type: boolean }
+        score: { type: integer, minimum: 0, maximum: 100 }
+        recoveryPct:
+          type: integer
+          description: The recovery reading that `score` includes.
+        revision: { $ref: '#/components/schemas/Revision' }
+    Streak:
+      type: object
+      required: [pillar, current, best]
+      properties:
+        pillar: { $ref: '#/components/schemas/Pillar' }
+        current:
+          type: integer
+          description: The run that ends on `lastDate`, or 0 when `lastDate` is before yesterday.
+        best: { type: integer }
+        lastDate: { $ref: '#/components/schemas/LocalDate' }
+    Quote:
+      type: object
+      required: [id, text]
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        text: { type: string }
+    Today:
+      type: object
+      required: [localDate, pillarDay, week, streaks, quote]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        pillarDay: { $ref: '#/components/schemas/PillarDay' }
+        week:
+          type: array
+          description: The stored days of this week, Monday first.
+          items: { $ref: '#/components/schemas/PillarDay' }
+        streaks:
+          type: array
+          description: One per pillar.
+          items: { $ref: '#/components/schemas/Streak' }
+        quote: { $ref: '#/components/schemas/Quote' }
+        checkIn: { $ref: '#/components/schemas/CheckIn' }
+
+    CheckInKind: { type: string, enum: [daily, weekly] }
+    CheckInInput:
+      type: object
+      required: [id, kind, loggedAt, mood, energy, soreness]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/CheckInKind' }
+        loggedAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        mood: { $ref: '#/components/schemas/Rating' }
+        energy: { $ref: '#/components/schemas/Rating' }
+        soreness: { $ref: '#/components/schemas/Rating' }
+        note:
+          type: string
+          description: The daily note, of at most 280 characters, or the weekly reflection.
+          maxLength: 2000
+        intention: { type: string, maxLength: 140 }
+    CheckIn:
+      description: The `localDate` of a weekly check-in is the Sunday on which it opened.
+      allOf:
+        - $ref: '#/components/schemas/CheckInInput'
+        - $ref: '#/components/schemas/DatedRecord'
+
+    DatedRecord:
+      type: object
+      required: [localDate, revision]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        revision: { $ref: '#/components/schemas/Revision' }
+    VersionedRecord:
+      type: object
+      required: [revision]
+      properties:
+        revision: { $ref: '#/components/schemas/Revision' }
+    Collection:
+      type: string
+      enum:
+        - pillarDays
+        - checkIns
+        - workouts
+        - routines
+        - customExercises
+        - challengeCompletions
+        - journalEntries
+        - spiritPractices
+    Deletion:
+      type: object
+      required: [collection, id, revision]
+      properties:
+        collection: { $ref: '#/components/schemas/Collection' }
+        id: { type: string }
+        revision: { $ref: '#/components/schemas/Revision' }
+    ChangedRecords:
+      type: object
+      description: One property per `Collection`.
+      required:
+        - pillarDays
+        - checkIns
+        - workouts
+        - routines
+        - customExercises
+        - challengeCompletions
+        - journalEntries
+        - spiritPractices
+      properties:
+        pillarDays:
+          type: array
+          items: { $ref: '#/components/schemas/PillarDay' }
+        checkIns:
+          type: array
+          items: { $ref: '#/components/schemas/CheckIn' }
+        workouts:
+          type: array
+          items: { $ref: '#/components/schemas/Workout' }
+        routines:
+          type: array
+          items: { $ref: '#/components/schemas/Routine' }
+        customExercises:
+          type: array
+          items: { $ref: '#/components/schemas/CustomExercise' }
+        challengeCompletions:
+          type: array
+          items: { $ref: '#/components/schemas/ChallengeCompletion' }
+        journalEntries:
+          type: array
+          items: { $ref: '#/components/schemas/JournalEntry' }
+        spiritPractices:
+          type: array
+          items: { $ref: '#/components/schemas/SpiritPractice' }
+    ChangePage:
+      type: object
+      required: [cursor, hasMore, user, records, deletions]
+      properties:
+        cursor: { $ref: '#/components/schemas/Revision' }
+        hasMore: { type: boolean }
+        user: { $ref: '#/components/schemas/User' }
+        records: { $ref: '#/components/schemas/ChangedRecords' }
+        deletions:
+          type: array
+          items: { $ref: '#/components/schemas/Deletion' }
+
+    MuscleGroup: { type: string, enum: [chest, back, shoulders, arms, legs, glutes, core] }
+    Muscle:
+      type: string
+      enum:
+        - chest
+        - lats
+        - upperBack
+        - traps
+        - lowerBack
+        - frontDelts
+        - sideDelts
+        - rearDelts
+        - biceps
+        - triceps
+        - forearms
+        - quads
+        - hamstrings
+        - adductors
+        - hipFlexors
+        - calves
+        - glutes
+        - abs
+        - obliques
+    Mode: { type: string, enum: [strength, cardio, mobility, flex, endurance] }
+    ExerciseMode:
+      type: string
+      description: Endurance workouts draw on the `strength` exercises.
+      enum: [strength, cardio, mobility, flex]
+    LoadType: { type: string, enum: [external, bodyweight, assisted, timed] }
+    MovementPattern:
+      type: string
+      enum:
+        - horizontalPush
+        - inclinePush
+        - verticalPush
+        - dip
+        - horizontalPull
+        - verticalPull
+        - pullover
+        - squat
+        - hinge
+        - lunge
+        - bridge
+        - jump
+        - carry
+        - fly
+        - raise
+        - reverseFly
+        - shrug
+        - shoulderRotation
+        - elbowFlexion
+        - elbowExtension
+        - grip
+        - kneeExtension
+        - kneeFlexion
+        - hipExtension
+        - hipAbduction
+        - hipAdduction
+        - calfRaise
+        - trunkFlexion
+        - trunkExtension
+        - trunkRotation
+        - trunkStability
+        - locomotion
+        - conditioning
+        - mobility
+        - stretch
+    MuscleGroups:
+      type: array
+      maxItems: 7
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/MuscleGroup' }
+    Modes:
+      type: array
+      maxItems: 5
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Mode' }
+    Muscles:
+      type: array
+      maxItems: 19
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Muscle' }
+    Exercise:
+      type: object
+      description: |
+        `muscles` are the targets, the main one first. Every item of `equipment` is needed.
+        Within a movement pattern, the catalog lists the staple lifts first.
+      required:
+        - id
+        - name
+        - muscles
+        - secondaryMuscles
+        - mode
+        - equipment
+        - isolation
+        - estMinutesPerSet
+        - loadsParts
+        - movementPattern
+        - difficulty
+        - loadType
+        - isUnilateral
+        - cues
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        name: { type: string }
+        muscles: { $ref: '#/components/schemas/Muscles' }
+        secondaryMuscles: { $ref: '#/components/schemas/Muscles' }
+        mode: { $ref: '#/components/schemas/ExerciseMode' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+        isolation: { type: boolean }
+        estMinutesPerSet:
+          type: number
+          format: double
+          description: Minutes for one set, both sides and the rest after it included.
+        loadsParts: { $ref: '#/components/schemas/BodyParts' }
+        movementPattern: { $ref: '#/components/schemas/MovementPattern' }
+        difficulty: { $ref: '#/components/schemas/Experience' }
+        loadType: { $ref: '#/components/schemas/LoadType' }
+        isUnilateral:
+          type: boolean
+          description: Reps and seconds are per side.
+        durationSec:
+          type: integer
+          description: The usual length of one set. Present when `loadType` is `timed`.
+        maxReps:
+          type: integer
+          description: The most reps to prescribe. Present for lifts that do not suit long sets.
+        cues:
+          type: array
+          items: { type: string }
+    CustomExerciseInput:
+      type: object
+      required:
+        [id, name, muscles, mode, equipment, loadsParts, movementPattern, loadType, isArchived]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, minLength: 1, maxLength: 80 }
+        muscles: { $ref: '#/components/schemas/Muscles' }
+        mode: { $ref: '#/components/schemas/ExerciseMode' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+        loadsParts: { $ref: '#/components/schemas/BodyParts' }
+        movementPattern: { $ref: '#/components/schemas/MovementPattern' }
+        loadType: { $ref: '#/components/schemas/LoadType' }
+        isArchived: { type: boolean }
+    CustomExercise:
+      allOf:
+        - $ref: '#/components/schemas/CustomExerciseInput'
+        - $ref: '#/components/schemas/VersionedRecord'
+
+    Reps: { type: integer, minimum: 1, maximum: 100 }
+    DurationSec: { type: integer, minimum: 1, maximum: 86400 }
+    RestSec: { type: integer, minimum: 0, maximum: 900 }
+    WorkoutSet:
+      type: object
+      description: For an assisted exercise, `weightKg` is the assistance. `order` is the index within the workout.
+      required: [id, exerciseId, order, done, isWarmup]
+      properties:
+        id: { type: string, format: uuid }
+        exerciseId: { $ref: '#/components/schemas/ContentId' }
+        order: { type: integer, minimum: 0, maximum: 10000 }
+        weightKg: { type: number, format: double, minimum: 0, maximum: 500 }
+        reps: { $ref: '#/components/schemas/Reps' }
+        durationSec: { $ref: '#/components/schemas/DurationSec' }
+        done: { type: boolean }
+        isWarmup: { type: boolean }
+        mode: { $ref: '#/components/schemas/Mode' }
+        targetReps: { $ref: '#/components/schemas/Reps' }
+        restSec: { $ref: '#/components/schemas/RestSec' }
+    WorkoutSets:
+      type: array
+      maxItems: 500
+      items: { $ref: '#/components/schemas/WorkoutSet' }
+    WorkoutSetsInput:
+      type: object
+      required: [sets]
+      properties:
+        sets: { $ref: '#/components/schemas/WorkoutSets' }
+    RemovedSetIds:
+      type: array
+      description: Sets removed from the workout. No later write restores them.
+      maxItems: 5000
+      items: { type: string, format: uuid }
+    ExerciseNotes:
+      type: object
+      description: The member's notes, keyed by exercise id.
+      maxProperties: 100
+      additionalProperties: { type: string, maxLength: 500 }
+    WorkoutStatus: { type: string, enum: [planned, active, done] }
+    WorkoutSource: { type: string, enum: [app, watch] }
+    WorkoutInput:
+      type: object
+      required: [id, startedAt, status, muscles, modes]
+      properties:
+        id: { type: string, format: uuid }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        status: { $ref: '#/components/schemas/WorkoutStatus' }
+        muscles: { $ref: '#/components/schemas/MuscleGroups' }
+        modes: { $ref: '#/components/schemas/Modes' }
+        title: { type: string, maxLength: 80 }
+        exerciseNotes: { $ref: '#/components/schemas/ExerciseNotes' }
+        sets: { $ref: '#/components/schemas/WorkoutSets' }
+        removedSetIds: { $ref: '#/components/schemas/RemovedSetIds' }
+    Workout:
+      type: object
+      required:
+        - id
+        - localDate
+        - startedAt
+        - timeZone
+        - source
+        - status
+        - muscles
+        - modes
+        - exerciseNotes
+        - sets
+        - removedSetIds
+        - revision
+      properties:
+        id: { type: string, format: uuid }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        source: { $ref: '#/components/schemas/WorkoutSource' }
+        status: { $ref: '#/components/schemas/WorkoutStatus' }
+        muscles: { $ref: '#/components/schemas/MuscleGroups' }
+        modes: { $ref: '#/components/schemas/Modes' }
+        title: { type: string }
+        exerciseNotes: { $ref: '#/components/schemas/ExerciseNotes' }
+        sets: { $ref: '#/components/schemas/WorkoutSets' }
+        removedSetIds: { $ref: '#/components/schemas/RemovedSetIds' }
+        revision: { $ref: '#/components/schemas/Revision' }
+    WorkoutSummary:
+      type: object
+      required: [id, localDate, startedAt, source, muscles, modes]
+      properties:
+        id: { type: string, format: uuid }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+        source: { $ref: '#/components/schemas/WorkoutSource' }
+        muscles: { $ref: '#/components/schemas/MuscleGroups' }
+        modes: { $ref: '#/components/schemas/Modes' }
+        title: { type: string }
+    WorkoutPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/WorkoutSummary' }
+        nextCursor: { type: string }
+    PersonalRecord:
+      type: object
+      description: '`e1rmKg` is present for external loads.'
+      required: [exerciseId, workoutId, date, reps]
+      properties:
+        exerciseId: { $ref: '#/components/schemas/ContentId' }
+        workoutId: { type: string, format: uuid }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        weightKg: { type: number, format: double }
+        reps: { type: integer }
+        e1rmKg: { type: number, format: double }
+    Prescription:
+      type: object
+      description: What to do of one exercise. A timed exercise has `durationSec` in place of `targetReps`.
+      required: [exerciseId, mode, setCount, restSec]
+      properties:
+        exerciseId: { $ref: '#/components/schemas/ContentId' }
+        mode: { $ref: '#/components/schemas/Mode' }
+        setCount: { type: integer, minimum: 1, maximum: 20 }
+        targetReps: { $ref: '#/components/schemas/Reps' }
+        durationSec: { $ref: '#/components/schemas/DurationSec' }
+        restSec: { $ref: '#/components/schemas/RestSec' }
+    RoutineInput:
+      type: object
+      required: [id, name, muscles, modes, prescriptions]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, minLength: 1, maxLength: 80 }
+        muscles: { $ref: '#/components/schemas/MuscleGroups' }
+        modes: { $ref: '#/components/schemas/Modes' }
+        prescriptions:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items: { $ref: '#/components/schemas/Prescription' }
+    Routine:
+      allOf:
+        - $ref: '#/components/schemas/RoutineInput'
+        - $ref: '#/components/schemas/VersionedRecord'
+
+    ChallengeVariant:
+      type: object
+      required: [summary, steps, durationSec, loadsParts, equipment]
+      properties:
+        summary: { type: string }
+        steps:
+          type: array
+          items: { type: string }
+        durationSec: { type: integer, minimum: 1, maximum: 300 }
+        loadsParts: { $ref: '#/components/schemas/BodyParts' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+    DailyChallenge:
+      type: object
+      required: [id, title, standard, gentle]
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        title: { type: string }
+        standard: { $ref: '#/components/schemas/ChallengeVariant' }
+        gentle: { $ref: '#/components/schemas/ChallengeVariant' }
+    ChallengeCompletionInput:
+      type: object
+      required: [id, challengeId, isGentle, completedAt]
+      properties:
+        id: { type: string, format: uuid }
+        challengeId: { $ref: '#/components/schemas/ContentId' }
+        isGentle: { type: boolean }
+        completedAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+    ChallengeCompletion:
+      allOf:
+        - $ref: '#/components/schemas/ChallengeCompletionInput'
+        - $ref: '#/components/schemas/DatedRecord'
+
+    JournalKind: { type: string, enum: [journal, gratitude, mindset] }
+    JournalEntryFields:
+      type: object
+      required: [id, kind, createdAt, body]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/JournalKind' }
+        createdAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        title: { type: string, maxLength: 200 }
+        body:
+          type: string
+          description: A gratitude entry holds one line per item.
+          minLength: 1
+          maxLength: 50000
+        promptId: { $ref: '#/components/schemas/ContentId' }
+    JournalEntryInput:
+      allOf:
+        - $ref: '#/components/schemas/JournalEntryFields'
+        - type: object
+          properties:
+            baseRevision: { $ref: '#/components/schemas/Revision' }
+    JournalEntry:
+      allOf:
+        - $ref: '#/components/schemas/JournalEntryFields'
+        - $ref: '#/components/schemas/DatedRecord'
+        - type: object
+          properties:
+            copyOfId:
+              type: string
+              format: uuid
+              description: The entry whose conflicting edit this copy holds.
+    JournalEntryPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/JournalEntry' }
+        nextCursor: { type: string }
+    JournalPrompt:
+      type: object
+      required: [id, text]
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        text: { type: string }
+    MindsetTheme:
+      type: string
+      enum: [resilience, confidence, focus, compassion, values, habits]
+    MindsetExercise:
+      type: object
+      required: [id, theme, title, introduction, prompt]
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        theme: { $ref: '#/components/schemas/MindsetTheme' }
+        title: { type: string }
+        introduction: { type: string }
+        prompt: { type: string }
+
+    AudioKind: { type: string, enum: [meditation, breathwork, reflection] }
+    AudioSession:
+      type: object
+      required: [id, pillar, kind, title, description, minutes, durationSec, timeOfDay, isFree]
+      properties:
+        id: { $ref: '#/components/schemas/ContentId' }
+        pillar: { $ref: '#/components/schemas/Pillar' }
+        kind: { $ref: '#/components/schemas/AudioKind' }
+        title: { type: string }
+        description: { type: string }
+        minutes: { type: integer }
+        durationSec: { type: integer }
+        timeOfDay: { $ref: '#/components/schemas/TimeOfDay' }
+        isFree: { type: boolean }
+        closingQuestion:
+          type: string
+          description: What a reflection invites the member to answer in writing.
+    TimeOfDay: { type: string, enum: [morning, afternoon, evening] }
+    Caption:
+      type: object
+      required: [startSec, endSec, text]
+      properties:
+        startSec: { type: number, format: double }
+        endSec: { type: number, format: double }
+        text: { type: string }
+    BreathAction: { type: string, enum: [inhale, holdFull, exhale, holdEmpty] }
+    BreathPhase:
+      type: object
+      required: [startSec, endSec, action, cycleNumber]
+      properties:
+        startSec: { type: number, format: double }
+        endSec: { type: number, format: double }
+        action: { $ref: '#/components/schemas/BreathAction' }
+        cycleNumber:
+          type: integer
+          description: Counts from 1 across the whole title.
+    AudioTimeline:
+      type: object
+      description: Both voices follow the same timeline.
+      required: [durationSec, captions, breathPhases]
+      properties:
+        durationSec: { type: integer }
+        captions:
+          type: array
+          items: { $ref: '#/components/schemas/Caption' }
+        breathPhases:
+          type: array
+          items: { $ref: '#/components/schemas/BreathPhase' }
+    SignedUrl:
+      type: string
+      description: A path on this server that needs no access token and stops working after a short time.
+    AudioPlayback:
+      type: object
+      required: [coachUrl, guideUrl, expiresAt, timeline]
+      properties:
+        coachUrl: { $ref: '#/components/schemas/SignedUrl' }
+        guideUrl: { $ref: '#/components/schemas/SignedUrl' }
+        expiresAt: { type: string, format: date-time }
+        timeline: { $ref: '#/components/schemas/AudioTimeline' }
+    SpiritPracticeInput:
+      type: object
+      description: Without `audioSessionId` it is an unguided timer. `playedSec` never decreases.
+      required: [id, startedAt, durationSec, playedSec]
+      properties:
+        id: { type: string, format: uuid }
+        audioSessionId: { $ref: '#/components/schemas/ContentId' }
+        startedAt: { type: string, format: date-time }
+        timeZone: { $ref: '#/components/schemas/TimeZone' }
+        durationSec: { $ref: '#/components/schemas/DurationSec' }
+        playedSec: { type: integer, minimum: 0, maximum: 86400 }
+    SpiritPractice:
+      allOf:
+        - $ref: '#/components/schemas/SpiritPracticeInput'
+        - $ref: '#/components/schemas/DatedRecord'
+
+    Entitlement:
+      type: object
+      required: [feature, tiers]
+      properties:
+        feature: { $ref: '#/components/schemas/Feature' }
+        tiers:
+          type: array
+          description: The tiers that include the feature, lowest first.
+          items: { $ref: '#/components/schemas/Tier' }
+    Catalog:
+      type: object
+      description: The quote, prompt and challenge of a date are at index (days since 1970-01-01) modulo the list's length.
+      required:
+        - exercises
+        - challenges
+        - quotes
+        - journalPrompts
+        - mindsetExercises
+        - audioSessions
+        - entitlements
+      properties:
+        exercises:
+          type: array
+          items: { $ref: '#/components/schemas/Exercise' }
+        challenges:
+          type: array
+          items: { $ref: '#/components/schemas/DailyChallenge' }
+        quotes:
+          type: array
+          items: { $ref: '#/components/schemas/Quote' }
+        journalPrompts:
+          type: array
+          items: { $ref: '#/components/schemas/JournalPrompt' }
+        mindsetExercises:
+          type: array
+          items: { $ref: '#/components/schemas/MindsetExercise' }
+        audioSessions:
+          type: array
+          items: { $ref: '#/components/schemas/AudioSession' }
+        entitlements:
+          type: array
+          items: { $ref: '#/components/schemas/Entitlement' }
+
+    Author:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+    PostInput:
+      type: object
+      required: [id, body]
+      properties:
+        id: { type: string, format: uuid }
+        body: { type: string, minLength: 1, maxLength: 1000 }
+    Post:
+      type: object
+      required: [id, author, body, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        author: { $ref: '#/components/schemas/Author' }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+    PostPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Post' }
+        nextCursor: { type: string }
