@@ -1,0 +1,999 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/healthz` }),
+    }),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/readyz` }),
+    }),
+    sendVerificationCode: build.mutation<
+      SendVerificationCodeApiResponse,
+      SendVerificationCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/codes`,
+        method: 'POST',
+        body: queryArg.verificationCodeRequest,
+      }),
+    }),
+    createAccount: build.mutation<CreateAccountApiResponse, CreateAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/accounts`,
+        method: 'POST',
+        body: queryArg.credentialsWithCode,
+      }),
+    }),
+    resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.credentialsWithCode,
+      }),
+    }),
+    createAuthSession: build.mutation<CreateAuthSessionApiResponse, CreateAuthSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/session`,
+        method: 'POST',
+        body: queryArg.credentials,
+      }),
+    }),
+    refreshAuthSession: build.mutation<RefreshAuthSessionApiResponse, RefreshAuthSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    revokeAuthSession: build.mutation<RevokeAuthSessionApiResponse, RevokeAuthSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sign-out`,
+        method: 'POST',
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.userPatch,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    redeemPurchase: build.mutation<RedeemPurchaseApiResponse, RedeemPurchaseApiArg>({
+      query: (queryArg) => ({
+        url: `/purchases`,
+        method: 'POST',
+        body: queryArg.purchase,
+      }),
+    }),
+    getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+      query: () => ({ url: `/today` }),
+    }),
+    mergePillarDay: build.mutation<MergePillarDayApiResponse, MergePillarDayApiArg>({
+      query: (queryArg) => ({
+        url: `/pillar-days/${queryArg.date}`,
+        method: 'PUT',
+        body: queryArg.pillarDayFlags,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    saveCheckIn: build.mutation<SaveCheckInApiResponse, SaveCheckInApiArg>({
+      query: (queryArg) => ({
+        url: `/checkins`,
+        method: 'POST',
+        body: queryArg.checkInInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/sync`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
+      query: (queryArg) => ({
+        url: `/catalog`,
+        headers: {
+          'If-None-Match': queryArg['If-None-Match'],
+        },
+      }),
+    }),
+    listWorkouts: build.query<ListWorkoutsApiResponse, ListWorkoutsApiArg>({
+      query: (queryArg) => ({
+        url: `/workouts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    saveWorkout: build.mutation<SaveWorkoutApiResponse, SaveWorkoutApiArg>({
+      query: (queryArg) => ({
+        url: `/workouts`,
+        method: 'POST',
+        body: queryArg.workoutInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getWorkout: build.query<GetWorkoutApiResponse, GetWorkoutApiArg>({
+      query: (queryArg) => ({ url: `/workouts/${queryArg.id}` }),
+    }),
+    deleteWorkout: build.mutation<DeleteWorkoutApiResponse, DeleteWorkoutApiArg>({
+      query: (queryArg) => ({
+        url: `/workouts/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    saveWorkoutSets: build.mutation<SaveWorkoutSetsApiResponse, SaveWorkoutSetsApiArg>({
+      query: (queryArg) => ({
+        url: `/workouts/${queryArg.id}/sets`,
+        method: 'POST',
+        body: queryArg.workoutSetsInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPersonalRecords: build.query<ListPersonalRecordsApiResponse, ListPersonalRecordsApiArg>({
+      query: () => ({ url: `/personal-records` }),
+    }),
+    saveRoutine: build.mutation<SaveRoutineApiResponse, SaveRoutineApiArg>({
+      query: (queryArg) => ({
+        url: `/routines`,
+        method: 'POST',
+        body: queryArg.routineInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    deleteRoutine: build.mutation<DeleteRoutineApiResponse, DeleteRoutineApiArg>({
+      query: (queryArg) => ({
+        url: `/routines/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    saveCustomExercise: build.mutation<SaveCustomExerciseApiResponse, SaveCustomExerciseApiArg>({
+      query: (queryArg) => ({
+        url: `/custom-exercises`,
+        method: 'POST',
+        body: queryArg.customExerciseInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    saveChallengeCompletion: build.mutation<
+      SaveChallengeCompletionApiResponse,
+      SaveChallengeCompletionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/challenge-completions`,
+        method: 'POST',
+        body: queryArg.challengeCompletionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listJournalEntries: build.query<ListJournalEntriesApiResponse, ListJournalEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/journal`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    saveJournalEntry: build.mutation<SaveJournalEntryApiResponse, SaveJournalEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/journal`,
+        method: 'POST',
+        body: queryArg.journalEntryInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    deleteJournalEntry: build.mutation<DeleteJournalEntryApiResponse, DeleteJournalEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/journal/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getAudioPlayback: build.query<GetAudioPlaybackApiResponse, GetAudioPlaybackApiArg>({
+      query: (queryArg) => ({
+        url: `/audio-sessions/${queryArg.audioSessionId}/playback`,
+      }),
+    }),
+    saveSpiritPractice: build.mutation<SaveSpiritPracticeApiResponse, SaveSpiritPracticeApiArg>({
+      query: (queryArg) => ({
+        url: `/spirit-practices`,
+        method: 'POST',
+        body: queryArg.spiritPracticeInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getObject: build.query<GetObjectApiResponse, GetObjectApiArg>({
+      query: (queryArg) => ({
+        url: `/objects/${queryArg.token}/${queryArg.fileName}`,
+      }),
+    }),
+    listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts`,
+        method: 'POST',
+        body: queryArg.postInput,
+      }),
+    }),
+    deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = unknown;
+export type GetReadinessApiArg = void;
+export type SendVerificationCodeApiResponse = unknown;
+export type SendVerificationCodeApiArg = {
+  verificationCodeRequest: VerificationCodeRequest;
+};
+export type CreateAccountApiResponse =
+  /** status 200 The session's tokens and its user. */ AuthSession;
+export type CreateAccountApiArg = {
+  credentialsWithCode: CredentialsWithCode;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 The session's tokens and its user. */ AuthSession;
+export type ResetPasswordApiArg = {
+  credentialsWithCode: CredentialsWithCode;
+};
+export type CreateAuthSessionApiResponse =
+  /** status 200 The session's tokens and its user. */ AuthSession;
+export type CreateAuthSessionApiArg = {
+  credentials: Credentials;
+};
+export type RefreshAuthSessionApiResponse =
+  /** status 200 The session's tokens and its user. */ AuthSession;
+export type RefreshAuthSessionApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type RevokeAuthSessionApiResponse = unknown;
+export type RevokeAuthSessionApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type GetUserApiResponse = /** status 200 The signed-in user. */ User;
+export type GetUserApiArg = void;
+export type UpdateUserApiResponse = /** status 200 The signed-in user. */ User;
+export type UpdateUserApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  userPatch: UserPatch;
+};
+export type RedeemPurchaseApiResponse = /** status 200 The signed-in user. */ User;
+export type RedeemPurchaseApiArg = {
+  purchase: Purchase;
+};
+export type GetTodayApiResponse = /** status 200 The member's current local day. */ Today;
+export type GetTodayApiArg = void;
+export type MergePillarDayApiResponse = /** status 200 The merged day. */ PillarDay;
+export type MergePillarDayApiArg = {
+  date: LocalDate;
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  pillarDayFlags: PillarDayFlags;
+};
+export type SaveCheckInApiResponse = /** status 200 The stored check-in. */ CheckIn;
+export type SaveCheckInApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  checkInInput: CheckInInput;
+};
+export type ListChangesApiResponse = /** status 200 One page of changes. */ ChangePage;
+export type ListChangesApiArg = {
+  /** The `cursor` of the previous page. Omit it to start from the beginning. */
+  cursor?: Revision;
+};
+export type GetCatalogApiResponse = /** status 200 The catalog. */ Catalog;
+export type GetCatalogApiArg = {
+  'If-None-Match'?: string;
+};
+export type ListWorkoutsApiResponse = /** status 200 One page of workouts. */ WorkoutPage;
+export type ListWorkoutsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type SaveWorkoutApiResponse = /** status 200 The workout with all of its sets. */ Workout;
+export type SaveWorkoutApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  workoutInput: WorkoutInput;
+};
+export type GetWorkoutApiResponse = /** status 200 The workout with all of its sets. */ Workout;
+export type GetWorkoutApiArg = {
+  id: string;
+};
+export type DeleteWorkoutApiResponse = unknown;
+export type DeleteWorkoutApiArg = {
+  id: string;
+};
+export type SaveWorkoutSetsApiResponse =
+  /** status 200 The workout with all of its sets. */ Workout;
+export type SaveWorkoutSetsApiArg = {
+  id: string;
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  workoutSetsInput: WorkoutSetsInput;
+};
+export type ListPersonalRecordsApiResponse =
+  /** status 200 One record per exercise, newest first. */ PersonalRecord[];
+export type ListPersonalRecordsApiArg = void;
+export type SaveRoutineApiResponse = /** status 200 The stored routine. */ Routine;
+export type SaveRoutineApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  routineInput: RoutineInput;
+};
+export type DeleteRoutineApiResponse = unknown;
+export type DeleteRoutineApiArg = {
+  id: string;
+};
+export type SaveCustomExerciseApiResponse = /** status 200 The stored exercise. */ CustomExercise;
+export type SaveCustomExerciseApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  customExerciseInput: CustomExerciseInput;
+};
+export type SaveChallengeCompletionApiResponse =
+  /** status 200 The stored completion. */ ChallengeCompletion;
+export type SaveChallengeCompletionApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  challengeCompletionInput: ChallengeCompletionInput;
+};
+export type ListJournalEntriesApiResponse = /** status 200 One page of entries. */ JournalEntryPage;
+export type ListJournalEntriesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type SaveJournalEntryApiResponse =
+  /** status 200 The stored entry or its copy. */ JournalEntry;
+export type SaveJournalEntryApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  journalEntryInput: JournalEntryInput;
+};
+export type DeleteJournalEntryApiResponse = unknown;
+export type DeleteJournalEntryApiArg = {
+  id: string;
+};
+export type GetAudioPlaybackApiResponse = /** status 200 What a player needs. */ AudioPlayback;
+export type GetAudioPlaybackApiArg = {
+  audioSessionId: ContentId;
+};
+export type SaveSpiritPracticeApiResponse = /** status 200 The stored practice. */ SpiritPractice;
+export type SaveSpiritPracticeApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  spiritPracticeInput: SpiritPracticeInput;
+};
+export type GetObjectApiResponse =
+  /** status 200 The object, or with status 206 the requested range. */ Blob;
+export type GetObjectApiArg = {
+  token: string;
+  /** Gives players the file extension. */
+  fileName: string;
+};
+export type ListPostsApiResponse = /** status 200 One page of posts. */ PostPage;
+export type ListPostsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreatePostApiResponse = /** status 200 The published post. */ Post;
+export type CreatePostApiArg = {
+  postInput: PostInput;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  id: string;
+};
+export type ProblemCode =
+  | 'invalidRequest'
+  | 'invalidCredentials'
+  | 'invalidCode'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'tierRequired'
+  | 'purchasesClosed'
+  | 'notFound'
+  | 'methodNotAllowed'
+  | 'recordDeleted'
+  | 'dateOutOfRange'
+  | 'bodyTooLarge'
+  | 'rateLimited'
+  | 'unavailable'
+  | 'internal';
+export type FieldError = {
+  /** The dotted path of the field, such as `sets.0.reps`. */
+  field: string;
+  detail: string;
+};
+export type Problem = {
+  title: string;
+  status: number;
+  code: ProblemCode;
+  detail: string;
+  errors?: FieldError[];
+};
+export type Email = string;
+export type CodePurpose = 'signUp' | 'passwordReset';
+export type VerificationCodeRequest = {
+  email: Email;
+  purpose: CodePurpose;
+};
+export type Role = 'member' | 'coach' | 'admin';
+export type Tier = 'free' | 'aligned' | 'elite';
+export type TimeZone = string;
+export type TimeZoneChange = {
+  timeZone: TimeZone;
+  effectiveAt: string;
+};
+export type Goal = 'strength' | 'muscle' | 'endurance' | 'mobility' | 'calm' | 'consistency';
+export type Goals = Goal[];
+export type Experience = 'beginner' | 'intermediate' | 'advanced';
+export type BodyPart =
+  | 'neck'
+  | 'shoulder'
+  | 'chest'
+  | 'upperBack'
+  | 'lowerBack'
+  | 'abdomen'
+  | 'upperArm'
+  | 'elbow'
+  | 'wrist'
+  | 'hip'
+  | 'thigh'
+  | 'hamstring'
+  | 'knee'
+  | 'calf'
+  | 'ankle';
+export type BodyParts = BodyPart[];
+export type Equipment =
+  | 'barbell'
+  | 'rack'
+  | 'bench'
+  | 'dumbbell'
+  | 'kettlebell'
+  | 'cable'
+  | 'machine'
+  | 'pullUpBar'
+  | 'dipBars'
+  | 'band'
+  | 'medicineBall'
+  | 'box'
+  | 'jumpRope'
+  | 'foamRoller'
+  | 'rower'
+  | 'bike'
+  | 'treadmill'
+  | 'stairClimber'
+  | 'sled'
+  | 'battleRopes';
+export type EquipmentList = Equipment[];
+export type WeightUnit = 'kg' | 'lb';
+export type Voice = 'coach' | 'guide';
+export type Revision = number;
+export type User = {
+  id: string;
+  email: string;
+  role: Role;
+  tier: Tier;
+  /** Empty until the member sets it. */
+  displayName: string;
+  /** The zone in force now. `UTC` until the member sets one. */
+  timeZone: string;
+  timeZoneChange?: TimeZoneChange;
+  goals: Goals;
+  experience: Experience;
+  injuries: BodyParts;
+  equipment: EquipmentList;
+  weightUnit: WeightUnit;
+  voice: Voice;
+  isOnboarded: boolean;
+  coachId?: string;
+  createdAt: string;
+  revision: Revision;
+};
+export type AuthSession = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type Password = string;
+export type CredentialsWithCode = {
+  email: Email;
+  password: Password;
+  code: string;
+};
+export type Credentials = {
+  email: Email;
+  password: Password;
+};
+export type RefreshTokenRequest = {
+  refreshToken: string;
+};
+export type UserPatch = {
+  displayName?: string;
+  timeZone?: TimeZone;
+  /** When the device first reported `timeZone`. The default is now. */
+  timeZoneObservedAt?: string;
+  goals?: Goals;
+  experience?: Experience;
+  injuries?: BodyParts;
+  equipment?: EquipmentList;
+  weightUnit?: WeightUnit;
+  voice?: Voice;
+  isOnboarded?: boolean;
+};
+export type Purchase = {
+  receipt: string;
+};
+export type LocalDate = string;
+export type PillarDay = {
+  localDate: LocalDate;
+  physicalDone: boolean;
+  mentalDone: boolean;
+  spiritDone: boolean;
+  celebrated: boolean;
+  score: number;
+  /** The recovery reading that `score` includes. */
+  recoveryPct?: number;
+  revision: Revision;
+};
+export type Pillar = 'physical' | 'mental' | 'spirit';
+export type Streak = {
+  pillar: Pillar;
+  /** The run that ends on `lastDate`, or 0 when `lastDate` is before yesterday. */
+  current: number;
+  best: number;
+  lastDate?: LocalDate;
+};
+export type ContentId = string;
+export type Quote = {
+  id: ContentId;
+  text: string;
+};
+export type CheckInKind = 'daily' | 'weekly';
+export type Rating = number;
+export type CheckInInput = {
+  id: string;
+  kind: CheckInKind;
+  loggedAt: string;
+  timeZone?: TimeZone;
+  mood: Rating;
+  energy: Rating;
+  soreness: Rating;
+  /** The daily note, of at most 280 characters, or the weekly reflection. */
+  note?: string;
+  intention?: string;
+};
+export type DatedRecord = {
+  localDate: LocalDate;
+  revision: Revision;
+};
+export type CheckIn = CheckInInput & DatedRecord;
+export type Today = {
+  localDate: LocalDate;
+  pillarDay: PillarDay;
+  /** The stored days of this week, Monday first. */
+  week: PillarDay[];
+  /** One per pillar. */
+  streaks: Streak[];
+  quote: Quote;
+  checkIn?: CheckIn;
+};
+export type PillarDayFlags = {
+  physicalDone?: boolean;
+  mentalDone?: boolean;
+  spiritDone?: boolean;
+  celebrated?: boolean;
+};
+export type WorkoutSource = 'app' | 'watch';
+export type WorkoutStatus = 'planned' | 'active' | 'done';
+export type MuscleGroup = 'chest' | 'back' | 'shoulders' | 'arms' | 'legs' | 'glutes' | 'core';
+export type MuscleGroups = MuscleGroup[];
+export type Mode = 'strength' | 'cardio' | 'mobility' | 'flex' | 'endurance';
+export type Modes = Mode[];
+export type ExerciseNotes = {
+  [key: string]: string;
+};
+export type Reps = number;
+export type DurationSec = number;
+export type RestSec = number;
+export type WorkoutSet = {
+  id: string;
+  exerciseId: ContentId;
+  order: number;
+  weightKg?: number;
+  reps?: Reps;
+  durationSec?: DurationSec;
+  done: boolean;
+  isWarmup: boolean;
+  mode?: Mode;
+  targetReps?: Reps;
+  restSec?: RestSec;
+};
+export type WorkoutSets = WorkoutSet[];
+export type RemovedSetIds = string[];
+export type Workout = {
+  id: string;
+  localDate: LocalDate;
+  startedAt: string;
+  endedAt?: string;
+  timeZone: TimeZone;
+  source: WorkoutSource;
+  status: WorkoutStatus;
+  muscles: MuscleGroups;
+  modes: Modes;
+  title?: string;
+  exerciseNotes: ExerciseNotes;
+  sets: WorkoutSets;
+  removedSetIds: RemovedSetIds;
+  revision: Revision;
+};
+export type Prescription = {
+  exerciseId: ContentId;
+  mode: Mode;
+  setCount: number;
+  targetReps?: Reps;
+  durationSec?: DurationSec;
+  restSec: RestSec;
+};
+export type RoutineInput = {
+  id: string;
+  name: string;
+  muscles: MuscleGroups;
+  modes: Modes;
+  prescriptions: Prescription[];
+};
+export type VersionedRecord = {
+  revision: Revision;
+};
+export type Routine = RoutineInput & VersionedRecord;
+export type Muscle =
+  | 'chest'
+  | 'lats'
+  | 'upperBack'
+  | 'traps'
+  | 'lowerBack'
+  | 'frontDelts'
+  | 'sideDelts'
+  | 'rearDelts'
+  | 'biceps'
+  | 'triceps'
+  | 'forearms'
+  | 'quads'
+  | 'hamstrings'
+  | 'adductors'
+  | 'hipFlexors'
+  | 'calves'
+  | 'glutes'
+  | 'abs'
+  | 'obliques';
+export type Muscles = Muscle[];
+export type ExerciseMode = 'strength' | 'cardio' | 'mobility' | 'flex';
+export type MovementPattern =
+  | 'horizontalPush'
+  | 'inclinePush'
+  | 'verticalPush'
+  | 'dip'
+  | 'horizontalPull'
+  | 'verticalPull'
+  | 'pullover'
+  | 'squat'
+  | 'hinge'
+  | 'lunge'
+  | 'bridge'
+  | 'jump'
+  | 'carry'
+  | 'fly'
+  | 'raise'
+  | 'reverseFly'
+  | 'shrug'
+  | 'shoulderRotation'
+  | 'elbowFlexion'
+  | 'elbowExtension'
+  | 'grip'
+  | 'kneeExtension'
+  | 'kneeFlexion'
+  | 'hipExtension'
+  | 'hipAbduction'
+  | 'hipAdduction'
+  | 'calfRaise'
+  | 'trunkFlexion'
+  | 'trunkExtension'
+  | 'trunkRotation'
+  | 'trunkStability'
+  | 'locomotion'
+  | 'conditioning'
+  | 'mobility'
+  | 'stretch';
+export type LoadType = 'external' | 'bodyweight' | 'assisted' | 'timed';
+export type CustomExerciseInput = {
+  id: string;
+  name: string;
+  muscles: Muscles;
+  mode: ExerciseMode;
+  equipment: EquipmentList;
+  loadsParts: BodyParts;
+  movementPattern: MovementPattern;
+  loadType: LoadType;
+  isArchived: boolean;
+};
+export type CustomExercise = CustomExerciseInput & VersionedRecord;
+export type ChallengeCompletionInput = {
+  id: string;
+  challengeId: ContentId;
+  isGentle: boolean;
+  completedAt: string;
+  timeZone?: TimeZone;
+};
+export type ChallengeCompletion = ChallengeCompletionInput & DatedRecord;
+export type JournalKind = 'journal' | 'gratitude' | 'mindset';
+export type JournalEntryFields = {
+  id: string;
+  kind: JournalKind;
+  createdAt: string;
+  timeZone?: TimeZone;
+  title?: string;
+  /** A gratitude entry holds one line per item. */
+  body: string;
+  promptId?: ContentId;
+};
+export type JournalEntry = JournalEntryFields &
+  DatedRecord & {
+    /** The entry whose conflicting edit this copy holds. */
+    copyOfId?: string;
+  };
+export type SpiritPracticeInput = {
+  id: string;
+  audioSessionId?: ContentId;
+  startedAt: string;
+  timeZone?: TimeZone;
+  durationSec: DurationSec;
+  playedSec: number;
+};
+export type SpiritPractice = SpiritPracticeInput & DatedRecord;
+export type ChangedRecords = {
+  pillarDays: PillarDay[];
+  checkIns: CheckIn[];
+  workouts: Workout[];
+  routines: Routine[];
+  customExercises: CustomExercise[];
+  challengeCompletions: ChallengeCompletion[];
+  journalEntries: JournalEntry[];
+  spiritPractices: SpiritPractice[];
+};
+export type Collection =
+  | 'pillarDays'
+  | 'checkIns'
+  | 'workouts'
+  | 'routines'
+  | 'customExercises'
+  | 'challengeCompletions'
+  | 'journalEntries'
+  | 'spiritPractices';
+export type Deletion = {
+  collection: Collection;
+  id: string;
+  revision: Revision;
+};
+export type ChangePage = {
+  cursor: Revision;
+  hasMore: boolean;
+  user: User;
+  records: ChangedRecords;
+  deletions: Deletion[];
+};
+export type Exercise = {
+  id: ContentId;
+  name: string;
+  muscles: Muscles;
+  secondaryMuscles: Muscles;
+  mode: ExerciseMode;
+  equipment: EquipmentList;
+  isolation: boolean;
+  /** Minutes for one set, both sides and the rest after it included. */
+  estMinutesPerSet: number;
+  loadsParts: BodyParts;
+  movementPattern: MovementPattern;
+  difficulty: Experience;
+  loadType: LoadType;
+  /** Reps and seconds are per side. */
+  isUnilateral: boolean;
+  /** The usual length of one set. Present when `loadType` is `timed`. */
+  durationSec?: number;
+  /** The most reps to prescribe. Present for lifts that do not suit long sets. */
+  maxReps?: number;
+  cues: string[];
+};
+export type ChallengeVariant = {
+  summary: string;
+  steps: string[];
+  durationSec: number;
+  loadsParts: BodyParts;
+  equipment: EquipmentList;
+};
+export type DailyChallenge = {
+  id: ContentId;
+  title: string;
+  standard: ChallengeVariant;
+  gentle: ChallengeVariant;
+};
+export type JournalPrompt = {
+  id: ContentId;
+  text: string;
+};
+export type MindsetTheme =
+  'resilience' | 'confidence' | 'focus' | 'compassion' | 'values' | 'habits';
+export type MindsetExercise = {
+  id: ContentId;
+  theme: MindsetTheme;
+  title: string;
+  introduction: string;
+  prompt: string;
+};
+export type AudioKind = 'meditation' | 'breathwork' | 'reflection';
+export type TimeOfDay = 'morning' | 'afternoon' | 'evening';
+export type AudioSession = {
+  id: ContentId;
+  pillar: Pillar;
+  kind: AudioKind;
+  title: string;
+  description: string;
+  minutes: number;
+  durationSec: number;
+  timeOfDay: TimeOfDay;
+  isFree: boolean;
+  /** What a reflection invites the member to answer in writing. */
+  closingQuestion?: string;
+};
+export type Feature =
+  'fullLibrary' | 'wearables' | 'progressPhotos' | 'coaching' | 'formVideos' | 'concierge';
+export type Entitlement = {
+  feature: Feature;
+  /** The tiers that include the feature, lowest first. */
+  tiers: Tier[];
+};
+export type Catalog = {
+  exercises: Exercise[];
+  challenges: DailyChallenge[];
+  quotes: Quote[];
+  journalPrompts: JournalPrompt[];
+  mindsetExercises: MindsetExercise[];
+  audioSessions: AudioSession[];
+  entitlements: Entitlement[];
+};
+export type WorkoutSummary = {
+  id: string;
+  localDate: LocalDate;
+  startedAt: string;
+  endedAt?: string;
+  source: WorkoutSource;
+  muscles: MuscleGroups;
+  modes: Modes;
+  title?: string;
+};
+export type WorkoutPage = {
+  items: WorkoutSummary[];
+  nextCursor?: string;
+};
+export type WorkoutInput = {
+  id: string;
+  startedAt: string;
+  endedAt?: string;
+  timeZone?: TimeZone;
+  status: WorkoutStatus;
+  muscles: MuscleGroups;
+  modes: Modes;
+  title?: string;
+  exerciseNotes?: ExerciseNotes;
+  sets?: WorkoutSets;
+  removedSetIds?: RemovedSetIds;
+};
+export type WorkoutSetsInput = {
+  sets: WorkoutSets;
+};
+export type PersonalRecord = {
+  exerciseId: ContentId;
+  workoutId: string;
+  date: LocalDate;
+  weightKg?: number;
+  reps: number;
+  e1rmKg?: number;
+};
+export type JournalEntryPage = {
+  items: JournalEntry[];
+  nextCursor?: string;
+};
+export type JournalEntryInput = JournalEntryFields & {
+  baseRevision?: Revision;
+};
+export type SignedUrl = string;
+export type Caption = {
+  startSec: number;
+  endSec: number;
+  text: string;
+};
+export type BreathAction = 'inhale' | 'holdFull' | 'exhale' | 'holdEmpty';
+export type BreathPhase = {
+  startSec: number;
+  endSec: number;
+  action: BreathAction;
+  /** Counts from 1 across the whole title. */
+  cycleNumber: number;
+};
+export type AudioTimeline = {
+  durationSec: number;
+  captions: Caption[];
+  breathPhases: BreathPhase[];
+};
+export type AudioPlayback = {
+  coachUrl: SignedUrl;
+  guideUrl: SignedUrl;
+  expiresAt: string;
+  timeline: AudioTimeline;
+};
+export type Author = {
+  id: string;
+  displayName: string;
+};
+export type Post = {
+  id: string;
+  author: Author;
+  body: string;
+  createdAt: string;
+};
+export type PostPage = {
+  items: Post[];
+  nextCursor?: string;
+};
+export type PostInput = {
+  id: string;
+  body: string;
+};
