@@ -27,3 +27,6 @@ sql:
             go_type: { import: tercet/internal/calendar, type: Date, pointer: true }
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+          - { column: workouts.exercise_notes, go_type: tercet/internal/api.ExerciseNotes }
+          - column: routines.prescriptions
+            go_type: { import: tercet/internal/api, type: Prescription, slice: true }

@@ -5,5 +5,5 @@ import "embed"
 
 // Files holds the lists in this directory and the exercise files.
 //
-//go:embed *.json exercises/*.json
+//go:embed challenges.json journal-prompts.json mindset-exercises.json quotes.json exercises/*.json
 var Files embed.FS

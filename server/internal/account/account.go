@@ -33,8 +33,8 @@ func UpdateUser(
 ) (api.User, error) {
 	if patch.DisplayName != nil {
 		patch.DisplayName = new(strings.Join(strings.Fields(*patch.DisplayName), " "))
-		if *patch.DisplayName == "" {
-			return api.User{}, problem.NewInvalidField("displayName", "must not be blank")
+		if err := problem.CheckNotBlank("displayName", *patch.DisplayName); err != nil {
+			return api.User{}, err
 		}
 	}
 	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.User, error) {

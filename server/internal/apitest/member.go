@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"regexp"
 	"sync"
 	"time"
 
@@ -12,6 +13,8 @@ import (
 
 // Password is the password of every test member.
 const Password = "correct horse battery"
+
+var codePattern = regexp.MustCompile(`\d{6}`)
 
 // Member is a signed-in account.
 type Member struct {
@@ -36,7 +39,8 @@ func (s *Server) RequestCode(email string, purpose api.CodePurpose) string {
 	s.t.Helper()
 	request := api.VerificationCodeRequest{Email: email, Purpose: purpose}
 	s.Send(http.MethodPost, "/auth/codes", request).RequireStatus(http.StatusNoContent)
-	return s.Mailer.GetLastCode(email)
+	mail, _ := s.Mailer.GetLastMail(email)
+	return codePattern.FindString(mail.Body)
 }
 
 // Send makes a request as the member, first refreshing the tokens if the clock has moved.

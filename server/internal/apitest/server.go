@@ -2,6 +2,7 @@
 package apitest
 
 import (
+	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -11,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
+	"tercet/dev/fake"
 	"tercet/internal/app"
 	"tercet/internal/postgres"
 )
@@ -20,10 +22,12 @@ const StartTime = "2026-10-26T12:00:00Z"
 
 // Server is a running API together with the stand-ins that were handed to it.
 type Server struct {
+	*app.App
 	URL      string
 	Database *postgres.Database
 	Clock    *Clock
-	Mailer   *Mailer
+	Mailer   *fake.Mailer
+	Objects  fake.ObjectStore
 
 	t      testing.TB
 	client *http.Client
@@ -35,23 +39,32 @@ type Option func(config *app.Config, dependencies *app.Dependencies)
 // NewServer starts a server on a new database. Both end with the test.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{Database: OpenDatabase(t), Clock: &Clock{}, Mailer: &Mailer{}, t: t}
+	server := &Server{
+		Database: OpenDatabase(t),
+		Clock:    &Clock{},
+		Mailer:   &fake.Mailer{Output: io.Discard},
+		Objects:  fake.ObjectStore{Directory: t.TempDir()},
+		t:        t,
+	}
 	server.Clock.Set(StartTime)
 
 	config := app.Config{TokenSecrets: []string{strings.Repeat("s", 32)}, BcryptCost: bcrypt.MinCost}
 	dependencies := app.Dependencies{
-		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Now:      server.Clock.Now,
-		Database: server.Database,
-		Mailer:   server.Mailer,
+		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Now:             server.Clock.Now,
+		Database:        server.Database,
+		Mailer:          server.Mailer,
+		Objects:         server.Objects,
+		ReceiptVerifier: fake.ReceiptVerifier{},
 	}
 	for _, applyOption := range options {
 		applyOption(&config, &dependencies)
 	}
-	handler, err := app.NewHandler(config, dependencies)
+	var err error
+	server.App, err = app.New(config, dependencies)
 	require.NoError(t, err)
 
-	httpServer := httptest.NewServer(handler)
+	httpServer := httptest.NewServer(server.Handler)
 	t.Cleanup(httpServer.Close)
 	server.URL, server.client = httpServer.URL, httpServer.Client()
 	return server

@@ -2,14 +2,19 @@
 package app
 
 import (
+	"fmt"
 	"log/slog"
 	"net/http"
 	"time"
 
+	"golang.org/x/crypto/bcrypt"
+
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
 	"tercet/internal/httpapi"
+	"tercet/internal/media"
 	"tercet/internal/postgres"
+	"tercet/internal/purchase"
 	"tercet/internal/record"
 	"tercet/internal/token"
 )
@@ -20,10 +25,24 @@ type Dependencies struct {
 	Now      func() time.Time
 	Database *postgres.Database
 	Mailer   auth.Mailer
+	Objects  media.ObjectStore
+	// ReceiptVerifier is nil while purchases are closed.
+	ReceiptVerifier purchase.ReceiptVerifier
 }
 
-// NewHandler builds the API from config and dependencies.
-func NewHandler(config Config, dependencies Dependencies) (http.Handler, error) {
+// App is the API's handler and the services behind it.
+type App struct {
+	Handler http.Handler
+	Store   *record.Store
+	Catalog *catalog.Catalog
+	Auth    *auth.Service
+}
+
+// New builds the API from config and dependencies.
+func New(config Config, dependencies Dependencies) (*App, error) {
+	if config.BcryptCost < bcrypt.MinCost || config.BcryptCost > bcrypt.MaxCost {
+		return nil, fmt.Errorf("BCRYPT_COST must be between %d and %d, got %d", bcrypt.MinCost, bcrypt.MaxCost, config.BcryptCost)
+	}
 	signer, err := token.NewSigner(config.TokenSecrets, dependencies.Now)
 	if err != nil {
 		return nil, err
@@ -33,11 +52,18 @@ func NewHandler(config Config, dependencies Dependencies) (http.Handler, error) 
 		return nil, err
 	}
 	store := &record.Store{Database: dependencies.Database, Now: dependencies.Now}
-	return httpapi.NewHandler(&httpapi.Server{
+	authService := &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost}
+	handler, err := httpapi.NewHandler(&httpapi.Server{
 		Logger:            dependencies.Logger,
 		TrustedProxyCount: config.TrustedProxyCount,
 		Store:             store,
 		Catalog:           content,
-		Auth:              &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost},
+		Auth:              authService,
+		Media:             &media.Service{Objects: dependencies.Objects, Signer: signer},
+		ReceiptVerifier:   dependencies.ReceiptVerifier,
 	})
+	if err != nil {
+		return nil, err
+	}
+	return &App{Handler: handler, Store: store, Catalog: content, Auth: authService}, nil
 }

@@ -8,29 +8,42 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"math"
 
 	"tercet/content"
 	"tercet/internal/api"
+	"tercet/internal/tier"
 )
 
 // Catalog is the embedded content. It does not change while the process runs.
 type Catalog struct {
 	api.Catalog
 	ETag string
+
+	loadTypeByExerciseID     map[string]api.LoadType
+	timelineByAudioSessionID map[string]api.AudioTimeline
 }
 
 // Load reads the embedded content files.
 func Load() (*Catalog, error) {
-	catalog := &Catalog{}
+	catalog := &Catalog{
+		Catalog:                  api.Catalog{Entitlements: tier.Entitlements},
+		loadTypeByExerciseID:     map[string]api.LoadType{},
+		timelineByAudioSessionID: map[string]api.AudioTimeline{},
+	}
 	err := errors.Join(
 		readLists("exercises/*.json", &catalog.Exercises),
 		readLists("challenges.json", &catalog.Challenges),
 		readLists("quotes.json", &catalog.Quotes),
 		readLists("journal-prompts.json", &catalog.JournalPrompts),
 		readLists("mindset-exercises.json", &catalog.MindsetExercises),
+		catalog.readAudioSessions(),
 	)
 	if err != nil {
 		return nil, err
+	}
+	for _, exercise := range catalog.Exercises {
+		catalog.loadTypeByExerciseID[exercise.ID] = exercise.LoadType
 	}
 	encoded, err := json.Marshal(catalog.Catalog)
 	if err != nil {
@@ -40,12 +53,32 @@ func Load() (*Catalog, error) {
 	return catalog, nil
 }
 
+// readAudioSessions reads the titles and takes each one's length from its timeline.
+func (c *Catalog) readAudioSessions() error {
+	if err := readLists("audio-sessions.json", &c.AudioSessions); err != nil {
+		return err
+	}
+	for index := range c.AudioSessions {
+		session := &c.AudioSessions[index]
+		var timeline api.AudioTimeline
+		if err := readJSON("audio/"+session.ID+"/timeline.json", &timeline); err != nil {
+			return err
+		}
+		session.Pillar = api.PillarSpirit
+		session.DurationSec = timeline.DurationSec
+		session.Minutes = int(math.Round(float64(timeline.DurationSec) / 60))
+		c.timelineByAudioSessionID[session.ID] = timeline
+	}
+	return nil
+}
+
 // readLists concatenates the JSON arrays in the files that match pattern, in file name order.
 func readLists[Item any](pattern string, destination *[]Item) error {
 	paths, err := fs.Glob(content.Files, pattern)
 	if err != nil {
 		return fmt.Errorf("match %s: %w", pattern, err)
 	}
+	*destination = []Item{}
 	for _, path := range paths {
 		var items []Item
 		if err := readJSON(path, &items); err != nil {

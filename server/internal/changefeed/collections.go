@@ -4,11 +4,16 @@ import (
 	"context"
 
 	"tercet/internal/api"
+	"tercet/internal/challenge"
 	"tercet/internal/checkin"
+	"tercet/internal/customexercise"
 	"tercet/internal/journal"
 	"tercet/internal/pillarday"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
+	"tercet/internal/routine"
+	"tercet/internal/spiritpractice"
+	"tercet/internal/workout"
 )
 
 // listChangedRecords reads every synced collection. GetChangePageEnd must list the same tables.
@@ -22,6 +27,21 @@ func listChangedRecords(
 		return records, err
 	}
 	if records.JournalEntries, err = journal.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.Workouts, err = workout.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.Routines, err = routine.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.CustomExercises, err = customexercise.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.ChallengeCompletions, err = challenge.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.SpiritPractices, err = spiritpractice.ListChanged(ctx, queries, revisions); err != nil {
 		return records, err
 	}
 	return records, nil

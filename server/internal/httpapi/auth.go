@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) SendVerificationCode(ctx context.Context, request api.SendVerificationCodeRequestObject) (api.SendVerificationCodeResponseObject, error) {
-	return api.SendVerificationCode204Response{}, s.Auth.SendVerificationCode(ctx, *request.Body, getClientAddress(ctx))
+	return api.SendVerificationCode204Response{}, s.Auth.SendVerificationCode(ctx, *request.Body, s.resolveClientAddress(ctx))
 }
 
 func (s *Server) CreateAccount(ctx context.Context, request api.CreateAccountRequestObject) (api.CreateAccountResponseObject, error) {
@@ -21,7 +21,7 @@ func (s *Server) ResetPassword(ctx context.Context, request api.ResetPasswordReq
 }
 
 func (s *Server) CreateAuthSession(ctx context.Context, request api.CreateAuthSessionRequestObject) (api.CreateAuthSessionResponseObject, error) {
-	session, err := s.Auth.SignIn(ctx, *request.Body, getClientAddress(ctx))
+	session, err := s.Auth.SignIn(ctx, *request.Body, s.resolveClientAddress(ctx))
 	return api.CreateAuthSession200JSONResponse{AuthSessionJSONResponse: api.AuthSessionJSONResponse(session)}, err
 }
 

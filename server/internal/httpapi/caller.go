@@ -10,15 +10,15 @@ import (
 )
 
 type (
-	memberKey        struct{}
-	clientAddressKey struct{}
+	memberKey  struct{}
+	requestKey struct{}
 )
 
-// identifyCaller adds the client's address to ctx for a public operation, and the authenticated
+// identifyCaller adds the request itself to ctx for a public operation, and the authenticated
 // member for any other.
 func (s *Server) identifyCaller(ctx context.Context, request *http.Request, isPublic bool) (context.Context, error) {
 	if isPublic {
-		return context.WithValue(ctx, clientAddressKey{}, s.resolveClientAddress(request)), nil
+		return context.WithValue(ctx, requestKey{}, request), nil
 	}
 	scheme, accessToken, _ := strings.Cut(request.Header.Get("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
@@ -30,7 +30,8 @@ func (s *Server) identifyCaller(ctx context.Context, request *http.Request, isPu
 
 // resolveClientAddress reads only the X-Forwarded-For entry that the outermost trusted proxy
 // appended. Entries before it come from the client.
-func (s *Server) resolveClientAddress(request *http.Request) string {
+func (s *Server) resolveClientAddress(ctx context.Context) string {
+	request := getRequest(ctx)
 	forwardedAddresses := strings.FieldsFunc(strings.Join(request.Header.Values("X-Forwarded-For"), ","),
 		func(character rune) bool { return character == ',' || character == ' ' })
 	if s.TrustedProxyCount > 0 && len(forwardedAddresses) >= s.TrustedProxyCount {
@@ -44,6 +45,6 @@ func getMember(ctx context.Context) member.Member {
 	return ctx.Value(memberKey{}).(member.Member)
 }
 
-func getClientAddress(ctx context.Context) string {
-	return ctx.Value(clientAddressKey{}).(string)
+func getRequest(ctx context.Context) *http.Request {
+	return ctx.Value(requestKey{}).(*http.Request)
 }

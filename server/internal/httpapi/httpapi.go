@@ -12,12 +12,13 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
+	"tercet/internal/media"
+	"tercet/internal/purchase"
 	"tercet/internal/record"
 )
 
 // Server implements the generated handler interface by calling the features.
 type Server struct {
-	api.StrictServerInterface
 	Logger *slog.Logger
 	// TrustedProxyCount is the number of reverse proxies that append to X-Forwarded-For.
 	TrustedProxyCount int
@@ -25,6 +26,9 @@ type Server struct {
 	Store   *record.Store
 	Catalog *catalog.Catalog
 	Auth    *auth.Service
+	Media   *media.Service
+	// ReceiptVerifier is nil while purchases are closed.
+	ReceiptVerifier purchase.ReceiptVerifier
 }
 
 // NewHandler returns the handler of the whole API.

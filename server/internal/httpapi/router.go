@@ -39,9 +39,7 @@ func (r *router) HandleFunc(pattern string, handle func(http.ResponseWriter, *ht
 	method, path, _ := strings.Cut(pattern, " ")
 	pathItem := r.document.Paths.Value(path)
 	operation := pathItem.GetOperation(method)
-	validator := newRequestValidator(&routers.Route{
-		Spec: r.document, Path: path, PathItem: pathItem, Method: method, Operation: operation,
-	})
+	route := &routers.Route{Spec: r.document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 	isPublic := operation.Security != nil && len(*operation.Security) == 0
 
 	r.ServeMux.HandleFunc(pattern, func(writer http.ResponseWriter, request *http.Request) {
@@ -55,7 +53,7 @@ func (r *router) HandleFunc(pattern string, handle func(http.ResponseWriter, *ht
 			return
 		}
 		request = request.WithContext(ctx)
-		if err := validator.validateRequest(request); err != nil {
+		if err := validateRequest(request, route); err != nil {
 			r.server.writeError(writer, request, err)
 			return
 		}

@@ -14,37 +14,21 @@ import (
 	"tercet/internal/problem"
 )
 
-var validationOptions = &openapi3filter.Options{
-	AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-	SkipSettingDefaults: true,
-}
+var validationOptions = &openapi3filter.Options{SkipSettingDefaults: true}
 
-// requestValidator checks requests against one OpenAPI operation.
-type requestValidator struct {
-	route              *routers.Route
-	pathParameterNames []string
-}
-
-func newRequestValidator(route *routers.Route) requestValidator {
-	validator := requestValidator{route: route}
+// validateRequest checks the parameters and the body against the route's OpenAPI operation.
+func validateRequest(request *http.Request, route *routers.Route) error {
 	for _, parameter := range slices.Concat(route.PathItem.Parameters, route.Operation.Parameters) {
-		if parameter.Value.In == openapi3.ParameterInPath {
-			validator.pathParameterNames = append(validator.pathParameterNames, parameter.Value.Name)
+		name := parameter.Value.Name
+		input := &openapi3filter.RequestValidationInput{
+			Request: request, PathParams: map[string]string{name: request.PathValue(name)}, Route: route, Options: validationOptions,
+		}
+		if err := openapi3filter.ValidateParameter(request.Context(), input, parameter.Value); err != nil {
+			return describeValidationError(err)
 		}
 	}
-	return validator
-}
-
-func (v requestValidator) validateRequest(request *http.Request) error {
-	pathParameters := make(map[string]string, len(v.pathParameterNames))
-	for _, name := range v.pathParameterNames {
-		pathParameters[name] = request.PathValue(name)
-	}
-	err := openapi3filter.ValidateRequest(request.Context(), &openapi3filter.RequestValidationInput{
-		Request: request, PathParams: pathParameters, Route: v.route, Options: validationOptions,
-	})
-	if err != nil {
-		return describeValidationError(err)
+	if body := route.Operation.RequestBody; body != nil {
+		return validateBody(request, body.Value.Content.Get(jsonMediaType).Schema.Value)
 	}
 	return nil
 }
@@ -52,9 +36,6 @@ func (v requestValidator) validateRequest(request *http.Request) error {
 // describeValidationError uses the validator's reasons only: its full messages quote the request,
 // passwords included.
 func describeValidationError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return err
-	}
 	requestError, isRequestError := errors.AsType[*openapi3filter.RequestError](err)
 	schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err)
 	if isSchemaError {
@@ -70,7 +51,7 @@ func describeValidationError(err error) error {
 	case isSchemaError:
 		return problem.New(api.ProblemCodeInvalidRequest, "the request body is invalid: %s", schemaError.Reason)
 	default:
-		return problem.New(api.ProblemCodeInvalidRequest, "the request body must be well-formed application/json")
+		return errMalformedBody
 	}
 }
 

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -24,8 +23,8 @@ import (
 func SaveEntry(
 	ctx context.Context, store *record.Store, owner member.Member, idempotencyKey *string, input api.JournalEntryInput,
 ) (api.JournalEntry, error) {
-	if strings.TrimSpace(input.Body) == "" {
-		return api.JournalEntry{}, problem.NewInvalidField("body", "must not be blank")
+	if err := problem.CheckNotBlank("body", input.Body); err != nil {
+		return api.JournalEntry{}, err
 	}
 	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.JournalEntry, error) {
 		if tx.IsReplay {
@@ -58,7 +57,7 @@ func upsertEntry(ctx context.Context, tx *record.Tx, input api.JournalEntryInput
 }
 
 func saveMissingEntry(ctx context.Context, tx *record.Tx, input api.JournalEntryInput) (db.JournalEntry, error) {
-	isDeleted, err := tx.IsDeleted(ctx, input.ID)
+	isDeleted, err := tx.IsDeleted(ctx, api.CollectionJournalEntries, input.ID)
 	switch {
 	case err != nil:
 		return db.JournalEntry{}, err

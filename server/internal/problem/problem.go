@@ -3,6 +3,7 @@ package problem
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"tercet/internal/api"
@@ -31,6 +32,14 @@ func New(code api.ProblemCode, format string, arguments ...any) *Error {
 func NewInvalidField(field, format string, arguments ...any) *Error {
 	detail := field + " " + fmt.Sprintf(format, arguments...)
 	return &Error{Code: api.ProblemCodeInvalidRequest, Detail: detail, Field: field}
+}
+
+// CheckNotBlank returns a field error when text holds only white space.
+func CheckNotBlank(field, text string) error {
+	if strings.TrimSpace(text) == "" {
+		return NewInvalidField(field, "must not be blank")
+	}
+	return nil
 }
 
 // ErrNotFound answers both a missing record and another member's record.

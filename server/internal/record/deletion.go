@@ -15,9 +15,11 @@ import (
 // ErrDeleted answers a write to a record that has a tombstone.
 var ErrDeleted = problem.New(api.ProblemCodeRecordDeleted, "the record was deleted")
 
-// IsDeleted reports whether the member deleted the record with recordID.
-func (tx *Tx) IsDeleted(ctx context.Context, recordID uuid.UUID) (bool, error) {
-	isDeleted, err := tx.IsRecordDeleted(ctx, db.IsRecordDeletedParams{UserID: tx.Member.ID, RecordID: recordID})
+// IsDeleted reports whether the member deleted recordID from collection.
+func (tx *Tx) IsDeleted(ctx context.Context, collection api.Collection, recordID uuid.UUID) (bool, error) {
+	isDeleted, err := tx.IsRecordDeleted(ctx, db.IsRecordDeletedParams{
+		UserID: tx.Member.ID, RecordID: recordID, Collection: string(collection),
+	})
 	if err != nil {
 		return false, fmt.Errorf("look up tombstone of %s: %w", recordID, err)
 	}
@@ -39,7 +41,7 @@ func Delete(
 func (tx *Tx) deleteRecord(
 	ctx context.Context, collection api.Collection, recordID uuid.UUID, deleteRow func(tx *Tx) (int64, error),
 ) error {
-	if isDeleted, err := tx.IsDeleted(ctx, recordID); err != nil || isDeleted {
+	if isDeleted, err := tx.IsDeleted(ctx, collection, recordID); err != nil || isDeleted {
 		return err
 	}
 	rowCount, err := deleteRow(tx)

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/member"
 	"tercet/internal/postgres"
@@ -29,6 +30,13 @@ type Tx struct {
 	Revision int64
 	// IsReplay is true for a repeated idempotency key. The write must then only read its response.
 	IsReplay bool
+
+	transaction pgx.Tx
+}
+
+// SendBatch runs the queued queries in one round trip.
+func (tx *Tx) SendBatch(ctx context.Context, batch *pgx.Batch) error {
+	return tx.transaction.SendBatch(ctx, batch).Close()
 }
 
 // RevisionRange selects the rows of one sync page. It converts to the parameters of each
@@ -51,7 +59,7 @@ func Write[T any](
 	}
 	defer func() { _ = transaction.Rollback(ctx) }()
 
-	tx := &Tx{Queries: db.New(transaction), Member: owner, Now: store.Now()}
+	tx := &Tx{Queries: db.New(transaction), Member: owner, Now: store.Now(), transaction: transaction}
 	start, err := tx.StartWrite(ctx, db.StartWriteParams{UserID: owner.ID, Key: idempotencyKey, Now: tx.Now})
 	if err != nil {
 		return zero, fmt.Errorf("lock user %s: %w", owner.ID, err)

@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
+	"tercet/internal/catalog"
 	"tercet/internal/checkin"
 	"tercet/internal/convert"
 	"tercet/internal/member"
@@ -41,7 +42,7 @@ func Get(ctx context.Context, store *record.Store, owner member.Member, quotes [
 		PillarDay: api.PillarDay{LocalDate: localDate},
 		Week:      convert.Slice(days, pillarday.ToPillarDay),
 		Streaks:   pillarday.ToStreaks(streaks, localDate),
-		Quote:     quotes[int(localDate)%len(quotes)],
+		Quote:     quotes[catalog.GetDailyIndex(localDate, len(quotes))],
 	}
 	for _, day := range today.Week {
 		if day.LocalDate == localDate {

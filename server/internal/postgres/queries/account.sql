@@ -24,3 +24,11 @@ RETURNING *;
 
 -- name: UpdateUserTimeZone :exec
 UPDATE users SET time_zone = $2, next_time_zone = $3, next_time_zone_at = $4 WHERE id = $1;
+
+-- name: UpdateUserAccess :one
+UPDATE users SET
+    role = coalesce(sqlc.narg(role), role),
+    tier = coalesce(sqlc.narg(tier), tier),
+    revision = revision + 1
+WHERE id = @id
+RETURNING *;

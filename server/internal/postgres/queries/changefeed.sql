@@ -3,7 +3,12 @@ SELECT revision FROM (
     SELECT user_id, revision FROM deletions
     UNION ALL SELECT user_id, revision FROM pillar_days
     UNION ALL SELECT user_id, revision FROM check_ins
+    UNION ALL SELECT user_id, revision FROM workouts
+    UNION ALL SELECT user_id, revision FROM routines
+    UNION ALL SELECT user_id, revision FROM custom_exercises
+    UNION ALL SELECT user_id, revision FROM challenge_completions
     UNION ALL SELECT user_id, revision FROM journal_entries
+    UNION ALL SELECT user_id, revision FROM spirit_practices
 ) AS changes
 WHERE changes.user_id = @user_id::uuid AND changes.revision > @after_revision::bigint
 ORDER BY revision

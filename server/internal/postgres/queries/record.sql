@@ -15,7 +15,7 @@ SELECT counter.revision AS next_revision,
 FROM counter LEFT JOIN stored_key ON true;
 
 -- name: IsRecordDeleted :one
-SELECT EXISTS (SELECT FROM deletions WHERE user_id = $1 AND record_id = $2);
+SELECT EXISTS (SELECT FROM deletions WHERE user_id = $1 AND record_id = $2 AND collection = $3);
 
 -- name: CreateDeletion :exec
 INSERT INTO deletions (user_id, record_id, collection, revision) VALUES ($1, $2, $3, $4);

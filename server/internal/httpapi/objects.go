@@ -1,0 +1,39 @@
+package httpapi
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"time"
+
+	"tercet/internal/api"
+	"tercet/internal/media"
+)
+
+// objectWriteTimeout replaces the server's write timeout, since a player reads as slowly as it plays.
+const objectWriteTimeout = 30 * time.Minute
+
+func (s *Server) GetObject(ctx context.Context, request api.GetObjectRequestObject) (api.GetObjectResponseObject, error) {
+	// The context of the original request has no requestTimeout, which would end a long download.
+	httpRequest := getRequest(ctx)
+	object, err := s.Media.OpenSignedObject(httpRequest.Context(), request.Token)
+	return objectResponse{request: httpRequest, object: object}, err
+}
+
+// objectResponse answers range and conditional requests, which the generated response cannot.
+type objectResponse struct {
+	request *http.Request
+	object  media.Object
+}
+
+func (r objectResponse) VisitGetObjectResponse(writer http.ResponseWriter) error {
+	defer r.object.Close()
+	if err := http.NewResponseController(writer).SetWriteDeadline(time.Now().Add(objectWriteTimeout)); err != nil {
+		return fmt.Errorf("extend write deadline: %w", err)
+	}
+	writer.Header().Set("Content-Type", r.object.ContentType)
+	writer.Header().Set("X-Content-Type-Options", "nosniff")
+	writer.Header().Set("Cache-Control", "private")
+	http.ServeContent(writer, r.request, "", r.object.ModifiedAt, r.object)
+	return nil
+}

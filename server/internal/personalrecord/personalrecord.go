@@ -1,0 +1,33 @@
+// Package personalrecord keeps the best set of each exercise in each finished workout, and derives
+// the member's records from them.
+package personalrecord
+
+import (
+	"context"
+	"fmt"
+
+	"tercet/internal/api"
+	"tercet/internal/convert"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/record"
+)
+
+// ListRecords returns owner's record of each exercise, newest first.
+func ListRecords(ctx context.Context, store *record.Store, owner member.Member) ([]api.PersonalRecord, error) {
+	rows, err := store.ListPersonalRecords(ctx, owner.ID)
+	if err != nil {
+		return nil, fmt.Errorf("list personal records: %w", err)
+	}
+	return convert.Slice(rows, toRecord), nil
+}
+
+func toRecord(row db.ListPersonalRecordsRow) api.PersonalRecord {
+	personalRecord := api.PersonalRecord{
+		ExerciseID: row.ExerciseID, WorkoutID: row.WorkoutID, Date: row.LocalDate, WeightKg: row.WeightKg, Reps: row.Reps,
+	}
+	if api.LoadType(row.LoadType) == api.LoadTypeExternal {
+		personalRecord.E1RmKg = new(computeE1RMKg(*row.WeightKg, row.Reps))
+	}
+	return personalRecord
+}

@@ -1,0 +1,68 @@
+-- name: GetWorkout :one
+SELECT * FROM workouts WHERE id = $1;
+
+-- name: UpsertWorkout :one
+INSERT INTO workouts AS stored (
+    id, user_id, local_date, started_at, ended_at, time_zone, source, status, muscles, modes, title,
+    exercise_notes, removed_set_ids, revision
+)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+ON CONFLICT (id) DO UPDATE SET
+    started_at = excluded.started_at,
+    ended_at = excluded.ended_at,
+    status = excluded.status,
+    muscles = excluded.muscles,
+    modes = excluded.modes,
+    title = excluded.title,
+    exercise_notes = excluded.exercise_notes,
+    removed_set_ids = excluded.removed_set_ids,
+    revision = excluded.revision
+WHERE stored.user_id = excluded.user_id
+RETURNING *;
+
+-- name: DeleteWorkout :execrows
+DELETE FROM workouts WHERE id = $1 AND user_id = $2;
+
+-- name: ListFinishedWorkouts :many
+SELECT id, local_date, started_at, ended_at, source, muscles, modes, title FROM workouts
+WHERE user_id = @user_id AND status = 'done'
+    AND (started_at, id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY started_at DESC, id DESC
+LIMIT @row_limit::integer;
+
+-- name: ListChangedWorkouts :many
+SELECT * FROM workouts
+WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: ListWorkoutSets :many
+SELECT * FROM workout_sets WHERE workout_id = $1 ORDER BY set_order, id;
+
+-- name: ListSetsOfWorkouts :many
+SELECT * FROM workout_sets WHERE workout_id = ANY(@workout_ids::uuid[]) ORDER BY set_order, id;
+
+-- name: UpsertWorkoutSets :execrows
+-- A set whose id belongs to another workout is left as it is, and is missing from the row count.
+INSERT INTO workout_sets AS stored (
+    workout_id, id, exercise_id, set_order, weight_kg, reps, duration_sec, done, is_warmup, mode,
+    target_reps, rest_sec
+)
+SELECT
+    $1::uuid, unnest($2::uuid[]), unnest($3::text[]), unnest($4::integer[]),
+    unnest($5::double precision[]), unnest($6::integer[]), unnest($7::integer[]),
+    unnest($8::boolean[]), unnest($9::boolean[]), unnest($10::text[]), unnest($11::integer[]),
+    unnest($12::integer[])
+ON CONFLICT (id) DO UPDATE SET
+    exercise_id = excluded.exercise_id,
+    set_order = excluded.set_order,
+    weight_kg = excluded.weight_kg,
+    reps = excluded.reps,
+    duration_sec = excluded.duration_sec,
+    done = excluded.done,
+    is_warmup = excluded.is_warmup,
+    mode = excluded.mode,
+    target_reps = excluded.target_reps,
+    rest_sec = excluded.rest_sec
+WHERE stored.workout_id = excluded.workout_id;
+
+-- name: DeleteWorkoutSets :exec
+DELETE FROM workout_sets WHERE workout_id = $1 AND id = ANY($2::uuid[]);

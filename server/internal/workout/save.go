@@ -1,0 +1,176 @@
+package workout
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"tercet/internal/api"
+	"tercet/internal/catalog"
+	"tercet/internal/convert"
+	"tercet/internal/member"
+	"tercet/internal/personalrecord"
+	"tercet/internal/pillarday"
+	"tercet/internal/postgres"
+	"tercet/internal/postgres/db"
+	"tercet/internal/problem"
+	"tercet/internal/record"
+)
+
+// draft is a workout with all of its sets while a write changes it.
+type draft struct {
+	db.Workout
+	sets  []db.WorkoutSet
+	isNew bool
+}
+
+// Save creates or edits a workout, and merges the sets that input lists into the stored ones.
+func Save(
+	ctx context.Context, store *record.Store, content *catalog.Catalog, owner member.Member, idempotencyKey *string,
+	input api.WorkoutInput,
+) (api.Workout, error) {
+	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.Workout, error) {
+		workout, err := loadDraft(ctx, tx, input.ID)
+		if err != nil || tx.IsReplay {
+			return toWorkout(workout.Workout, workout.sets), err
+		}
+		if err := workout.applyInput(tx, input); err != nil {
+			return api.Workout{}, err
+		}
+		return writeDraft(ctx, tx, content, workout, convert.ValueOrZero(input.Sets))
+	})
+}
+
+// SaveSets merges sets into an existing workout.
+func SaveSets(
+	ctx context.Context, store *record.Store, content *catalog.Catalog, owner member.Member, idempotencyKey *string,
+	workoutID uuid.UUID, sets []api.WorkoutSet,
+) (api.Workout, error) {
+	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.Workout, error) {
+		workout, err := loadDraft(ctx, tx, workoutID)
+		if err != nil || tx.IsReplay {
+			return toWorkout(workout.Workout, workout.sets), err
+		}
+		if workout.isNew {
+			return api.Workout{}, problem.ErrNotFound
+		}
+		return writeDraft(ctx, tx, content, workout, sets)
+	})
+}
+
+// loadDraft reads the workout, its sets and its tombstone in one round trip.
+func loadDraft(ctx context.Context, tx *record.Tx, workoutID uuid.UUID) (draft, error) {
+	var (
+		batch     pgx.Batch
+		rows      []db.Workout
+		sets      []db.WorkoutSet
+		isDeleted bool
+	)
+	postgres.QueueRows(&batch, &rows, db.GetWorkout, workoutID)
+	postgres.QueueRows(&batch, &sets, db.ListWorkoutSets, workoutID)
+	batch.Queue(db.IsRecordDeleted, tx.Member.ID, workoutID, string(api.CollectionWorkouts)).
+		QueryRow(func(row pgx.Row) error { return row.Scan(&isDeleted) })
+	switch err := tx.SendBatch(ctx, &batch); {
+	case err != nil:
+		return draft{}, fmt.Errorf("get workout %s: %w", workoutID, err)
+	case isDeleted:
+		return draft{}, record.ErrDeleted
+	case len(rows) == 0 && !tx.IsReplay:
+		return draft{isNew: true, Workout: db.Workout{
+			ID:            workoutID,
+			UserID:        tx.Member.ID,
+			Source:        string(api.WorkoutSourceApp),
+			ExerciseNotes: api.ExerciseNotes{},
+			RemovedSetIds: []uuid.UUID{},
+		}}, nil
+	case len(rows) == 0 || rows[0].UserID != tx.Member.ID:
+		return draft{}, problem.ErrNotFound
+	default:
+		return draft{Workout: rows[0], sets: sets}, nil
+	}
+}
+
+func (d *draft) isFinished() bool {
+	return d.Status == string(api.WorkoutStatusDone)
+}
+
+func (d *draft) applyInput(tx *record.Tx, input api.WorkoutInput) error {
+	day, err := tx.ResolveLocalDay(input.StartedAt, input.TimeZone)
+	if err != nil {
+		return err
+	}
+	if err := checkEndedAt(tx, input); err != nil {
+		return err
+	}
+	if d.isNew {
+		d.LocalDate, d.TimeZone = day.Date, day.TimeZone
+	}
+	// A finished workout takes new times only from a request that also knows its end.
+	if !d.isFinished() || (input.Status == api.WorkoutStatusDone && input.EndedAt != nil) {
+		d.Status, d.StartedAt, d.EndedAt = string(input.Status), input.StartedAt, input.EndedAt
+	}
+	d.Muscles, d.Modes, d.Title = convert.Strings[string](input.Muscles), convert.Strings[string](input.Modes), input.Title
+	if input.ExerciseNotes != nil {
+		d.ExerciseNotes = *input.ExerciseNotes
+	}
+	return d.addRemovedSetIDs(convert.ValueOrZero(input.RemovedSetIds))
+}
+
+func checkEndedAt(tx *record.Tx, input api.WorkoutInput) error {
+	switch {
+	case input.EndedAt == nil:
+		return nil
+	case input.EndedAt.Before(input.StartedAt):
+		return problem.NewInvalidField("endedAt", "must not be before startedAt, got %s", input.EndedAt.Format(time.RFC3339))
+	case tx.Member.Zones.DateAt(*input.EndedAt) > tx.Member.Zones.DateAt(tx.Now)+1:
+		return problem.NewInvalidField("endedAt", "must not be after the member's tomorrow, got %s", input.EndedAt.Format(time.RFC3339))
+	default:
+		return nil
+	}
+}
+
+// writeDraft merges inputSets into workout, and stores it with its best sets in one round trip.
+func writeDraft(
+	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, inputSets []api.WorkoutSet,
+) (api.Workout, error) {
+	if err := validateSets(content, inputSets); err != nil {
+		return api.Workout{}, err
+	}
+	changedSets, err := workout.mergeSets(inputSets)
+	if err != nil {
+		return api.Workout{}, err
+	}
+	var (
+		batch pgx.Batch
+		rows  []db.Workout
+	)
+	postgres.QueueRows(&batch, &rows, db.UpsertWorkout,
+		workout.ID, workout.UserID, workout.LocalDate, workout.StartedAt, workout.EndedAt, workout.TimeZone, workout.Source,
+		workout.Status, workout.Muscles, workout.Modes, workout.Title, workout.ExerciseNotes, workout.RemovedSetIds, tx.Revision)
+	if len(workout.RemovedSetIds) > 0 {
+		batch.Queue(db.DeleteWorkoutSets, workout.ID, workout.RemovedSetIds)
+	}
+	queueSetUpsert(&batch, workout.ID, changedSets)
+	if workout.isFinished() {
+		if err := personalrecord.QueueWorkoutUpdate(ctx, tx, &batch, content, workout.ID, workout.sets); err != nil {
+			return api.Workout{}, err
+		}
+	}
+	if err := tx.SendBatch(ctx, &batch); err != nil {
+		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
+	}
+	if len(rows) == 0 {
+		// Another member created a workout with this id after loadDraft.
+		return api.Workout{}, problem.ErrNotFound
+	}
+	if workout.isFinished() && slices.ContainsFunc(workout.sets, personalrecord.IsDoneWorkingSet) {
+		if err := pillarday.MarkDone(ctx, tx, api.PillarPhysical, workout.LocalDate); err != nil {
+			return api.Workout{}, err
+		}
+	}
+	return toWorkout(rows[0], workout.sets), nil
+}

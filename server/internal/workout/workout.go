@@ -1,0 +1,105 @@
+// Package workout stores workouts and their sets.
+package workout
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+	"tercet/internal/convert"
+	"tercet/internal/keyset"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/problem"
+	"tercet/internal/record"
+)
+
+// Get returns one of owner's workouts with its sets.
+func Get(ctx context.Context, store *record.Store, owner member.Member, workoutID uuid.UUID) (api.Workout, error) {
+	var workout api.Workout
+	err := store.ReadSnapshot(ctx, func(queries *db.Queries) error {
+		row, err := queries.GetWorkout(ctx, workoutID)
+		if err != nil {
+			return fmt.Errorf("get workout %s: %w", workoutID, err)
+		}
+		if row.UserID != owner.ID {
+			return problem.ErrNotFound
+		}
+		sets, err := queries.ListWorkoutSets(ctx, workoutID)
+		workout = toWorkout(row, sets)
+		return err
+	})
+	return workout, err
+}
+
+// ListFinished returns one page of owner's history, newest first.
+func ListFinished(ctx context.Context, store *record.Store, owner member.Member, page keyset.Page) (api.WorkoutPage, error) {
+	rows, err := store.ListFinishedWorkouts(ctx, db.ListFinishedWorkoutsParams{
+		UserID: owner.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
+	})
+	if err != nil {
+		return api.WorkoutPage{}, fmt.Errorf("list workouts: %w", err)
+	}
+	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.ListFinishedWorkoutsRow) keyset.Position {
+		return keyset.Position{Time: row.StartedAt, ID: row.ID}
+	})
+	return api.WorkoutPage{Items: convert.Slice(rows, toSummary), NextCursor: nextCursor}, err
+}
+
+// Delete removes a workout with its sets and the records that it held. Its day stays done.
+func Delete(ctx context.Context, store *record.Store, owner member.Member, workoutID uuid.UUID) error {
+	return record.Delete(ctx, store, owner, api.CollectionWorkouts, workoutID, func(tx *record.Tx) (int64, error) {
+		return tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
+	})
+}
+
+// ListChanged returns the workouts of one sync page, each with all of its sets.
+func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.Workout, error) {
+	rows, err := queries.ListChangedWorkouts(ctx, db.ListChangedWorkoutsParams(revisions))
+	if err != nil {
+		return nil, err
+	}
+	sets, err := queries.ListSetsOfWorkouts(ctx, convert.Slice(rows, func(row db.Workout) uuid.UUID { return row.ID }))
+	if err != nil {
+		return nil, err
+	}
+	setsByWorkoutID := map[uuid.UUID][]db.WorkoutSet{}
+	for _, set := range sets {
+		setsByWorkoutID[set.WorkoutID] = append(setsByWorkoutID[set.WorkoutID], set)
+	}
+	return convert.Slice(rows, func(row db.Workout) api.Workout { return toWorkout(row, setsByWorkoutID[row.ID]) }), nil
+}
+
+func toWorkout(row db.Workout, sets []db.WorkoutSet) api.Workout {
+	return api.Workout{
+		ID:            row.ID,
+		LocalDate:     row.LocalDate,
+		StartedAt:     row.StartedAt,
+		EndedAt:       row.EndedAt,
+		TimeZone:      row.TimeZone,
+		Source:        api.WorkoutSource(row.Source),
+		Status:        api.WorkoutStatus(row.Status),
+		Muscles:       convert.Strings[api.MuscleGroup](row.Muscles),
+		Modes:         convert.Strings[api.Mode](row.Modes),
+		Title:         row.Title,
+		ExerciseNotes: row.ExerciseNotes,
+		Sets:          convert.Slice(sets, toSet),
+		RemovedSetIds: row.RemovedSetIds,
+		Revision:      row.Revision,
+	}
+}
+
+func toSummary(row db.ListFinishedWorkoutsRow) api.WorkoutSummary {
+	return api.WorkoutSummary{
+		ID:        row.ID,
+		LocalDate: row.LocalDate,
+		StartedAt: row.StartedAt,
+		EndedAt:   row.EndedAt,
+		Source:    api.WorkoutSource(row.Source),
+		Muscles:   convert.Strings[api.MuscleGroup](row.Muscles),
+		Modes:     convert.Strings[api.Mode](row.Modes),
+		Title:     row.Title,
+	}
+}

@@ -1,0 +1,1 @@
+DROP TABLE challenge_completions, custom_exercises, routines, best_sets, workout_sets, workouts;
