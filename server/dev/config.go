@@ -1,0 +1,34 @@
+package main
+
+import (
+	"cmp"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+
+	"tercet/dev/fake"
+	"tercet/internal/adapter/s3"
+	"tercet/internal/app"
+	"tercet/internal/media"
+)
+
+const (
+	defaultDatabaseURL = "postgres:///tercet_dev"
+	// defaultTokenSecret is fixed, so sessions survive a restart.
+	defaultTokenSecret = "tercet-development-token-secret-0"
+	objectDirectory    = "dev/data"
+)
+
+func readConfig() (app.Config, error) {
+	environment := env.ToMap(os.Environ())
+	environment["DATABASE_URL"] = cmp.Or(environment["DATABASE_URL"], defaultDatabaseURL)
+	environment["TOKEN_SECRETS"] = cmp.Or(environment["TOKEN_SECRETS"], defaultTokenSecret)
+	return env.ParseAsWithOptions[app.Config](env.Options{Environment: environment})
+}
+
+func openObjectStore() (media.ObjectStore, error) {
+	if os.Getenv("S3_ENDPOINT") == "" {
+		return fake.ObjectStore{Directory: objectDirectory}, nil
+	}
+	return s3.NewObjectStoreFromEnvironment()
+}

@@ -1,0 +1,85 @@
+// Command dev runs the API with stand-ins for mail, billing and the object store, on a seeded
+// database. Run it from the server directory.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"tercet/dev/fake"
+	"tercet/dev/seed"
+	"tercet/internal/app"
+	"tercet/internal/audiosession"
+)
+
+const (
+	accountsPath   = "../dev/accounts.json"
+	audioDirectory = "content/audio"
+)
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	config, err := readConfig()
+	if err != nil {
+		return err
+	}
+	objects, err := openObjectStore()
+	if err != nil {
+		return err
+	}
+	database, err := prepareDatabase(ctx, config.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer database.Close()
+
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
+	mailer := &fake.Mailer{Output: os.Stdout}
+	application, err := app.New(config, app.Dependencies{
+		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects, ReceiptVerifier: fake.ReceiptVerifier{},
+	})
+	if err != nil {
+		return err
+	}
+	if _, err := audiosession.LoadTracks(ctx, objects, application.Catalog.AudioSessions, os.DirFS(audioDirectory)); err != nil {
+		return fmt.Errorf("load %s: %w", audioDirectory, err)
+	}
+	if err := seedAccounts(ctx, application); err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", config.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	return app.Serve(ctx, listener, newHandler(application, mailer), logger)
+}
+
+func seedAccounts(ctx context.Context, application *app.App) error {
+	accounts, err := seed.ReadAccounts(accountsPath)
+	if err != nil {
+		return err
+	}
+	if err := seed.CreateAccounts(ctx, application, accounts); err != nil {
+		return err
+	}
+	fmt.Println("Dev logins:")
+	for _, account := range accounts {
+		fmt.Printf("  %-18s %-20s %s\n", account.Key, account.Email, account.Password)
+	}
+	return nil
+}

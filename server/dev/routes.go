@@ -1,0 +1,106 @@
+package main
+
+import (
+	"cmp"
+	"crypto/rand"
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/rs/cors"
+
+	"tercet/dev/fake"
+	"tercet/dev/seed"
+	"tercet/internal/account"
+	"tercet/internal/api"
+	"tercet/internal/app"
+	"tercet/internal/auth"
+	"tercet/internal/record"
+)
+
+type memberRequest struct {
+	account.Access
+	// AgeDays is the number of days since the member signed up.
+	AgeDays int           `json:"ageDays"`
+	Profile api.UserPatch `json:"profile"`
+}
+
+type memberResponse struct {
+	api.AuthSession
+	Password string `json:"password"`
+}
+
+type mailResponse struct {
+	Subject string `json:"subject"`
+	Body    string `json:"body"`
+}
+
+// routes are the endpoints through which the app's tests create members and read mail.
+type routes struct {
+	application *app.App
+	mailer      *fake.Mailer
+}
+
+// newHandler adds the dev routes to the API, and admits the browser preview on this machine.
+func newHandler(application *app.App, mailer *fake.Mailer) http.Handler {
+	devRoutes := routes{application: application, mailer: mailer}
+	mux := http.NewServeMux()
+	mux.Handle("/", application.Handler)
+	mux.HandleFunc("GET /dev/mail", devRoutes.getLastMail)
+	mux.HandleFunc("POST /dev/members", devRoutes.createMember)
+	return cors.New(cors.Options{
+		AllowedOrigins: []string{"http://localhost:*", "http://127.0.0.1:*", "http://[::1]:*"},
+		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+		AllowedHeaders: []string{"*"},
+		ExposedHeaders: []string{"ETag", "Accept-Ranges", "Content-Range", "Retry-After"},
+		MaxAge:         int(time.Hour.Seconds()),
+	}).Handler(mux)
+}
+
+func (r routes) getLastMail(writer http.ResponseWriter, request *http.Request) {
+	recipient, err := auth.NormalizeEmail(request.URL.Query().Get("to"))
+	if err != nil {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
+		return
+	}
+	mail, isFound := r.mailer.GetLastMail(recipient)
+	if !isFound {
+		http.Error(writer, "no mail was sent to "+recipient, http.StatusNotFound)
+		return
+	}
+	writeJSON(writer, mailResponse{Subject: mail.Subject, Body: mail.Body})
+}
+
+func (r routes) createMember(writer http.ResponseWriter, request *http.Request) {
+	var options memberRequest
+	decoder := json.NewDecoder(request.Body)
+	decoder.DisallowUnknownFields()
+	if err := decoder.Decode(&options); err != nil && !errors.Is(err, io.EOF) {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
+		return
+	}
+	options.Profile.TimeZone = cmp.Or(options.Profile.TimeZone, new("UTC"))
+	credentials := api.Credentials{Email: uuid.NewString() + "@tercet.test", Password: rand.Text()}
+	definition := seed.Account{Credentials: credentials, Access: options.Access, Profile: &options.Profile}
+	createdAt := r.application.Store.Now().UTC().AddDate(0, 0, -options.AgeDays)
+	backdatedStore := &record.Store{Database: r.application.Store.Database, Now: func() time.Time { return createdAt }}
+	if _, err := seed.CreateMember(request.Context(), backdatedStore, definition, r.application.Auth.BcryptCost); err != nil {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
+		return
+	}
+	session, err := r.application.Auth.SignIn(request.Context(), credentials, request.RemoteAddr)
+	if err != nil {
+		http.Error(writer, err.Error(), http.StatusInternalServerError)
+		return
+	}
+	writeJSON(writer, memberResponse{AuthSession: session, Password: credentials.Password})
+}
+
+func writeJSON[Body any](writer http.ResponseWriter, body Body) {
+	writer.Header().Set("Content-Type", "application/json")
+	// Encoding fails only when the client has disconnected.
+	_ = json.NewEncoder(writer).Encode(body)
+}

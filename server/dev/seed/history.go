@@ -1,0 +1,115 @@
+package seed
+
+import (
+	"context"
+	"math/rand/v2"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+	"tercet/internal/app"
+	"tercet/internal/calendar"
+	"tercet/internal/catalog"
+	"tercet/internal/member"
+	"tercet/internal/record"
+	"tercet/internal/spiritpractice"
+)
+
+const historyDayCount = 91
+
+// history replays one member's past through the feature functions, on a clock of its own.
+type history struct {
+	store        *record.Store
+	catalog      *catalog.Catalog
+	texts        sampleTexts
+	random       *rand.Rand
+	accountIndex int
+	owner        member.Member
+	experience   api.Experience
+
+	now          time.Time
+	dayIndex     int
+	workoutCount int
+	journalCount int
+}
+
+func newHistory(application *app.App, texts sampleTexts, accountIndex int) *history {
+	h := &history{
+		catalog:      application.Catalog,
+		texts:        texts,
+		random:       rand.New(rand.NewPCG(uint64(accountIndex), 0)),
+		accountIndex: accountIndex,
+		now:          application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
+	}
+	h.store = &record.Store{Database: application.Store.Database, Now: func() time.Time { return h.now }}
+	return h
+}
+
+// saveHistory fills the days from user's sign-up to yesterday.
+func (h *history) saveHistory(ctx context.Context, user api.User) error {
+	zone, err := calendar.LoadZone(user.TimeZone)
+	if err != nil {
+		return err
+	}
+	h.owner = member.Member{ID: user.ID, Tier: user.Tier, Zones: calendar.ZoneSchedule{Zone: zone}, CreatedAt: user.CreatedAt}
+	h.experience = user.Experience
+	for h.dayIndex = range historyDayCount {
+		h.now = user.CreatedAt.In(zone).AddDate(0, 0, h.dayIndex)
+		if err := h.saveDay(ctx); err != nil {
+			return err
+		}
+	}
+	return h.saveRoutines(ctx)
+}
+
+func (h *history) saveDay(ctx context.Context) error {
+	activities := []struct {
+		isDue bool
+		hour  int
+		save  func(context.Context) error
+	}{
+		{h.isPracticeDay(0.6, 1), 7, h.saveSpiritPractice},
+		{h.isPracticeDay(0.7, 0), 8, h.saveDailyCheckIn},
+		{h.isPracticeDay(0.85, 9), 17, h.saveTraining},
+		{h.now.Weekday() == time.Sunday, 19, h.saveWeeklyCheckIn},
+		{true, 20, h.savePosts},
+		{h.isPracticeDay(0.75, 4), 21, h.saveJournalEntry},
+	}
+	year, month, day := h.now.Date()
+	for _, activity := range activities {
+		if !activity.isDue {
+			continue
+		}
+		h.now = time.Date(year, month, day, activity.hour, h.random.IntN(45), 0, 0, h.now.Location())
+		if err := activity.save(ctx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// isPracticeDay is true with the given probability, and always on the final days, so that every
+// member has a current streak of at least minStreakLength.
+func (h *history) isPracticeDay(probability float64, minStreakLength int) bool {
+	return h.random.Float64() < probability || historyDayCount-h.dayIndex <= minStreakLength+h.accountIndex
+}
+
+func (h *history) saveSpiritPractice(ctx context.Context) error {
+	input := api.SpiritPracticeInput{ID: uuid.New(), StartedAt: h.now, DurationSec: pickItem(h.random, []int{300, 600, 900})}
+	sessions := slices.DeleteFunc(slices.Clone(h.catalog.AudioSessions), func(session api.AudioSession) bool {
+		return !session.IsFree && h.owner.Tier == api.TierFree
+	})
+	// The index after the last session stands for the unguided timer.
+	if index := h.random.IntN(len(sessions) + 1); index < len(sessions) {
+		input.AudioSessionID, input.DurationSec = &sessions[index].ID, sessions[index].DurationSec
+	}
+	input.PlayedSec = input.DurationSec
+	_, err := spiritpractice.Save(ctx, h.store, h.catalog, h.owner, nil, input)
+	return err
+}
+
+func pickItem[Item any](random *rand.Rand, items []Item) Item {
+	return items[random.IntN(len(items))]
+}
