@@ -2,9 +2,14 @@ package app
 
 import "log/slog"
 
+// DatabaseConfig is the only setting of the commands that just use the database.
+type DatabaseConfig struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
 // Config holds the settings that both entries read from the environment.
 type Config struct {
-	DatabaseURL string     `env:"DATABASE_URL,notEmpty"`
+	DatabaseConfig
 	HTTPAddress string     `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
 	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// TokenSecrets sign tokens and URLs. The first signs; all of them verify.

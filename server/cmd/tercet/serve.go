@@ -1,0 +1,54 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"net"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/urfave/cli/v3"
+
+	"tercet/internal/adapter/s3"
+	"tercet/internal/adapter/smtp"
+	"tercet/internal/app"
+	"tercet/internal/postgres"
+)
+
+type serveConfig struct {
+	App  app.Config
+	SMTP smtp.Config
+}
+
+func serveAPI(ctx context.Context, _ *cli.Command) error {
+	config, err := env.ParseAs[serveConfig]()
+	if err != nil {
+		return err
+	}
+	mailer, err := smtp.NewMailer(config.SMTP)
+	if err != nil {
+		return err
+	}
+	objects, err := s3.NewObjectStoreFromEnvironment()
+	if err != nil {
+		return err
+	}
+	database, err := postgres.Open(ctx, config.App.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer database.Close()
+
+	logger := newLogger(config.App.LogLevel)
+	application, err := app.New(config.App, app.Dependencies{
+		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects,
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", config.App.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	return app.Serve(ctx, listener, application.Handler, logger)
+}
