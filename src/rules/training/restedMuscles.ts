@@ -1,0 +1,36 @@
+import type { Exercise, MuscleGroup, Workout } from '@/store/api/generated';
+
+import { listPrimaryGroups, MUSCLE_GROUPS, targetsGroup } from './muscles';
+import { isWorkingSet } from './records';
+
+type LoggedWorkout = Pick<Workout, 'localDate' | 'status' | 'sets'>;
+
+export type RestedMuscle = {
+  group: MuscleGroup;
+  /** Absent when no workout trained the group. */
+  lastTrainedDate?: string;
+};
+
+/** Only lifting counts. Squats and hinges train the glutes as well as their primary group. */
+function listTrainedGroups({ sets }: LoggedWorkout, exercises: readonly Exercise[]): MuscleGroup[] {
+  const exerciseIds = new Set(sets.filter(isWorkingSet).map(({ exerciseId }) => exerciseId));
+  const lifts = exercises.filter(({ id, mode }) => mode === 'strength' && exerciseIds.has(id));
+  const groups = listPrimaryGroups(lifts);
+  return lifts.some((lift) => targetsGroup(lift, 'glutes')) ? [...groups, 'glutes'] : groups;
+}
+
+/** Lists every muscle group, longest rested first. Ties keep chip order. */
+export function rankRestedMuscles(
+  workouts: readonly LoggedWorkout[],
+  exercises: readonly Exercise[],
+): RestedMuscle[] {
+  const lastDates = new Map<MuscleGroup, string>();
+  for (const workout of workouts.filter(({ status }) => status === 'done')) {
+    for (const group of listTrainedGroups(workout, exercises)) {
+      if (workout.localDate > (lastDates.get(group) ?? '')) lastDates.set(group, workout.localDate);
+    }
+  }
+  return MUSCLE_GROUPS.map((group) => ({ group, lastTrainedDate: lastDates.get(group) })).sort(
+    (left, right) => (left.lastTrainedDate ?? '').localeCompare(right.lastTrainedDate ?? ''),
+  );
+}

@@ -1,0 +1,60 @@
+import type { Exercise } from '@/store/api/generated';
+
+import { GROUP_BY_MUSCLE } from './muscles';
+
+const ABBREVIATIONS = new Map([
+  ['bb', ['barbell']],
+  ['db', ['dumbbell']],
+  ['kb', ['kettlebell']],
+  ['ohp', ['overhead', 'press']],
+  ['rdl', ['romanian', 'deadlift']],
+]);
+
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .replace(/[\p{M}'’]/gu, '')
+    .toLowerCase()
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(Boolean);
+}
+
+/** Expands abbreviations and drops a plural `s`. */
+function parseQuery(query: string): string[] {
+  return splitWords(query).flatMap((word) => {
+    const singular = word.replace(/(.[^s])s$/, '$1');
+    return ABBREVIATIONS.get(singular) ?? singular;
+  });
+}
+
+/** A term matches from the start of a word and may span words: `pullup` matches `pull up`. */
+function matchesAllTerms(words: string[], terms: string[]): boolean {
+  const suffixes = words.map((_, index) => words.slice(index).join(''));
+  return terms.every((term) => suffixes.some((suffix) => suffix.startsWith(term)));
+}
+
+function listAttributeWords({ muscles, equipment }: Exercise): string[] {
+  const attributes = [
+    ...muscles,
+    ...muscles.map((muscle) => GROUP_BY_MUSCLE[muscle]),
+    ...equipment,
+  ];
+  return splitWords(attributes.join(' ').replace(/[A-Z]/g, ' $&'));
+}
+
+/** Scores 3 for the whole name, 2 for part of it, 1 with muscles or equipment, 0 for no match. */
+function scoreMatch(exercise: Exercise, terms: string[]): number {
+  const nameWords = splitWords(exercise.name);
+  if (matchesAllTerms(nameWords, terms)) return nameWords.length === terms.length ? 3 : 2;
+  return matchesAllTerms([...nameWords, ...listAttributeWords(exercise)], terms) ? 1 : 0;
+}
+
+/** Searches regardless of case, accents and word order. An empty `query` matches everything. */
+export function searchExercises(exercises: readonly Exercise[], query: string): Exercise[] {
+  const terms = parseQuery(query);
+  return exercises
+    .map((exercise) => ({ exercise, score: scoreMatch(exercise, terms) }))
+    .filter(({ score }) => score > 0)
+    .sort((left, right) => right.score - left.score)
+    .map(({ exercise }) => exercise);
+}
