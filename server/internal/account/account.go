@@ -39,7 +39,10 @@ func UpdateUser(
 	}
 	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.User, error) {
 		if tx.IsReplay {
-			return GetUser(ctx, tx.Queries, owner.ID, tx.Now)
+			user, err := GetUser(ctx, tx.Queries, owner.ID, tx.Now)
+			// The row holds the increment that locked it, which a replay rolls back.
+			user.Revision--
+			return user, err
 		}
 		if patch.TimeZone != nil {
 			if err := updateTimeZone(ctx, tx, *patch.TimeZone, patch.TimeZoneObservedAt); err != nil {

@@ -11,6 +11,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
 
 	"tercet/internal/api"
 	"tercet/internal/problem"
@@ -19,6 +20,9 @@ import (
 const jsonMediaType = "application/json"
 
 var errMalformedBody = problem.New(api.ProblemCodeInvalidRequest, "the request body must be well-formed %s in UTF-8", jsonMediaType)
+
+// uuidFormatOption makes a malformed UUID a field error. The validator skips that format by default.
+var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 
 // validateBody checks the JSON body against schema, and replaces it with the checked properties.
 // Decoding the original bytes into a struct would admit unchecked values, because encoding/json
@@ -37,7 +41,7 @@ func validateBody(request *http.Request, schema *openapi3.Schema) error {
 	if mediaType != jsonMediaType || !utf8.Valid(encoded) || json.Unmarshal(encoded, &value) != nil {
 		return errMalformedBody
 	}
-	if err := schema.VisitJSON(value, openapi3.VisitAsRequest()); err != nil {
+	if err := schema.VisitJSON(value, openapi3.VisitAsRequest(), uuidFormatOption); err != nil {
 		return describeValidationError(err)
 	}
 	removeUndeclaredProperties(value, schema)

@@ -55,7 +55,7 @@ func (s *Server) writeError(writer http.ResponseWriter, request *http.Request, e
 }
 
 // writeDecodingError answers a request that passed validation but does not fit the Go types,
-// such as a malformed UUID.
+// such as the date 2026-02-30.
 func (s *Server) writeDecodingError(writer http.ResponseWriter, request *http.Request, err error) {
 	s.writeError(writer, request, problem.New(api.ProblemCodeInvalidRequest, "%v", err))
 }
