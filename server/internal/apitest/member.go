@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"fmt"
 	"net/http"
 	"regexp"
 	"sync"
@@ -59,6 +60,30 @@ func (m *Member) GetToday() api.Today {
 func (m *Member) UpdateProfile(patch api.UserPatch) api.User {
 	m.server.t.Helper()
 	return Decode[api.User](m.Send(http.MethodPatch, "/me", patch))
+}
+
+// SaveWorkout posts input and returns the stored workout.
+func (m *Member) SaveWorkout(input api.WorkoutInput) api.Workout {
+	m.server.t.Helper()
+	return Decode[api.Workout](m.Send(http.MethodPost, "/workouts", input))
+}
+
+// PurchaseTier redeems the fake receipt for tier and returns the user.
+func (m *Member) PurchaseTier(tier api.Tier) api.User {
+	m.server.t.Helper()
+	return Decode[api.User](m.Send(http.MethodPost, "/purchases", api.Purchase{Receipt: "fake:" + string(tier)}))
+}
+
+// ListChanges returns the sync page that follows cursor.
+func (m *Member) ListChanges(cursor int64) api.ChangePage {
+	m.server.t.Helper()
+	return Decode[api.ChangePage](m.Send(http.MethodGet, fmt.Sprintf("/sync?cursor=%d", cursor), nil))
+}
+
+// GetUser returns the member's current profile.
+func (m *Member) GetUser() api.User {
+	m.server.t.Helper()
+	return Decode[api.User](m.Send(http.MethodGet, "/me", nil))
 }
 
 func (m *Member) getAccessToken() string {

@@ -1,0 +1,72 @@
+package main
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercet/internal/api"
+	"tercet/internal/apitest"
+	"tercet/internal/postgres"
+)
+
+func runCommand(t *testing.T, arguments ...string) error {
+	t.Helper()
+	command := newCommand()
+	command.Writer = t.Output()
+	return command.Run(t.Context(), append([]string{"tercet"}, arguments...))
+}
+
+// createMember signs up on a test server whose database the commands then use.
+func createMember(t *testing.T) *apitest.Member {
+	t.Helper()
+	server := apitest.NewServer(t)
+	t.Setenv("DATABASE_URL", server.Database.Pool.Config().ConnString())
+	return server.CreateMember()
+}
+
+func TestServeRefusesToStartWithoutTokenSecrets(t *testing.T) {
+	t.Setenv("TOKEN_SECRETS", "")
+
+	require.ErrorContains(t, runCommand(t, "serve"), "TOKEN_SECRETS")
+}
+
+func TestMigrateCreatesTheSchema(t *testing.T) {
+	databaseURL := apitest.CreateDatabaseURL(t)
+	t.Setenv("DATABASE_URL", databaseURL)
+
+	require.NoError(t, runCommand(t, "migrate"))
+
+	database, err := postgres.Open(t.Context(), databaseURL)
+	require.NoError(t, err)
+	defer database.Close()
+	_, err = database.ListStreaks(t.Context(), uuid.New())
+	require.NoError(t, err)
+}
+
+func TestSetTierAppliesToAnOpenSession(t *testing.T) {
+	member := createMember(t)
+
+	require.NoError(t, runCommand(t, "user", "set-tier", strings.ToUpper(member.User.Email), "elite"))
+
+	assert.Equal(t, api.TierElite, member.GetUser().Tier)
+}
+
+func TestSetRoleAppliesToAnOpenSession(t *testing.T) {
+	member := createMember(t)
+
+	require.NoError(t, runCommand(t, "user", "set-role", member.User.Email, "coach"))
+
+	assert.Equal(t, api.RoleCoach, member.GetUser().Role)
+}
+
+func TestSetTierNamesTheInvalidArgument(t *testing.T) {
+	email := createMember(t).User.Email
+
+	require.EqualError(t, runCommand(t, "user", "set-tier", email, "gold"), `tier must be free, aligned or elite, got "gold"`)
+	require.EqualError(t, runCommand(t, "user", "set-tier", "nobody@example.com", "free"), "no account has the email nobody@example.com")
+	require.EqualError(t, runCommand(t, "user", "set-tier", email), "usage: tercet user set-tier EMAIL free|aligned|elite")
+}

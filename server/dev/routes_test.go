@@ -1,0 +1,68 @@
+package main
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tercet/internal/api"
+	"tercet/internal/apitest"
+)
+
+// newDevServer returns a test server whose requests pass through the dev handler.
+func newDevServer(t *testing.T) *apitest.Server {
+	t.Helper()
+	server := apitest.NewServer(t)
+	devServer := httptest.NewServer(newHandler(server.App, server.Mailer))
+	t.Cleanup(devServer.Close)
+	server.URL = devServer.URL
+	return server
+}
+
+func TestCreatedMemberHasTheRequestedOptions(t *testing.T) {
+	t.Parallel()
+	body := []byte(`{"tier":"elite","role":"coach","ageDays":3,"profile":{"timeZone":"Asia/Tokyo"}}`)
+
+	actual := apitest.Decode[memberResponse](newDevServer(t).Send(http.MethodPost, "/dev/members", body)).User
+
+	assert.Equal(t, api.TierElite, actual.Tier)
+	assert.Equal(t, api.RoleCoach, actual.Role)
+	assert.Equal(t, apitest.MustParseTime("2026-10-23T12:00:00Z"), actual.CreatedAt)
+	assert.Equal(t, "Asia/Tokyo", actual.TimeZone)
+}
+
+func TestCreatedMemberSignsInOnboarded(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	member := apitest.Decode[memberResponse](server.Send(http.MethodPost, "/dev/members", nil))
+
+	response := server.Send(http.MethodPost, "/auth/session", api.Credentials{Email: member.User.Email, Password: member.Password})
+
+	assert.True(t, apitest.Decode[api.AuthSession](response).User.IsOnboarded)
+}
+
+func TestMailRouteAnswersTheLastMail(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	server.RequestCode("maya@example.com", api.CodePurposePasswordReset)
+	code := server.RequestCode("maya@example.com", api.CodePurposeSignUp)
+
+	actual := apitest.Decode[mailResponse](server.Send(http.MethodGet, "/dev/mail?to=Maya@example.com", nil))
+
+	assert.Contains(t, actual.Body, "Your code is "+code)
+}
+
+func TestCORSAdmitsOnlyLoopbackOrigins(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+
+	for origin, expected := range map[string]string{"http://localhost:8081": "http://localhost:8081", "https://example.com": ""} {
+		response := server.Send(http.MethodOptions, "/me", nil,
+			apitest.Header{Name: "Origin", Value: origin},
+			apitest.Header{Name: "Access-Control-Request-Method", Value: http.MethodPatch},
+			apitest.Header{Name: "Access-Control-Request-Headers", Value: "authorization,idempotency-key,if-none-match,range"})
+		assert.Equal(t, expected, response.Header.Get("Access-Control-Allow-Origin"))
+	}
+}

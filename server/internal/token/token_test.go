@@ -1,0 +1,38 @@
+package token_test
+
+import (
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tercet/internal/convert"
+	"tercet/internal/token"
+)
+
+func newSigner(t *testing.T, secretCharacters ...string) *token.Signer {
+	t.Helper()
+	secrets := convert.Slice(secretCharacters, func(character string) string { return strings.Repeat(character, 32) })
+	signer, err := token.NewSigner(secrets, time.Now)
+	require.NoError(t, err)
+	return signer
+}
+
+func TestTokenIsValidWhileItsSecretIsListed(t *testing.T) {
+	t.Parallel()
+	signed, err := newSigner(t, "a").Sign(token.Claims{Audience: "access", ExpiresAt: time.Now().Add(time.Hour)})
+	require.NoError(t, err)
+
+	_, err = newSigner(t, "b", "a").Verify(signed, "access")
+	require.NoError(t, err)
+	_, err = newSigner(t, "b").Verify(signed, "access")
+	require.Error(t, err)
+}
+
+func TestShortSecretIsRefused(t *testing.T) {
+	t.Parallel()
+	_, err := token.NewSigner([]string{"short"}, time.Now)
+
+	require.EqualError(t, err, "TOKEN_SECRETS[0] must have at least 32 bytes, got 5")
+}
