@@ -12,6 +12,7 @@ import {
   type Plan,
   type PlanContext,
 } from './generator/plan';
+import { varyPlan } from './generator/varyPlan';
 import { listPrimaryGroups, targetsGroup } from './muscles';
 import { estimateTotalMinutes, prescribeExercise, type TrainingProfile } from './prescription';
 import { buildWarmUpForGroups, MAX_WARM_UP_MINUTES } from './warmUp';
@@ -84,7 +85,9 @@ function buildWorkout(request: WorkoutRequest): GeneratedWorkout {
   const candidates = context.candidates.filter(
     ({ id }) => !warmUp.some(({ exerciseId }) => exerciseId === id),
   );
-  const plan = fillPlan(basePlan, { ...context, candidates }, targetMinutes - warmUpMinutes, seed);
+  const mainContext = { ...context, candidates };
+  const staplePlan = fillPlan(basePlan, mainContext, targetMinutes - warmUpMinutes);
+  const plan = varyPlan(staplePlan, basePlan, mainContext, seed);
   return {
     warmUp,
     main: sortPlan(plan).map(({ exercise, mode, setCount }) => ({

@@ -12,7 +12,7 @@ const REPS_BY_GOAL = {
 const GOAL_PRECEDENCE = ['muscle', 'strength', 'endurance'] as const;
 const MIN_BEGINNER_REPS = 8;
 /** Bodyweight is a fixed load, so experience raises the reps instead. */
-const EXTRA_BODYWEIGHT_REPS = { intermediate: 2, advanced: 4 };
+const MIN_BODYWEIGHT_REPS = { intermediate: 12, advanced: 15 };
 
 export const ENDURANCE_SET_COUNT = 4;
 const MIN_ENDURANCE_REPS = 15;
@@ -52,8 +52,8 @@ function getTargetReps(exercise: Exercise, mode: Mode, profile: TrainingProfile)
   const goal = GOAL_PRECEDENCE.find((candidate) => profile.goals.includes(candidate)) ?? 'muscle';
   const reps = REPS_BY_GOAL[goal][getLiftCategory(exercise)];
   if (profile.experience === 'beginner') return Math.max(reps, MIN_BEGINNER_REPS);
-  const needsExtraReps = exercise.loadType === 'bodyweight' && !exercise.isUnilateral;
-  return needsExtraReps ? reps + EXTRA_BODYWEIGHT_REPS[profile.experience] : reps;
+  const isFixedLoad = exercise.loadType === 'bodyweight' && !exercise.isUnilateral;
+  return isFixedLoad ? Math.max(reps, MIN_BODYWEIGHT_REPS[profile.experience]) : reps;
 }
 
 function getSetCount(exercise: Exercise, mode: Mode, experience: Experience): number {

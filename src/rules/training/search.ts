@@ -19,10 +19,10 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Expands abbreviations and drops a plural `s`. */
+/** Expands abbreviations and drops the plural `s` of `curls` or `ups`, but not of `abs`. */
 function parseQuery(query: string): string[] {
   return splitWords(query).flatMap((word) => {
-    const singular = word.replace(/(.[^s])s$/, '$1');
+    const singular = word.replace(/(..[^s]|up)s$/, '$1');
     return ABBREVIATIONS.get(singular) ?? singular;
   });
 }
@@ -45,7 +45,8 @@ function listAttributeWords({ muscles, equipment }: Exercise): string[] {
 /** Scores 3 for the whole name, 2 for part of it, 1 with muscles or equipment, 0 for no match. */
 function scoreMatch(exercise: Exercise, terms: string[]): number {
   const nameWords = splitWords(exercise.name);
-  if (matchesAllTerms(nameWords, terms)) return nameWords.length === terms.length ? 3 : 2;
+  const isWholeName = nameWords.join('').length === terms.join('').length;
+  if (matchesAllTerms(nameWords, terms)) return isWholeName ? 3 : 2;
   return matchesAllTerms([...nameWords, ...listAttributeWords(exercise)], terms) ? 1 : 0;
 }
 

@@ -5,6 +5,9 @@ import { ENDURANCE_SET_COUNT } from '../prescription';
 import { sumPlanMinutes, type Plan, type PlanContext, type PlanEntry } from './plan';
 import { selectNextExercise } from './selection';
 
+/** Multiples of an equal share of the time, tried in order until an exercise fits. */
+const SHARE_FACTORS = [1, 1.25, 1.5, Infinity];
+
 export function listOmittedGroups(plan: Plan, { groups }: PlanContext): MuscleGroup[] {
   return groups.filter((group) => !plan.some(({ exercise }) => targetsGroup(exercise, group)));
 }
@@ -26,23 +29,23 @@ function addBaseEntry(
   const remainingMinutes = budgetMinutes - sumPlanMinutes(plan);
   const setCount = mode === 'endurance' ? ENDURANCE_SET_COUNT : 1;
   const createEntry = (exercise: Exercise): PlanEntry => ({ exercise, mode, setCount });
-  const getMinutes = (exercise: Exercise) => sumPlanMinutes([createEntry(exercise)]);
 
-  const fitsRemainder = (exercise: Exercise) => getMinutes(exercise) <= remainingMinutes;
-  const fitsShare = (exercise: Exercise) => {
-    const nextPlan = [...plan, createEntry(exercise)];
-    const omittedCount =
-      listOmittedGroups(nextPlan, context).length + listOmittedModes(nextPlan, context).length;
-    return getMinutes(exercise) <= remainingMinutes / (omittedCount + 1);
-  };
-
-  const exercise =
-    selectNextExercise(plan, context, { mode, groups, seed: 0, fitsBudget: fitsShare }) ??
-    selectNextExercise(plan, context, { mode, groups, seed: 0, fitsBudget: fitsRemainder });
-  return exercise ? [...plan, createEntry(exercise)] : plan;
+  for (const shareFactor of SHARE_FACTORS) {
+    const fitsBudget = (option: Exercise) => {
+      const entry = createEntry(option);
+      const nextPlan = [...plan, entry];
+      const omittedCount =
+        listOmittedGroups(nextPlan, context).length + listOmittedModes(nextPlan, context).length;
+      const share = Math.min(shareFactor / (omittedCount + 1), 1);
+      return sumPlanMinutes([entry]) <= remainingMinutes * share;
+    };
+    const exercise = selectNextExercise(plan, context, { mode, groups, fitsBudget });
+    if (exercise) return [...plan, createEntry(exercise)];
+  }
+  return plan;
 }
 
-/** Selects the main exercise of every group, then of every mode. It takes no seed. */
+/** Selects the main exercise of every group, then of every mode. */
 export function buildBasePlan(context: PlanContext, budgetMinutes: number): Plan {
   const groupModes = context.modes.filter((mode) => mode !== 'cardio');
   let plan: Plan = [];

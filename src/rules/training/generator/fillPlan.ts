@@ -61,14 +61,13 @@ function createSetExtension(getSetLimit: (entry: PlanEntry) => number): PlanExte
   };
 }
 
-function createExerciseExtension(context: PlanContext, seed: number): PlanExtension {
+function createExerciseExtension(context: PlanContext): PlanExtension {
   return (plan, mode, remainingMinutes) => {
     const fitsBudget = (option: Exercise) =>
       estimateMinutes(option, getInitialSetCount(option, mode)) <= remainingMinutes;
     const exercise = selectNextExercise(plan, context, {
       mode,
       groups: context.groups,
-      seed,
       fitsBudget,
     });
     return exercise && [...plan, { exercise, mode, setCount: getInitialSetCount(exercise, mode) }];
@@ -102,15 +101,10 @@ function extendUntilFull(
  * Fills `budgetMinutes`. Each exercise reaches its standard set count before another is added,
  * and extra sets are added only after the templates are exhausted.
  */
-export function fillPlan(
-  basePlan: Plan,
-  context: PlanContext,
-  budgetMinutes: number,
-  seed: number,
-): Plan {
+export function fillPlan(basePlan: Plan, context: PlanContext, budgetMinutes: number): Plan {
   const addStandardSet = createSetExtension((entry) => getStandardSetCount(entry, context));
   const addExtraSet = createSetExtension((entry) => getMaxSetCount(entry, context));
-  const addExercise = createExerciseExtension(context, seed);
+  const addExercise = createExerciseExtension(context);
   const addStandardWork: PlanExtension = (...args) =>
     addStandardSet(...args) ?? addExercise(...args);
 

@@ -8,24 +8,8 @@ import { CARDIO_TEMPLATE, RESISTANCE_TEMPLATES, type Template } from './template
 type SelectionCriteria = {
   mode: Mode;
   groups: readonly MuscleGroup[];
-  /** Zero selects the staple of each slot. */
-  seed: number;
   fitsBudget: (exercise: Exercise) => boolean;
 };
-
-const VARIATION_COUNT = 3;
-
-/** Compound lifts are always the staple. Other work rotates among its close alternatives. */
-function selectVariation(options: Exercise[], seed: number): Exercise | undefined {
-  const [staple] = options;
-  if (!staple || (staple.mode === 'strength' && !staple.isolation)) return staple;
-  const variations = options
-    .filter(
-      ({ loadType, muscles }) => loadType === staple.loadType && muscles[0] === staple.muscles[0],
-    )
-    .slice(0, VARIATION_COUNT);
-  return variations[Math.abs(Math.trunc(seed)) % variations.length];
-}
 
 /** Lists the `options` for the first slot that `planned` leaves open and that has any. */
 function listSlotOptions(template: Template, options: Exercise[], planned: Exercise[]): Exercise[] {
@@ -90,7 +74,7 @@ function filterByGroup(exercises: Exercise[], group: MuscleGroup): Exercise[] {
 export function selectNextExercise(
   plan: Plan,
   context: PlanContext,
-  { mode, groups, seed, fitsBudget }: SelectionCriteria,
+  { mode, groups, fitsBudget }: SelectionCriteria,
 ): Exercise | undefined {
   const used = plan.map(({ exercise }) => exercise);
   const options = context.candidates.filter(
@@ -99,19 +83,17 @@ export function selectNextExercise(
   // Strength and endurance fill the same templates.
   const exerciseMode = isResistanceMode(mode) ? 'strength' : mode;
   const planned = used.filter((exercise) => exercise.mode === exerciseMode);
-  if (mode === 'cardio') {
-    return selectVariation(listCardioOptions(groups, options.filter(fitsBudget), planned), seed);
-  }
+  if (mode === 'cardio') return listCardioOptions(groups, options.filter(fitsBudget), planned)[0];
 
   const groupsByPriority = [...groups].sort(
     (left, right) => filterByGroup(planned, left).length - filterByGroup(planned, right).length,
   );
   for (const group of groupsByPriority) {
     const groupOptions = filterByGroup(options, group).filter(fitsBudget);
-    const bestOptions = isResistanceMode(mode)
+    const [exercise] = isResistanceMode(mode)
       ? listSlotOptions(RESISTANCE_TEMPLATES[group], groupOptions, filterByGroup(planned, group))
       : listDrillOptions(group, groupOptions, planned);
-    if (bestOptions.length > 0) return selectVariation(bestOptions, seed);
+    if (exercise) return exercise;
   }
   return undefined;
 }
