@@ -6,7 +6,10 @@ const typescriptEslint = require('typescript-eslint');
 /** Directories of src, outermost first. A layer may import only from those after it. */
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'database', 'rules'];
 
-const DEV_IMPORTS = { group: ['**/dev/**'], message: 'Release code must not import from dev/.' };
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '@testing/*'],
+  message: 'Release code must not import stand-ins.',
+};
 const REACT_IMPORTS = {
   group: ['react', 'react-native*', 'expo*'],
   message: 'This layer must stay independent of React and the device.',
@@ -50,6 +53,10 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       // tsc checks these, without parsing every imported package again.
       'import/default': 'off',

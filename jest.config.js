@@ -1,4 +1,3 @@
-const path = require('node:path');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Packages that ship untranspiled code or only ES modules, as prefixes of their names.
@@ -19,8 +18,11 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
 ];
 
-// These directories import nothing from React Native, so their tests run once.
-const PLATFORM_INDEPENDENT_PATTERN = '<rootDir>/src/(rules|database|store)/';
+const SERVER_CONFIG = {
+  globalSetup: '<rootDir>/testing/jest/globalSetup.js',
+  globalTeardown: '<rootDir>/testing/jest/globalTeardown.js',
+  setupFilesAfterEnv: ['<rootDir>/testing/jest/closeDevices.ts'],
+};
 
 function createSharedConfig(platform) {
   const babelOptions = {
@@ -30,7 +32,7 @@ function createSharedConfig(platform) {
   return {
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
-    moduleNameMapper: { '^@/(.*)$': path.join(__dirname, 'src/$1') },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@testing/(.*)$': '<rootDir>/testing/$1' },
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
@@ -45,9 +47,17 @@ function createPlatformProject(platform, { watchPlugins, ...preset }) {
   return {
     ...preset,
     ...sharedConfig,
+    ...SERVER_CONFIG,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/testing/jest/keepNodeFetch.js', ...preset.setupFiles],
+    setupFilesAfterEnv: [
+      ...SERVER_CONFIG.setupFilesAfterEnv,
+      '<rootDir>/testing/jest/mockNativeModules.ts',
+    ],
     transform: { ...sharedConfig.transform, ...preset.transform },
     moduleNameMapper: { ...sharedConfig.moduleNameMapper, ...preset.moduleNameMapper },
-    testPathIgnorePatterns: [PLATFORM_INDEPENDENT_PATTERN],
+    // These directories import nothing from React Native, so their tests run once, on Node.
+    testPathIgnorePatterns: ['<rootDir>/src/(rules|database|store)/'],
   };
 }
 
@@ -57,7 +67,13 @@ module.exports = {
     {
       ...createSharedConfig('ios'),
       displayName: 'logic',
-      testMatch: [`${PLATFORM_INDEPENDENT_PATTERN}**/*.test.ts`],
+      testMatch: ['<rootDir>/src/{rules,database}/**/*.test.ts'],
+    },
+    {
+      ...createSharedConfig('ios'),
+      ...SERVER_CONFIG,
+      displayName: 'store',
+      testMatch: ['<rootDir>/src/store/**/*.test.ts'],
     },
     createPlatformProject('ios', getIOSPreset()),
     createPlatformProject('android', getAndroidPreset()),

@@ -1,3 +1,19 @@
-import { createApi, fetchBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
 
-export const baseApi = createApi({ baseQuery: fetchBaseQuery(), endpoints: () => ({}) });
+import type { HttpQuery } from './httpClient';
+
+/** What the API needs from the store's thunk context, signed in or not. */
+export interface HttpContext {
+  httpClient: { sendRequest: HttpQuery };
+}
+
+const sendRequest: HttpQuery = (request, api, options) =>
+  (api.extra as HttpContext).httpClient.sendRequest(request, api, options);
+
+/** Holds the generated HTTP endpoints, for data that members share. */
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

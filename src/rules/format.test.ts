@@ -1,0 +1,28 @@
+import { formatClock, formatCount, formatList, formatMinutes } from './format';
+
+test.each([
+  [84, '1:24'],
+  [3725, '1:02:05'],
+  [-3, '0:00'],
+])('formatClock(%d) is %s', (durationSec, expected) => {
+  expect(formatClock(durationSec)).toBe(expected);
+});
+
+test.each([
+  [51.4, '51 min'],
+  [59.6, '1 h'],
+  [425, '7 h 05'],
+])('formatMinutes(%d) is %s', (durationMin, expected) => {
+  expect(formatMinutes(durationMin)).toBe(expected);
+});
+
+test.each([
+  [0, '0 entries'],
+  [1, '1 entry'],
+])('formatCount(%d) is %s', (count, expected) => {
+  expect(formatCount(count, 'entry', 'entries')).toBe(expected);
+});
+
+test('formatList joins the last item with "and"', () => {
+  expect(formatList(['chest', 'back', 'arms'])).toBe('chest, back and arms');
+});

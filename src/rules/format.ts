@@ -1,0 +1,63 @@
+import { parseISO } from 'date-fns';
+
+import type { LocalDate } from '@/store/api/generated';
+
+const DATE_FORMATS = {
+  /** Friday 8 January */
+  long: new Intl.DateTimeFormat(undefined, { weekday: 'long', day: 'numeric', month: 'long' }),
+  /** 8 Jan 2027 */
+  medium: new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' }),
+  /** 8 Jan */
+  short: new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' }),
+  /** January 2027 */
+  month: new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' }),
+  /** Fri */
+  weekday: new Intl.DateTimeFormat(undefined, { weekday: 'short' }),
+  /** F */
+  weekdayInitial: new Intl.DateTimeFormat(undefined, { weekday: 'narrow' }),
+};
+
+/** Formats in the device's locale. The examples above are en-GB. */
+export function formatDate(localDate: LocalDate, style: keyof typeof DATE_FORMATS): string {
+  return DATE_FORMATS[style].format(parseISO(localDate));
+}
+
+/** Formats the time of day of an ISO `instant` in `timeZone`, by default the device's. */
+export function formatTime(instant: string, timeZone?: string): string {
+  return new Date(instant).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  });
+}
+
+/** Formats a timer value: 1:24, or 1:02:05 from an hour up. */
+export function formatClock(durationSec: number): string {
+  const wholeSec = Math.max(0, Math.floor(durationSec));
+  const hours = Math.floor(wholeSec / 3600);
+  const minutes = Math.floor(wholeSec / 60) % 60;
+  const seconds = String(wholeSec % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+/** Formats a length of time: 51 min, 2 h or 7 h 40. */
+export function formatMinutes(durationMin: number): string {
+  const wholeMin = Math.round(durationMin);
+  if (wholeMin < 60) {
+    return `${wholeMin} min`;
+  }
+  const hours = `${Math.floor(wholeMin / 60)} h`;
+  return wholeMin % 60 === 0 ? hours : `${hours} ${String(wholeMin % 60).padStart(2, '0')}`;
+}
+
+/** Formats a count with its noun: 1 set, 3 sets, 1,200 entries. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins words as a sentence does: "chest, back and arms". */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}

@@ -1,0 +1,28 @@
+import cases from '../../server/testdata/rule-cases.json';
+import { getDailyItem, getLocalDate, getNextMidnight } from './localDate';
+import { computeScore } from './pillarDay';
+import { projectStreak } from './streak';
+
+test.each(cases.score)('score: $name', ({ doneCount, recoveryPct, expected }) => {
+  expect(computeScore(doneCount, recoveryPct)).toBe(expected);
+});
+
+test.each(cases.streak)('streak: $name', ({ doneDates, today, expectedCurrent, expectedBest }) => {
+  const actual = projectStreak({ pillar: 'mental', current: 0, best: 0 }, doneDates, today);
+
+  expect(actual).toMatchObject({ current: expectedCurrent, best: expectedBest });
+});
+
+test.each(cases.localDate)('local date: $name', ({ instant, timeZone, expected }) => {
+  expect(getLocalDate(new Date(instant), timeZone)).toBe(expected);
+});
+
+test.each(cases.nextMidnight)('next midnight: $name', ({ instant, timeZone, expected }) => {
+  expect(getNextMidnight(new Date(instant), timeZone)).toEqual(new Date(expected));
+});
+
+test.each(cases.dailyIndex)('daily item: $name', ({ localDate, itemCount, expected }) => {
+  const indexes = Array.from({ length: itemCount }, (_, index) => index);
+
+  expect(getDailyItem(indexes, localDate)).toBe(expected);
+});

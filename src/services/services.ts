@@ -1,0 +1,26 @@
+import type { Biometrics } from './biometrics';
+import type { Connectivity } from './connectivity';
+import type { CredentialStore } from './credentialStore';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { Localization } from './localization';
+import type { LocalNotifications } from './localNotifications';
+import type { OperatingSystem } from './operatingSystem';
+import type { Sqlite } from './sqlite';
+
+/** Everything that the app needs from the device. An entry point hands it to `App`. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  fetch: typeof fetch;
+  createUuid: () => string;
+  biometrics: Biometrics;
+  connectivity: Connectivity;
+  credentialStore: CredentialStore;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  localization: Localization;
+  localNotifications: LocalNotifications;
+  operatingSystem: OperatingSystem;
+  sqlite: Sqlite;
+}

@@ -1,0 +1,27 @@
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+
+import { COLLECTION_NAMES } from '@/database/records';
+import type { SqlConnection } from '@/services/sqlite';
+
+import type { MemberContext } from '../store';
+
+/**
+ * Holds the endpoints that read SQLite, tagged with the collections that they read. RTK Query
+ * delays invalidation while any request of an API is pending, so HTTP endpoints stay out of it.
+ */
+export const localApi = createApi({
+  reducerPath: 'localApi',
+  baseQuery: fakeBaseQuery(),
+  tagTypes: COLLECTION_NAMES,
+  endpoints: () => ({}),
+});
+
+/** Turns a SQLite query into the `queryFn` of an endpoint. */
+export function createLocalQuery<Result, Argument>(
+  query: (sql: SqlConnection, argument: Argument) => Promise<Result>,
+) {
+  return async (argument: Argument, api: BaseQueryApi): Promise<{ data: Result }> => {
+    const { database } = api.extra as MemberContext;
+    return { data: await database.runQuery((sql) => query(sql, argument)) };
+  };
+}

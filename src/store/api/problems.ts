@@ -1,0 +1,59 @@
+import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
+
+import type { Problem, ProblemCode } from './generated';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
+  invalidRequest: 'Part of this could not be accepted. Check it and try again.',
+  invalidCredentials: 'That email and password don’t match.',
+  invalidCode: 'That code is wrong or has expired.',
+  unauthenticated: 'Sign in again to continue.',
+  forbidden: 'Your account doesn’t have access to this.',
+  tierRequired: 'This isn’t part of your plan.',
+  purchasesClosed: 'Purchases are not open yet.',
+  notFound: 'This is no longer available.',
+  recordDeleted: 'This was deleted on another device.',
+  dateOutOfRange: 'Its date is out of range. Check your phone’s clock.',
+  bodyTooLarge: 'This is too large to send.',
+  rateLimited: 'That was a lot of attempts. Wait a while and try again.',
+  unavailable: 'Tercet is unavailable just now. Try again in a moment.',
+};
+
+function isRequestError(error: unknown): error is FetchBaseQueryError {
+  return typeof error === 'object' && error !== null && 'status' in error;
+}
+
+/** Returns the problem that our server answered, and nothing for any other failure. */
+export function getProblem(error: unknown): Problem | undefined {
+  const body = isRequestError(error) ? error.data : undefined;
+  const isProblem = typeof body === 'object' && body !== null && 'code' in body && 'status' in body;
+  return isProblem ? (body as Problem) : undefined;
+}
+
+/** Returns the problem when repeating the request cannot help. */
+export function getRejection(error: unknown): Problem | undefined {
+  const problem = getProblem(error);
+  return problem && problem.status < 500 && ![401, 408, 429].includes(problem.status)
+    ? problem
+    : undefined;
+}
+
+export function isNetworkError(error: unknown): boolean {
+  return (
+    isRequestError(error) && (error.status === 'FETCH_ERROR' || error.status === 'TIMEOUT_ERROR')
+  );
+}
+
+export function describeProblem(problem: Problem): string {
+  return PROBLEM_MESSAGES[problem.code] ?? FALLBACK_MESSAGE;
+}
+
+/** Says what went wrong in the member's words. */
+export function describeError(error: unknown): string {
+  if (isNetworkError(error)) {
+    return 'You’re offline, or Tercet can’t be reached. Check your connection.';
+  }
+  const problem = getProblem(error);
+  return problem ? describeProblem(problem) : FALLBACK_MESSAGE;
+}

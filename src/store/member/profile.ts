@@ -1,0 +1,32 @@
+import { getFinalTimeZone, scheduleTimeZoneChange } from '@/rules/timeZone';
+
+import type { User, UserPatch } from '../api/generated';
+import type { AppThunk } from '../store';
+import { writeLocally, type LocalWrite } from '../sync/localWrite';
+
+function saveUser(write: LocalWrite, changes: Partial<User>, body: UserPatch): Promise<void> {
+  const user = { ...write.user, ...changes };
+  return write.saveRecord('users', user, { method: 'PATCH', url: '/me', body });
+}
+
+/** Edits the profile. Pass `timeZone` during onboarding only, when it takes effect at once. */
+export const updateProfile = (patch: Omit<UserPatch, 'timeZoneObservedAt'>): AppThunk =>
+  writeLocally((write) => saveUser(write, patch, patch));
+
+/** Schedules the device's zone for the next midnight when the member has travelled. */
+export const checkDeviceTimeZone =
+  (): AppThunk =>
+  async (dispatch, getState, { services }) => {
+    const { user } = getState().member;
+    const timeZone = services.localization.getTimeZone();
+    if (!user?.isOnboarded || timeZone === null || timeZone === getFinalTimeZone(user)) {
+      return;
+    }
+    await dispatch(
+      writeLocally((write) => {
+        const { instant } = write.timestamp;
+        const schedule = scheduleTimeZoneChange(write.user, timeZone, new Date(instant));
+        return saveUser(write, schedule, { timeZone, timeZoneObservedAt: instant });
+      }),
+    );
+  };

@@ -1,0 +1,8 @@
+import { generatedApi } from '../api/generated';
+
+export const {
+  useCreateAccountMutation,
+  useCreateAuthSessionMutation,
+  useResetPasswordMutation,
+  useSendVerificationCodeMutation,
+} = generatedApi;

@@ -1,0 +1,87 @@
+import { openDatabase } from '@/database/database';
+import { deleteSyncedData } from '@/database/sync/changePages';
+import type { StoredCredentials } from '@/services/credentialStore';
+import type { Services } from '@/services/services';
+
+import { generatedApi } from '../api/generated';
+import { HttpClient } from '../api/httpClient';
+import { loadCachedResponses } from '../member/cache';
+import { checkDeviceTimeZone } from '../member/profile';
+import { createMemberStore, type MemberStore } from '../store';
+import { publishChanges } from '../sync/publishChanges';
+import { RetryingTask } from '../sync/retryingTask';
+import { runSyncAttempt } from '../sync/synchronize';
+import { watchDevice } from './watchDevice';
+
+/** One member's store, database and background work. */
+export interface MemberSession {
+  store: MemberStore;
+  /** Stops the background work and closes the database, as ending the process would. */
+  close(): Promise<void>;
+  /** Closes the session, revokes it and removes the synced data from the phone. */
+  signOut(): Promise<void>;
+}
+
+export async function openMemberSession(
+  services: Services,
+  credentials: StoredCredentials,
+  onExpired: () => void,
+): Promise<MemberSession> {
+  const controller = new AbortController();
+  const sessionSignal = controller.signal;
+  const database = await openDatabase(services.sqlite, credentials.userId);
+  // A refresh can finish after sign-out, when another member may have signed in.
+  const httpClient = new HttpClient(services, credentials, {
+    async onRefreshed(refreshedCredentials) {
+      if (!sessionSignal.aborted) {
+        await services.credentialStore.saveCredentials(refreshedCredentials);
+      }
+    },
+    onRefreshRejected() {
+      if (!sessionSignal.aborted) {
+        onExpired();
+      }
+    },
+  });
+  const syncTask = new RetryingTask(() => store.dispatch(runSyncAttempt()), sessionSignal);
+  const store: MemberStore = createMemberStore({
+    services,
+    database,
+    httpClient,
+    syncTask,
+    sessionSignal,
+  });
+
+  await store.dispatch(loadCachedResponses());
+  await store.dispatch(publishChanges(['users']));
+  store.dispatch(watchDevice());
+  await store.dispatch(checkDeviceTimeZone());
+  // After a new sign-in, the profile to compare with arrives with the first sync.
+  void syncTask
+    .requestRun()
+    .then(() => (sessionSignal.aborted ? undefined : store.dispatch(checkDeviceTimeZone())));
+
+  return {
+    store,
+    close() {
+      controller.abort();
+      return database.close();
+    },
+    async signOut() {
+      controller.abort();
+      const { refreshToken } = httpClient.credentials;
+      void store.dispatch(
+        generatedApi.endpoints.revokeAuthSession.initiate({
+          refreshTokenRequest: { refreshToken },
+        }),
+      );
+      await Promise.all([
+        services.credentialStore.deleteCredentials(),
+        services.localNotifications.cancelAllNotifications(),
+        database.runTransaction(deleteSyncedData),
+        // Queued directly behind the deletion, so that no late response is stored after it.
+        database.close(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { Mutex } from 'async-mutex';
+
+import type { StoredCredentials } from '@/services/credentialStore';
+import type { Services } from '@/services/services';
+
+import type { AuthSession } from '../api/generated';
+import { toCredentials } from '../api/httpClient';
+import { createGuestStore, type GuestStore } from '../store';
+import { openMemberSession, type MemberSession } from './memberSession';
+
+export type SessionState =
+  | { status: 'restoring' }
+  /** The keychain or the database could not be opened. Nobody was signed out. */
+  | { status: 'failed' }
+  | { status: 'signedOut'; store: GuestStore; hasExpired: boolean }
+  | ({ status: 'signedIn' } & MemberSession);
+
+/** Tracks who is signed in, and with that which Redux store the app renders. */
+export class SessionManager {
+  private state: SessionState = { status: 'restoring' };
+  private readonly listeners = new Set<() => void>();
+  private readonly transitionMutex = new Mutex();
+
+  constructor(private readonly services: Services) {}
+
+  readonly getState = (): SessionState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Opens the stored session, without a request. */
+  restoreSession(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      try {
+        const credentials = await this.services.credentialStore.loadCredentials();
+        await (credentials ? this.openSession(credentials) : this.showSignIn(false));
+      } catch (error) {
+        console.error('restoreSession failed', error);
+        this.setState({ status: 'failed' });
+      }
+    });
+  }
+
+  signIn(authSession: AuthSession): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const credentials = toCredentials(authSession);
+      await this.services.credentialStore.saveCredentials(credentials);
+      await this.openSession(credentials);
+    });
+  }
+
+  signOut({ hasExpired = false } = {}): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.state;
+      if (session.status === 'signedIn') {
+        this.showSignIn(hasExpired);
+        await session.signOut();
+      }
+    });
+  }
+
+  /** Releases the open session and leaves the member signed in. */
+  closeSession(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.state;
+      this.setState({ status: 'restoring' });
+      if (session.status === 'signedIn') {
+        await session.close();
+      }
+    });
+  }
+
+  private async openSession(credentials: StoredCredentials): Promise<void> {
+    const handleExpiry = () => void this.signOut({ hasExpired: true });
+    const session = await openMemberSession(this.services, credentials, handleExpiry);
+    this.setState({ status: 'signedIn', ...session });
+  }
+
+  private showSignIn(hasExpired: boolean): void {
+    this.setState({ status: 'signedOut', store: createGuestStore(this.services), hasExpired });
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}

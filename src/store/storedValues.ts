@@ -1,0 +1,32 @@
+import { readStoredValue, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+
+import { createLocalQuery, localApi } from './api/localApi';
+import type { AppThunk } from './store';
+
+const toTag = ({ scope, name }: StoredValueKey) =>
+  ({ type: 'storedValues', id: `${scope}/${name}` }) as const;
+
+const storedValuesApi = localApi
+  .enhanceEndpoints({ addTagTypes: ['storedValues'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getStoredValue: build.query<unknown, StoredValueKey>({
+        queryFn: createLocalQuery(readStoredValue),
+        providesTags: (_value, _error, key) => [toTag(key)],
+      }),
+    }),
+  });
+
+export const { useGetStoredValueQuery } = storedValuesApi;
+
+/** Stores a draft, preference or cached value. Null deletes it. */
+export const saveStoredValue =
+  <Value>(key: StoredValueKey<Value>, value: NoInfer<Value> | null): AppThunk =>
+  async (dispatch, _getState, { database }) => {
+    await database.runTransaction((sql) => writeStoredValue(sql, key, value));
+    dispatch(invalidateStoredValue(key));
+  };
+
+/** Announces a value that was written within another transaction. */
+export const invalidateStoredValue = (key: StoredValueKey) =>
+  storedValuesApi.util.invalidateTags([toTag(key)]);

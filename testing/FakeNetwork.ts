@@ -1,0 +1,33 @@
+import type { Connectivity } from '@/services/connectivity';
+
+import { nodeFetch } from './testMember';
+
+/** Answers a request in place of the server, or passes it on with `forward`. */
+type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+
+/** The phone's connection to the real test server. */
+export class FakeNetwork implements Connectivity {
+  interceptor: Interceptor | null = null;
+  private isOffline = false;
+  private readonly listeners = new Set<(isOffline: boolean) => void>();
+
+  readonly fetch: typeof fetch = async (input, init) => {
+    if (this.isOffline) {
+      throw new TypeError('Network request failed');
+    }
+    const request = new Request(input, init);
+    const forward = () => nodeFetch(request.clone());
+    return this.interceptor ? this.interceptor(request, forward) : forward();
+  };
+
+  subscribe(listener: (isOffline: boolean) => void) {
+    this.listeners.add(listener);
+    listener(this.isOffline);
+    return () => void this.listeners.delete(listener);
+  }
+
+  setOffline(isOffline: boolean): void {
+    this.isOffline = isOffline;
+    this.listeners.forEach((listener) => listener(isOffline));
+  }
+}

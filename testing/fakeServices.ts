@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import type { StoredCredentials } from '@/services/credentialStore';
+import type { Services } from '@/services/services';
+import type { WeightUnit } from '@/store/api/generated';
+
+import { FakeBiometrics } from '../dev/FakeBiometrics';
+import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeOperatingSystem } from './FakeOperatingSystem';
+import { FakeSqlite } from './FakeSqlite';
+import { getApiUrl } from './testMember';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One phone. Its keychain and files outlive a session, so a test can restart the app on it. */
+export function createFakeServices() {
+  const network = new FakeNetwork();
+  let credentials: StoredCredentials | null = null;
+  const localization = {
+    timeZone: 'UTC',
+    getTimeZone: (): string => localization.timeZone,
+    getDefaultWeightUnit: (): WeightUnit => 'kg',
+  };
+  return {
+    apiUrl: getApiUrl(),
+    fetch: network.fetch,
+    createUuid: () => randomUUID(),
+    biometrics: new FakeBiometrics(),
+    connectivity: network,
+    credentialStore: {
+      loadCredentials: async () => credentials,
+      async saveCredentials(savedCredentials) {
+        credentials = savedCredentials;
+      },
+      async deleteCredentials() {
+        credentials = null;
+      },
+    },
+    haptics: { playFeedback: () => undefined },
+    keepAwake: { acquireLock: () => () => undefined },
+    localization,
+    localNotifications: new FakeLocalNotifications(),
+    operatingSystem: new FakeOperatingSystem(),
+    sqlite: new FakeSqlite(),
+  } satisfies Services;
+}

@@ -1,0 +1,3 @@
+import { TestDevice } from '../TestDevice';
+
+afterEach(() => TestDevice.closeAll());

@@ -1,0 +1,5 @@
+const { startApiServer } = require('../apiServer');
+
+module.exports = async () => {
+  globalThis.stopApiServer = await startApiServer();
+};

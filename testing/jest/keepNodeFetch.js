@@ -1,0 +1,2 @@
+// Runs before the Expo preset replaces the global fetch with a stub.
+globalThis.nodeFetch = fetch;
