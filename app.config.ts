@@ -1,0 +1,56 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.tercet';
+const LIGHT_BACKGROUND = '#F2E7DB';
+const DARK_BACKGROUND = '#171310';
+
+// Absolute, because the dev config extends this one from another directory.
+const resolveAsset = (fileName: string) => `${__dirname}/assets/${fileName}`;
+
+const config: ExpoConfig = {
+  name: 'Tercet',
+  slug: 'tercet',
+  scheme: 'tercet',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolveAsset('icon.png'),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset('adaptive-icon.png'),
+      monochromeImage: resolveAsset('adaptive-icon.png'),
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+    // Journals must not reach a cloud backup.
+    allowBackup: false,
+    // The rest timer's notification has to arrive on the second.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  plugins: [
+    'expo-asset',
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    'expo-sqlite',
+    ['expo-audio', { enableBackgroundPlayback: true }],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
+    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#1F4D3A' }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolveAsset('splash-light.png'),
+        imageWidth: 120,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: resolveAsset('splash-dark.png'), backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+};
+
+export default config;

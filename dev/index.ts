@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Services } from '@/services/services';
+
+import { App } from '../App';
+import { createBrowserServices } from './browser/browserServices';
+
+// Without an address, requests go to the page's own origin, as they do in the Playwright flows.
+const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '');
+
+const services: Services = {
+  ...deviceServices,
+  ...(Platform.OS === 'web' && createBrowserServices(deviceServices)),
+};
+
+// Lets the debugger console and the Playwright flows drive the stand-ins.
+Object.assign(globalThis, { services });
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,1 @@
+export { startApiServer as default } from '@testing/apiServer';

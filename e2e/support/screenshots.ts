@@ -1,0 +1,36 @@
+import path from 'node:path';
+
+import type { Phone } from './Phone';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const LAYOUT_DELAY_MS = 250;
+
+/** The last size is the flows' own, so a capture leaves the page as it was. */
+const PHONE_SIZES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } },
+];
+
+/**
+ * Saves the current screen in both sizes and color schemes as `screenshots/<name>.<width>.<scheme>.png`.
+ * It does nothing unless `npm run screenshots` started the run.
+ */
+export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+  if (!process.env.CAPTURE_SCREENSHOTS) {
+    return;
+  }
+  const devTools = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of PHONE_SIZES) {
+    await page.setViewportSize(viewport);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      const fileName = `${name}.${viewport.width}.${colorScheme}.png`;
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, fileName),
+        animations: 'disabled',
+      });
+    }
+  }
+}

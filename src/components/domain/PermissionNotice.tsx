@@ -1,0 +1,22 @@
+import { useServices } from '@/hooks/useServices';
+
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+/** Explains a denied permission and links to the system settings. */
+export function PermissionNotice({ message }: { message: string }) {
+  const { operatingSystem } = useServices();
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      message={message}
+      actions={
+        <Button
+          variant="text"
+          label="Open system settings"
+          onPress={operatingSystem.openAppSettings}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { BodyPart, Equipment } from '@/store/api/generated';
+
+export const BODY_PART_LABELS: Record<BodyPart, string> = {
+  neck: 'Neck',
+  shoulder: 'Shoulder',
+  chest: 'Chest',
+  upperBack: 'Upper back',
+  lowerBack: 'Lower back',
+  abdomen: 'Abdomen',
+  upperArm: 'Upper arm',
+  elbow: 'Elbow',
+  wrist: 'Wrist',
+  hip: 'Hip',
+  thigh: 'Thigh',
+  hamstring: 'Hamstring',
+  knee: 'Knee',
+  calf: 'Calf',
+  ankle: 'Ankle',
+};
+
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  barbell: 'Barbell',
+  rack: 'Rack',
+  bench: 'Bench',
+  dumbbell: 'Dumbbells',
+  kettlebell: 'Kettlebell',
+  cable: 'Cables',
+  machine: 'Machines',
+  pullUpBar: 'Pull-up bar',
+  dipBars: 'Dip bars',
+  band: 'Bands',
+  medicineBall: 'Medicine ball',
+  box: 'Box',
+  jumpRope: 'Skipping rope',
+  foamRoller: 'Foam roller',
+  rower: 'Rower',
+  bike: 'Bike',
+  treadmill: 'Treadmill',
+  stairClimber: 'Stair climber',
+  sled: 'Sled',
+  battleRopes: 'Battle ropes',
+};

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Truncates the title and subtitle, for text that members wrote. */
+  maxLineCount?: number;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. A pressable row holds no other control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  maxLineCount,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="foregroundSubtle" />,
+  children,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible gap={2}>
+        <Text variant="row" color={titleColor} numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 12 },
+});

@@ -1,0 +1,89 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/hooks/useServices';
+import { CARD_RADIUS, GUTTER, SECTION_GAP } from '@/theme/metrics';
+import { ThemeScope, useTheme } from '@/theme/ThemeScope';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Called when the member dismisses the sheet. The parent then stops rendering it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is rendered. Forms with text get a screen instead. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { colors, scheme, accent } = useTheme();
+  const { operatingSystem } = useServices();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const dismissSheet = () => modalRef.current?.dismiss();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return operatingSystem.subscribeToBackButton(() => modalRef.current?.dismiss());
+  }, [operatingSystem]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the closing animation that follows an unmount.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      topInset={insets.top + SECTION_GAP}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.background, borderRadius: CARD_RADIUS }}
+      handleIndicatorStyle={{ backgroundColor: colors.foregroundSubtle, opacity: 0.4, width: 40 }}
+    >
+      <BottomSheetScrollView>
+        {/* The library renders this at the root, outside the screen's theme. */}
+        <ThemeScope scheme={scheme} accent={accent}>
+          <Column
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            onAccessibilityEscape={dismissSheet}
+            gap={SECTION_GAP}
+            style={{ paddingHorizontal: GUTTER, paddingBottom: insets.bottom + SECTION_GAP }}
+          >
+            <Row style={styles.header}>
+              <Text variant="cardTitle" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label="Close"
+                color="foregroundSubtle"
+                onPress={dismissSheet}
+              />
+            </Row>
+            {children}
+          </Column>
+        </ThemeScope>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const styles = StyleSheet.create({
+  header: { marginRight: -12, marginBottom: -8 },
+  title: { flex: 1 },
+});

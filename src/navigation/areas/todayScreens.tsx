@@ -1,0 +1,16 @@
+import { CelebrationScreen } from '@/screens/Today/CelebrationScreen';
+import { DailyCheckInScreen } from '@/screens/Today/DailyCheckInScreen';
+
+import { FADE_OPTIONS, RISE_OPTIONS, Stack } from '../Stack';
+
+export type TodayRoutes = {
+  DailyCheckIn: undefined;
+  Celebration: { score: number };
+};
+
+export const todayScreens = (
+  <Stack.Group>
+    <Stack.Screen name="DailyCheckIn" component={DailyCheckInScreen} options={RISE_OPTIONS} />
+    <Stack.Screen name="Celebration" component={CelebrationScreen} options={FADE_OPTIONS} />
+  </Stack.Group>
+);

@@ -1,0 +1,58 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PillarRing } from '@/components/domain/PillarRing';
+import { Button } from '@/components/ui/Button';
+import { Entrance } from '@/components/ui/Entrance';
+import { Landscape } from '@/components/ui/Landscape';
+import { Column } from '@/components/ui/Layout';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { Text } from '@/components/ui/Text';
+import { useSessionState } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigation/routes';
+import { GUTTER } from '@/theme/metrics';
+import { ACCENT_SCENES } from '@/theme/scenes';
+import { ThemeScope } from '@/theme/ThemeScope';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const session = useSessionState();
+  const hasExpired = session.status === 'signedOut' && session.hasExpired;
+
+  return (
+    <ThemeScope scheme="light">
+      <ScreenFrame>
+        <Landscape scene={ACCENT_SCENES.brand} aspectRatio={width / height} />
+        <Entrance style={styles.brand}>
+          <PillarRing size={64} isAnimated />
+          <Text variant="display" role="heading" style={styles.name}>
+            Tercet
+          </Text>
+          <Text variant="quote" style={styles.tagline}>
+            Train. Reflect. Be still.
+          </Text>
+        </Entrance>
+        <Column gap={12} style={{ padding: GUTTER, paddingBottom: insets.bottom + 20 }}>
+          <Button
+            variant="outlined"
+            color="brand"
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Text variant="caption" color="surface" isCentered>
+            {hasExpired
+              ? 'Your session ended. Sign in to carry on.'
+              : 'New here? The same button gets you started.'}
+          </Text>
+        </Column>
+      </ScreenFrame>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flex: 1, gap: 8, paddingHorizontal: GUTTER, paddingTop: 48 },
+  name: { fontSize: 52, lineHeight: 64 },
+  tagline: { fontSize: 20, lineHeight: 28 },
+});

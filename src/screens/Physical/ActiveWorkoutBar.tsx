@@ -1,0 +1,3 @@
+export function ActiveWorkoutBar() {
+  return null;
+}

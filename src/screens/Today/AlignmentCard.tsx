@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+
+import { AlignmentRing } from '@/components/domain/AlignmentRing';
+import { WeekRings } from '@/components/domain/WeekRings';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { isPillarDone, listDonePillars, PILLARS } from '@/rules/pillarDay';
+import type { Pillar, PillarDay } from '@/store/api/generated';
+
+const LAST_STEP_MESSAGES: Record<Pillar, string> = {
+  physical: 'A few minutes of movement will complete your day.',
+  mental: 'A few written lines will complete your day.',
+  spirit: 'Five quiet minutes will complete your day.',
+};
+
+function describeProgress(day: PillarDay): { title: string; message: string } {
+  const [nextPillar, ...laterPillars] = PILLARS.filter((pillar) => !isPillarDone(day, pillar));
+  if (nextPillar === undefined) {
+    return { title: 'Three of three', message: 'Today’s practice is complete.' };
+  }
+  if (laterPillars.length === 0) {
+    return { title: 'Two of three', message: LAST_STEP_MESSAGES[nextPillar] };
+  }
+  if (laterPillars.length === 1) {
+    return { title: 'One of three', message: 'A good start. A second brings balance.' };
+  }
+  return { title: 'A fresh day', message: 'Train, write or sit. Begin with any one.' };
+}
+
+export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarDay[] }) {
+  const { title, message } = describeProgress(today);
+  return (
+    <Card style={styles.card}>
+      <Row gap={20}>
+        <AlignmentRing size={108} score={today.score} donePillars={listDonePillars(today)} />
+        <Column isFlexible gap={4}>
+          <Text variant="cardTitle">{title}</Text>
+          <Text variant="caption">{message}</Text>
+        </Column>
+      </Row>
+      <WeekRings days={week} today={today.localDate} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 16, paddingHorizontal: 18 } });
