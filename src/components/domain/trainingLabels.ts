@@ -1,4 +1,4 @@
-import type { BodyPart, Equipment } from '@/store/api/generated';
+import type { BodyPart, Equipment, Mode, Muscle, MuscleGroup } from '@/store/api/generated';
 
 export const BODY_PART_LABELS: Record<BodyPart, string> = {
   neck: 'Neck',
@@ -39,4 +39,44 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   stairClimber: 'Stair climber',
   sled: 'Sled',
   battleRopes: 'Battle ropes',
+};
+
+export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
+  chest: 'Chest',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  arms: 'Arms',
+  legs: 'Legs',
+  glutes: 'Glutes',
+  core: 'Core',
+};
+
+export const MUSCLE_LABELS: Record<Muscle, string> = {
+  chest: 'Chest',
+  lats: 'Lats',
+  upperBack: 'Upper back',
+  traps: 'Traps',
+  lowerBack: 'Lower back',
+  frontDelts: 'Front delts',
+  sideDelts: 'Side delts',
+  rearDelts: 'Rear delts',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  adductors: 'Adductors',
+  hipFlexors: 'Hip flexors',
+  calves: 'Calves',
+  glutes: 'Glutes',
+  abs: 'Abs',
+  obliques: 'Obliques',
+};
+
+export const MODE_LABELS: Record<Mode, string> = {
+  strength: 'Strength',
+  cardio: 'Cardio',
+  mobility: 'Mobility',
+  flex: 'Flex',
+  endurance: 'Endurance',
 };
