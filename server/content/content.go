@@ -3,7 +3,7 @@ package content
 
 import "embed"
 
-// Files holds the lists in this directory and the exercise files.
+// Files holds the lists in this directory, the exercise files and the audio timelines.
 //
-//go:embed challenges.json journal-prompts.json mindset-exercises.json quotes.json exercises/*.json
+//go:embed *.json exercises/*.json audio/*/timeline.json
 var Files embed.FS
