@@ -1,0 +1,36 @@
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatTimeZone } from '@/rules/profile';
+import { getFinalTimeZone, getTimeZoneAt } from '@/rules/timeZone';
+import { VOICE_CHOICES, WEIGHT_UNIT_CHOICES } from '@/screens/Onboarding/choices';
+import type { User } from '@/store/api/generated';
+import { selectNowMs } from '@/store/member/deviceSlice';
+import { selectUser } from '@/store/member/selectors';
+
+import { ProfileRow } from './ProfileRow';
+
+function describeTimeZone(user: User, now: Date): string {
+  const currentZone = formatTimeZone(getTimeZoneAt(user, now));
+  const finalZone = formatTimeZone(getFinalTimeZone(user));
+  return currentZone === finalZone
+    ? `${currentZone} · follows your phone`
+    : `${currentZone} until midnight there, then ${finalZone}`;
+}
+
+export function PreferencesGroup() {
+  const user = useAppSelector(selectUser);
+  const nowMs = useAppSelector(selectNowMs);
+  return (
+    <RowGroup label="Preferences">
+      <ProfileRow field="weightUnit" answer={WEIGHT_UNIT_CHOICES[user.weightUnit].label} />
+      <ProfileRow field="voice" answer={VOICE_CHOICES[user.voice].label} />
+      <ListRow
+        leading={<IconTile icon="time-outline" />}
+        title="Time zone"
+        subtitle={describeTimeZone(user, new Date(nowMs))}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+
+import { SignOutSheet } from './SignOutSheet';
+
+export function SignOutGroup() {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="log-out-outline" color="danger" />}
+          title="Sign out"
+          titleColor="danger"
+          trailing={null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowGroup>
+      {isConfirming && <SignOutSheet onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
