@@ -7,12 +7,14 @@ import type { Services } from '@/services/services';
 
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import { FakeBilling } from './FakeBilling';
 
 // Without an address, requests go to the page's own origin, as they do in the Playwright flows.
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '');
 
 const services: Services = {
   ...deviceServices,
+  billing: new FakeBilling(),
   ...(Platform.OS === 'web' && createBrowserServices(deviceServices)),
 };
 

@@ -4,6 +4,7 @@ import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 import type { WeightUnit } from '@/store/api/generated';
 
+import { FakeBilling } from '../dev/FakeBilling';
 import { FakeBiometrics } from '../dev/FakeBiometrics';
 import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
 import { FakeNetwork } from './FakeNetwork';
@@ -26,6 +27,7 @@ export function createFakeServices() {
     apiUrl: getApiUrl(),
     fetch: network.fetch,
     createUuid: () => randomUUID(),
+    billing: new FakeBilling(),
     biometrics: new FakeBiometrics(),
     connectivity: network,
     credentialStore: {

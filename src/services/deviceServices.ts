@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { serverBilling } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceCredentialStore } from './credentialStore';
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch: (input, init) => fetch(input, init),
     createUuid: randomUUID,
+    billing: serverBilling,
     biometrics: deviceBiometrics,
     connectivity: createDeviceConnectivity(),
     credentialStore: deviceCredentialStore,

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
 import type { CredentialStore } from './credentialStore';
@@ -14,6 +15,7 @@ export interface Services {
   apiUrl: string;
   fetch: typeof fetch;
   createUuid: () => string;
+  billing: Billing;
   biometrics: Biometrics;
   connectivity: Connectivity;
   credentialStore: CredentialStore;
