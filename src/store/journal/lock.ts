@@ -1,0 +1,69 @@
+import { createSlice, type WithSlice } from '@reduxjs/toolkit';
+
+import type { StoredValueKey } from '@/database/storedValues';
+
+import { rootReducer, type RootState } from '../rootReducer';
+import type { AppThunk } from '../store';
+import { saveStoredValue } from '../storedValues';
+
+export const JOURNAL_LOCK_KEY: StoredValueKey<boolean> = {
+  scope: 'preference',
+  name: 'isJournalLockEnabled',
+};
+
+/** `unavailable` means that the phone has no face, fingerprint or passcode to check. */
+export type AuthenticationResult = 'confirmed' | 'failed' | 'unavailable';
+
+const lockSlice = createSlice({
+  name: 'journalLock',
+  initialState: { isUnlocked: false },
+  reducers: {
+    journalUnlocked: () => ({ isUnlocked: true }),
+    journalLocked: () => ({ isUnlocked: false }),
+  },
+}).injectInto(rootReducer);
+
+export const selectIsJournalUnlocked = (state: RootState & Partial<WithSlice<typeof lockSlice>>) =>
+  lockSlice.selectSlice(state).isUnlocked;
+
+const authenticateOwner =
+  (promptMessage: string): AppThunk<Promise<AuthenticationResult>> =>
+  async (_dispatch, _getState, { services: { biometrics } }) => {
+    if (!(await biometrics.isAvailable())) {
+      return 'unavailable';
+    }
+    return (await biometrics.authenticateOwner(promptMessage)) ? 'confirmed' : 'failed';
+  };
+
+/** Unlocks the journal until the app next goes to the background. */
+export const unlockJournal =
+  (): AppThunk<Promise<AuthenticationResult>> =>
+  async (dispatch, _getState, { services, sessionSignal }) => {
+    const result = await dispatch(authenticateOwner('Unlock your journal'));
+    if (result === 'confirmed') {
+      dispatch(lockSlice.actions.journalUnlocked());
+      // The system's own prompt makes the app `inactive`, so that state must not lock it again.
+      const unsubscribe = services.operatingSystem.subscribeToAppState((appState) => {
+        if (appState === 'background') {
+          dispatch(lockSlice.actions.journalLocked());
+          unsubscribe();
+        }
+      });
+      sessionSignal.addEventListener('abort', unsubscribe);
+    }
+    return result;
+  };
+
+/** Turns the lock on or off, after authentication in both cases. */
+export const setJournalLock =
+  (isEnabled: boolean): AppThunk<Promise<AuthenticationResult>> =>
+  async (dispatch) => {
+    const result = await dispatch(
+      authenticateOwner(isEnabled ? 'Lock your journal' : 'Turn off the journal lock'),
+    );
+    if (result === 'confirmed') {
+      await dispatch(saveStoredValue(JOURNAL_LOCK_KEY, isEnabled));
+      dispatch(lockSlice.actions.journalLocked());
+    }
+    return result;
+  };

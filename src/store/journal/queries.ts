@@ -1,0 +1,71 @@
+import {
+  getDraftKey,
+  listJournalDrafts,
+  type DraftTarget,
+  type JournalDraft,
+} from '@/database/journal/journalDrafts';
+import {
+  ENTRY_PAGE_SIZE,
+  listEntriesOnDate,
+  listJournalEntries,
+  listMindsetResponses,
+  type MindsetResponse,
+} from '@/database/journal/journalEntries';
+import { readRecord } from '@/database/records';
+import { readStoredValue } from '@/database/storedValues';
+
+import type { JournalEntry, LocalDate } from '../api/generated';
+import { createLocalQuery, localApi } from '../api/localApi';
+
+const journalApi = localApi.enhanceEndpoints({ addTagTypes: ['journalDrafts'] }).injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes the search terms. Without any, it lists every entry. */
+    listEntries: build.infiniteQuery<JournalEntry[], string[], number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (page, _pages, pageIndex) =>
+          page.length === ENTRY_PAGE_SIZE ? pageIndex + 1 : undefined,
+      },
+      queryFn: createLocalQuery((sql, { queryArg, pageParam }) =>
+        listJournalEntries(sql, queryArg, pageParam),
+      ),
+      providesTags: ['journalEntries'],
+    }),
+    listEntriesOnDate: build.query<JournalEntry[], LocalDate>({
+      queryFn: createLocalQuery(listEntriesOnDate),
+      providesTags: ['journalEntries'],
+    }),
+    getEntry: build.query<JournalEntry | null, string>({
+      queryFn: createLocalQuery((sql, entryId: string) =>
+        readRecord(sql, 'journalEntries', entryId),
+      ),
+      providesTags: ['journalEntries'],
+    }),
+    listMindsetResponses: build.query<MindsetResponse[], void>({
+      queryFn: createLocalQuery(listMindsetResponses),
+      providesTags: ['journalEntries'],
+    }),
+    listDrafts: build.query<JournalDraft[], void>({
+      queryFn: createLocalQuery(listJournalDrafts),
+      providesTags: ['journalDrafts'],
+    }),
+    /** Read once each time the editor opens, which from then on holds the newer text. */
+    getInitialDraft: build.query<JournalDraft | null, DraftTarget>({
+      queryFn: createLocalQuery((sql, target: DraftTarget) =>
+        readStoredValue(sql, getDraftKey(target)),
+      ),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const {
+  useListEntriesInfiniteQuery,
+  useListEntriesOnDateQuery,
+  useGetEntryQuery,
+  useListMindsetResponsesQuery,
+  useListDraftsQuery,
+  useGetInitialDraftQuery,
+} = journalApi;
+
+export const invalidateDrafts = () => journalApi.util.invalidateTags(['journalDrafts']);
