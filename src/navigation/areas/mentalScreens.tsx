@@ -1,7 +1,42 @@
-import { createScreenLayout, Stack } from '../Stack';
+import type { ReactElement } from 'react';
 
-export type MentalRoutes = Record<never, undefined>;
+import type { DraftTarget } from '@/database/journal/journalDrafts';
+import { JournalEditorScreen } from '@/screens/Mental/JournalEditorScreen';
+import { JournalEntryScreen } from '@/screens/Mental/JournalEntryScreen';
+import { JournalLockGuard } from '@/screens/Mental/JournalLockGuard';
+import { JournalSearchScreen } from '@/screens/Mental/JournalSearchScreen';
+import { MentalCompleteScreen } from '@/screens/Mental/MentalCompleteScreen';
+import { MindsetScreen } from '@/screens/Mental/MindsetScreen';
+import { WeeklyCheckInScreen } from '@/screens/Mental/WeeklyCheckInScreen';
+
+import { createScreenLayout, FADE_OPTIONS, RISE_OPTIONS, Stack } from '../Stack';
+
+export type MentalRoutes = {
+  /** `topic.title` prefills the title, and `topic.promptId` shows a prompt of the catalog. */
+  JournalEditor: DraftTarget;
+  JournalEntry: { entryId: string };
+  JournalSearch: undefined;
+  WeeklyCheckIn: undefined;
+  Mindset: undefined;
+  MentalComplete: { wordCount: number };
+};
+
+const renderLayout = createScreenLayout('mental');
+
+const renderGuardedLayout = ({ children }: { children: ReactElement }) =>
+  renderLayout({ children: <JournalLockGuard>{children}</JournalLockGuard> });
 
 export const mentalScreens = (
-  <Stack.Group screenLayout={createScreenLayout('mental')}>{null}</Stack.Group>
+  <>
+    <Stack.Group screenLayout={renderGuardedLayout}>
+      <Stack.Screen name="JournalEditor" component={JournalEditorScreen} options={RISE_OPTIONS} />
+      <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
+      <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
+      <Stack.Screen name="WeeklyCheckIn" component={WeeklyCheckInScreen} options={RISE_OPTIONS} />
+    </Stack.Group>
+    <Stack.Group screenLayout={renderLayout}>
+      <Stack.Screen name="Mindset" component={MindsetScreen} />
+      <Stack.Screen name="MentalComplete" component={MentalCompleteScreen} options={FADE_OPTIONS} />
+    </Stack.Group>
+  </>
 );

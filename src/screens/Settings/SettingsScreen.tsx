@@ -6,6 +6,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { version } from '../../../package.json';
 import { DataGroup } from './DataGroup';
 import { PreferencesGroup } from './PreferencesGroup';
+import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileCard } from './ProfileCard';
 import { SignOutGroup } from './SignOutGroup';
 import { TrainingGroup } from './TrainingGroup';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <ProfileCard />
       <TrainingGroup />
       <PreferencesGroup />
+      <PrivacyGroup />
       <DataGroup />
       <SignOutGroup />
       <Text variant="caption" isCentered>

@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/domain/DiscardGuard';
 import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RATING_SCALES, RatingField } from '@/components/domain/RatingField';
 import { RejectionNotice } from '@/components/domain/RejectionNotice';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { listOptions } from '@/components/ui/Chips';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -19,6 +16,8 @@ import { dailyCheckInSchema, MAX_DAILY_NOTE_LENGTH } from '@/rules/checkIn';
 import type { CheckIn } from '@/store/api/generated';
 import { saveCheckIn, useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';
+
+import { CheckInRatings } from './CheckInRatings';
 
 export function DailyCheckInScreen() {
   const query = useFindCheckInQuery({ kind: 'daily', localDate: useAppSelector(selectLocalDate) });
@@ -32,10 +31,11 @@ export function DailyCheckInScreen() {
 function CheckInForm({ checkIn }: { checkIn: CheckIn | null }) {
   const { runSave, isSaving } = useSave();
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(dailyCheckInSchema),
     defaultValues: { note: '', ...checkIn },
   });
+  const { control, handleSubmit, formState } = form;
   const submitForm = handleSubmit((answers) =>
     runSave(saveCheckIn({ kind: 'daily', ...answers }), () => setIsSaved(true)),
   );
@@ -53,23 +53,9 @@ function CheckInForm({ checkIn }: { checkIn: CheckIn | null }) {
           onDiscarded={() => setIsSaved(true)}
         />
       )}
-      <Card style={{ gap: 20 }}>
-        {listOptions(RATING_SCALES).map((scale) => (
-          <Controller
-            key={scale}
-            control={control}
-            name={scale}
-            render={({ field, fieldState }) => (
-              <RatingField
-                scale={scale}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        ))}
-      </Card>
+      <FormProvider {...form}>
+        <CheckInRatings />
+      </FormProvider>
       <FormTextField
         control={control}
         name="note"

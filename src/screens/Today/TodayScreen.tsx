@@ -23,6 +23,7 @@ import { CARD_RADIUS } from '@/theme/metrics';
 import { AlignmentCard } from './AlignmentCard';
 import { CheckInCard } from './CheckInCard';
 import { EnergyCard } from './EnergyCard';
+import { IntentionCard } from './IntentionCard';
 
 export function TodayScreen() {
   const dispatch = useAppDispatch();
@@ -48,6 +49,7 @@ export function TodayScreen() {
         <EnergyCard />
         <CheckInCard localDate={today.localDate} />
       </Entrance>
+      <IntentionCard />
     </Screen>
   );
 }

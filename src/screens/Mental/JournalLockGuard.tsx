@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { unlockJournal } from '@/store/journal/lock';
+
+import { LockedView } from './LockedView';
+import { useJournalAccess, useRunLockAction } from './useJournalLock';
+
+/** Replaces a screen while the journal is locked. Once shown, the screen keeps its state. */
+export function JournalLockGuard({ children }: { children: ReactNode }) {
+  const access = useJournalAccess();
+  const runLockAction = useRunLockAction();
+  const isOpen = access === 'open';
+  const [wasInitiallyLocked] = useState(access === 'locked');
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
+
+  useEffect(() => {
+    if (wasInitiallyLocked) {
+      runLockAction(unlockJournal());
+    }
+  }, [wasInitiallyLocked, runLockAction]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  return (
+    <>
+      {hasOpened && <View style={{ flex: 1, display: isOpen ? 'flex' : 'none' }}>{children}</View>}
+      {!isOpen && <Screen header={<TopBar />}>{access === 'locked' && <LockedView />}</Screen>}
+    </>
+  );
+}
