@@ -9,3 +9,8 @@ declare namespace NodeJS {
     TEST_DATABASE_URL?: string;
   }
 }
+
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}

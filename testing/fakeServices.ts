@@ -7,6 +7,8 @@ import type { WeightUnit } from '@/store/api/generated';
 import { FakeBilling } from '../dev/FakeBilling';
 import { FakeBiometrics } from '../dev/FakeBiometrics';
 import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeFiles } from './FakeFiles';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeOperatingSystem } from './FakeOperatingSystem';
 import { FakeSqlite } from './FakeSqlite';
@@ -27,6 +29,7 @@ export function createFakeServices() {
     apiUrl: getApiUrl(),
     fetch: network.fetch,
     createUuid: () => randomUUID(),
+    audioPlayer: new FakeAudioPlayer(),
     billing: new FakeBilling(),
     biometrics: new FakeBiometrics(),
     connectivity: network,
@@ -39,6 +42,7 @@ export function createFakeServices() {
         credentials = null;
       },
     },
+    files: new FakeFiles(network.fetch),
     haptics: { playFeedback: () => undefined },
     keepAwake: { acquireLock: () => () => undefined },
     localization,

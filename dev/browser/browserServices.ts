@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 
 import { FakeBiometrics } from '../FakeBiometrics';
 import { FakeLocalNotifications } from '../FakeLocalNotifications';
+import { browserFiles } from './browserFiles';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -17,6 +18,7 @@ export function createBrowserServices(deviceServices: Services): Partial<Service
         localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
       deleteCredentials: async () => localStorage.removeItem(CREDENTIALS_KEY),
     },
+    files: browserFiles,
     haptics: { playFeedback: () => undefined },
     keepAwake: { acquireLock: () => () => undefined },
     localNotifications: new FakeLocalNotifications(),

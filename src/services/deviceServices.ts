@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { DeviceAudioPlayer } from './audioPlayer';
 import { serverBilling } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceCredentialStore } from './credentialStore';
+import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keepAwake';
 import { deviceLocalization } from './localization';
@@ -17,10 +19,12 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch: (input, init) => fetch(input, init),
     createUuid: randomUUID,
+    audioPlayer: new DeviceAudioPlayer(),
     billing: serverBilling,
     biometrics: deviceBiometrics,
     connectivity: createDeviceConnectivity(),
     credentialStore: deviceCredentialStore,
+    files: deviceFiles,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
     localization: deviceLocalization,

@@ -1,7 +1,9 @@
+import type { AudioPlayer } from './audioPlayer';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
 import type { CredentialStore } from './credentialStore';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { Localization } from './localization';
@@ -15,10 +17,12 @@ export interface Services {
   apiUrl: string;
   fetch: typeof fetch;
   createUuid: () => string;
+  audioPlayer: AudioPlayer;
   billing: Billing;
   biometrics: Biometrics;
   connectivity: Connectivity;
   credentialStore: CredentialStore;
+  files: Files;
   haptics: Haptics;
   keepAwake: KeepAwake;
   localization: Localization;
