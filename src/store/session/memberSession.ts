@@ -1,4 +1,5 @@
 import { openDatabase } from '@/database/database';
+import { deleteAllDownloads } from '@/database/spirit/audioDownloads';
 import { deleteSyncedData } from '@/database/sync/changePages';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
@@ -7,6 +8,7 @@ import { generatedApi } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
 import { loadCachedResponses } from '../member/cache';
 import { checkDeviceTimeZone } from '../member/profile';
+import { getDownloadsDirectory } from '../spirit/downloads';
 import { createMemberStore, type MemberStore } from '../store';
 import { publishChanges } from '../sync/publishChanges';
 import { RetryingTask } from '../sync/retryingTask';
@@ -18,7 +20,7 @@ export interface MemberSession {
   store: MemberStore;
   /** Stops the background work and closes the database, as ending the process would. */
   close(): Promise<void>;
-  /** Closes the session, revokes it and removes the synced data from the phone. */
+  /** Closes the session, revokes it and removes synced data and downloads from the phone. */
   signOut(): Promise<void>;
 }
 
@@ -55,6 +57,7 @@ export async function openMemberSession(
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
   store.dispatch(watchDevice());
+  sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
   // After a new sign-in, the profile to compare with arrives with the first sync.
   void syncTask
@@ -78,6 +81,8 @@ export async function openMemberSession(
       await Promise.all([
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
+        services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
+        database.runTransaction(deleteAllDownloads),
         database.runTransaction(deleteSyncedData),
         // Queued directly behind the deletion, so that no late response is stored after it.
         database.close(),

@@ -1,0 +1,97 @@
+import type { Track } from '@/rules/spirit/tracks';
+import { createLocalTimestamp } from '@/rules/timeZone';
+
+import type { Voice } from '../api/generated';
+import { updateProfile } from '../member/profile';
+import { selectUser } from '../member/selectors';
+import type { AppThunk } from '../store';
+import { playbackChanged, playbackClosed, playbackStarted, selectPlayback } from './playbackSlice';
+import { saveCurrentPractice } from './practices';
+import { loadTrack, loadVoice } from './trackLoading';
+
+/** A seek stops this far before the end, so that the track still ends by playing. */
+const SEEK_END_MARGIN_SEC = 1;
+
+/** Plays `track`, or resumes it if it is the current one. Resolves before the audio has loaded. */
+export const startPlayback =
+  (track: Track): AppThunk =>
+  async (dispatch, getState, { services }) => {
+    const current = selectPlayback(getState());
+    if (current?.track.id === track.id && current.state !== 'ended') {
+      dispatch(resumePlayback());
+      return;
+    }
+    await dispatch(closePlayback());
+    const user = selectUser(getState());
+    const startedAt = createLocalTimestamp(user, new Date());
+    const start = { practiceId: services.createUuid(), startedAt, track, voice: user.voice };
+    dispatch(playbackStarted(start));
+    void dispatch(loadTrack(start));
+  };
+
+export const resumePlayback =
+  (): AppThunk<void> =>
+  (dispatch, getState, { services }) => {
+    const playback = selectPlayback(getState());
+    if (playback?.state === 'failed') {
+      dispatch(playbackChanged({ state: 'loading' }));
+      void dispatch(loadTrack(playback));
+    } else if (playback?.state === 'paused') {
+      dispatch(playbackChanged({ state: 'loading' }));
+      services.audioPlayer.play();
+    }
+  };
+
+export const pausePlayback =
+  (): AppThunk<void> =>
+  (dispatch, _getState, { services }) => {
+    dispatch(playbackChanged({ state: 'paused' }));
+    services.audioPlayer.pause();
+  };
+
+export const seekPlayback =
+  (targetSec: number): AppThunk<void> =>
+  (dispatch, getState, { services }) => {
+    const playback = selectPlayback(getState());
+    if (playback) {
+      const maxSec = playback.track.durationSec - SEEK_END_MARGIN_SEC;
+      const positionSec = Math.min(Math.max(targetSec, 0), maxSec);
+      dispatch(playbackChanged({ positionSec }));
+      services.audioPlayer.seekTo(positionSec);
+    }
+  };
+
+/** Continues in `voice` and makes it the member's default. If it rejects, the old voice plays on. */
+export const switchVoice =
+  (voice: Voice): AppThunk =>
+  async (dispatch, getState) => {
+    const playback = selectPlayback(getState());
+    if (!playback || playback.voice === voice) {
+      return;
+    }
+    dispatch(playbackChanged({ voice }));
+    try {
+      await dispatch(loadVoice(playback, voice));
+    } catch (error) {
+      dispatch(playbackChanged({ voice: playback.voice }));
+      throw error;
+    }
+    if (selectPlayback(getState())?.voice === voice) {
+      await dispatch(updateProfile({ voice }));
+    }
+  };
+
+/** Ends the track early. The player then shows its result. */
+export const endPlayback =
+  (): AppThunk =>
+  (dispatch, _getState, { services }) => {
+    services.audioPlayer.unloadTrack();
+    dispatch(playbackChanged({ state: 'ended' }));
+    return dispatch(saveCurrentPractice());
+  };
+
+/** Ends and dismisses the playback. If the save fails, it stays so that it can be saved again. */
+export const closePlayback = (): AppThunk => async (dispatch) => {
+  await dispatch(endPlayback());
+  dispatch(playbackClosed());
+};

@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+
+import { measurePlayedSec, type PlayerSample } from '@/rules/spirit/practice';
+import type { Track } from '@/rules/spirit/tracks';
+import type { LocalTimestamp } from '@/rules/timeZone';
+import type { PlayerState } from '@/services/audioPlayer';
+
+import type { AudioTimeline, Voice } from '../api/generated';
+import { rootReducer, type RootState } from '../rootReducer';
+
+export interface Playback {
+  practiceId: string;
+  startedAt: LocalTimestamp;
+  track: Track;
+  voice: Voice;
+  state: PlayerState;
+  positionSec: number;
+  playedSec: number;
+  timeline?: AudioTimeline;
+  lastSample?: PlayerSample;
+  /** `playedSec` at the last automatic reload after a failure. */
+  playedSecAtReload?: number;
+  /** Why `state` is `failed`, in the member's words. */
+  failureMessage?: string;
+}
+
+export type PlaybackStart = Pick<Playback, 'practiceId' | 'startedAt' | 'track' | 'voice'>;
+
+const initialState: { current: Playback | null } = { current: null };
+
+const playbackSlice = createSlice({
+  name: 'playback',
+  initialState,
+  reducers: {
+    playbackStarted(state, action: PayloadAction<PlaybackStart>) {
+      state.current = { ...action.payload, state: 'loading', positionSec: 0, playedSec: 0 };
+    },
+    playbackChanged({ current }, action: PayloadAction<Partial<Playback>>) {
+      if (current) {
+        Object.assign(current, action.payload);
+      }
+    },
+    sampleReceived({ current }, { payload: sample }: PayloadAction<PlayerSample>) {
+      if (current) {
+        current.playedSec += current.lastSample ? measurePlayedSec(current.lastSample, sample) : 0;
+        current.lastSample = sample;
+        // A failed player has no reliable position, and a reload may still recover it.
+        if (sample.state !== 'failed') {
+          current.state = sample.state;
+          current.positionSec = sample.positionSec;
+        }
+      }
+    },
+    playbackClosed: () => initialState,
+  },
+}).injectInto(rootReducer);
+
+export const { playbackStarted, playbackChanged, sampleReceived, playbackClosed } =
+  playbackSlice.actions;
+
+export const selectPlayback = (state: RootState & Partial<WithSlice<typeof playbackSlice>>) =>
+  playbackSlice.selectSlice(state).current;
