@@ -1,12 +1,21 @@
 import type { AccentName } from './colors';
 
+export interface Hill {
+  color: string;
+  /** The heights of evenly spaced control points. */
+  levels: number[];
+  /** Without it the ridge is a smooth curve. Water reflects the sun. */
+  terrain?: 'peaks' | 'terraces' | 'forest' | 'water';
+}
+
 /** A landscape. Positions are fractions of the picture, measured from its top left. */
 export interface Scene {
   sky: [top: string, horizon: string];
   /** `radius` is a fraction of the picture's shorter side. */
-  sun: { x: number; y: number; radius: number; color: string };
-  /** Back to front. `levels` are the heights of evenly spaced control points. */
-  hills: { color: string; levels: number[] }[];
+  sun: { x: number; y: number; radius: number; color: string; isCrescent?: boolean };
+  skyDetail?: 'stars' | 'clouds' | 'birds';
+  /** Back to front. */
+  hills: Hill[];
 }
 
 const MEADOW: Scene = {
