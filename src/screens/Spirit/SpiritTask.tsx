@@ -1,18 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/PillarTaskRow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectLocalDate } from '@/store/member/selectors';
+import { useSummarizePracticesQuery } from '@/store/spirit/practices';
+
+import { describeTrack, formatPlayedTime } from './labels';
+import { useFeaturedTrack } from './useFeaturedTrack';
+import { useOpenPlayer } from './useOpenPlayer';
 
 export function SpiritTask(props: PillarTaskProps) {
   const navigation = useNavigation();
-  const openTab = () => navigation.navigate('Tabs', { screen: 'Spirit' });
-  return (
-    <PillarTaskRow
-      {...props}
-      pillar="spirit"
-      title="Be still"
-      subtitle="5 min"
-      actionLabel="Begin"
-      onPress={openTab}
-    />
-  );
+  const openPlayer = useOpenPlayer();
+  const track = useFeaturedTrack();
+  const today = useAppSelector(selectLocalDate);
+  const week = useSummarizePracticesQuery(today).data?.week;
+  const playedSec = week?.find((day) => day.localDate === today)?.playedSec;
+  const content = props.isDone
+    ? {
+        title: 'Stillness',
+        subtitle: playedSec ? `${formatPlayedTime(playedSec)} today` : 'Done today',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Spirit' }),
+      }
+    : { title: track.title, subtitle: describeTrack(track), onPress: () => openPlayer(track) };
+  return <PillarTaskRow {...props} {...content} pillar="spirit" actionLabel="Begin" />;
 }

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { DiscardGuard } from '@/components/domain/DiscardGuard';
+import { useSave } from '@/components/domain/useSave';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CompletionHeader } from '@/components/ui/CompletionHeader';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigation/routes';
+import { isPracticeComplete, reflectionSchema } from '@/rules/spirit/practice';
+import { createJournalEntry } from '@/store/journal/entries';
+import { startPlayback } from '@/store/spirit/playback';
+
+import { PracticeFigures, WeekProgress } from './PracticeFigures';
+
+export function PracticeResultScreen({ navigation, route }: ScreenProps<'PracticeResult'>) {
+  const { track, playedSec } = route.params;
+  const { haptics } = useServices();
+  const { runSave, isSaving } = useSave();
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reflectionSchema),
+    defaultValues: { answer: '' },
+  });
+  const hasAnswer = useWatch({ control, name: 'answer' }).trim() !== '';
+  const isComplete = isPracticeComplete(playedSec, track.durationSec);
+  const question = track.kind === 'reflection' ? track.closingQuestion : undefined;
+
+  useEffect(() => {
+    if (isComplete) {
+      haptics.playFeedback('success');
+    }
+  }, [isComplete, haptics]);
+
+  const saveAnswer = handleSubmit(({ answer }) =>
+    runSave(createJournalEntry({ kind: 'journal', title: track.title, body: answer }), () =>
+      setIsSaved(true),
+    ),
+  );
+  const restartTrack = () => runSave(startPlayback(track), () => navigation.replace('Player'));
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={hasAnswer ? 'Save to journal' : 'Done'}
+          isBusy={isSaving}
+          onPress={hasAnswer ? saveAnswer : navigation.goBack}
+        />
+      }
+    >
+      {isComplete ? (
+        <CompletionHeader title="Practice complete" subtitle={track.title} />
+      ) : (
+        <EmptyView
+          title="A short pause"
+          message="A session counts towards your day once you’ve been through most of it."
+          action={
+            !hasAnswer && (
+              <Button
+                label="Start again"
+                icon="refresh"
+                variant="outlined"
+                isCompact
+                onPress={restartTrack}
+              />
+            )
+          }
+        />
+      )}
+      <PracticeFigures playedSec={playedSec} />
+      {question ? (
+        <Card style={{ gap: 12 }}>
+          <Text variant="quote" color="foreground">
+            {question}
+          </Text>
+          <FormTextField
+            control={control}
+            name="answer"
+            label="Your answer"
+            hint="Optional. Only you can read it."
+            multiline
+          />
+        </Card>
+      ) : (
+        <WeekProgress />
+      )}
+      <DiscardGuard hasChanges={hasAnswer} isSaved={isSaved} />
+    </Screen>
+  );
+}
