@@ -493,6 +493,112 @@ paths:
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Stores a photo or video without its location metadata.
+      description: |
+        A photo is a JPEG or PNG of at most 10 MiB and 25 megapixels. A video is an MP4 or MOV of at most
+        100 MiB and 60 seconds. `progressPhoto` and `formVideo` need their tier. A repeated
+        `Idempotency-Key` answers the first upload. A file that nothing refers to after 24 hours is removed.
+        Problems: `fileTooLarge`, `unsupportedMediaType`, `mediaTypeMismatch`, `mediaCorrupt`,
+        `tooManyPixels`, `videoTooLong`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/MediaUpload' }
+      responses:
+        '200':
+          description: The stored file.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Media' }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos:
+    get:
+      operationId: listPhotos
+      summary: Pages the member's progress photos, latest `takenOn` first, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: pose
+          in: query
+          schema: { $ref: '#/components/schemas/Pose' }
+      responses:
+        '200':
+          description: One page of photos.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PhotoPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: savePhoto
+      summary: Adds an uploaded `progressPhoto` to the timeline. Repeating an id edits its date and pose.
+      description: |
+        A `storageKey` that is unknown, expired, in use or another member's answers 404.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PhotoInput' }
+      responses:
+        '200':
+          description: The stored photo.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      summary: One photo with fresh URLs, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The photo.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deletePhoto
+      summary: Deletes a photo and its files, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /body-metrics:
+    post:
+      operationId: saveBodyMetric
+      summary: Upserts a measurement. A date can hold several.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BodyMetricInput' }
+      responses:
+        '200':
+          description: The stored measurement.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BodyMetric' }
+        default: { $ref: '#/components/responses/Problem' }
+  /body-metrics/{id}:
+    delete:
+      operationId: deleteBodyMetric
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -569,6 +675,12 @@ components:
         - recordDeleted
         - dateOutOfRange
         - bodyTooLarge
+        - fileTooLarge
+        - unsupportedMediaType
+        - mediaTypeMismatch
+        - mediaCorrupt
+        - tooManyPixels
+        - videoTooLong
         - rateLimited
         - unavailable
         - internal
@@ -880,6 +992,7 @@ components:
         - challengeCompletions
         - journalEntries
         - spiritPractices
+        - bodyMetrics
     Deletion:
       type: object
       required: [collection, id, revision]
@@ -899,6 +1012,7 @@ components:
         - challengeCompletions
         - journalEntries
         - spiritPractices
+        - bodyMetrics
       properties:
         pillarDays:
           type: array
@@ -924,6 +1038,9 @@ components:
         spiritPractices:
           type: array
           items: { $ref: '#/components/schemas/SpiritPractice' }
+        bodyMetrics:
+          type: array
+          items: { $ref: '#/components/schemas/BodyMetric' }
     ChangePage:
       type: object
       required: [cursor, hasMore, user, records, deletions]
@@ -1468,3 +1585,78 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Post' }
         nextCursor: { type: string }
+
+    MediaPurpose: { type: string, enum: [progressPhoto, postPhoto, formVideo] }
+    StorageKey:
+      type: string
+      description: Names an upload. Only its owner can attach it, once, and for its purpose.
+      minLength: 1
+      maxLength: 200
+    MediaUpload:
+      type: object
+      description: '`purpose` must precede `file`.'
+      required: [purpose, file]
+      properties:
+        purpose: { $ref: '#/components/schemas/MediaPurpose' }
+        file: { type: string, format: binary }
+    Media:
+      type: object
+      description: A photo has `width` and `height` in pixels, and a video has `durationSec`.
+      required: [storageKey, contentType, sizeBytes]
+      properties:
+        storageKey: { $ref: '#/components/schemas/StorageKey' }
+        contentType: { type: string }
+        sizeBytes: { type: integer, format: int64 }
+        width: { type: integer }
+        height: { type: integer }
+        durationSec: { type: integer }
+    Image:
+      type: object
+      description: |
+        An upright JPEG of at most 2,048 pixels a side, and its thumbnail of at most 480. The URLs work
+        for at least 30 minutes. The content never changes, so cache it by the id of its photo or post.
+      required: [url, thumbnailUrl, expiresAt, width, height]
+      properties:
+        url: { $ref: '#/components/schemas/SignedUrl' }
+        thumbnailUrl: { $ref: '#/components/schemas/SignedUrl' }
+        expiresAt: { type: string, format: date-time }
+        width: { type: integer }
+        height: { type: integer }
+    Pose: { type: string, enum: [front, side, back] }
+    PhotoInput:
+      type: object
+      required: [id, takenOn, pose, storageKey]
+      properties:
+        id: { type: string, format: uuid }
+        takenOn: { $ref: '#/components/schemas/LocalDate' }
+        pose: { $ref: '#/components/schemas/Pose' }
+        storageKey: { $ref: '#/components/schemas/StorageKey' }
+    Photo:
+      allOf:
+        - $ref: '#/components/schemas/PhotoInput'
+        - type: object
+          required: [image]
+          properties:
+            image: { $ref: '#/components/schemas/Image' }
+    PhotoPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Photo' }
+        nextCursor: { type: string }
+    BodyMetricInput:
+      type: object
+      description: At least one of the three values is required. An edit replaces all of them, and the date.
+      required: [id, date]
+      properties:
+        id: { type: string, format: uuid }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        weightKg: { type: number, format: double, minimum: 1, maximum: 500 }
+        bodyFatPct: { type: number, format: double, minimum: 1, maximum: 80 }
+        waistCm: { type: number, format: double, minimum: 20, maximum: 300 }
+    BodyMetric:
+      allOf:
+        - $ref: '#/components/schemas/BodyMetricInput'
+        - $ref: '#/components/schemas/VersionedRecord'

@@ -19,9 +19,10 @@ const (
 	objectDirectory    = "dev/data"
 )
 
-func readConfig() (app.Config, error) {
+func readConfig(redisURL string) (app.Config, error) {
 	environment := env.ToMap(os.Environ())
 	environment["DATABASE_URL"] = cmp.Or(environment["DATABASE_URL"], defaultDatabaseURL)
+	environment["REDIS_URL"] = redisURL
 	environment["TOKEN_SECRETS"] = cmp.Or(environment["TOKEN_SECRETS"], defaultTokenSecret)
 	return env.ParseAsWithOptions[app.Config](env.Options{Environment: environment})
 }

@@ -1,4 +1,4 @@
-// Command dev runs the API with stand-ins for mail, billing and the object store, on a seeded
+// Command dev runs the API with stand-ins for every outside service but PostgreSQL, on a seeded
 // database. Run it from the server directory.
 package main
 
@@ -34,7 +34,12 @@ func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	config, err := readConfig()
+	redisURL, stopRedis, err := startRedis()
+	if err != nil {
+		return err
+	}
+	defer stopRedis()
+	config, err := readConfig(redisURL)
 	if err != nil {
 		return err
 	}
@@ -57,7 +62,7 @@ func runServer() error {
 		return err
 	}
 	if _, err := audiosession.LoadTracks(ctx, objects, application.Catalog.AudioSessions, os.DirFS(audioDirectory)); err != nil {
-		return fmt.Errorf("load %s: %w", audioDirectory, err)
+		logger.Error("audio tracks were not loaded", "directory", audioDirectory, "error", err)
 	}
 	if err := seedAccounts(ctx, application); err != nil {
 		return err
@@ -66,7 +71,7 @@ func runServer() error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	return app.Serve(ctx, listener, newHandler(application, mailer), logger)
+	return application.Run(ctx, listener, newHandler(application, mailer))
 }
 
 func seedAccounts(ctx context.Context, application *app.App) error {

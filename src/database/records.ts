@@ -1,6 +1,7 @@
 import type { SqlConnection } from '@/services/sqlite';
 import type { ChangedRecords, User } from '@/store/api/generated';
 
+import { bodyMetricsTable } from './body/bodyMetrics';
 import { checkInsTable } from './days/checkIns';
 import { pillarDaysTable } from './days/pillarDays';
 import { journalEntriesTable } from './journal/journalEntries';
@@ -25,6 +26,7 @@ export const TABLES: { [Name in CollectionName]: Table<RecordOf<Name>> } = {
   checkIns: checkInsTable,
   journalEntries: journalEntriesTable,
   spiritPractices: spiritPracticesTable,
+  bodyMetrics: bodyMetricsTable,
   ...trainingTables,
 };
 

@@ -29,7 +29,7 @@ func newCommand() *cli.Command {
 		Name:  "tercet",
 		Usage: "Run and operate the Tercet API",
 		Commands: []*cli.Command{
-			{Name: "serve", Usage: "Answer API requests until interrupted", Action: serveAPI},
+			{Name: "serve", Usage: "Answer API requests and run background jobs until interrupted", Action: serveAPI},
 			{Name: "migrate", Usage: "Apply the pending database migrations", Action: migrateDatabase},
 			{Name: "content", Usage: "Manage the content in the object store", Commands: []*cli.Command{
 				{Name: "load", Usage: "Upload the audio tracks that are new or changed", ArgsUsage: "DIRECTORY", Before: checkArgumentCount, Action: loadContent},

@@ -50,5 +50,5 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	return app.Serve(ctx, listener, application.Handler, logger)
+	return application.Run(ctx, listener, application.Handler)
 }

@@ -54,6 +54,15 @@ func (s ObjectStore) PutObject(_ context.Context, key, contentType string, conte
 	return writeFileAtomically(path, content)
 }
 
+// DeleteObject implements media.ObjectStore.
+func (s ObjectStore) DeleteObject(_ context.Context, key string) error {
+	path, err := s.resolvePath(key)
+	if err != nil {
+		return err
+	}
+	return errors.Join(os.RemoveAll(path), os.RemoveAll(path+contentTypeSuffix))
+}
+
 func (s ObjectStore) resolvePath(key string) (string, error) {
 	relativePath, err := filepath.Localize(key)
 	return filepath.Join(s.Directory, relativePath), err

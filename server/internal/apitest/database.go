@@ -53,3 +53,11 @@ func OpenDatabase(t testing.TB) *postgres.Database {
 	t.Cleanup(database.Close)
 	return database
 }
+
+// CountRows returns the number of rows in a table.
+func (s *Server) CountRows(tableName string) (rowCount int) {
+	s.t.Helper()
+	query := "SELECT count(*) FROM " + pgx.Identifier{tableName}.Sanitize()
+	require.NoError(s.t, s.Database.Pool.QueryRow(s.t.Context(), query).Scan(&rowCount))
+	return rowCount
+}

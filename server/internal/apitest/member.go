@@ -35,6 +35,14 @@ func (s *Server) CreateMember() *Member {
 	return &Member{AuthSession: session, server: s, issuedAt: s.Clock.Now()}
 }
 
+// CreateMemberInTier signs up a new member who has purchased memberTier.
+func (s *Server) CreateMemberInTier(memberTier api.Tier) *Member {
+	s.t.Helper()
+	created := s.CreateMember()
+	created.User = created.PurchaseTier(memberTier)
+	return created
+}
+
 // RequestCode asks for a verification code and returns the one that was mailed.
 func (s *Server) RequestCode(email string, purpose api.CodePurpose) string {
 	s.t.Helper()

@@ -9,16 +9,21 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
 	"tercet/dev/fake"
 	"tercet/internal/app"
+	"tercet/internal/calendar"
 	"tercet/internal/postgres"
 )
 
 // StartTime is the clock's initial value, a Monday.
 const StartTime = "2026-10-26T12:00:00Z"
+
+// StartDate is the date of StartTime.
+var StartDate = calendar.DateOf(MustParseTime(StartTime))
 
 // Server is a running API together with the stand-ins that were handed to it.
 type Server struct {
@@ -28,6 +33,7 @@ type Server struct {
 	Clock    *Clock
 	Mailer   *fake.Mailer
 	Objects  fake.ObjectStore
+	Redis    *miniredis.Miniredis
 
 	t      testing.TB
 	client *http.Client
@@ -44,11 +50,16 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		Clock:    &Clock{},
 		Mailer:   &fake.Mailer{Output: io.Discard},
 		Objects:  fake.ObjectStore{Directory: t.TempDir()},
+		Redis:    miniredis.RunT(t),
 		t:        t,
 	}
 	server.Clock.Set(StartTime)
 
-	config := app.Config{TokenSecrets: []string{strings.Repeat("s", 32)}, BcryptCost: bcrypt.MinCost}
+	config := app.Config{
+		RedisURL:     "redis://" + server.Redis.Addr(),
+		TokenSecrets: []string{strings.Repeat("s", 32)},
+		BcryptCost:   bcrypt.MinCost,
+	}
 	dependencies := app.Dependencies{
 		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Now:             server.Clock.Now,

@@ -2,16 +2,19 @@
 package app
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
 
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
 	"tercet/internal/httpapi"
+	"tercet/internal/jobs"
 	"tercet/internal/media"
 	"tercet/internal/postgres"
 	"tercet/internal/purchase"
@@ -36,9 +39,15 @@ type App struct {
 	Store   *record.Store
 	Catalog *catalog.Catalog
 	Auth    *auth.Service
+	Media   *media.Service
+	Jobs    []jobs.Job
+
+	logger      *slog.Logger
+	redisClient *redis.Client
+	queue       *jobs.Queue
 }
 
-// New builds the API from config and dependencies.
+// New builds the API from config and dependencies. It connects to neither Redis nor the object store.
 func New(config Config, dependencies Dependencies) (*App, error) {
 	if config.BcryptCost < bcrypt.MinCost || config.BcryptCost > bcrypt.MaxCost {
 		return nil, fmt.Errorf("BCRYPT_COST must be between %d and %d, got %d", bcrypt.MinCost, bcrypt.MaxCost, config.BcryptCost)
@@ -51,19 +60,31 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	redisOptions, err := redis.ParseURL(config.RedisURL)
+	if err != nil {
+		// The parser's error quotes the URL, password included.
+		return nil, errors.New("REDIS_URL must have the form redis://user:password@host:port/database")
+	}
+	redisClient := redis.NewClient(redisOptions)
 	store := &record.Store{Database: dependencies.Database, Now: dependencies.Now}
-	authService := &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost}
-	handler, err := httpapi.NewHandler(&httpapi.Server{
+	application := &App{
+		Store:       store,
+		Catalog:     content,
+		Auth:        &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost},
+		Media:       &media.Service{Store: store, Objects: dependencies.Objects, Signer: signer},
+		logger:      dependencies.Logger,
+		redisClient: redisClient,
+		queue:       jobs.NewQueue(redisClient, dependencies.Logger),
+	}
+	application.Jobs = application.listJobs()
+	application.Handler, err = httpapi.NewHandler(&httpapi.Server{
 		Logger:            dependencies.Logger,
 		TrustedProxyCount: config.TrustedProxyCount,
 		Store:             store,
 		Catalog:           content,
-		Auth:              authService,
-		Media:             &media.Service{Objects: dependencies.Objects, Signer: signer},
+		Auth:              application.Auth,
+		Media:             application.Media,
 		ReceiptVerifier:   dependencies.ReceiptVerifier,
 	})
-	if err != nil {
-		return nil, err
-	}
-	return &App{Handler: handler, Store: store, Catalog: content, Auth: authService}, nil
+	return application, err
 }

@@ -10,6 +10,7 @@ type DatabaseConfig struct {
 // Config holds the settings that both entries read from the environment.
 type Config struct {
 	DatabaseConfig
+	RedisURL    string     `env:"REDIS_URL,notEmpty"`
 	HTTPAddress string     `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
 	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// TokenSecrets sign tokens and URLs. The first signs; all of them verify.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"tercet/internal/api"
+	"tercet/internal/bodymetric"
 	"tercet/internal/challenge"
 	"tercet/internal/checkin"
 	"tercet/internal/customexercise"
@@ -42,6 +43,9 @@ func listChangedRecords(
 		return records, err
 	}
 	if records.SpiritPractices, err = spiritpractice.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.BodyMetrics, err = bodymetric.ListChanged(ctx, queries, revisions); err != nil {
 		return records, err
 	}
 	return records, nil

@@ -13,6 +13,7 @@ import (
 
 	"tercet/internal/api"
 	"tercet/internal/apitest"
+	"tercet/internal/calendar"
 	"tercet/internal/catalog"
 )
 
@@ -31,7 +32,9 @@ type collectionCase struct {
 	stored jsonObject
 }
 
-var deletableCollections = []api.Collection{api.CollectionWorkouts, api.CollectionRoutines, api.CollectionJournalEntries}
+var deletableCollections = []api.Collection{
+	api.CollectionWorkouts, api.CollectionRoutines, api.CollectionJournalEntries, api.CollectionBodyMetrics,
+}
 
 // runCollectionCases stores a record under the idempotency key "create" and runs checkCase, for
 // each of the given collections or, without any, for all that clients post to.
@@ -68,6 +71,10 @@ func runCollectionCases(t *testing.T, checkCase func(t *testing.T, testCase coll
 		{
 			collection: api.CollectionSpiritPractices, path: "/spirit-practices", edit: jsonObject{"playedSec": 200.0},
 			input: api.SpiritPracticeInput{ID: uuid.New(), StartedAt: now, DurationSec: 300, PlayedSec: 100},
+		},
+		{
+			collection: api.CollectionBodyMetrics, path: "/body-metrics", edit: jsonObject{"weightKg": 82.4, "date": "2026-10-20"},
+			input: api.BodyMetricInput{ID: uuid.New(), Date: calendar.DateOf(now), WeightKg: new(83.0)},
 		},
 	}
 	for _, testCase := range testCases {

@@ -31,3 +31,14 @@ func ValueOrZero[T any](pointer *T) T {
 	}
 	return *pointer
 }
+
+// TrySlice is Slice for a conversion that can fail. It stops at the first error.
+func TrySlice[From, To any](items []From, convertItem func(From) (To, error)) (converted []To, err error) {
+	converted = make([]To, len(items))
+	for index, item := range items {
+		if converted[index], err = convertItem(item); err != nil {
+			return nil, err
+		}
+	}
+	return converted, nil
+}

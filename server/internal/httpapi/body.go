@@ -33,8 +33,7 @@ func validateBody(request *http.Request, schema *openapi3.Schema) error {
 		return err
 	}
 	if err != nil {
-		// A 4xx would make the client reject a valid write whose upload merely stalled.
-		return problem.New(api.ProblemCodeUnavailable, "the request body did not arrive completely")
+		return problem.ErrIncompleteBody
 	}
 	var value any
 	mediaType, _, _ := mime.ParseMediaType(request.Header.Get("Content-Type"))

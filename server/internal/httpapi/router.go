@@ -41,11 +41,15 @@ func (r *router) HandleFunc(pattern string, handle func(http.ResponseWriter, *ht
 	operation := pathItem.GetOperation(method)
 	route := &routers.Route{Spec: r.document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 	isPublic := operation.Security != nil && len(*operation.Security) == 0
+	bodyLimitBytes, timeout := int64(maxBodyBytes), requestTimeout
+	if isUpload(operation) {
+		bodyLimitBytes, timeout, handle = maxUploadBytes, uploadTimeout, r.server.extendDeadlines(handle)
+	}
 
 	r.ServeMux.HandleFunc(pattern, func(writer http.ResponseWriter, request *http.Request) {
-		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
+		ctx, cancel := context.WithTimeout(request.Context(), timeout)
 		defer cancel()
-		request.Body = http.MaxBytesReader(writer, request.Body, maxBodyBytes)
+		request.Body = http.MaxBytesReader(writer, request.Body, bodyLimitBytes)
 
 		ctx, err := r.server.identifyCaller(ctx, request, isPublic)
 		if err != nil {

@@ -27,7 +27,7 @@ func validateRequest(request *http.Request, route *routers.Route) error {
 			return describeValidationError(err)
 		}
 	}
-	if body := route.Operation.RequestBody; body != nil {
+	if body := route.Operation.RequestBody; body != nil && !isUpload(route.Operation) {
 		return validateBody(request, body.Value.Content.Get(jsonMediaType).Schema.Value)
 	}
 	return nil

@@ -1,4 +1,4 @@
-// Package media gives access to stored objects through short-lived signed URLs.
+// Package media stores uploads and gives access to stored objects through short-lived signed URLs.
 package media
 
 import (
@@ -12,10 +12,13 @@ import (
 
 	"tercet/internal/api"
 	"tercet/internal/problem"
+	"tercet/internal/record"
 	"tercet/internal/token"
 )
 
 const objectAudience = "object"
+
+var errStoreUnavailable = problem.New(api.ProblemCodeUnavailable, "the object store is unreachable")
 
 // Object is an open stored object.
 type Object struct {
@@ -29,10 +32,13 @@ type ObjectStore interface {
 	// OpenObject returns an error that wraps fs.ErrNotExist for an unknown key.
 	OpenObject(ctx context.Context, key string) (Object, error)
 	PutObject(ctx context.Context, key, contentType string, content io.Reader, sizeBytes int64) error
+	// DeleteObject succeeds for an unknown key.
+	DeleteObject(ctx context.Context, key string) error
 }
 
-// Service signs and resolves object URLs.
+// Service holds the dependencies of the media operations.
 type Service struct {
+	Store   *record.Store
 	Objects ObjectStore
 	Signer  *token.Signer
 }
@@ -57,7 +63,7 @@ func (s *Service) OpenSignedObject(ctx context.Context, signed string) (Object, 
 		return Object{}, problem.ErrNotFound
 	}
 	if err != nil {
-		return Object{}, fmt.Errorf("open object %s: %w", claims.Subject, err)
+		return Object{}, fmt.Errorf("open object %s: %w: %w", claims.Subject, errStoreUnavailable, err)
 	}
 	return object, nil
 }

@@ -3,10 +3,13 @@ package postgres
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -64,4 +67,10 @@ func (d *Database) RunTransaction(ctx context.Context, run func(queries *db.Quer
 func (d *Database) ReadSnapshot(ctx context.Context, read func(queries *db.Queries) error) error {
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	return pgx.BeginTxFunc(ctx, d.Pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
+}
+
+// IsUniqueViolation reports whether a unique index refused the statement that returned err.
+func IsUniqueViolation(err error) bool {
+	cause, isPostgres := errors.AsType[*pgconn.PgError](err)
+	return isPostgres && cause.Code == pgerrcode.UniqueViolation
 }

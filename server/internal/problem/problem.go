@@ -44,3 +44,14 @@ func CheckNotBlank(field, text string) error {
 
 // ErrNotFound answers both a missing record and another member's record.
 var ErrNotFound = New(api.ProblemCodeNotFound, "the resource does not exist")
+
+// ErrIncompleteBody answers a request whose upload stalled. A 4xx would make the client reject a valid write.
+var ErrIncompleteBody = New(api.ProblemCodeUnavailable, "the request body did not arrive completely")
+
+// RequireRows takes the result of a statement, and returns ErrNotFound when it affected no row.
+func RequireRows(rowCount int64, err error) error {
+	if err == nil && rowCount == 0 {
+		return ErrNotFound
+	}
+	return err
+}

@@ -26,6 +26,15 @@ func (tx *Tx) IsDeleted(ctx context.Context, collection api.Collection, recordID
 	return isDeleted, nil
 }
 
+// CheckNotDeleted returns ErrDeleted when the member deleted recordID from collection.
+func (tx *Tx) CheckNotDeleted(ctx context.Context, collection api.Collection, recordID uuid.UUID) error {
+	isDeleted, err := tx.IsDeleted(ctx, collection, recordID)
+	if isDeleted {
+		return ErrDeleted
+	}
+	return err
+}
+
 // Delete runs deleteRow, which returns the number of rows that it deleted, and leaves a tombstone.
 // Deleting a record again succeeds; an unknown or foreign recordID is problem.ErrNotFound.
 func Delete(

@@ -28,7 +28,12 @@ func (tx *Tx) ResolveLocalDay(instant time.Time, timeZone *string) (LocalDay, er
 		}
 	}
 	day := LocalDay{Date: calendar.DateOf(instant.In(zone)), TimeZone: zone.String()}
-	return day, tx.CheckDateRange(day.Date, earliestDate)
+	return day, tx.CheckDate(day.Date)
+}
+
+// CheckDate refuses a localDate before 1970 or after the member's tomorrow.
+func (tx *Tx) CheckDate(localDate calendar.Date) error {
+	return tx.CheckDateRange(localDate, earliestDate)
 }
 
 // CheckDateRange refuses a localDate before firstDate or after the member's tomorrow.

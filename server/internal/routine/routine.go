@@ -25,13 +25,10 @@ func Save(
 		return api.Routine{}, err
 	}
 	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.Routine, error) {
-		isDeleted, err := tx.IsDeleted(ctx, api.CollectionRoutines, input.ID)
-		switch {
-		case err != nil:
+		if err := tx.CheckNotDeleted(ctx, api.CollectionRoutines, input.ID); err != nil {
 			return db.Routine{}, err
-		case isDeleted:
-			return db.Routine{}, record.ErrDeleted
-		case tx.IsReplay:
+		}
+		if tx.IsReplay {
 			return tx.GetRoutine(ctx, db.GetRoutineParams{ID: input.ID, UserID: owner.ID})
 		}
 		return tx.UpsertRoutine(ctx, db.UpsertRoutineParams{

@@ -3,6 +3,7 @@ import { DAYS_MIGRATION } from './002-days';
 import { TRAINING_MIGRATION } from './003-training';
 import { JOURNAL_MIGRATION } from './004-journal';
 import { SPIRIT_MIGRATION } from './005-spirit';
+import { BODY_MIGRATION } from './006-body';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   TRAINING_MIGRATION,
   JOURNAL_MIGRATION,
   SPIRIT_MIGRATION,
+  BODY_MIGRATION,
 ];

@@ -258,6 +258,58 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: (queryArg) => ({
+        url: `/media`,
+        method: 'POST',
+        body: queryArg.mediaUpload,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+      query: (queryArg) => ({
+        url: `/photos`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          pose: queryArg.pose,
+        },
+      }),
+    }),
+    savePhoto: build.mutation<SavePhotoApiResponse, SavePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos`,
+        method: 'POST',
+        body: queryArg.photoInput,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({ url: `/photos/${queryArg.id}` }),
+    }),
+    deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    saveBodyMetric: build.mutation<SaveBodyMetricApiResponse, SaveBodyMetricApiArg>({
+      query: (queryArg) => ({
+        url: `/body-metrics`,
+        method: 'POST',
+        body: queryArg.bodyMetricInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    deleteBodyMetric: build.mutation<DeleteBodyMetricApiResponse, DeleteBodyMetricApiArg>({
+      query: (queryArg) => ({
+        url: `/body-metrics/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -432,6 +484,41 @@ export type DeletePostApiResponse = unknown;
 export type DeletePostApiArg = {
   id: string;
 };
+export type UploadMediaApiResponse = /** status 200 The stored file. */ Media;
+export type UploadMediaApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  mediaUpload: MediaUpload;
+};
+export type ListPhotosApiResponse = /** status 200 One page of photos. */ PhotoPage;
+export type ListPhotosApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+  pose?: Pose;
+};
+export type SavePhotoApiResponse = /** status 200 The stored photo. */ Photo;
+export type SavePhotoApiArg = {
+  photoInput: PhotoInput;
+};
+export type GetPhotoApiResponse = /** status 200 The photo. */ Photo;
+export type GetPhotoApiArg = {
+  id: string;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  id: string;
+};
+export type SaveBodyMetricApiResponse = /** status 200 The stored measurement. */ BodyMetric;
+export type SaveBodyMetricApiArg = {
+  /** A request that repeats a key changes nothing. */
+  'Idempotency-Key'?: string;
+  bodyMetricInput: BodyMetricInput;
+};
+export type DeleteBodyMetricApiResponse = unknown;
+export type DeleteBodyMetricApiArg = {
+  id: string;
+};
 export type ProblemCode =
   | 'invalidRequest'
   | 'invalidCredentials'
@@ -445,6 +532,12 @@ export type ProblemCode =
   | 'recordDeleted'
   | 'dateOutOfRange'
   | 'bodyTooLarge'
+  | 'fileTooLarge'
+  | 'unsupportedMediaType'
+  | 'mediaTypeMismatch'
+  | 'mediaCorrupt'
+  | 'tooManyPixels'
+  | 'videoTooLong'
   | 'rateLimited'
   | 'unavailable'
   | 'internal';
@@ -799,6 +892,14 @@ export type SpiritPracticeInput = {
   playedSec: number;
 };
 export type SpiritPractice = SpiritPracticeInput & DatedRecord;
+export type BodyMetricInput = {
+  id: string;
+  date: LocalDate;
+  weightKg?: number;
+  bodyFatPct?: number;
+  waistCm?: number;
+};
+export type BodyMetric = BodyMetricInput & VersionedRecord;
 export type ChangedRecords = {
   pillarDays: PillarDay[];
   checkIns: CheckIn[];
@@ -808,6 +909,7 @@ export type ChangedRecords = {
   challengeCompletions: ChallengeCompletion[];
   journalEntries: JournalEntry[];
   spiritPractices: SpiritPractice[];
+  bodyMetrics: BodyMetric[];
 };
 export type Collection =
   | 'pillarDays'
@@ -817,7 +919,8 @@ export type Collection =
   | 'customExercises'
   | 'challengeCompletions'
   | 'journalEntries'
-  | 'spiritPractices';
+  | 'spiritPractices'
+  | 'bodyMetrics';
 export type Deletion = {
   collection: Collection;
   id: string;
@@ -996,4 +1099,39 @@ export type PostPage = {
 export type PostInput = {
   id: string;
   body: string;
+};
+export type StorageKey = string;
+export type Media = {
+  storageKey: StorageKey;
+  contentType: string;
+  sizeBytes: number;
+  width?: number;
+  height?: number;
+  durationSec?: number;
+};
+export type MediaPurpose = 'progressPhoto' | 'postPhoto' | 'formVideo';
+export type MediaUpload = {
+  purpose: MediaPurpose;
+  file: Blob;
+};
+export type Pose = 'front' | 'side' | 'back';
+export type PhotoInput = {
+  id: string;
+  takenOn: LocalDate;
+  pose: Pose;
+  storageKey: StorageKey;
+};
+export type Image = {
+  url: SignedUrl;
+  thumbnailUrl: SignedUrl;
+  expiresAt: string;
+  width: number;
+  height: number;
+};
+export type Photo = PhotoInput & {
+  image: Image;
+};
+export type PhotoPage = {
+  items: Photo[];
+  nextCursor?: string;
 };

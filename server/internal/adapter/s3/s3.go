@@ -72,3 +72,8 @@ func (s *ObjectStore) PutObject(ctx context.Context, key, contentType string, co
 	_, err := s.client.PutObject(ctx, s.bucket, key, content, sizeBytes, minio.PutObjectOptions{ContentType: contentType})
 	return err
 }
+
+// DeleteObject removes the object at key, if there is one.
+func (s *ObjectStore) DeleteObject(ctx context.Context, key string) error {
+	return s.client.RemoveObject(ctx, s.bucket, key, minio.RemoveObjectOptions{})
+}

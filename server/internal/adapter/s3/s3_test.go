@@ -1,53 +1,47 @@
 package s3_test
 
 import (
-	"io"
-	"io/fs"
+	"context"
 	"net/http/httptest"
-	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
-	"github.com/stretchr/testify/assert"
+	"github.com/minio/minio-go/v7"
+	"github.com/minio/minio-go/v7/pkg/credentials"
 	"github.com/stretchr/testify/require"
 
 	"tercet/internal/adapter/s3"
+	"tercet/internal/apitest"
 )
 
-func openTestStore(t *testing.T) *s3.ObjectStore {
+// openTestStore creates a bucket that ends with the test on the S3 server at host.
+func openTestStore(t *testing.T, host, accessKeyID, secretAccessKey string) *s3.ObjectStore {
 	t.Helper()
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("tercet"))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	t.Setenv("S3_ENDPOINT", server.URL)
-	t.Setenv("S3_BUCKET", "tercet")
-	t.Setenv("S3_ACCESS_KEY_ID", "test")
-	t.Setenv("S3_SECRET_ACCESS_KEY", "test")
+	client, err := minio.New(host, &minio.Options{Creds: credentials.NewStaticV4(accessKeyID, secretAccessKey, "")})
+	require.NoError(t, err)
+	bucket := "tercet-test-" + uuid.NewString()
+	require.NoError(t, client.MakeBucket(t.Context(), bucket, minio.MakeBucketOptions{}))
+	t.Cleanup(func() {
+		ctx := context.Background()
+		for object := range client.ListObjects(ctx, bucket, minio.ListObjectsOptions{Recursive: true}) {
+			require.NoError(t, client.RemoveObject(ctx, bucket, object.Key, minio.RemoveObjectOptions{}))
+		}
+		require.NoError(t, client.RemoveBucket(ctx, bucket))
+	})
+	t.Setenv("S3_ENDPOINT", "http://"+host)
+	t.Setenv("S3_BUCKET", bucket)
+	t.Setenv("S3_ACCESS_KEY_ID", accessKeyID)
+	t.Setenv("S3_SECRET_ACCESS_KEY", secretAccessKey)
 	store, err := s3.NewObjectStoreFromEnvironment()
 	require.NoError(t, err)
 	return store
 }
 
-func TestStoredObjectCanBeReadFromAnOffset(t *testing.T) {
-	store := openTestStore(t)
-	require.NoError(t, store.PutObject(t.Context(), "audio/track.m4a", "audio/mp4", strings.NewReader("0123456789"), 10))
+func TestObjectStoreContractOnASimulator(t *testing.T) {
+	server := httptest.NewServer(gofakes3.New(s3mem.New()).Server())
+	t.Cleanup(server.Close)
 
-	object, err := store.OpenObject(t.Context(), "audio/track.m4a")
-	require.NoError(t, err)
-	defer object.Close()
-	_, err = object.Seek(6, io.SeekStart)
-	require.NoError(t, err)
-	actual, err := io.ReadAll(object)
-
-	require.NoError(t, err)
-	assert.Equal(t, "6789", string(actual))
-	assert.Equal(t, "audio/mp4", object.ContentType)
-}
-
-func TestUnknownKeyDoesNotExist(t *testing.T) {
-	_, err := openTestStore(t).OpenObject(t.Context(), "audio/unknown.m4a")
-
-	require.ErrorIs(t, err, fs.ErrNotExist)
+	apitest.RunObjectStoreTests(t, openTestStore(t, server.Listener.Addr().String(), "test", "test"))
 }

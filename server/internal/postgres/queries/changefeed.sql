@@ -9,6 +9,7 @@ SELECT revision FROM (
     UNION ALL SELECT user_id, revision FROM challenge_completions
     UNION ALL SELECT user_id, revision FROM journal_entries
     UNION ALL SELECT user_id, revision FROM spirit_practices
+    UNION ALL SELECT user_id, revision FROM body_metrics
 ) AS changes
 WHERE changes.user_id = @user_id::uuid AND changes.revision > @after_revision::bigint
 ORDER BY revision

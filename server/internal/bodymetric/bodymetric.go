@@ -1,0 +1,66 @@
+// Package bodymetric stores a member's weight, body fat and waist measurements.
+package bodymetric
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+	"tercet/internal/convert"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/problem"
+	"tercet/internal/record"
+)
+
+// Save creates or replaces a measurement.
+func Save(
+	ctx context.Context, store *record.Store, owner member.Member, idempotencyKey *string, input api.BodyMetricInput,
+) (api.BodyMetric, error) {
+	if cmp.Or(input.WeightKg, input.BodyFatPct, input.WaistCm) == nil {
+		return api.BodyMetric{}, problem.NewInvalidField("weightKg", "is required without bodyFatPct and waistCm")
+	}
+	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.BodyMetric, error) {
+		if err := cmp.Or(tx.CheckDate(input.Date), tx.CheckNotDeleted(ctx, api.CollectionBodyMetrics, input.ID)); err != nil {
+			return db.BodyMetric{}, err
+		}
+		if tx.IsReplay {
+			return tx.GetBodyMetric(ctx, db.GetBodyMetricParams{ID: input.ID, UserID: owner.ID})
+		}
+		return tx.UpsertBodyMetric(ctx, db.UpsertBodyMetricParams{
+			ID:         input.ID,
+			UserID:     owner.ID,
+			Date:       input.Date,
+			WeightKg:   input.WeightKg,
+			BodyFatPct: input.BodyFatPct,
+			WaistCm:    input.WaistCm,
+			Revision:   tx.Revision,
+		})
+	})
+	if err != nil {
+		return api.BodyMetric{}, fmt.Errorf("save body metric %s: %w", input.ID, err)
+	}
+	return toBodyMetric(row), nil
+}
+
+// Delete removes a measurement.
+func Delete(ctx context.Context, store *record.Store, owner member.Member, metricID uuid.UUID) error {
+	return record.Delete(ctx, store, owner, api.CollectionBodyMetrics, metricID, func(tx *record.Tx) (int64, error) {
+		return tx.DeleteBodyMetric(ctx, db.DeleteBodyMetricParams{ID: metricID, UserID: owner.ID})
+	})
+}
+
+// ListChanged returns the measurements of one sync page.
+func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.BodyMetric, error) {
+	rows, err := queries.ListChangedBodyMetrics(ctx, db.ListChangedBodyMetricsParams(revisions))
+	return convert.Slice(rows, toBodyMetric), err
+}
+
+func toBodyMetric(row db.BodyMetric) api.BodyMetric {
+	return api.BodyMetric{
+		ID: row.ID, Date: row.Date, WeightKg: row.WeightKg, BodyFatPct: row.BodyFatPct, WaistCm: row.WaistCm, Revision: row.Revision,
+	}
+}

@@ -1,0 +1,1 @@
+DROP TABLE body_metrics, photos, uploads;

@@ -1,0 +1,3 @@
+export const BODY_MIGRATION = `
+  CREATE TABLE body_metrics (id TEXT PRIMARY KEY, date TEXT NOT NULL, data TEXT NOT NULL);
+  CREATE INDEX body_metrics_by_date ON body_metrics (date)`;
