@@ -12,6 +12,7 @@ import (
 	"tercet/internal/app"
 	"tercet/internal/calendar"
 	"tercet/internal/catalog"
+	"tercet/internal/media"
 	"tercet/internal/member"
 	"tercet/internal/record"
 	"tercet/internal/spiritpractice"
@@ -23,6 +24,7 @@ const historyDayCount = 91
 type history struct {
 	store        *record.Store
 	catalog      *catalog.Catalog
+	media        *media.Service
 	texts        sampleTexts
 	random       *rand.Rand
 	accountIndex int
@@ -44,6 +46,7 @@ func newHistory(application *app.App, texts sampleTexts, accountIndex int) *hist
 		now:          application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
 	}
 	h.store = &record.Store{Database: application.Store.Database, Now: func() time.Time { return h.now }}
+	h.media = &media.Service{Store: h.store, Objects: application.Media.Objects, Signer: application.Media.Signer}
 	return h
 }
 
@@ -53,7 +56,7 @@ func (h *history) saveHistory(ctx context.Context, user api.User) error {
 	if err != nil {
 		return err
 	}
-	h.owner = member.Member{ID: user.ID, Tier: user.Tier, Zones: calendar.ZoneSchedule{Zone: zone}, CreatedAt: user.CreatedAt}
+	h.owner = member.Member{ID: user.ID, Role: user.Role, Tier: user.Tier, Zones: calendar.ZoneSchedule{Zone: zone}, CreatedAt: user.CreatedAt}
 	h.experience = user.Experience
 	for h.dayIndex = range historyDayCount {
 		h.now = user.CreatedAt.In(zone).AddDate(0, 0, h.dayIndex)
@@ -70,6 +73,8 @@ func (h *history) saveDay(ctx context.Context) error {
 		hour  int
 		save  func(context.Context) error
 	}{
+		{h.dayIndex%3 == 0, 6, h.saveBodyMetric},
+		{h.dayIndex%30 == 0 && h.owner.Role == api.RoleMember && h.owner.Tier != api.TierFree, 6, h.savePhotos},
 		{h.isPracticeDay(0.6, 1), 7, h.saveSpiritPractice},
 		{h.isPracticeDay(0.7, 0), 8, h.saveDailyCheckIn},
 		{h.isPracticeDay(0.85, 9), 17, h.saveTraining},
