@@ -3,6 +3,7 @@ import type {
   CustomExerciseInput,
   Exercise,
   MovementPattern,
+  Muscle,
 } from '@/store/api/generated';
 
 const ARM: BodyPart[] = ['shoulder', 'upperArm', 'elbow', 'wrist'];
@@ -67,6 +68,17 @@ const COMPOUND_PATTERNS: readonly MovementPattern[] = [
   'conditioning',
 ];
 
+export const BLANK_CUSTOM_EXERCISE: Omit<CustomExerciseInput, 'id'> = {
+  name: '',
+  muscles: [],
+  mode: 'strength',
+  loadType: 'external',
+  equipment: [],
+  movementPattern: 'conditioning',
+  loadsParts: WHOLE_BODY,
+  isArchived: false,
+};
+
 /** Returns the conservative initial `loadsParts` for the custom exercise form. */
 export function getDefaultLoadsParts(pattern: MovementPattern): BodyPart[] {
   return [...DEFAULT_LOADS_PARTS[pattern]];
@@ -100,4 +112,20 @@ export function convertCustomExercise(custom: CustomExerciseInput): Exercise {
     isUnilateral: false,
     cues: [],
   };
+}
+
+/** Represents an id whose exercise has not reached this phone, so that its sets still show. */
+export function createUnknownExercise(id: string): Exercise {
+  return convertCustomExercise({ ...BLANK_CUSTOM_EXERCISE, id, name: 'Unknown exercise' });
+}
+
+/** Lists the movement patterns with which `exercises` train any of `muscles`. */
+export function listPatternsForMuscles(
+  muscles: readonly Muscle[],
+  exercises: readonly Exercise[],
+): MovementPattern[] {
+  const matches = exercises.filter((exercise) =>
+    exercise.muscles.some((muscle) => muscles.includes(muscle)),
+  );
+  return [...new Set(matches.map(({ movementPattern }) => movementPattern))];
 }

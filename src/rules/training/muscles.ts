@@ -55,3 +55,20 @@ export function listPrimaryGroups(exercises: readonly MuscleTargets[]): MuscleGr
   const groups = exercises.map(getPrimaryGroup);
   return MUSCLE_GROUPS.filter((group) => groups.includes(group));
 }
+
+const SECONDARY_MUSCLE_SHARE = 0.3;
+
+/** Rates each muscle from 0 to 1 against the most worked one. `exercises` has one item per set. */
+export function computeMuscleIntensities(
+  exercises: readonly Exercise[],
+): Partial<Record<Muscle, number>> {
+  const loads = new Map<Muscle, number>();
+  const addLoad = (muscle: Muscle, load: number) =>
+    loads.set(muscle, (loads.get(muscle) ?? 0) + load);
+  for (const { muscles, secondaryMuscles } of exercises) {
+    muscles.forEach((muscle) => addLoad(muscle, 1));
+    secondaryMuscles.forEach((muscle) => addLoad(muscle, SECONDARY_MUSCLE_SHARE));
+  }
+  const maxLoad = Math.max(...loads.values());
+  return Object.fromEntries([...loads].map(([muscle, load]) => [muscle, load / maxLoad]));
+}

@@ -1,16 +1,9 @@
-import type {
-  Exercise,
-  LoadType,
-  Mode,
-  WeightUnit,
-  Workout,
-  WorkoutSet,
-} from '@/store/api/generated';
+import type { Exercise, LoadType, Mode, WeightUnit, WorkoutSet } from '@/store/api/generated';
 
+import { formatClock, formatCount } from '../format';
 import { convertFromKg, convertToKg, formatWeightValue } from '../units';
 import { getPrimaryGroup } from './muscles';
 import { isResistanceMode } from './prescription';
-import { isWorkingSet } from './records';
 import { MAX_DURATION_SEC, MAX_REPS, MAX_WEIGHT_KG } from './setInput';
 
 export type SetValues = Pick<WorkoutSet, 'weightKg' | 'reps' | 'durationSec'>;
@@ -21,7 +14,7 @@ export type OverloadHint = { text: string; last?: SetValues; suggested?: SetValu
 type HintRequest = {
   exercise: Exercise;
   mode: Mode;
-  /** The result of `findLastSets`. */
+  /** The done working sets of the latest finished workout with this exercise and mode. */
   lastSets: readonly WorkoutSet[];
   unit: WeightUnit;
 };
@@ -39,25 +32,6 @@ const NO_HISTORY_TEXT: Record<LoadType, string> = {
   bodyweight: 'Stop while your form is good',
   timed: 'Stop while your form is good',
 };
-
-/**
- * Returns the working sets of `exerciseId` from the latest finished workout that has any.
- * Endurance sets and other sets are separate histories.
- */
-export function findLastSets(
-  workouts: readonly Pick<Workout, 'status' | 'startedAt' | 'sets'>[],
-  exerciseId: string,
-  mode: Mode,
-): WorkoutSet[] {
-  const isComparable = (set: WorkoutSet) =>
-    set.exerciseId === exerciseId &&
-    isWorkingSet(set) &&
-    (set.mode === 'endurance') === (mode === 'endurance');
-  const [latest] = workouts
-    .filter(({ status, sets }) => status === 'done' && sets.some(isComparable))
-    .sort((left, right) => Date.parse(right.startedAt) - Date.parse(left.startedAt));
-  return latest?.sets.filter(isComparable).sort((left, right) => left.order - right.order) ?? [];
-}
 
 /** Returns one step more load or less assistance, or undefined at the limit of the range. */
 function getNextWeightKg(weightKg: number, { exercise, unit }: HintRequest): number | undefined {
@@ -111,13 +85,18 @@ function computeHoldProgression({ lastSets }: HintRequest): Progression | undefi
   };
 }
 
-/** Formats `60 × 8`, `12 reps` or `40 s`. */
+/** Formats `40 s`, or `5:00` from two minutes up. */
+export function formatSetDuration(durationSec: number): string {
+  return durationSec < 120 ? `${durationSec} s` : formatClock(durationSec);
+}
+
+/** Formats `60 × 8`, `12 reps` or a duration. */
 export function formatSetValues(
   { weightKg, reps, durationSec = 0 }: SetValues,
   unit: WeightUnit,
 ): string {
-  if (reps === undefined) return `${durationSec} s`;
-  if (weightKg === undefined) return reps === 1 ? '1 rep' : `${reps} reps`;
+  if (reps === undefined) return formatSetDuration(durationSec);
+  if (weightKg === undefined) return formatCount(reps, 'rep');
   return `${formatWeightValue(weightKg, unit)} × ${reps}`;
 }
 

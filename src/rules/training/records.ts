@@ -3,6 +3,11 @@ import type { Exercise, LoadType, WorkoutSet } from '@/store/api/generated';
 import { roundToDecimals } from '../decimal';
 import { MAX_REPS } from './setInput';
 
+export type ScoredSet = WorkoutSet & { score: number };
+
+/** The load types that keep a record, in the order of the score columns of `performances`. */
+export const RECORD_LOAD_TYPES = ['external', 'bodyweight', 'assisted'] as const;
+
 const GRAMS_PER_KG = 1000;
 /** Removes floating-point noise, so that mathematically equal estimates compare as equal. */
 const E1RM_DECIMAL_COUNT = 6;
@@ -38,6 +43,19 @@ export function computeRecordScore(
     case 'timed':
       return undefined;
   }
+}
+
+/** Returns the set with the highest record score, or the first of several. */
+export function findBestSet(
+  sets: readonly WorkoutSet[],
+  loadType: LoadType,
+): ScoredSet | undefined {
+  let bestSet: ScoredSet | undefined;
+  for (const set of sets) {
+    const score = computeRecordScore(set, loadType);
+    if (score !== undefined && (!bestSet || score > bestSet.score)) bestSet = { ...set, score };
+  }
+  return bestSet;
 }
 
 /** Sums weight × reps over the done working sets. Assistance is not lifted weight. */

@@ -1,7 +1,12 @@
 import type { Exercise, MuscleGroup, Workout } from '@/store/api/generated';
 
+import { DEFAULT_TARGET_MINUTES, TARGET_MINUTES_OPTIONS } from './generateWorkout';
 import { listPrimaryGroups, MUSCLE_GROUPS, targetsGroup } from './muscles';
 import { isWorkingSet } from './records';
+import type { WorkoutFocus } from './workoutPlan';
+
+const SUGGESTED_GROUP_COUNT = 2;
+const MIN_RECOVERY_SORENESS = 4;
 
 type LoggedWorkout = Pick<Workout, 'localDate' | 'status' | 'sets'>;
 
@@ -33,4 +38,20 @@ export function rankRestedMuscles(
   return MUSCLE_GROUPS.map((group) => ({ group, lastTrainedDate: lastDates.get(group) })).sort(
     (left, right) => (left.lastTrainedDate ?? '').localeCompare(right.lastTrainedDate ?? ''),
   );
+}
+
+export function isRecoveryAdvised(soreness = 0): boolean {
+  return soreness >= MIN_RECOVERY_SORENESS;
+}
+
+/** Suggests strength for the longest rested groups, or short whole-body mobility to recover. */
+export function suggestFocus(
+  ranking: readonly RestedMuscle[],
+  isRecoveryDay: boolean,
+): WorkoutFocus {
+  if (isRecoveryDay) {
+    return { muscles: [], modes: ['mobility'], targetMinutes: TARGET_MINUTES_OPTIONS[0] };
+  }
+  const muscles = ranking.slice(0, SUGGESTED_GROUP_COUNT).map(({ group }) => group);
+  return { muscles, modes: ['strength'], targetMinutes: DEFAULT_TARGET_MINUTES };
 }
