@@ -1,18 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/PillarTaskRow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectLocalDate } from '@/store/member/selectors';
+import { useFindActiveSessionQuery, useListRecentWorkoutsQuery } from '@/store/training/queries';
+
+import { describeSetProgress, describeWorkout, getWorkoutTitle } from './descriptions';
+import { useSuggestedFocus } from './useSuggestedFocus';
+import { useTrainingContext } from './useTrainingContext';
 
 export function PhysicalTask(props: PillarTaskProps) {
   const navigation = useNavigation();
-  const openTab = () => navigation.navigate('Tabs', { screen: 'Physical' });
+  const context = useTrainingContext();
+  const localDate = useAppSelector(selectLocalDate);
+  const { focus } = useSuggestedFocus();
+  const { data: session } = useFindActiveSessionQuery();
+  const { data: recentWorkouts } = useListRecentWorkoutsQuery();
+
+  function describeTask() {
+    if (session) {
+      return {
+        title: getWorkoutTitle(session.workout),
+        subtitle: describeSetProgress(session.workout),
+        onPress: () => navigation.navigate('ActiveWorkout'),
+      };
+    }
+    if (!props.isDone) {
+      return {
+        title: getWorkoutTitle(focus),
+        subtitle: `About ${focus.targetMinutes} min`,
+        onPress: () => navigation.navigate('WorkoutPreview', { source: focus }),
+      };
+    }
+    const workout = recentWorkouts?.find((recent) => recent.localDate === localDate);
+    return {
+      title: workout ? getWorkoutTitle(workout) : 'Movement',
+      subtitle: workout ? describeWorkout(workout, context) : 'Done for today',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Physical' }),
+    };
+  }
+
   return (
     <PillarTaskRow
       {...props}
+      {...describeTask()}
       pillar="physical"
-      title="Train"
-      subtitle="About 50 min"
-      actionLabel="Begin"
-      onPress={openTab}
+      actionLabel={session ? 'Resume' : 'Begin'}
     />
   );
 }

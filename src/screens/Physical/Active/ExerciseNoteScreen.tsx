@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenProps } from '@/navigation/routes';
+import { exerciseNoteSchema, MAX_NOTE_LENGTH } from '@/rules/training/forms';
+import { setExerciseNote } from '@/rules/training/workoutEdits';
+import { editWorkout } from '@/store/training/writeSession';
+
+import { EditorScreen } from '../EditorScreen';
+import { useTrainingContext } from '../useTrainingContext';
+
+export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
+  const { workoutId, exerciseId, note } = route.params;
+  const { getExercise } = useTrainingContext();
+  const form = useForm({ resolver: zodResolver(exerciseNoteSchema), defaultValues: { note } });
+  return (
+    <EditorScreen
+      form={form}
+      saveLabel="Save note"
+      createSave={(values) => editWorkout(workoutId, setExerciseNote(exerciseId, values.note))}
+    >
+      <ScreenTitle title={getExercise(exerciseId).name} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Seat height, grip, how it felt"
+        hint="You’ll see it next time you do this exercise."
+        maxCharacterCount={MAX_NOTE_LENGTH}
+        multiline
+        autoFocus
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { useSave } from '@/components/domain/useSave';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { formatCount } from '@/rules/format';
+import { listOpenSets, splitWarmUp } from '@/rules/training/workoutExercises';
+import { skipExercises } from '@/rules/training/workoutSession';
+import { editSession } from '@/store/training/writeSession';
+
+import { describeSet } from '../descriptions';
+import { StepList } from '../StepList';
+import type { ExerciseProps } from '../workoutProps';
+import { SetControls } from './SetControls';
+
+/** Every drill of the warm-up, with the cues of the current one. */
+export function WarmUpPanel({ workout, context, entry }: ExerciseProps) {
+  const { runSave } = useSave();
+  const { warmUp } = splitWarmUp(workout.sets);
+  const [currentSet] = listOpenSets(entry);
+  const skipWarmUp = () =>
+    runSave(editSession(workout.id, skipExercises(warmUp.map((set) => set.exerciseId))));
+
+  return (
+    <>
+      <ScreenTitle
+        overline={formatCount(warmUp.length, 'drill')}
+        title="Warm-up"
+        action={<Button variant="text" isCompact label="Skip warm-up" onPress={skipWarmUp} />}
+      />
+      <RowGroup>
+        {warmUp.map((set) => {
+          const exercise = context.getExercise(set.exerciseId);
+          return (
+            <Column key={set.id}>
+              <ListRow
+                title={exercise.name}
+                subtitle={describeSet(set, context) + (exercise.isUnilateral ? ' each side' : '')}
+                trailing={
+                  <Row gap={4}>
+                    <SetControls
+                      workoutId={workout.id}
+                      set={set}
+                      setName={exercise.name}
+                      exercise={exercise}
+                    />
+                  </Row>
+                }
+              />
+              {set === currentSet && (
+                <View style={{ paddingBottom: 16 }}>
+                  <StepList steps={exercise.cues} />
+                </View>
+              )}
+            </Column>
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

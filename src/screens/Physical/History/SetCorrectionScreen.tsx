@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { TextField } from '@/components/ui/TextField';
+import type { ScreenProps } from '@/navigation/routes';
+import { createSetSchema } from '@/rules/training/forms';
+import { FIELDS_BY_LOAD_TYPE, formatSetField } from '@/rules/training/setFields';
+import { removeSet, updateSet } from '@/rules/training/workoutEdits';
+import { editWorkout } from '@/store/training/writeSession';
+
+import { describeSet } from '../descriptions';
+import { EditorScreen } from '../EditorScreen';
+import { MODE_ICONS } from '../modeIcons';
+import { SET_FIELDS } from '../setLabels';
+import { useTrainingContext } from '../useTrainingContext';
+
+export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
+  const { workoutId, set, setName } = route.params;
+  const context = useTrainingContext();
+  const { unit } = context;
+  const exercise = context.getExercise(set.exerciseId);
+  const fields = FIELDS_BY_LOAD_TYPE[exercise.loadType];
+  const form = useForm({
+    resolver: zodResolver(createSetSchema(unit)),
+    defaultValues: Object.fromEntries(
+      fields.map((field) => [field, formatSetField(field, set, unit)]),
+    ),
+  });
+
+  return (
+    <EditorScreen
+      form={form}
+      saveLabel="Save correction"
+      createSave={(values) => editWorkout(workoutId, updateSet(set.id, values))}
+      removal={{
+        label: 'Remove set',
+        question: 'Remove this set?',
+        consequence: 'It leaves this workout, your records and your hints.',
+        write: editWorkout(workoutId, removeSet(set.id)),
+      }}
+    >
+      <ScreenTitle title="Correct a set" description="Records and hints follow the correction." />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={MODE_ICONS[exercise.mode]} />}
+          title={exercise.name}
+          subtitle={`${setName} · logged as ${describeSet(set, context)}`}
+        />
+      </RowGroup>
+      {fields.map((name) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label={name === 'weightKg' ? `Weight in ${unit}` : SET_FIELDS[name].label}
+              inputMode={SET_FIELDS[name].inputMode}
+              value={field.value ?? ''}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+              selectTextOnFocus
+            />
+          )}
+        />
+      ))}
+    </EditorScreen>
+  );
+}

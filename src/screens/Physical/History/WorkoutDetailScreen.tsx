@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { SyncMarker } from '@/components/domain/SyncMarker';
+import { useSave } from '@/components/domain/useSave';
+import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { TopBar } from '@/components/ui/TopBar';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatDate, formatTime } from '@/rules/format';
+import { derivePrescriptions } from '@/rules/training/routines';
+import { useFindWorkoutQuery } from '@/store/training/queries';
+import { deleteWorkout } from '@/store/training/workouts';
+
+import { getWorkoutTitle } from '../descriptions';
+import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
+import { useTrainingContext } from '../useTrainingContext';
+import { WorkedMusclesCard } from '../WorkedMusclesCard';
+import { WorkoutStats } from '../WorkoutStats';
+import { LoggedSets } from './LoggedSets';
+
+export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutDetail'>) {
+  const { workoutId } = route.params;
+  const context = useTrainingContext();
+  const query = useFindWorkoutQuery(workoutId);
+  const { runSave } = useSave();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const workout = query.data;
+  if (!workout) {
+    return <MissingWorkoutScreen query={query} />;
+  }
+
+  const { muscles, modes } = workout;
+  const title = getWorkoutTitle(workout);
+  const plan = { muscles, modes, prescriptions: derivePrescriptions(workout.sets, context) };
+  const isRepeatable = plan.prescriptions.length > 0;
+  const actions = (
+    <>
+      {isRepeatable && (
+        <IconButton
+          icon="bookmark-outline"
+          label="Save as routine"
+          onPress={() =>
+            navigation.navigate('RoutineEditor', { routine: { ...plan, name: title } })
+          }
+        />
+      )}
+      <IconButton icon="trash-outline" label="Delete" onPress={() => setIsConfirming(true)} />
+      {workout.sets.length > 0 && (
+        <Button
+          variant="text"
+          label={isCorrecting ? 'Done' : 'Correct'}
+          onPress={() => setIsCorrecting(!isCorrecting)}
+        />
+      )}
+    </>
+  );
+  const repeatWorkout = () =>
+    navigation.navigate('WorkoutPreview', { source: { ...plan, title: workout.title } });
+
+  return (
+    <Screen
+      header={<TopBar actions={actions} />}
+      footer={isRepeatable && !isCorrecting && <Button label="Repeat" onPress={repeatWorkout} />}
+    >
+      <ScreenTitle
+        overline={`${formatDate(workout.localDate, 'medium')} · ${formatTime(workout.startedAt, workout.timeZone)}`}
+        title={title}
+      />
+      <SyncMarker collection="workouts" recordId={workoutId} />
+      <RejectionNotice
+        collection="workouts"
+        recordId={workoutId}
+        onEdit={() => setIsCorrecting(true)}
+        onDiscarded={navigation.goBack}
+      />
+      {isCorrecting ? (
+        <Notice icon="create-outline" message="Choose the set to correct." />
+      ) : (
+        <WorkoutStats workout={workout} context={context} />
+      )}
+      <LoggedSets workout={workout} context={context} isCorrecting={isCorrecting} />
+      <WorkedMusclesCard workout={workout} context={context} />
+      {isConfirming && (
+        <ConfirmationSheet
+          title="Delete this workout?"
+          message="Its sets leave your history, records and hints. Your streak stays."
+          confirmLabel="Delete workout"
+          onConfirm={() => runSave(deleteWorkout(workoutId), navigation.goBack)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ErrorView } from '@/components/domain/ErrorView';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useListRecentWorkoutsQuery } from '@/store/training/queries';
+
+import { WorkoutRow } from '../History/WorkoutRow';
+import { useTrainingContext } from '../useTrainingContext';
+
+const VISIBLE_WORKOUT_COUNT = 3;
+
+export function RecentWorkouts() {
+  const navigation = useNavigation();
+  const context = useTrainingContext();
+  const { data: workouts, error, refetch } = useListRecentWorkoutsQuery();
+  if (!workouts) {
+    return error ? <ErrorView error={error} onRetry={refetch} /> : <SkeletonRows />;
+  }
+  if (workouts.length === 0) {
+    return (
+      <EmptyView
+        title="No workouts yet"
+        message="Generate one above. Every set you log is kept here."
+      />
+    );
+  }
+  return (
+    <RowGroup label="History">
+      {workouts.slice(0, VISIBLE_WORKOUT_COUNT).map((workout) => (
+        <WorkoutRow key={workout.id} workout={workout} context={context} />
+      ))}
+      <ListRow
+        leading={<IconTile icon="calendar-outline" />}
+        title="All workouts"
+        onPress={() => navigation.navigate('WorkoutHistory')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+
+const SHORTCUTS = [
+  { label: 'Routines', icon: 'bookmark-outline', route: 'Routines' },
+  { label: 'Exercises', icon: 'list-outline', route: 'ExerciseLibrary' },
+  { label: 'Records', icon: 'trophy-outline', route: 'Records' },
+] as const;
+
+export function ShortcutTiles() {
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.tiles}>
+      {SHORTCUTS.map(({ label, icon, route }) => (
+        <Card key={route} onPress={() => navigation.navigate(route)} style={styles.tile}>
+          <Icon name={icon} color="accent" />
+          <Text variant="label">{label}</Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexWrap: 'wrap' },
+  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+});

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useTrainingContext } from '../useTrainingContext';
+import { ExerciseBrowser } from './ExerciseBrowser';
+
+export function ExerciseLibraryScreen({ navigation }: ScreenProps<'ExerciseLibrary'>) {
+  const { exercises } = useTrainingContext();
+  const sortedExercises = useMemo(() => {
+    const collator = new Intl.Collator();
+    return [...exercises].sort((left, right) => collator.compare(left.name, right.name));
+  }, [exercises]);
+  return (
+    <ExerciseBrowser
+      title="Exercises"
+      exercises={sortedExercises}
+      onSelect={({ id }) => navigation.navigate('Exercise', { exerciseId: id })}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  BODY_PART_LABELS,
+  EQUIPMENT_LABELS,
+  MODE_LABELS,
+  MUSCLE_GROUP_LABELS,
+  MUSCLE_LABELS,
+} from '@/components/domain/trainingLabels';
+import { formatCount, formatList, formatMinutes } from '@/rules/format';
+import { MUSCLE_GROUPS } from '@/rules/training/muscles';
+import { formatSetDuration, formatSetValues } from '@/rules/training/overload';
+import { isResistanceMode } from '@/rules/training/prescription';
+import { computeVolumeKg, isWorkingSet, type ScoredSet } from '@/rules/training/records';
+import type { TrainingContext, WorkoutHeading } from '@/rules/training/workoutPlan';
+import { formatRoundedWeight, formatWeight } from '@/rules/units';
+import type {
+  BodyPart,
+  Equipment,
+  Exercise,
+  Mode,
+  Muscle,
+  Prescription,
+  Workout,
+  WorkoutSet,
+} from '@/store/api/generated';
+
+const MAX_NAMED_GROUP_COUNT = 3;
+
+/** Joins labels into a phrase with one capital: "Chest, back and arms". */
+export function joinLabels(labels: readonly string[]): string {
+  return formatList(labels.map((label, index) => (index === 0 ? label : label.toLowerCase())));
+}
+
+export function describeModes(modes: readonly Mode[]): string {
+  return joinLabels(modes.map((mode) => MODE_LABELS[mode]));
+}
+
+export function describeMuscles(muscles: readonly Muscle[]): string {
+  return joinLabels(muscles.map((muscle) => MUSCLE_LABELS[muscle]));
+}
+
+export function describeEquipment(equipment: readonly Equipment[]): string {
+  return joinLabels(equipment.map((item) => EQUIPMENT_LABELS[item])) || 'No equipment';
+}
+
+export function describeBodyParts(parts: readonly BodyPart[]): string {
+  return formatList(parts.map((part) => BODY_PART_LABELS[part].toLowerCase()));
+}
+
+export function getWorkoutTitle({ title, muscles, modes }: WorkoutHeading): string {
+  if (title) {
+    return title;
+  }
+  if (muscles.length === 0 || muscles.length > MAX_NAMED_GROUP_COUNT) {
+    return modes.some(isResistanceMode) ? 'Full body' : describeModes(modes) || 'Workout';
+  }
+  const groups = MUSCLE_GROUPS.filter((group) => muscles.includes(group));
+  return joinLabels(groups.map((group) => MUSCLE_GROUP_LABELS[group]));
+}
+
+/** Formats `4 × 8`, or `2 × 30 s each side`. */
+export function describePrescription(
+  { setCount, targetReps, durationSec }: Prescription,
+  { isUnilateral }: Exercise,
+): string {
+  const target = targetReps ?? formatSetDuration(durationSec ?? 0);
+  const volume =
+    (targetReps ?? durationSec) ? `${setCount} × ${target}` : formatCount(setCount, 'set');
+  return isUnilateral ? `${volume} each side` : volume;
+}
+
+/** Like `formatSetValues`, with the unit: `62.5 kg × 8`. */
+export function describeSet(set: WorkoutSet, { getExercise, unit }: TrainingContext): string {
+  if (set.weightKg === undefined || set.reps === undefined) {
+    return formatSetValues(set, unit);
+  }
+  const suffix = getExercise(set.exerciseId).loadType === 'assisted' ? ' assistance' : '';
+  return `${formatWeight(set.weightKg, unit)}${suffix} × ${set.reps}`;
+}
+
+export function describeRecord(record: ScoredSet, context: TrainingContext): string {
+  const setText = describeSet(record, context);
+  return context.getExercise(record.exerciseId).loadType === 'external'
+    ? `${setText} · estimated max ${formatRoundedWeight(record.score, context.unit)}`
+    : setText;
+}
+
+/** The figures of a finished workout. `volume` is absent when no weight was lifted. */
+export function describeTotals(
+  { startedAt, endedAt = startedAt, sets }: Workout,
+  context: TrainingContext,
+) {
+  const durationMin = (Date.parse(endedAt) - Date.parse(startedAt)) / 60_000;
+  const exercises = sets.map(({ exerciseId }) => context.getExercise(exerciseId));
+  const volumeKg = computeVolumeKg(sets, exercises);
+  return {
+    duration: formatMinutes(Math.max(durationMin, 1)),
+    volume: volumeKg > 0 ? formatRoundedWeight(volumeKg, context.unit) : undefined,
+    setCount: sets.filter(isWorkingSet).length,
+  };
+}
+
+/** Formats `51 min · 5,840 kg`, or `20 min · 12 sets` without weights. */
+export function describeWorkout(workout: Workout, context: TrainingContext): string {
+  const { duration, volume, setCount } = describeTotals(workout, context);
+  return `${duration} · ${volume ?? formatCount(setCount, 'set')}`;
+}
+
+export function describeSetProgress({ sets }: Workout): string {
+  const totalCount = sets.filter(({ isWarmup }) => !isWarmup).length;
+  return totalCount === 0
+    ? 'No sets yet'
+    : `${sets.filter(isWorkingSet).length} of ${formatCount(totalCount, 'set')}`;
+}

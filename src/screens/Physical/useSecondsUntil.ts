@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+const POLL_INTERVAL_MS = 250;
+
+function subscribeToClock(listener: () => void): () => void {
+  const interval = setInterval(listener, POLL_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+/** Returns the whole seconds until `timeMs`, negative after it, and re-renders once a second. */
+export function useSecondsUntil(timeMs: number): number {
+  return useSyncExternalStore(subscribeToClock, () => Math.ceil((timeMs - Date.now()) / 1000));
+}

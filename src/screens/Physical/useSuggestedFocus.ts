@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { countDaysBetween } from '@/rules/localDate';
+import {
+  isRecoveryAdvised,
+  rankRestedMuscles,
+  suggestFocus,
+  type RestedMuscle,
+} from '@/rules/training/restedMuscles';
+import type { WorkoutFocus } from '@/rules/training/workoutPlan';
+import type { LocalDate } from '@/store/api/generated';
+import { useFindCheckInQuery } from '@/store/days/checkIns';
+import { selectLocalDate } from '@/store/member/selectors';
+import { useListRecentWorkoutsQuery } from '@/store/training/queries';
+
+import { useTrainingContext } from './useTrainingContext';
+
+function describeRest({ group, lastTrainedDate }: RestedMuscle, today: LocalDate): string {
+  if (lastTrainedDate === undefined) {
+    return `You haven’t trained ${group} lately.`;
+  }
+  const dayCount = Math.max(countDaysBetween(lastTrainedDate, today), 0);
+  return `You last trained ${group} ${['today', 'yesterday'][dayCount] ?? `${dayCount} days ago`}.`;
+}
+
+/** Today's suggested workout, with the reason for it. */
+export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } {
+  const localDate = useAppSelector(selectLocalDate);
+  const { exercises } = useTrainingContext();
+  const { data: workouts } = useListRecentWorkoutsQuery();
+  const { currentData: checkIn } = useFindCheckInQuery({ kind: 'daily', localDate });
+  const isRecoveryDay = isRecoveryAdvised(checkIn?.soreness);
+
+  return useMemo(() => {
+    const ranking = rankRestedMuscles(workouts ?? [], exercises);
+    const focus = suggestFocus(ranking, isRecoveryDay);
+    if (isRecoveryDay) {
+      return { focus, reason: 'You’re sore today, so mobility comes first.' };
+    }
+    const longestRested = workouts?.length ? ranking[0] : undefined;
+    return {
+      focus,
+      reason: longestRested
+        ? describeRest(longestRested, localDate)
+        : 'Choose what to train, or start with this.',
+    };
+  }, [workouts, exercises, isRecoveryDay, localDate]);
+}
