@@ -1,0 +1,76 @@
+import { signInSeededMember } from '@testing/testMember';
+
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+import { launchWithBenchHistory, listServerWorkouts, openLatestWorkout } from './support/training';
+
+test('a day on the calendar leads to its workout', async ({ phone }) => {
+  await phone.launchAs(await signInSeededMember('aligned'));
+  await phone.openTab('Physical');
+  await captureScreen(phone, 'training/physical');
+  await phone.pressButton('All workouts');
+  await captureScreen(phone, 'training/history');
+
+  await phone.pressButton('Previous month');
+  await phone.pressButton(/: 1 workout$/);
+  await expect(phone.getByRole('button', / · /)).toHaveCount(1);
+  await phone.pressButton(/ · /);
+
+  await expect(phone.getByLabel(/^Set 1: /).first()).toBeVisible();
+  await captureScreen(phone, 'training/detail');
+});
+
+test('the library finds an exercise and shows its chart', async ({ phone }) => {
+  await phone.launchAs(await signInSeededMember('aligned'));
+  await phone.openTab('Physical');
+
+  await phone.pressButton('Records');
+  await captureScreen(phone, 'training/records');
+  await phone.pressButton('Back');
+  await phone.pressButton('Exercises');
+  await captureScreen(phone, 'training/library');
+  await phone.fillField('Search exercises', 'bb bench');
+  await phone.pressButton(/^Bench press/);
+  await captureScreen(phone, 'training/exercise');
+
+  await phone.getByRole('heading', 'Recent history').scrollIntoViewIfNeeded();
+  await expect(phone.getByRole('img', /^Estimated max: /)).toBeVisible();
+  await captureScreen(phone, 'training/exercise-chart');
+});
+
+test('correcting a set corrects the record', async ({ phone }) => {
+  await launchWithBenchHistory(phone);
+  await openLatestWorkout(phone);
+
+  await phone.pressButton('Correct');
+  await phone.pressButton('Correct Set 2: 60 kg × 8');
+  await phone.fillField('Weight in kg', '70');
+  await captureScreen(phone, 'training/correction');
+  await phone.pressButton('Save correction');
+  await phone.pressButton('Back');
+  await phone.pressButton('Records');
+
+  await expect(phone.getByText('70 kg × 8 · estimated max 89 kg')).toBeVisible();
+});
+
+test('Repeat previews the workout with its next weights', async ({ phone }) => {
+  await launchWithBenchHistory(phone, 80);
+  await openLatestWorkout(phone);
+
+  await phone.pressButton('Repeat');
+
+  await expect(phone.getByRole('button', /^1 Bench press 3 × 8 .* 82.5 × 8$/)).toBeVisible();
+});
+
+test('deleting a workout removes it from the server and from Records', async ({ phone }) => {
+  const member = await launchWithBenchHistory(phone);
+  await openLatestWorkout(phone);
+
+  await phone.pressButton('Delete');
+  await phone.pressButton('Delete workout');
+  await phone.pressButton('Records');
+
+  await expect(phone.getByRole('heading', 'No records yet')).toBeVisible();
+  await captureScreen(phone, 'training/records-empty');
+  await expect.poll(() => listServerWorkouts(member)).toEqual([]);
+});

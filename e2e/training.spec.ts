@@ -1,0 +1,155 @@
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+import {
+  completeWorkout,
+  finishWorkout,
+  generateWorkout,
+  launchWithBenchHistory,
+  listServerWorkouts,
+  logSet,
+  openLatestWorkout,
+  startChestWorkout,
+} from './support/training';
+
+test.describe('in UTC−7', () => {
+  const timeZone = 'America/Phoenix';
+  test.use({ timezoneId: timeZone });
+
+  test('acceptance 2: a workout at 22:00 appears under that local date', async ({ phone }) => {
+    const date = new Date(Date.now() - 2 * 86_400_000);
+    const localDate = date.toISOString().slice(0, 10);
+    await phone.page.clock.install({ time: new Date(`${localDate}T22:00:00-07:00`) });
+    const member = await phone.launchAsNewMember({ ageDays: 7, profile: { timeZone } });
+
+    await completeWorkout(phone);
+
+    await openLatestWorkout(phone);
+    await expect(phone.getByText(new RegExp(`^${date.getUTCDate()} .* · 22:0\\d$`))).toBeVisible();
+    await expect.poll(() => listServerWorkouts(member)).toMatchObject([{ localDate }]);
+  });
+});
+
+test('acceptance 9: three sets logged offline, across a restart, sync once', async ({ phone }) => {
+  const member = await phone.launchAsNewMember();
+  await phone.setOffline(true);
+  await startChestWorkout(phone);
+  await phone.fillField('Set 1 weight', '65,5');
+  for (const setNumber of [1, 2, 3]) {
+    await logSet(phone, setNumber);
+  }
+
+  await phone.restartApp();
+  await expect(phone.getByRole('button', 'Resume workout: Chest')).toContainText('3 of');
+  await captureScreen(phone, 'training/minimised-offline');
+  await phone.pressButton('Resume workout: Chest');
+  await finishWorkout(phone);
+  await captureScreen(phone, 'training/summary-first');
+  await phone.pressButton('Done');
+  await phone.setOffline(false);
+
+  const expectedSet = { weightKg: 65.5, reps: 8, done: true };
+  await expect
+    .poll(() => listServerWorkouts(member))
+    .toMatchObject([{ sets: [expectedSet, expectedSet, expectedSet] }]);
+  await openLatestWorkout(phone);
+  await expect(phone.getByLabel(/^Set \d: 65.5 kg × 8$/)).toHaveCount(3);
+});
+
+test('the first set is three taps from Today', async ({ phone }) => {
+  await phone.launchAsNewMember({ profile: { equipment: [] } });
+
+  await phone.pressButton(/^Physical, not done/);
+  await phone.pressButton('Start without warm-up');
+  await logSet(phone, 1);
+
+  await expect(phone.getByRole('button', 'Skip rest')).toBeVisible();
+});
+
+test('a timed warm-up drill logs itself when its time is up', async ({ phone }) => {
+  await phone.page.clock.install();
+  await phone.launchAsNewMember();
+  await generateWorkout(phone, 'Chest');
+  await phone.pressButton('Start');
+
+  await phone
+    .getByRole('button', /^Time /)
+    .first()
+    .click();
+  await expect(phone.getByRole('button', 'Stop timer')).toBeVisible();
+  await captureScreen(phone, 'training/active-warm-up');
+  await phone.page.clock.fastForward('02:00');
+
+  await expect(phone.getByRole('checkbox', / done$/).first()).toBeChecked();
+});
+
+test('the next exercise follows the last set, and Summary shows the record', async ({ phone }) => {
+  await launchWithBenchHistory(phone);
+  await startChestWorkout(phone);
+
+  await logSet(phone, 1);
+  await logSet(phone, 2);
+  await captureScreen(phone, 'training/active');
+  await logSet(phone, 3);
+  await logSet(phone, 4);
+  await expect(phone.getByText(/^Exercise 2 of/)).toBeVisible();
+  await finishWorkout(phone);
+
+  await expect(phone.getByText('New record: Bench press')).toBeVisible();
+  await captureScreen(phone, 'training/summary');
+});
+
+test('Hurts swaps the exercise and keeps its logged sets', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await generateWorkout(phone, 'Legs');
+  await phone.pressButton('Start without warm-up');
+  await phone.fillField('Set 1 weight', '80');
+  await logSet(phone, 1);
+
+  await phone.pressButton('Hurts');
+  await phone.getByRole('radio', 'Back').click();
+  await captureScreen(phone, 'training/hurts-back');
+  await phone.getByRole('radio', 'Front').click();
+  await captureScreen(phone, 'training/hurts-front');
+  await phone.getByRole('radio', 'Knee').click();
+  await captureScreen(phone, 'training/hurts-swaps');
+  await phone.pressButton('Swap and continue');
+
+  await expect(phone.getByRole('button', /squat 80 × 8$/i)).toBeVisible();
+  await phone.pressButton('Minimise');
+  await expect(
+    phone.getByText('Workouts leave out your knee for the rest of today.'),
+  ).toBeVisible();
+});
+
+test('an exercise can be swapped and given a note', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+
+  await phone.pressButton('Exercise options');
+  await captureScreen(phone, 'training/active-options');
+  await phone.pressButton('Swap exercise');
+  await captureScreen(phone, 'training/active-swap');
+  await phone.pressButton(/^Machine chest press/);
+  await expect(phone.getByRole('heading', 'Machine chest press')).toBeVisible();
+  await phone.pressButton('Exercise options');
+  await phone.pressButton('Note');
+  await phone.fillField('Note', 'Seat on 4');
+  await captureScreen(phone, 'training/note');
+  await phone.pressButton('Save note');
+
+  await expect(phone.getByRole('button', 'Finish')).toBeVisible();
+  await expect(phone.getByText('Seat on 4')).toBeVisible();
+});
+
+test('exercises can be reordered', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+
+  await phone.pressButton('Exercise options');
+  await phone.pressButton('Reorder exercises');
+  await phone.pressButton('Move Bench press down');
+  await captureScreen(phone, 'training/active-reorder');
+  await phone.pressButton('Close');
+
+  await expect(phone.getByText(/^Exercise 2 of/)).toBeVisible();
+});
