@@ -42,12 +42,14 @@ export function UpgradeSheet({ feature, onClose, onUnlocked }: UpgradeSheetProps
   function handleTierReceived(tier: Tier) {
     if (tier === 'free') {
       setErrorMessage('No earlier purchase was found.');
-    } else if (includesFeature(tier)) {
-      showToast({ message: `You’re on ${TIER_LABELS[tier]}.` });
-      onClose();
-      onUnlocked?.();
-    } else {
+    } else if (!includesFeature(tier)) {
       setErrorMessage(`You’re on ${TIER_LABELS[tier]}, which doesn’t include this.`);
+    } else if (onUnlocked) {
+      onClose();
+      onUnlocked();
+    } else {
+      onClose();
+      showToast({ message: `You’re on ${TIER_LABELS[tier]}.` });
     }
   }
 

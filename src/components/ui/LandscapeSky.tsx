@@ -18,10 +18,10 @@ const SKY_DETAILS = {
     placements: [
       { x: 0.08, y: 0.34, radius: 0.014 },
       { x: 0.2, y: 0.14, radius: 0.022 },
-      { x: 0.3, y: 0.4, radius: 0.012 },
-      { x: 0.42, y: 0.24, radius: 0.018 },
+      { x: 0.25, y: 0.3, radius: 0.012 },
+      { x: 0.36, y: 0.2, radius: 0.018 },
       { x: 0.55, y: 0.1, radius: 0.012 },
-      { x: 0.64, y: 0.3, radius: 0.01 },
+      { x: 0.14, y: 0.44, radius: 0.01 },
       { x: 0.76, y: 0.13, radius: 0.016 },
       { x: 0.92, y: 0.36, radius: 0.02 },
     ],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { PlayerStatus } from '@/services/audioPlayer';
 
+import { MAX_BODY_LENGTH } from '../journal';
 import { createTextSchema } from '../text';
 
 /** How often a playing track reports its position, in the foreground. */
@@ -14,8 +15,6 @@ const COMPLETION_PERCENT = 80;
 
 /** Covers statuses that are delivered late or in a burst. */
 const JUMP_TOLERANCE_SEC = 1;
-
-const MAX_ANSWER_LENGTH = 50_000;
 
 export interface PlayerSample extends PlayerStatus {
   receivedAtMs: number;
@@ -39,4 +38,4 @@ export function measurePlayedSec(previous: PlayerSample, next: PlayerSample): nu
   return advancedSec > playableSec + JUMP_TOLERANCE_SEC ? playableSec : advancedSec;
 }
 
-export const reflectionSchema = z.object({ answer: createTextSchema(MAX_ANSWER_LENGTH) });
+export const reflectionSchema = z.object({ answer: createTextSchema(MAX_BODY_LENGTH) });

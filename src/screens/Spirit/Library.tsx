@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { TIER_LABELS } from '@/components/domain/tiers';
 import { useFeatureGate } from '@/components/domain/useFeatureGate';
@@ -11,6 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { formatMinutes } from '@/rules/format';
 import type { AudioKind, AudioSession } from '@/store/api/generated';
 import { selectCatalog } from '@/store/member/selectors';
+import { GUTTER } from '@/theme/metrics';
 
 import { CoverTile } from './CoverTile';
 import { AUDIO_KIND_LABELS } from './labels';
@@ -30,7 +32,19 @@ export function Library() {
 
   return (
     <Column gap={10}>
-      <SingleChoiceChips label="Kind" options={AUDIO_KIND_LABELS} value={kind} onChange={setKind} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -GUTTER }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER }}
+      >
+        <SingleChoiceChips
+          label="Kind"
+          options={AUDIO_KIND_LABELS}
+          value={kind}
+          onChange={setKind}
+        />
+      </ScrollView>
       <RowGroup>
         {sessions.map((session) => {
           const selectSession = () => setSelectedSession(session);

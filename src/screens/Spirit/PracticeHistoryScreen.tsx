@@ -77,7 +77,7 @@ function HistorySummary() {
         />
       )}
       <Text variant="overline" role="heading">
-        Latest first
+        Sessions
       </Text>
     </>
   );

@@ -9,11 +9,12 @@ import { Card } from '@/components/ui/Card';
 import { CompletionHeader } from '@/components/ui/CompletionHeader';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { isPracticeComplete, reflectionSchema } from '@/rules/spirit/practice';
+import { isPracticeComplete, MIN_RECORDED_SEC, reflectionSchema } from '@/rules/spirit/practice';
 import { createJournalEntry } from '@/store/journal/entries';
 import { startPlayback } from '@/store/spirit/playback';
 
@@ -30,6 +31,7 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
   });
   const hasAnswer = useWatch({ control, name: 'answer' }).trim() !== '';
   const isComplete = isPracticeComplete(playedSec, track.durationSec);
+  const isRecorded = playedSec >= MIN_RECORDED_SEC;
   const question = track.kind === 'reflection' ? track.closingQuestion : undefined;
 
   useEffect(() => {
@@ -58,23 +60,25 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
       {isComplete ? (
         <CompletionHeader title="Practice complete" subtitle={track.title} />
       ) : (
-        <EmptyView
-          title="A short pause"
-          message="A session counts towards your day once you’ve been through most of it."
-          action={
-            !hasAnswer && (
-              <Button
-                label="Start again"
-                icon="refresh"
-                variant="outlined"
-                isCompact
-                onPress={restartTrack}
-              />
-            )
-          }
-        />
+        <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
+          <EmptyView
+            title="A short pause"
+            message="A session counts towards your day once you’ve been through most of it."
+            action={
+              !hasAnswer && (
+                <Button
+                  label="Start again"
+                  icon="refresh"
+                  variant="outlined"
+                  isCompact
+                  onPress={restartTrack}
+                />
+              )
+            }
+          />
+        </Column>
       )}
-      <PracticeFigures playedSec={playedSec} />
+      {isRecorded && <PracticeFigures playedSec={playedSec} />}
       {question ? (
         <Card style={{ gap: 12 }}>
           <Text variant="quote" color="foreground">
@@ -89,7 +93,7 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
           />
         </Card>
       ) : (
-        <WeekProgress />
+        isRecorded && <WeekProgress />
       )}
       <DiscardGuard hasChanges={hasAnswer} isSaved={isSaved} />
     </Screen>

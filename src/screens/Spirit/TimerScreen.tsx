@@ -59,7 +59,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>) {
         })}
       </View>
       <Text variant="caption" isCentered>
-        The bell sounds even when your phone is locked or on silent.
+        The bell sounds even when locked or on silent.
       </Text>
     </Screen>
   );

@@ -5,9 +5,9 @@ export const BREATHWORK_COVERS: Record<string, Scene> = {
     sky: ['#D9EEF0', '#A5D3DE'],
     sun: { x: 0.34, y: 0.38, radius: 0.13, color: '#FFFEF5' },
     hills: [
-      { color: '#6FB0C8', levels: [0.62, 0.52, 0.7, 0.52, 0.7, 0.52, 0.7, 0.6] },
-      { color: '#3F84A8', levels: [0.72, 0.84, 0.66, 0.84, 0.66, 0.84, 0.66, 0.76] },
-      { color: '#1C4468', levels: [0.88, 0.78, 0.96, 0.78, 0.96, 0.78, 0.96, 0.86] },
+      { color: '#6FB0C8', levels: [0.66, 0.6, 0.72, 0.6, 0.72, 0.64] },
+      { color: '#3F84A8', levels: [0.77, 0.84, 0.72, 0.84, 0.72, 0.79] },
+      { color: '#1C4468', levels: [0.92, 0.86, 0.98, 0.88, 0.98, 0.9] },
     ],
   },
   'room-to-breathe': {

@@ -59,4 +59,4 @@ function CaptionContent({ playback }: { playback: Playback }) {
   );
 }
 
-const styles = StyleSheet.create({ caption: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ caption: { justifyContent: 'center', marginTop: 6 } });
