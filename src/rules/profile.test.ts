@@ -1,6 +1,12 @@
 import { EQUIPMENT_LABELS } from '@/components/domain/trainingLabels';
 
-import { EQUIPMENT_PRESETS, findEquipmentPreset, formatTimeZone, profileSchema } from './profile';
+import {
+  describeTimeZone,
+  EQUIPMENT_PRESETS,
+  findEquipmentPreset,
+  formatTimeZone,
+  profileSchema,
+} from './profile';
 
 test.each([
   ['   ', 'Enter a name'],
@@ -24,4 +30,15 @@ test.each([
   ['UTC', 'UTC'],
 ])('formats the zone %s as %s', (timeZone, expected) => {
   expect(formatTimeZone(timeZone)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-08T23:59:00Z', 'London until midnight there, then Tokyo'],
+  ['2027-01-09T00:00:00Z', 'Tokyo · follows your phone'],
+])('describes a scheduled zone change at %s as "%s"', (now, expected) => {
+  const timeZoneChange = { timeZone: 'Asia/Tokyo', effectiveAt: '2027-01-09T00:00:00Z' };
+
+  const actual = describeTimeZone({ timeZone: 'Europe/London', timeZoneChange }, new Date(now));
+
+  expect(actual).toBe(expected);
 });

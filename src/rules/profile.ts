@@ -5,11 +5,13 @@ import type {
   Equipment,
   Experience,
   Goal,
+  User,
   Voice,
   WeightUnit,
 } from '@/store/api/generated';
 
 import { createTextSchema } from './text';
+import { getFinalTimeZone, getTimeZoneAt } from './timeZone';
 
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
@@ -70,4 +72,13 @@ export function findEquipmentPreset(equipment: readonly Equipment[]): EquipmentP
 /** Returns the city of an IANA zone: New York for America/New_York. */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
+}
+
+/** Names the zone in force at `now`, and the one that is scheduled to follow it. */
+export function describeTimeZone(user: User, now: Date): string {
+  const currentZone = formatTimeZone(getTimeZoneAt(user, now));
+  const finalZone = formatTimeZone(getFinalTimeZone(user));
+  return currentZone === finalZone
+    ? `${currentZone} · follows your phone`
+    : `${currentZone} until midnight there, then ${finalZone}`;
 }

@@ -2,22 +2,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatTimeZone } from '@/rules/profile';
-import { getFinalTimeZone, getTimeZoneAt } from '@/rules/timeZone';
+import { describeTimeZone } from '@/rules/profile';
 import { VOICE_CHOICES, WEIGHT_UNIT_CHOICES } from '@/screens/Onboarding/choices';
-import type { User } from '@/store/api/generated';
 import { selectNowMs } from '@/store/member/deviceSlice';
 import { selectUser } from '@/store/member/selectors';
 
 import { ProfileRow } from './ProfileRow';
-
-function describeTimeZone(user: User, now: Date): string {
-  const currentZone = formatTimeZone(getTimeZoneAt(user, now));
-  const finalZone = formatTimeZone(getFinalTimeZone(user));
-  return currentZone === finalZone
-    ? `${currentZone} · follows your phone`
-    : `${currentZone} until midnight there, then ${finalZone}`;
-}
 
 export function PreferencesGroup() {
   const user = useAppSelector(selectUser);
