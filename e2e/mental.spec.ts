@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestMember, signInSeededMember, type TestMember } from '@testing/testMember';
 import { subHours } from 'date-fns';
 
+import { ENTRY_PAGE_SIZE } from '@/database/journal/journalEntries';
 import type { JournalEntry, JournalEntryPage } from '@/store/api/generated';
 
 import { expect, test } from './support/fixtures';
@@ -31,6 +32,12 @@ async function openJournalWithEntry(phone: Phone) {
   await phone.launchAs(member);
   await phone.openTab('Mental');
   return { member, entry };
+}
+
+async function enableJournalLock(phone: Phone) {
+  await phone.pressButton('Settings');
+  await phone.getByRole('switch', /^Lock journal/).click();
+  await expect(phone.getByRole('switch', /^Lock journal/)).toBeChecked();
 }
 
 test('answering the prompt from Today completes the pillar', async ({ phone }) => {
@@ -65,6 +72,21 @@ test('a draft of 200 words survives termination', async ({ phone }) => {
   await phone.pressButton(/^Untitled/);
 
   await expect(phone.getByRole('textbox', 'Entry')).toHaveValue(body);
+});
+
+test('a discarded draft is gone when the editor opens again', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await phone.openTab('Mental');
+  await phone.pressButton('New entry');
+  await phone.fillField('Entry', 'A false start');
+
+  await phone.pressButton('Discard draft');
+  await expect(phone.getByRole('dialog', 'Discard this draft?')).toBeVisible();
+  await captureScreen(phone, 'mental/discard-draft');
+  await phone.pressButton('Discard');
+  await phone.pressButton('New entry');
+
+  await expect(phone.getByRole('textbox', 'Entry')).toHaveValue('');
 });
 
 test('gratitude written offline syncs as three lines', async ({ phone }) => {
@@ -150,6 +172,7 @@ test('an edit that conflicts with another device is kept as a labelled copy', as
     baseRevision: entry.revision,
   });
   await phone.pressButton('Save');
+  await expect(phone.getByRole('button', 'Open the copy')).toBeVisible();
   await phone.pressButton('Back');
 
   await expect(phone.getByRole('button', /From the tablet$/)).toBeVisible();
@@ -160,19 +183,38 @@ test('an edit that conflicts with another device is kept as a labelled copy', as
 
 test('the lock hides entries after a restart until it is unlocked', async ({ phone }) => {
   await openJournalWithEntry(phone);
-  await phone.pressButton('Settings');
-  await phone.getByRole('switch', /^Lock journal/).click();
-  await expect(phone.getByRole('switch', /^Lock journal/)).toBeChecked();
+  await enableJournalLock(phone);
+  await phone.getByText(/^Tercet \d/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings/privacy');
 
   await phone.restartApp();
   await phone.openTab('Mental');
-  await phone.getByRole('button', 'Unlock').scrollIntoViewIfNeeded();
+  await expect(phone.getByRole('button', 'Unlock')).toBeVisible();
   await expect(phone.page.getByText('Slow morning')).toHaveCount(0);
   await captureScreen(phone, 'mental/locked');
   await phone.pressButton('Unlock');
 
   await expect(phone.getByText('Slow morning')).toBeVisible();
+});
+
+test('leaving the app locks an open entry again', async ({ phone }) => {
+  await openJournalWithEntry(phone);
+  await enableJournalLock(phone);
+  await phone.pressButton('Back');
+  await phone.pressButton('Unlock');
+  await phone.pressButton(/Slow morning/);
+  await expect(phone.getByRole('heading', 'Slow morning')).toBeVisible();
+
+  await phone.page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
+  await expect(phone.getByRole('heading', 'Your journal is locked')).toBeVisible();
+  await expect(phone.getByText('Slow morning')).toBeHidden();
+  await captureScreen(phone, 'mental/entry-locked');
 });
 
 test('a weekly check-in resumed from its draft puts its intention on Today', async ({ phone }) => {
@@ -212,4 +254,21 @@ test('months of entries are listed under month headings', async ({ phone }) => {
 
   await expect(phone.getByRole('heading', /^\w+ \d{4}$/).first()).toBeVisible();
   await captureScreen(phone, 'mental/filled');
+});
+
+test('scrolling loads the entries after the first page', async ({ phone }) => {
+  const member = await createTestMember({ ageDays: 30 });
+  for (let index = 0; index <= ENTRY_PAGE_SIZE; index++) {
+    await createEntry(member, `Entry ${index}`, 'A few lines.');
+  }
+  await phone.launchAs(member);
+  await phone.openTab('Mental');
+  await phone.getByRole('heading', 'Journal').hover();
+
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 5_000);
+      return phone.getByText('Entry 0').isVisible();
+    })
+    .toBe(true);
 });

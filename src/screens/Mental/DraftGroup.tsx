@@ -24,7 +24,7 @@ export function DraftGroup() {
       {drafts.map(({ text, ...target }) => (
         <ListRow
           key={getDraftKey(target).name}
-          leading={<IconTile icon="pencil-outline" />}
+          leading={<IconTile icon="document-text-outline" />}
           title={getEntryTitle({ ...target.topic, title: text.title }, catalog)}
           subtitle={createPreview(target.topic.kind, text.body) || 'No text yet'}
           maxLineCount={1}

@@ -32,7 +32,7 @@ export function EntryFields({
       ) : (
         <BorderlessInput
           label="Title"
-          placeholder="Title"
+          placeholder="Add a title"
           value={title.field.value}
           onChangeText={title.field.onChange}
           enterKeyHint="next"

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ErrorView } from '@/components/domain/ErrorView';
-import { Card } from '@/components/ui/Card';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -14,7 +13,7 @@ import { useListEntriesInfiniteQuery } from '@/store/journal/queries';
 import { requestSync } from '@/store/sync/synchronize';
 
 import { EntryRow } from './EntryRow';
-import { LockedView } from './LockedView';
+import { LockedRow } from './LockedViews';
 import { useJournalAccess } from './useJournalLock';
 
 interface EntryListScreenProps {
@@ -39,11 +38,7 @@ export function EntryListScreen({
 
   function renderPlaceholder() {
     if (access === 'locked') {
-      return (
-        <Card>
-          <LockedView />
-        </Card>
-      );
+      return <LockedRow />;
     }
     if (error) {
       return <ErrorView error={error} onRetry={refetch} />;

@@ -7,7 +7,6 @@ import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
@@ -16,6 +15,7 @@ import type { JournalEntry } from '@/store/api/generated';
 import { deleteJournalEntry, restoreJournalEntry, toEditTarget } from '@/store/journal/entries';
 import { useGetEntryQuery } from '@/store/journal/queries';
 
+import { ConflictNotice } from './ConflictNotice';
 import { EntryContent } from './EntryContent';
 
 export function JournalEntryScreen({ navigation, route }: ScreenProps<'JournalEntry'>) {
@@ -88,13 +88,7 @@ function EntryDetail({ entry }: { entry: JournalEntry }) {
       }
     >
       <RejectionNotice collection="journalEntries" recordId={entry.id} onEdit={openEditor} />
-      {entry.copyOfId !== undefined && (
-        <Notice
-          icon="copy-outline"
-          color="achievement"
-          message="This entry also changed on another device, so this version was kept as a copy."
-        />
-      )}
+      <ConflictNotice entry={entry} />
       <EntryContent entry={entry} />
       <SyncMarker collection="journalEntries" recordId={entry.id} />
     </Screen>

@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { unlockJournal } from '@/store/journal/lock';
 
-import { LockedView } from './LockedView';
+import { LockedView } from './LockedViews';
 import { useJournalAccess, useRunLockAction } from './useJournalLock';
 
 /** Replaces a screen while the journal is locked. Once shown, the screen keeps its state. */

@@ -1,38 +1,49 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { unlockJournal } from '@/store/journal/lock';
 
 import { useRunLockAction } from './useJournalLock';
 
+/** Replaces a whole screen. */
 export function LockedView() {
-  const runLockAction = useRunLockAction();
   return (
-    <Column gap={12} style={styles.view}>
-      <IconTile icon="lock-closed" />
-      <Column gap={4}>
-        <Text variant="cardTitle" role="heading" isCentered>
-          Your journal is locked
-        </Text>
-        <Text color="foregroundMuted" isCentered>
-          Open it with your face, fingerprint or passcode.
-        </Text>
-      </Column>
-      <Button
-        label="Unlock"
-        icon="finger-print"
-        variant="outlined"
-        color="accent"
-        isCompact
-        onPress={() => runLockAction(unlockJournal())}
+    <Column isFlexible style={{ justifyContent: 'center' }}>
+      <EmptyView
+        title="Your journal is locked"
+        message="Open it with your face, fingerprint or passcode."
+        action={<UnlockButton variant="filled" />}
       />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 8 },
-});
+/** Replaces a list of entries. */
+export function LockedRow() {
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="lock-closed" />}
+        title="Locked"
+        subtitle="Entries are hidden"
+        trailing={<UnlockButton variant="outlined" />}
+      />
+    </RowGroup>
+  );
+}
+
+function UnlockButton({ variant }: { variant: 'filled' | 'outlined' }) {
+  const runLockAction = useRunLockAction();
+  return (
+    <Button
+      label="Unlock"
+      variant={variant}
+      color="accent"
+      isCompact
+      onPress={() => runLockAction(unlockJournal())}
+    />
+  );
+}

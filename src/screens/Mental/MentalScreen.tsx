@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/domain/TabHeader';
-import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,10 +26,7 @@ export function MentalScreen() {
       emptyView={
         <EmptyView
           title="A blank page"
-          message="What you write gathers here, for you alone."
-          action={
-            <Button label="Start an entry" variant="outlined" isCompact onPress={openBlankEntry} />
-          }
+          message="Begin with today’s prompt. Your entries gather here, for you alone."
         />
       }
     >

@@ -44,6 +44,7 @@ export function MindsetScreen({ navigation }: ScreenProps<'Mindset'>) {
         <PromptCard
           overline={`Next in ${THEME_LABELS[theme]}`}
           text={nextExercise.title}
+          description={nextExercise.prompt}
           actionLabel="Begin"
           onPress={() => openEditor(nextExercise)}
         />

@@ -7,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 interface PromptCardProps {
   overline: string;
   text: string;
+  description?: string;
   actionLabel: string;
   onPress: () => void;
 }
 
 /** The featured card of a screen, with its main action. */
-export function PromptCard({ overline, text, actionLabel, onPress }: PromptCardProps) {
+export function PromptCard({ overline, text, description, actionLabel, onPress }: PromptCardProps) {
   return (
     <Card style={styles.card}>
       <Text variant="overline" color="accent">
@@ -21,6 +22,7 @@ export function PromptCard({ overline, text, actionLabel, onPress }: PromptCardP
       <Text variant="cardTitle" style={styles.text}>
         {text}
       </Text>
+      {description !== undefined && <Text color="foregroundMuted">{description}</Text>}
       <Button label={actionLabel} icon="create-outline" onPress={onPress} />
     </Card>
   );

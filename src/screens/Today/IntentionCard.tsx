@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { SyncMarker } from '@/components/domain/SyncMarker';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useWeeklyCheckIn } from '@/screens/Mental/useWeeklyCheckIn';
@@ -14,10 +14,10 @@ export function IntentionCard() {
     return null;
   }
   return (
-    <Card onPress={() => navigation.navigate('WeeklyCheckIn')}>
+    <Card onPress={() => navigation.navigate('WeeklyCheckIn')} style={{ paddingVertical: 10 }}>
       <Row>
-        <IconTile icon="compass-outline" color="mental" />
-        <Column isFlexible gap={2}>
+        <Icon size={26} name="compass-outline" color="mental" />
+        <Column isFlexible>
           <Text variant="overline">This week’s intention</Text>
           <Text variant="quote" color="foreground">
             {checkIn.intention}

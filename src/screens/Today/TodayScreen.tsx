@@ -37,6 +37,7 @@ export function TodayScreen() {
         <ScreenTitle overline={formatDate(today.localDate, 'long')} title={`Good ${timeOfDay}`} />
         <Text variant="quote">{getDailyItem(quotes, today.localDate)?.text}</Text>
       </Entrance>
+      <IntentionCard />
       <Entrance index={1}>
         {isLoading ? (
           <SkeletonBlock height={196} borderRadius={CARD_RADIUS} />
@@ -49,7 +50,6 @@ export function TodayScreen() {
         <EnergyCard />
         <CheckInCard localDate={today.localDate} />
       </Entrance>
-      <IntentionCard />
     </Screen>
   );
 }
