@@ -11,6 +11,7 @@ beforeEach(async () => {
   const device = await TestDevice.createSignedIn(await createTestMember());
   await device.store.dispatch(createJournalEntry({ kind: 'journal', body: '' }));
   await device.runSync();
+  device.services.connectivity.setOffline(true);
   await renderScreen('Sync', SyncScreen, { device });
 });
 
