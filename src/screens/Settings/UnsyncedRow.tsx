@@ -18,6 +18,7 @@ const COLLECTIONS: Record<CollectionName, { label: string; icon: IconName; color
   routines: { label: 'Routine', icon: 'repeat-outline', color: 'physical' },
   customExercises: { label: 'Exercise', icon: 'body-outline', color: 'physical' },
   challengeCompletions: { label: 'Daily challenge', icon: 'flash-outline', color: 'physical' },
+  bodyMetrics: { label: 'Body measurement', icon: 'scale-outline', color: 'physical' },
   journalEntries: { label: 'Journal entry', icon: 'book-outline', color: 'mental' },
   spiritPractices: { label: 'Spirit session', icon: 'leaf-outline', color: 'spirit' },
 };
