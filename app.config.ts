@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APPLICATION_ID = 'app.tercet';
 const LIGHT_BACKGROUND = '#F2E7DB';
 const DARK_BACKGROUND = '#171310';
@@ -11,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Tercet',
   slug: 'tercet',
   scheme: 'tercet',
-  version: '0.1.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

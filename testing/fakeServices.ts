@@ -48,6 +48,7 @@ export function createFakeServices() {
     localization,
     localNotifications: new FakeLocalNotifications(),
     operatingSystem: new FakeOperatingSystem(),
+    screenCapture: { preventCapture: () => () => undefined },
     sqlite: new FakeSqlite(),
   } satisfies Services;
 }

@@ -27,5 +27,6 @@ export function createBrowserServices(deviceServices: Services): Partial<Service
       subscribeToBackButton: () => () => undefined,
       openAppSettings: async () => alert('On a phone, this opens the system settings.'),
     },
+    screenCapture: { preventCapture: () => () => undefined },
   };
 }

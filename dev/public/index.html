@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -11,6 +11,7 @@ import { deviceKeepAwake } from './keepAwake';
 import { deviceLocalization } from './localization';
 import { createDeviceLocalNotifications } from './localNotifications';
 import { deviceOperatingSystem } from './operatingSystem';
+import { deviceScreenCapture } from './screenCapture';
 import type { Services } from './services';
 import { deviceSqlite } from './sqlite';
 
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     localization: deviceLocalization,
     localNotifications: createDeviceLocalNotifications(),
     operatingSystem: deviceOperatingSystem,
+    screenCapture: deviceScreenCapture,
     sqlite: deviceSqlite,
   };
 }

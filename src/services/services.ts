@@ -9,6 +9,7 @@ import type { KeepAwake } from './keepAwake';
 import type { Localization } from './localization';
 import type { LocalNotifications } from './localNotifications';
 import type { OperatingSystem } from './operatingSystem';
+import type { ScreenCapture } from './screenCapture';
 import type { Sqlite } from './sqlite';
 
 /** Everything that the app needs from the device. An entry point hands it to `App`. */
@@ -28,5 +29,6 @@ export interface Services {
   localization: Localization;
   localNotifications: LocalNotifications;
   operatingSystem: OperatingSystem;
+  screenCapture: ScreenCapture;
   sqlite: Sqlite;
 }
