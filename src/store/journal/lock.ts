@@ -36,22 +36,34 @@ const authenticateOwner =
   };
 
 /** Unlocks the journal until the app next goes to the background. */
-export const unlockJournal =
-  (): AppThunk<Promise<AuthenticationResult>> =>
-  async (dispatch, _getState, { services, sessionSignal }) => {
-    const result = await dispatch(authenticateOwner('Unlock your journal'));
-    if (result === 'confirmed') {
-      dispatch(lockSlice.actions.journalUnlocked());
-      // The system's own prompt makes the app `inactive`, so that state must not lock it again.
-      const unsubscribe = services.operatingSystem.subscribeToAppState((appState) => {
-        if (appState === 'background') {
-          dispatch(lockSlice.actions.journalLocked());
-          unsubscribe();
-        }
-      });
-      sessionSignal.addEventListener('abort', unsubscribe);
+export const unlockJournal = (): AppThunk<Promise<AuthenticationResult>> => async (dispatch) => {
+  const result = await dispatch(authenticateOwner('Unlock your journal'));
+  if (result === 'confirmed') {
+    dispatch(unlockUntilBackground());
+  }
+  return result;
+};
+
+/** Captures stay blanked until the app returns, because Android takes its snapshot on leaving. */
+const unlockUntilBackground =
+  (): AppThunk<void> =>
+  (dispatch, getState, { services, sessionSignal }) => {
+    const allowCapture = services.screenCapture.preventCapture('journalLock');
+    dispatch(lockSlice.actions.journalUnlocked());
+    // The system's own prompt makes the app `inactive`, so that state must not lock it again.
+    const unsubscribe = services.operatingSystem.subscribeToAppState((appState) => {
+      if (appState === 'background') {
+        dispatch(lockSlice.actions.journalLocked());
+      } else if (appState === 'active' && !selectIsJournalUnlocked(getState())) {
+        stopWatching();
+      }
+    });
+    function stopWatching() {
+      unsubscribe();
+      allowCapture();
+      sessionSignal.removeEventListener('abort', stopWatching);
     }
-    return result;
+    sessionSignal.addEventListener('abort', stopWatching);
   };
 
 /** Turns the lock on or off, after authentication in both cases. */

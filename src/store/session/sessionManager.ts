@@ -3,8 +3,10 @@ import { Mutex } from 'async-mutex';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
+import { baseApi } from '../api/baseApi';
 import type { AuthSession } from '../api/generated';
 import { toCredentials } from '../api/httpClient';
+import { localApi } from '../api/localApi';
 import { createGuestStore, type GuestStore } from '../store';
 import { openMemberSession, type MemberSession } from './memberSession';
 
@@ -68,6 +70,9 @@ export class SessionManager {
       this.setState({ status: 'restoring' });
       if (session.status === 'signedIn') {
         await session.close();
+        // Cancels the timers that would expire the cached queries.
+        session.store.dispatch(baseApi.util.resetApiState());
+        session.store.dispatch(localApi.util.resetApiState());
       }
     });
   }
