@@ -599,6 +599,95 @@ paths:
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /health-readings:
+    post:
+      operationId: saveHealthReadings
+      summary: Stores samples and workouts from the phone's health store. It needs the `wearables` feature.
+      description: |
+        Sending anything again is safe. An impossible reading, or one over 90 days old, is skipped and the
+        rest is stored.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/HealthBatch' }
+      responses:
+        '200':
+          description: The batch is stored. `GET /sync` brings the days and workouts that it changed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HealthBatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /wearable-links:
+    get:
+      operationId: listWearableLinks
+      summary: One link per provider that the operator has configured, connected or not.
+      responses:
+        '200':
+          description: The links. The list is empty on a server without a provider.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WearableLinks' }
+        default: { $ref: '#/components/responses/Problem' }
+  /wearable-links/{provider}:
+    put:
+      operationId: completeWearableAuthorization
+      summary: Connects the provider and fetches the last 30 days before it answers.
+      description: |
+        A `state` that is used, over 10 minutes old or another member's answers `authorizationFailed`, and so
+        does a `code` that the provider refuses.
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WearableAuthorizationResult' }
+      responses:
+        '200':
+          description: The connected link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WearableLink' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: revokeWearableLink
+      summary: Deletes the token and stops syncing, in every tier. Stored days are kept.
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      responses:
+        '204': { description: The link is revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+  /wearable-links/{provider}/authorization:
+    post:
+      operationId: startWearableAuthorization
+      summary: Starts to connect or reconnect. It needs the `wearables` feature.
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      responses:
+        '200':
+          description: Where to send the member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WearableAuthorization' }
+        default: { $ref: '#/components/responses/Problem' }
+  /wearable-links/{provider}/sync:
+    post:
+      operationId: syncWearableLink
+      summary: Fetches new data before it answers. Call it when the app opens, then `GET /sync`.
+      description: |
+        It fetches nothing for a link that is not connected or was tried in the last 15 minutes, or without
+        the `wearables` feature.
+      parameters:
+        - $ref: '#/components/parameters/Provider'
+      responses:
+        '200':
+          description: The link after the attempt, also when the provider failed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WearableLink' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -614,6 +703,12 @@ components:
       in: header
       description: A request that repeats a key changes nothing.
       schema: { type: string, minLength: 1, maxLength: 100 }
+    Provider:
+      name: provider
+      in: path
+      required: true
+      description: The `provider` of a wearable link.
+      schema: { type: string, maxLength: 64 }
     Cursor:
       name: cursor
       in: query
@@ -681,6 +776,7 @@ components:
         - mediaCorrupt
         - tooManyPixels
         - videoTooLong
+        - authorizationFailed
         - rateLimited
         - unavailable
         - internal
@@ -868,6 +964,10 @@ components:
         coachId: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         revision: { $ref: '#/components/schemas/Revision' }
+        maxHeartRate: { $ref: '#/components/schemas/MaxHeartRate' }
+        isWearableDataShared:
+          type: boolean
+          description: Whether the coach sees recovery data, heart rate and the recovery bonus. It starts as true.
     UserPatch:
       type: object
       description: The first `timeZone` takes effect at once, and a later one at the old zone's next midnight.
@@ -886,6 +986,8 @@ components:
         weightUnit: { $ref: '#/components/schemas/WeightUnit' }
         voice: { $ref: '#/components/schemas/Voice' }
         isOnboarded: { type: boolean }
+        maxHeartRate: { $ref: '#/components/schemas/MaxHeartRate' }
+        isWearableDataShared: { type: boolean }
     Purchase:
       type: object
       required: [receipt]
@@ -932,6 +1034,7 @@ components:
         text: { type: string }
     Today:
       type: object
+      description: '`recoveryDay.energy` is absent while today has no reading.'
       required: [localDate, pillarDay, week, streaks, quote]
       properties:
         localDate: { $ref: '#/components/schemas/LocalDate' }
@@ -946,6 +1049,7 @@ components:
           items: { $ref: '#/components/schemas/Streak' }
         quote: { $ref: '#/components/schemas/Quote' }
         checkIn: { $ref: '#/components/schemas/CheckIn' }
+        recoveryDay: { $ref: '#/components/schemas/RecoveryDay' }
 
     CheckInKind: { type: string, enum: [daily, weekly] }
     CheckInInput:
@@ -992,6 +1096,7 @@ components:
         - challengeCompletions
         - journalEntries
         - spiritPractices
+        - recoveryDays
         - bodyMetrics
     Deletion:
       type: object
@@ -1012,6 +1117,7 @@ components:
         - challengeCompletions
         - journalEntries
         - spiritPractices
+        - recoveryDays
         - bodyMetrics
       properties:
         pillarDays:
@@ -1041,6 +1147,9 @@ components:
         bodyMetrics:
           type: array
           items: { $ref: '#/components/schemas/BodyMetric' }
+        recoveryDays:
+          type: array
+          items: { $ref: '#/components/schemas/RecoveryDay' }
     ChangePage:
       type: object
       required: [cursor, hasMore, user, records, deletions]
@@ -1257,6 +1366,7 @@ components:
         exerciseNotes: { $ref: '#/components/schemas/ExerciseNotes' }
         sets: { $ref: '#/components/schemas/WorkoutSets' }
         removedSetIds: { $ref: '#/components/schemas/RemovedSetIds' }
+        heartRate: { $ref: '#/components/schemas/HeartRateSummary' }
     Workout:
       type: object
       required:
@@ -1287,6 +1397,10 @@ components:
         sets: { $ref: '#/components/schemas/WorkoutSets' }
         removedSetIds: { $ref: '#/components/schemas/RemovedSetIds' }
         revision: { $ref: '#/components/schemas/Revision' }
+        heartRate: { $ref: '#/components/schemas/HeartRateSummary' }
+        isWatchLinked:
+          type: boolean
+          description: Present when a watch also recorded this app workout.
     WorkoutSummary:
       type: object
       required: [id, localDate, startedAt, source, muscles, modes]
@@ -1660,3 +1774,160 @@ components:
       allOf:
         - $ref: '#/components/schemas/BodyMetricInput'
         - $ref: '#/components/schemas/VersionedRecord'
+
+    RecoverySource: { type: string, enum: [provider, healthKit, healthConnect] }
+    HrvMethod: { type: string, enum: [sdnn, rmssd] }
+    EnergyState: { type: string, enum: [push, steady, recover] }
+    EnergyReason:
+      type: string
+      description: |
+        The first rule that applied. `highRecovery` (67 or more) and `hrvAtBaseline` (at or above it) give
+        `push`. `moderateRecovery` (34 to 66) gives `steady` and `lowRecovery` gives `recover`. Without
+        `recoveryPct`, `severalStrainSigns` (two or more) gives `recover` and `fewStrainSigns` gives `steady`.
+      enum:
+        [
+          highRecovery,
+          hrvAtBaseline,
+          moderateRecovery,
+          lowRecovery,
+          severalStrainSigns,
+          fewStrainSigns,
+        ]
+    StrainSign:
+      type: string
+      description: HRV under 80% of its baseline, sleep under 6 hours, or resting heart rate 5 or more above its baseline.
+      enum: [lowHrv, shortSleep, highRestingHr]
+    Energy:
+      type: object
+      description: A baseline is the mean of the 14 days before, from the same source and method. It is absent with fewer than 3 readings.
+      required: [state, reason, strainSigns]
+      properties:
+        state: { $ref: '#/components/schemas/EnergyState' }
+        reason: { $ref: '#/components/schemas/EnergyReason' }
+        strainSigns:
+          type: array
+          items: { $ref: '#/components/schemas/StrainSign' }
+        baselineHrvMs: { type: number, format: double }
+        baselineRestingHr: { type: number, format: double }
+    RecoveryDay:
+      type: object
+      description: |
+        The readings of one wake date and the energy that follows. Each comes from
+        the first `RecoverySource` that has it, and `source` is the first that has any. A day whose samples
+        are all deleted arrives without readings, `source` and `energy`.
+      required: [localDate, revision]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        source: { $ref: '#/components/schemas/RecoverySource' }
+        hrvMs: { type: number, format: double }
+        hrvMethod: { $ref: '#/components/schemas/HrvMethod' }
+        restingHr: { type: integer }
+        sleepMin: { type: integer }
+        recoveryPct: { type: integer }
+        energy: { $ref: '#/components/schemas/Energy' }
+        revision: { $ref: '#/components/schemas/Revision' }
+    HealthStore:
+      type: string
+      description: HealthKit's HRV is SDNN, and Health Connect's is RMSSD.
+      enum: [healthKit, healthConnect]
+    HealthSampleKind: { type: string, enum: [hrv, restingHr, sleep] }
+    ExternalId:
+      type: string
+      description: The id of a record in its health store or provider.
+      maxLength: 200
+    HealthSample:
+      type: object
+      description: |
+        `hrv` has a `value` in ms and `restingHr` one in beats per minute. `sleep` is a raw interval spent
+        asleep, with `endedAt`; the server merges overlaps and leaves out naps. The stages of one session
+        may share its `id`, and must then be in one batch, since they replace what is stored under it.
+      required: [id, kind, startedAt]
+      properties:
+        id: { $ref: '#/components/schemas/ExternalId' }
+        kind: { $ref: '#/components/schemas/HealthSampleKind' }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+        value: { type: number, format: double, nullable: true }
+    WatchWorkout:
+      type: object
+      description: |
+        It enters the history once, with the source `watch`, unless a finished app workout covers the same
+        session. In either order of arrival that workout stays, and gets `isWatchLinked`.
+      required: [id, startedAt, endedAt]
+      properties:
+        id: { $ref: '#/components/schemas/ExternalId' }
+        startedAt: { type: string, format: date-time }
+        endedAt: { type: string, format: date-time }
+        title:
+          type: string
+          description: Such as "Run". It is cut to 80 characters.
+        mode: { $ref: '#/components/schemas/Mode' }
+        averageBpm: { type: number, format: double, nullable: true }
+        maxBpm: { type: number, format: double, nullable: true }
+    HealthBatch:
+      type: object
+      required: [source]
+      properties:
+        source: { $ref: '#/components/schemas/HealthStore' }
+        samples:
+          type: array
+          maxItems: 4000
+          items: { $ref: '#/components/schemas/HealthSample' }
+        deletedSampleIds:
+          type: array
+          maxItems: 4000
+          items: { $ref: '#/components/schemas/ExternalId' }
+        workouts:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/WatchWorkout' }
+    HealthBatchResult:
+      type: object
+      required: [skippedCount]
+      properties:
+        skippedCount: { type: integer }
+    Bpm: { type: integer, minimum: 20, maximum: 250 }
+    MaxHeartRate:
+      type: integer
+      description: The top of the member's heart-rate zones. Absent until the member sets it.
+      minimum: 100
+      maximum: 230
+    HeartRateSummary:
+      type: object
+      description: A write that omits it keeps the stored one.
+      required: [averageBpm]
+      properties:
+        averageBpm: { $ref: '#/components/schemas/Bpm' }
+        maxBpm: { $ref: '#/components/schemas/Bpm' }
+        zoneDurationsSec:
+          type: array
+          description: The time in zones 1 to 5. A watch workout has none.
+          minItems: 5
+          maxItems: 5
+          items: { type: integer, minimum: 0, maximum: 1000000 }
+    WearableLinkStatus: { type: string, enum: [connected, revoked, error] }
+    WearableLink:
+      type: object
+      description: '`status` is absent until the member first connects. `error` needs a new authorization.'
+      required: [provider, name]
+      properties:
+        provider: { type: string }
+        name: { type: string }
+        status: { $ref: '#/components/schemas/WearableLinkStatus' }
+        lastSyncAt: { type: string, format: date-time }
+    WearableLinks:
+      type: array
+      items: { $ref: '#/components/schemas/WearableLink' }
+    WearableAuthorization:
+      type: object
+      description: Open `authorizationUrl` in an auth session. It ends at `redirectUrl`, with `code` and `state` in the query.
+      required: [authorizationUrl, redirectUrl]
+      properties:
+        authorizationUrl: { type: string }
+        redirectUrl: { type: string }
+    WearableAuthorizationResult:
+      type: object
+      required: [code, state]
+      properties:
+        code: { type: string, minLength: 1, maxLength: 2000 }
+        state: { type: string, minLength: 1, maxLength: 200 }

@@ -30,3 +30,7 @@ sql:
           - { column: workouts.exercise_notes, go_type: tercet/internal/api.ExerciseNotes }
           - column: routines.prescriptions
             go_type: { import: tercet/internal/api, type: Prescription, slice: true }
+          - column: workouts.heart_rate
+            go_type: { import: tercet/internal/api, type: HeartRateSummary, pointer: true }
+          - column: recovery_days.energy
+            go_type: { import: tercet/internal/api, type: Energy, pointer: true }

@@ -24,6 +24,7 @@ func readConfig(redisURL string) (app.Config, error) {
 	environment["DATABASE_URL"] = cmp.Or(environment["DATABASE_URL"], defaultDatabaseURL)
 	environment["REDIS_URL"] = redisURL
 	environment["TOKEN_SECRETS"] = cmp.Or(environment["TOKEN_SECRETS"], defaultTokenSecret)
+	environment["WEARABLE_TOKEN_KEYS"] = cmp.Or(environment["WEARABLE_TOKEN_KEYS"], defaultTokenSecret)
 	return env.ParseAsWithOptions[app.Config](env.Options{Environment: environment})
 }
 

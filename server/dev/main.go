@@ -3,6 +3,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -55,8 +56,12 @@ func runServer() error {
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
 	mailer := &fake.Mailer{Output: os.Stdout}
+	wearableProvider := fake.StartWearableProvider()
+	defer wearableProvider.Close()
+	publicURL := cmp.Or(os.Getenv("EXPO_PUBLIC_API_URL"), "http://"+config.HTTPAddress)
 	application, err := app.New(config, app.Dependencies{
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects, ReceiptVerifier: fake.ReceiptVerifier{},
+		WearableProviders: wearableProvider.NewAdapters(publicURL + authorizationPath),
 	})
 	if err != nil {
 		return err
@@ -64,22 +69,22 @@ func runServer() error {
 	if _, err := audiosession.LoadTracks(ctx, objects, application.Catalog.AudioSessions, os.DirFS(audioDirectory)); err != nil {
 		logger.Error("audio tracks were not loaded", "directory", audioDirectory, "error", err)
 	}
-	if err := seedAccounts(ctx, application); err != nil {
+	if err := seedAccounts(ctx, application, wearableProvider); err != nil {
 		return err
 	}
 	listener, err := net.Listen("tcp", config.HTTPAddress)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	return application.Run(ctx, listener, newHandler(application, mailer))
+	return application.Run(ctx, listener, newHandler(routes{application: application, mailer: mailer, wearableProvider: wearableProvider}))
 }
 
-func seedAccounts(ctx context.Context, application *app.App) error {
+func seedAccounts(ctx context.Context, application *app.App, wearableProvider *fake.WearableProvider) error {
 	accounts, err := seed.ReadAccounts(accountsPath)
 	if err != nil {
 		return err
 	}
-	if err := seed.CreateAccounts(ctx, application, accounts); err != nil {
+	if err := seed.CreateAccounts(ctx, application, wearableProvider, accounts); err != nil {
 		return err
 	}
 	fmt.Println("Dev logins:")

@@ -38,19 +38,23 @@ type mailResponse struct {
 	Body    string `json:"body"`
 }
 
-// routes are the endpoints through which the app's tests create members and read mail.
+// routes are the endpoints through which the app's tests create members and control the stand-ins.
 type routes struct {
-	application *app.App
-	mailer      *fake.Mailer
+	application      *app.App
+	mailer           *fake.Mailer
+	wearableProvider *fake.WearableProvider
 }
 
 // newHandler adds the dev routes to the API, and admits the browser preview on this machine.
-func newHandler(application *app.App, mailer *fake.Mailer) http.Handler {
-	devRoutes := routes{application: application, mailer: mailer}
+func newHandler(devRoutes routes) http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("/", application.Handler)
+	mux.Handle("/", devRoutes.application.Handler)
 	mux.HandleFunc("GET /dev/mail", devRoutes.getLastMail)
 	mux.HandleFunc("POST /dev/members", devRoutes.createMember)
+	mux.HandleFunc("GET "+authorizationPath, reportError(devRoutes.redirectAuthorization))
+	mux.HandleFunc("POST /dev/wearable/approvals", reportError(devRoutes.approveAuthorization))
+	mux.HandleFunc("PUT /dev/members/{id}/recovery", reportError(devRoutes.setTodaysRecovery))
+	mux.HandleFunc("DELETE /dev/members/{id}/wearable-token", reportError(devRoutes.invalidateWearableToken))
 	return cors.New(cors.Options{
 		AllowedOrigins: []string{"http://localhost:*", "http://127.0.0.1:*", "http://[::1]:*"},
 		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
@@ -97,6 +101,15 @@ func (r routes) createMember(writer http.ResponseWriter, request *http.Request) 
 		return
 	}
 	writeJSON(writer, memberResponse{AuthSession: session, Password: credentials.Password})
+}
+
+// reportError answers 400 with the text of handle's error.
+func reportError(handle func(http.ResponseWriter, *http.Request) error) http.HandlerFunc {
+	return func(writer http.ResponseWriter, request *http.Request) {
+		if err := handle(writer, request); err != nil {
+			http.Error(writer, err.Error(), http.StatusBadRequest)
+		}
+	}
 }
 
 func writeJSON[Body any](writer http.ResponseWriter, body Body) {

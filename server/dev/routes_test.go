@@ -3,9 +3,11 @@ package main
 import (
 	"net/http"
 	"net/http/httptest"
+	"net/url"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/internal/api"
 	"tercet/internal/apitest"
@@ -15,7 +17,7 @@ import (
 func newDevServer(t *testing.T) *apitest.Server {
 	t.Helper()
 	server := apitest.NewServer(t)
-	devServer := httptest.NewServer(newHandler(server.App, server.Mailer))
+	devServer := httptest.NewServer(newHandler(routes{application: server.App, mailer: server.Mailer, wearableProvider: server.WearableProvider}))
 	t.Cleanup(devServer.Close)
 	server.URL = devServer.URL
 	return server
@@ -65,4 +67,22 @@ func TestCORSAdmitsOnlyLoopbackOrigins(t *testing.T) {
 			apitest.Header{Name: "Access-Control-Request-Headers", Value: "authorization,idempotency-key,if-none-match,range"})
 		assert.Equal(t, expected, response.Header.Get("Access-Control-Allow-Origin"))
 	}
+}
+
+func TestWearableRoutesDriveALinkFromApprovalToError(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	owner := server.CreateMemberInTier(api.TierAligned)
+	memberPath := "/dev/members/" + owner.User.ID.String()
+	authorization := owner.Send(http.MethodPost, "/wearable-links/oauth/authorization", nil).Body
+	redirectURL, err := url.Parse(apitest.Decode[api.WearableAuthorization](server.Send(http.MethodPost, "/dev/wearable/approvals", authorization)).RedirectURL)
+	require.NoError(t, err)
+	result := api.WearableAuthorizationResult{Code: redirectURL.Query().Get("code"), State: redirectURL.Query().Get("state")}
+	owner.Send(http.MethodPut, "/wearable-links/oauth", result).RequireStatus(http.StatusOK)
+
+	server.Send(http.MethodPut, memberPath+"/recovery", []byte(`{"recoveryPct":20}`)).RequireStatus(http.StatusOK)
+	link := apitest.Decode[api.WearableLink](server.Send(http.MethodDelete, memberPath+"/wearable-token", nil))
+
+	assert.Equal(t, api.EnergyStateRecover, owner.GetToday().RecoveryDay.Energy.State)
+	assert.Equal(t, api.WearableLinkStatusError, *link.Status)
 }

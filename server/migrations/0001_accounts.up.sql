@@ -16,6 +16,8 @@ CREATE TABLE users (
     weight_unit text NOT NULL DEFAULT 'kg',
     voice text NOT NULL DEFAULT 'guide',
     is_onboarded boolean NOT NULL DEFAULT false,
+    max_heart_rate integer,
+    is_wearable_data_shared boolean NOT NULL DEFAULT true,
     coach_id uuid REFERENCES users ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
     -- The sync cursor. Every write increments it, which also locks this row until the commit.

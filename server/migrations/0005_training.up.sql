@@ -12,6 +12,10 @@ CREATE TABLE workouts (
     title text,
     exercise_notes jsonb NOT NULL,
     removed_set_ids uuid[] NOT NULL,
+    heart_rate jsonb,
+    is_watch_linked boolean NOT NULL DEFAULT false,
+    -- Whether it completes the physical pillar and counts toward milestones and leaderboards.
+    is_counted boolean NOT NULL,
     -- A change to a set raises the revision of its workout.
     revision bigint NOT NULL
 );

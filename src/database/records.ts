@@ -5,6 +5,7 @@ import { bodyMetricsTable } from './body/bodyMetrics';
 import { checkInsTable } from './days/checkIns';
 import { pillarDaysTable } from './days/pillarDays';
 import { journalEntriesTable } from './journal/journalEntries';
+import { recoveryDaysTable } from './recovery/recoveryDays';
 import { spiritPracticesTable } from './spirit/spiritPractices';
 import { queryRecord, type Table } from './table';
 import { trainingTables } from './training/tables';
@@ -27,6 +28,7 @@ export const TABLES: { [Name in CollectionName]: Table<RecordOf<Name>> } = {
   journalEntries: journalEntriesTable,
   spiritPractices: spiritPracticesTable,
   bodyMetrics: bodyMetricsTable,
+  recoveryDays: recoveryDaysTable,
   ...trainingTables,
 };
 

@@ -9,6 +9,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
 
+	"tercet/internal/adapter/oauthprovider"
 	"tercet/internal/adapter/s3"
 	"tercet/internal/adapter/smtp"
 	"tercet/internal/app"
@@ -33,6 +34,10 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	wearableProviders, err := oauthprovider.LoadFromEnvironment()
+	if err != nil {
+		return err
+	}
 	database, err := postgres.Open(ctx, config.App.DatabaseURL)
 	if err != nil {
 		return err
@@ -42,6 +47,7 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 	logger := newLogger(config.App.LogLevel)
 	application, err := app.New(config.App, app.Dependencies{
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects,
+		WearableProviders: wearableProviders,
 	})
 	if err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"tercet/dev/fake"
 	"tercet/internal/api"
 	"tercet/internal/app"
 	"tercet/internal/calendar"
@@ -16,20 +17,23 @@ import (
 	"tercet/internal/member"
 	"tercet/internal/record"
 	"tercet/internal/spiritpractice"
+	"tercet/internal/wearable"
 )
 
 const historyDayCount = 91
 
 // history replays one member's past through the feature functions, on a clock of its own.
 type history struct {
-	store        *record.Store
-	catalog      *catalog.Catalog
-	media        *media.Service
-	texts        sampleTexts
-	random       *rand.Rand
-	accountIndex int
-	owner        member.Member
-	experience   api.Experience
+	store            *record.Store
+	catalog          *catalog.Catalog
+	media            *media.Service
+	wearables        *wearable.Service
+	wearableProvider *fake.WearableProvider
+	texts            sampleTexts
+	random           *rand.Rand
+	accountIndex     int
+	owner            member.Member
+	experience       api.Experience
 
 	now          time.Time
 	dayIndex     int
@@ -37,13 +41,15 @@ type history struct {
 	journalCount int
 }
 
-func newHistory(application *app.App, texts sampleTexts, accountIndex int) *history {
+func newHistory(application *app.App, wearableProvider *fake.WearableProvider, texts sampleTexts, accountIndex int) *history {
 	h := &history{
-		catalog:      application.Catalog,
-		texts:        texts,
-		random:       rand.New(rand.NewPCG(uint64(accountIndex), 0)),
-		accountIndex: accountIndex,
-		now:          application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
+		catalog:          application.Catalog,
+		wearables:        application.Wearables,
+		wearableProvider: wearableProvider,
+		texts:            texts,
+		random:           rand.New(rand.NewPCG(uint64(accountIndex), 0)),
+		accountIndex:     accountIndex,
+		now:              application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
 	}
 	h.store = &record.Store{Database: application.Store.Database, Now: func() time.Time { return h.now }}
 	h.media = &media.Service{Store: h.store, Objects: application.Media.Objects, Signer: application.Media.Signer}
@@ -64,6 +70,11 @@ func (h *history) saveHistory(ctx context.Context, user api.User) error {
 			return err
 		}
 	}
+	if h.isPayingMember() {
+		if err := h.connectWearable(ctx); err != nil {
+			return err
+		}
+	}
 	return h.saveRoutines(ctx)
 }
 
@@ -74,9 +85,10 @@ func (h *history) saveDay(ctx context.Context) error {
 		save  func(context.Context) error
 	}{
 		{h.dayIndex%3 == 0, 6, h.saveBodyMetric},
-		{h.dayIndex%30 == 0 && h.owner.Role == api.RoleMember && h.owner.Tier != api.TierFree, 6, h.savePhotos},
+		{h.dayIndex%30 == 0 && h.isPayingMember(), 6, h.savePhotos},
 		{h.isPracticeDay(0.6, 1), 7, h.saveSpiritPractice},
 		{h.isPracticeDay(0.7, 0), 8, h.saveDailyCheckIn},
+		{h.now.Weekday() == time.Wednesday && h.owner.Tier == api.TierElite, 12, h.saveWatchRun},
 		{h.isPracticeDay(0.85, 9), 17, h.saveTraining},
 		{h.now.Weekday() == time.Sunday, 19, h.saveWeeklyCheckIn},
 		{true, 20, h.savePosts},
@@ -93,6 +105,10 @@ func (h *history) saveDay(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+func (h *history) isPayingMember() bool {
+	return h.owner.Role == api.RoleMember && h.owner.Tier != api.TierFree
 }
 
 // isPracticeDay is true with the given probability, and always on the final days, so that every

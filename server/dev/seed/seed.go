@@ -7,11 +7,12 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"tercet/dev/fake"
 	"tercet/internal/app"
 )
 
 // CreateAccounts seeds the accounts that a claimed database lacks, and leaves the others as they are.
-func CreateAccounts(ctx context.Context, application *app.App, accounts []Account) error {
+func CreateAccounts(ctx context.Context, application *app.App, wearableProvider *fake.WearableProvider, accounts []Account) error {
 	seededEmails, err := queryStrings(ctx, application.Store.Database, "SELECT email FROM "+markerTable)
 	if err != nil {
 		return fmt.Errorf("list seeded accounts: %w", err)
@@ -24,7 +25,7 @@ func CreateAccounts(ctx context.Context, application *app.App, accounts []Accoun
 	for accountIndex, definition := range accounts {
 		if !slices.Contains(seededEmails, definition.Email) {
 			group.Go(func() error {
-				return seedAccount(ctx, newHistory(application, texts, accountIndex), definition, application.Auth.BcryptCost)
+				return seedAccount(ctx, newHistory(application, wearableProvider, texts, accountIndex), definition, application.Auth.BcryptCost)
 			})
 		}
 	}

@@ -24,7 +24,7 @@ func readAccount(t *testing.T, key string) seed.Account {
 func seedAndSignIn(t *testing.T, server *apitest.Server, account seed.Account) api.AuthSession {
 	t.Helper()
 	require.NoError(t, seed.ClaimDatabase(t.Context(), server.Database))
-	require.NoError(t, seed.CreateAccounts(t.Context(), server.App, []seed.Account{account}))
+	require.NoError(t, seed.CreateAccounts(t.Context(), server.App, server.WearableProvider, []seed.Account{account}))
 	return apitest.Decode[api.AuthSession](server.Send(http.MethodPost, "/auth/session", account.Credentials))
 }
 

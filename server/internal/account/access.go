@@ -7,6 +7,8 @@ import (
 	"github.com/google/uuid"
 
 	"tercet/internal/api"
+	"tercet/internal/calendar"
+	"tercet/internal/member"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
 )
@@ -32,4 +34,14 @@ func UpdateAccess(ctx context.Context, store *record.Store, userID uuid.UUID, ac
 		return api.User{}, fmt.Errorf("update access of user %s: %w", userID, err)
 	}
 	return toUser(row, store.Now())
+}
+
+// GetMember returns userID as the member that a background job acts for.
+func GetMember(ctx context.Context, store *record.Store, userID uuid.UUID) (member.Member, error) {
+	row, err := store.GetUser(ctx, userID)
+	if err != nil {
+		return member.Member{}, fmt.Errorf("get user %s: %w", userID, err)
+	}
+	zones, err := calendar.LoadZoneSchedule(row.TimeZone, row.NextTimeZone, row.NextTimeZoneAt)
+	return member.Member{ID: userID, Role: api.Role(row.Role), Tier: api.Tier(row.Tier), Zones: zones, CreatedAt: row.CreatedAt}, err
 }

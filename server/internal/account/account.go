@@ -50,15 +50,17 @@ func UpdateUser(
 			}
 		}
 		row, err := tx.UpdateUserProfile(ctx, db.UpdateUserProfileParams{
-			ID:          owner.ID,
-			DisplayName: patch.DisplayName,
-			Goals:       convert.OptionalStrings(patch.Goals),
-			Experience:  (*string)(patch.Experience),
-			Injuries:    convert.OptionalStrings(patch.Injuries),
-			Equipment:   convert.OptionalStrings(patch.Equipment),
-			WeightUnit:  (*string)(patch.WeightUnit),
-			Voice:       (*string)(patch.Voice),
-			IsOnboarded: patch.IsOnboarded,
+			ID:                   owner.ID,
+			DisplayName:          patch.DisplayName,
+			Goals:                convert.OptionalStrings(patch.Goals),
+			Experience:           (*string)(patch.Experience),
+			Injuries:             convert.OptionalStrings(patch.Injuries),
+			Equipment:            convert.OptionalStrings(patch.Equipment),
+			WeightUnit:           (*string)(patch.WeightUnit),
+			Voice:                (*string)(patch.Voice),
+			IsOnboarded:          patch.IsOnboarded,
+			MaxHeartRate:         patch.MaxHeartRate,
+			IsWearableDataShared: patch.IsWearableDataShared,
 		})
 		if err != nil {
 			return api.User{}, fmt.Errorf("update user %s: %w", owner.ID, err)
@@ -73,22 +75,24 @@ func toUser(row db.User, now time.Time) (api.User, error) {
 		return api.User{}, err
 	}
 	user := api.User{
-		ID:          row.ID,
-		Email:       row.Email,
-		Role:        api.Role(row.Role),
-		Tier:        api.Tier(row.Tier),
-		DisplayName: row.DisplayName,
-		TimeZone:    zones.ZoneAt(now).String(),
-		Goals:       convert.Strings[api.Goal](row.Goals),
-		Experience:  api.Experience(row.Experience),
-		Injuries:    convert.Strings[api.BodyPart](row.Injuries),
-		Equipment:   convert.Strings[api.Equipment](row.Equipment),
-		WeightUnit:  api.WeightUnit(row.WeightUnit),
-		Voice:       api.Voice(row.Voice),
-		IsOnboarded: row.IsOnboarded,
-		CoachID:     row.CoachID,
-		CreatedAt:   row.CreatedAt,
-		Revision:    row.Revision,
+		ID:                   row.ID,
+		Email:                row.Email,
+		Role:                 api.Role(row.Role),
+		Tier:                 api.Tier(row.Tier),
+		DisplayName:          row.DisplayName,
+		TimeZone:             zones.ZoneAt(now).String(),
+		Goals:                convert.Strings[api.Goal](row.Goals),
+		Experience:           api.Experience(row.Experience),
+		Injuries:             convert.Strings[api.BodyPart](row.Injuries),
+		Equipment:            convert.Strings[api.Equipment](row.Equipment),
+		WeightUnit:           api.WeightUnit(row.WeightUnit),
+		Voice:                api.Voice(row.Voice),
+		IsOnboarded:          row.IsOnboarded,
+		MaxHeartRate:         row.MaxHeartRate,
+		IsWearableDataShared: &row.IsWearableDataShared,
+		CoachID:              row.CoachID,
+		CreatedAt:            row.CreatedAt,
+		Revision:             row.Revision,
 	}
 	if zones.NextZoneAt.After(now) {
 		user.TimeZoneChange = &api.TimeZoneChange{TimeZone: zones.NextZone.String(), EffectiveAt: zones.NextZoneAt}

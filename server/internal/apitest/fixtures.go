@@ -52,3 +52,8 @@ func NewCustomExerciseInput(loadType api.LoadType) api.CustomExerciseInput {
 func NewCheckInInput(kind api.CheckInKind, loggedAt string) api.CheckInInput {
 	return api.CheckInInput{ID: uuid.New(), Kind: kind, LoggedAt: MustParseTime(loggedAt), Mood: 3, Energy: 3, Soreness: 3}
 }
+
+// NewWatchWorkout returns a run between two RFC 3339 timestamps.
+func NewWatchWorkout(startedAt, endedAt string) api.WatchWorkout {
+	return api.WatchWorkout{ID: uuid.NewString(), StartedAt: MustParseTime(startedAt), EndedAt: MustParseTime(endedAt), AverageBpm: new(140.0)}
+}

@@ -22,18 +22,22 @@ import (
 // StartTime is the clock's initial value, a Monday.
 const StartTime = "2026-10-26T12:00:00Z"
 
+// WearableTokenKey is the default key that encrypts provider tokens.
+const WearableTokenKey = "wearable-token-key-of-the-test-server"
+
 // StartDate is the date of StartTime.
 var StartDate = calendar.DateOf(MustParseTime(StartTime))
 
 // Server is a running API together with the stand-ins that were handed to it.
 type Server struct {
 	*app.App
-	URL      string
-	Database *postgres.Database
-	Clock    *Clock
-	Mailer   *fake.Mailer
-	Objects  fake.ObjectStore
-	Redis    *miniredis.Miniredis
+	URL              string
+	Database         *postgres.Database
+	Clock            *Clock
+	Mailer           *fake.Mailer
+	Objects          fake.ObjectStore
+	Redis            *miniredis.Miniredis
+	WearableProvider *fake.WearableProvider
 
 	t      testing.TB
 	client *http.Client
@@ -46,27 +50,37 @@ type Option func(config *app.Config, dependencies *app.Dependencies)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	server := &Server{
-		Database: OpenDatabase(t),
-		Clock:    &Clock{},
-		Mailer:   &fake.Mailer{Output: io.Discard},
-		Objects:  fake.ObjectStore{Directory: t.TempDir()},
-		Redis:    miniredis.RunT(t),
-		t:        t,
+		Database:         OpenDatabase(t),
+		Clock:            &Clock{},
+		Mailer:           &fake.Mailer{Output: io.Discard},
+		Objects:          fake.ObjectStore{Directory: t.TempDir()},
+		Redis:            miniredis.RunT(t),
+		WearableProvider: fake.StartWearableProvider(),
+		t:                t,
 	}
+	t.Cleanup(server.WearableProvider.Close)
 	server.Clock.Set(StartTime)
+	return server.StartReplica(options...)
+}
 
+// StartReplica starts another instance of the API on the same database and stand-ins.
+func (s *Server) StartReplica(options ...Option) *Server {
+	t, server := s.t, new(*s)
+	t.Helper()
 	config := app.Config{
-		RedisURL:     "redis://" + server.Redis.Addr(),
-		TokenSecrets: []string{strings.Repeat("s", 32)},
-		BcryptCost:   bcrypt.MinCost,
+		RedisURL:          "redis://" + server.Redis.Addr(),
+		TokenSecrets:      []string{strings.Repeat("s", 32)},
+		BcryptCost:        bcrypt.MinCost,
+		WearableTokenKeys: []string{WearableTokenKey},
 	}
 	dependencies := app.Dependencies{
-		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Now:             server.Clock.Now,
-		Database:        server.Database,
-		Mailer:          server.Mailer,
-		Objects:         server.Objects,
-		ReceiptVerifier: fake.ReceiptVerifier{},
+		Logger:            slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Now:               server.Clock.Now,
+		Database:          server.Database,
+		Mailer:            server.Mailer,
+		Objects:           server.Objects,
+		ReceiptVerifier:   fake.ReceiptVerifier{},
+		WearableProviders: server.WearableProvider.NewAdapters("https://provider.example/authorize"),
 	}
 	for _, applyOption := range options {
 		applyOption(&config, &dependencies)

@@ -20,6 +20,7 @@ import (
 	"tercet/internal/purchase"
 	"tercet/internal/record"
 	"tercet/internal/token"
+	"tercet/internal/wearable"
 )
 
 // Dependencies are the adapters, or their stand-ins, that an entry hands in.
@@ -31,16 +32,19 @@ type Dependencies struct {
 	Objects  media.ObjectStore
 	// ReceiptVerifier is nil while purchases are closed.
 	ReceiptVerifier purchase.ReceiptVerifier
+	// WearableProviders is keyed by the id that links store. It may be empty.
+	WearableProviders map[string]wearable.Provider
 }
 
 // App is the API's handler and the services behind it.
 type App struct {
-	Handler http.Handler
-	Store   *record.Store
-	Catalog *catalog.Catalog
-	Auth    *auth.Service
-	Media   *media.Service
-	Jobs    []jobs.Job
+	Handler   http.Handler
+	Store     *record.Store
+	Catalog   *catalog.Catalog
+	Auth      *auth.Service
+	Media     *media.Service
+	Wearables *wearable.Service
+	Jobs      []jobs.Job
 
 	logger      *slog.Logger
 	redisClient *redis.Client
@@ -60,6 +64,12 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	var tokenCipher *wearable.TokenCipher
+	if len(dependencies.WearableProviders) > 0 {
+		if tokenCipher, err = wearable.NewTokenCipher(config.WearableTokenKeys); err != nil {
+			return nil, err
+		}
+	}
 	redisOptions, err := redis.ParseURL(config.RedisURL)
 	if err != nil {
 		// The parser's error quotes the URL, password included.
@@ -68,10 +78,13 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	redisClient := redis.NewClient(redisOptions)
 	store := &record.Store{Database: dependencies.Database, Now: dependencies.Now}
 	application := &App{
-		Store:       store,
-		Catalog:     content,
-		Auth:        &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost},
-		Media:       &media.Service{Store: store, Objects: dependencies.Objects, Signer: signer},
+		Store:   store,
+		Catalog: content,
+		Auth:    &auth.Service{Store: store, Signer: signer, Mailer: dependencies.Mailer, BcryptCost: config.BcryptCost},
+		Media:   &media.Service{Store: store, Objects: dependencies.Objects, Signer: signer},
+		Wearables: &wearable.Service{
+			Store: store, Providers: dependencies.WearableProviders, Cipher: tokenCipher, Logger: dependencies.Logger,
+		},
 		logger:      dependencies.Logger,
 		redisClient: redisClient,
 		queue:       jobs.NewQueue(redisClient, dependencies.Logger),
@@ -84,6 +97,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		Catalog:           content,
 		Auth:              application.Auth,
 		Media:             application.Media,
+		Wearables:         application.Wearables,
 		ReceiptVerifier:   dependencies.ReceiptVerifier,
 	})
 	return application, err

@@ -17,4 +17,6 @@ type Config struct {
 	TokenSecrets      []string `env:"TOKEN_SECRETS,notEmpty"`
 	TrustedProxyCount int      `env:"TRUSTED_PROXY_COUNT" envDefault:"0"`
 	BcryptCost        int      `env:"BCRYPT_COST" envDefault:"12"`
+	// WearableTokenKeys encrypt provider tokens. The first encrypts; all of them decrypt.
+	WearableTokenKeys []string `env:"WEARABLE_TOKEN_KEYS"`
 }

@@ -28,6 +28,7 @@ func (a *App) listJobs() []jobs.Job {
 	const everyMinute = "* * * * *"
 	return []jobs.Job{
 		{Name: "removeUpload", Schedule: everyMinute, ListPendingIDs: a.Media.ListRemovableUploads, Run: a.Media.RemoveUpload},
+		{Name: "syncWearables", Schedule: everyMinute, ListPendingIDs: a.Wearables.ListDueUserIDs, Run: a.Wearables.SyncUser},
 		{
 			Name:           "deleteExpiredRows",
 			Schedule:       "@hourly",

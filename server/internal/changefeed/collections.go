@@ -12,6 +12,7 @@ import (
 	"tercet/internal/pillarday"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
+	"tercet/internal/recovery"
 	"tercet/internal/routine"
 	"tercet/internal/spiritpractice"
 	"tercet/internal/workout"
@@ -46,6 +47,9 @@ func listChangedRecords(
 		return records, err
 	}
 	if records.BodyMetrics, err = bodymetric.ListChanged(ctx, queries, revisions); err != nil {
+		return records, err
+	}
+	if records.RecoveryDays, err = recovery.ListChanged(ctx, queries, revisions); err != nil {
 		return records, err
 	}
 	return records, nil

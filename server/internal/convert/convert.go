@@ -1,6 +1,8 @@
 // Package convert maps between database rows and API models.
 package convert
 
+import "math"
+
 // Slice applies convertItem to every item. The result is never nil, so it encodes as a JSON array.
 func Slice[From, To any](items []From, convertItem func(From) To) []To {
 	converted := make([]To, len(items))
@@ -41,4 +43,21 @@ func TrySlice[From, To any](items []From, convertItem func(From) (To, error)) (c
 		}
 	}
 	return converted, nil
+}
+
+// OmitZero returns an optional field that is absent when value is the zero value.
+func OmitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+// RoundWithin rounds an optional measurement, and drops one that is outside minimum to maximum.
+func RoundWithin(value *float64, minimum, maximum float64) *int {
+	if value == nil || *value < minimum || *value > maximum {
+		return nil
+	}
+	return new(int(math.Round(*value)))
 }

@@ -15,6 +15,7 @@ import (
 	"tercet/internal/media"
 	"tercet/internal/purchase"
 	"tercet/internal/record"
+	"tercet/internal/wearable"
 )
 
 // Server implements the generated handler interface by calling the features.
@@ -23,10 +24,11 @@ type Server struct {
 	// TrustedProxyCount is the number of reverse proxies that append to X-Forwarded-For.
 	TrustedProxyCount int
 
-	Store   *record.Store
-	Catalog *catalog.Catalog
-	Auth    *auth.Service
-	Media   *media.Service
+	Store     *record.Store
+	Catalog   *catalog.Catalog
+	Auth      *auth.Service
+	Media     *media.Service
+	Wearables *wearable.Service
 	// ReceiptVerifier is nil while purchases are closed.
 	ReceiptVerifier purchase.ReceiptVerifier
 }

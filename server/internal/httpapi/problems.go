@@ -35,6 +35,7 @@ var statusByProblemCode = map[api.ProblemCode]int{
 	api.ProblemCodeMediaCorrupt:         http.StatusUnprocessableEntity,
 	api.ProblemCodeTooManyPixels:        http.StatusUnprocessableEntity,
 	api.ProblemCodeVideoTooLong:         http.StatusUnprocessableEntity,
+	api.ProblemCodeAuthorizationFailed:  http.StatusBadRequest,
 	api.ProblemCodeRateLimited:          http.StatusTooManyRequests,
 	api.ProblemCodeInternal:             http.StatusInternalServerError,
 	api.ProblemCodeUnavailable:          http.StatusServiceUnavailable,

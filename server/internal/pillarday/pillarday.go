@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -18,10 +17,6 @@ import (
 )
 
 var pillars = []api.Pillar{api.PillarPhysical, api.PillarMental, api.PillarSpirit}
-
-// westernmostZone gives the earliest date that any member can have had at an instant. The zone at
-// sign-up is not stored, and travel must not put the sign-up day out of range.
-var westernmostZone = time.FixedZone("UTC-12", -12*60*60)
 
 // MarkDone completes pillar on localDate, within the transaction that saves the activity.
 func MarkDone(ctx context.Context, tx *record.Tx, pillar api.Pillar, localDate calendar.Date) error {
@@ -39,7 +34,7 @@ func MergeFlags(
 	localDate calendar.Date, flags api.PillarDayFlags,
 ) (api.PillarDay, error) {
 	return record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (api.PillarDay, error) {
-		if err := tx.CheckDateRange(localDate, calendar.DateOf(owner.CreatedAt.In(westernmostZone))); err != nil {
+		if err := tx.CheckDateRange(localDate, owner.SignUpDate()); err != nil {
 			return api.PillarDay{}, err
 		}
 		if !tx.IsReplay {

@@ -18,12 +18,20 @@ var Entitlements = []api.Entitlement{
 	{Feature: api.FeatureConcierge, Tiers: []api.Tier{api.TierElite}},
 }
 
+// ListTiers returns the tiers that include a paid feature.
+func ListTiers(feature api.Feature) []api.Tier {
+	for _, entitlement := range Entitlements {
+		if entitlement.Feature == feature {
+			return entitlement.Tiers
+		}
+	}
+	return nil
+}
+
 // RequireFeature returns a tierRequired problem unless memberTier includes feature.
 func RequireFeature(memberTier api.Tier, feature api.Feature) error {
-	for _, entitlement := range Entitlements {
-		if entitlement.Feature == feature && slices.Contains(entitlement.Tiers, memberTier) {
-			return nil
-		}
+	if slices.Contains(ListTiers(feature), memberTier) {
+		return nil
 	}
 	return problem.New(api.ProblemCodeTierRequired, "tier %s does not include feature %s", memberTier, feature)
 }

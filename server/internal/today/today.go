@@ -17,6 +17,7 @@ import (
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
+	"tercet/internal/recovery"
 )
 
 // Get reads the day in one round trip.
@@ -25,14 +26,16 @@ func Get(ctx context.Context, store *record.Store, owner member.Member, quotes [
 	monday := localDate.StartOfWeek(time.Monday)
 
 	var (
-		batch    pgx.Batch
-		days     []db.PillarDay
-		streaks  []db.Streak
-		checkIns []db.CheckIn
+		batch        pgx.Batch
+		days         []db.PillarDay
+		streaks      []db.Streak
+		checkIns     []db.CheckIn
+		recoveryDays []db.RecoveryDay
 	)
 	postgres.QueueRows(&batch, &days, db.ListPillarDays, owner.ID, monday, monday+6)
 	postgres.QueueRows(&batch, &streaks, db.ListStreaks, owner.ID)
 	postgres.QueueRows(&batch, &checkIns, db.GetCheckInByDate, owner.ID, string(api.CheckInKindDaily), localDate)
+	postgres.QueueRows(&batch, &recoveryDays, db.GetRecoveryDay, owner.ID, localDate)
 	if err := store.Pool.SendBatch(ctx, &batch).Close(); err != nil {
 		return api.Today{}, fmt.Errorf("read day %s: %w", localDate, err)
 	}
@@ -51,6 +54,9 @@ func Get(ctx context.Context, store *record.Store, owner member.Member, quotes [
 	}
 	if len(checkIns) > 0 {
 		today.CheckIn = new(checkin.ToCheckIn(checkIns[0]))
+	}
+	if len(recoveryDays) > 0 {
+		today.RecoveryDay = new(recovery.ToRecoveryDay(recoveryDays[0]))
 	}
 	return today, nil
 }

@@ -1,9 +1,9 @@
 package workout
 
 import (
+	"cmp"
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,8 +13,6 @@ import (
 	"tercet/internal/catalog"
 	"tercet/internal/convert"
 	"tercet/internal/member"
-	"tercet/internal/personalrecord"
-	"tercet/internal/pillarday"
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/problem"
@@ -114,6 +112,7 @@ func (d *draft) applyInput(tx *record.Tx, input api.WorkoutInput) error {
 		d.Status, d.StartedAt, d.EndedAt = string(input.Status), input.StartedAt, input.EndedAt
 	}
 	d.Muscles, d.Modes, d.Title = convert.Strings[string](input.Muscles), convert.Strings[string](input.Modes), input.Title
+	d.HeartRate = cmp.Or(input.HeartRate, d.HeartRate)
 	if input.ExerciseNotes != nil {
 		d.ExerciseNotes = *input.ExerciseNotes
 	}
@@ -131,46 +130,4 @@ func checkEndedAt(tx *record.Tx, input api.WorkoutInput) error {
 	default:
 		return nil
 	}
-}
-
-// writeDraft merges inputSets into workout, and stores it with its best sets in one round trip.
-func writeDraft(
-	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, inputSets []api.WorkoutSet,
-) (api.Workout, error) {
-	if err := validateSets(content, inputSets); err != nil {
-		return api.Workout{}, err
-	}
-	changedSets, err := workout.mergeSets(inputSets)
-	if err != nil {
-		return api.Workout{}, err
-	}
-	var (
-		batch pgx.Batch
-		rows  []db.Workout
-	)
-	postgres.QueueRows(&batch, &rows, db.UpsertWorkout,
-		workout.ID, workout.UserID, workout.LocalDate, workout.StartedAt, workout.EndedAt, workout.TimeZone, workout.Source,
-		workout.Status, workout.Muscles, workout.Modes, workout.Title, workout.ExerciseNotes, workout.RemovedSetIds, tx.Revision)
-	if len(workout.RemovedSetIds) > 0 {
-		batch.Queue(db.DeleteWorkoutSets, workout.ID, workout.RemovedSetIds)
-	}
-	queueSetUpsert(&batch, workout.ID, changedSets)
-	if workout.isFinished() {
-		if err := personalrecord.QueueWorkoutUpdate(ctx, tx, &batch, content, workout.ID, workout.sets); err != nil {
-			return api.Workout{}, err
-		}
-	}
-	if err := tx.SendBatch(ctx, &batch); err != nil {
-		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
-	}
-	if len(rows) == 0 {
-		// Another member created a workout with this id after loadDraft.
-		return api.Workout{}, problem.ErrNotFound
-	}
-	if workout.isFinished() && slices.ContainsFunc(workout.sets, personalrecord.IsDoneWorkingSet) {
-		if err := pillarday.MarkDone(ctx, tx, api.PillarPhysical, workout.LocalDate); err != nil {
-			return api.Workout{}, err
-		}
-	}
-	return toWorkout(rows[0], workout.sets), nil
 }

@@ -87,6 +87,8 @@ func toWorkout(row db.Workout, sets []db.WorkoutSet) api.Workout {
 		ExerciseNotes: row.ExerciseNotes,
 		Sets:          convert.Slice(sets, toSet),
 		RemovedSetIds: row.RemovedSetIds,
+		HeartRate:     row.HeartRate,
+		IsWatchLinked: convert.OmitZero(row.IsWatchLinked),
 		Revision:      row.Revision,
 	}
 }

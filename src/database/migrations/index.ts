@@ -4,6 +4,7 @@ import { TRAINING_MIGRATION } from './003-training';
 import { JOURNAL_MIGRATION } from './004-journal';
 import { SPIRIT_MIGRATION } from './005-spirit';
 import { BODY_MIGRATION } from './006-body';
+import { RECOVERY_MIGRATION } from './007-recovery';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   JOURNAL_MIGRATION,
   SPIRIT_MIGRATION,
   BODY_MIGRATION,
+  RECOVERY_MIGRATION,
 ];

@@ -310,6 +310,47 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    saveHealthReadings: build.mutation<SaveHealthReadingsApiResponse, SaveHealthReadingsApiArg>({
+      query: (queryArg) => ({
+        url: `/health-readings`,
+        method: 'POST',
+        body: queryArg.healthBatch,
+      }),
+    }),
+    listWearableLinks: build.query<ListWearableLinksApiResponse, ListWearableLinksApiArg>({
+      query: () => ({ url: `/wearable-links` }),
+    }),
+    completeWearableAuthorization: build.mutation<
+      CompleteWearableAuthorizationApiResponse,
+      CompleteWearableAuthorizationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/wearable-links/${queryArg.provider}`,
+        method: 'PUT',
+        body: queryArg.wearableAuthorizationResult,
+      }),
+    }),
+    revokeWearableLink: build.mutation<RevokeWearableLinkApiResponse, RevokeWearableLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/wearable-links/${queryArg.provider}`,
+        method: 'DELETE',
+      }),
+    }),
+    startWearableAuthorization: build.mutation<
+      StartWearableAuthorizationApiResponse,
+      StartWearableAuthorizationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/wearable-links/${queryArg.provider}/authorization`,
+        method: 'POST',
+      }),
+    }),
+    syncWearableLink: build.mutation<SyncWearableLinkApiResponse, SyncWearableLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/wearable-links/${queryArg.provider}/sync`,
+        method: 'POST',
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -519,6 +560,38 @@ export type DeleteBodyMetricApiResponse = unknown;
 export type DeleteBodyMetricApiArg = {
   id: string;
 };
+export type SaveHealthReadingsApiResponse =
+  /** status 200 The batch is stored. `GET /sync` brings the days and workouts that it changed. */ HealthBatchResult;
+export type SaveHealthReadingsApiArg = {
+  healthBatch: HealthBatch;
+};
+export type ListWearableLinksApiResponse =
+  /** status 200 The links. The list is empty on a server without a provider. */ WearableLinks;
+export type ListWearableLinksApiArg = void;
+export type CompleteWearableAuthorizationApiResponse =
+  /** status 200 The connected link. */ WearableLink;
+export type CompleteWearableAuthorizationApiArg = {
+  /** The `provider` of a wearable link. */
+  provider: string;
+  wearableAuthorizationResult: WearableAuthorizationResult;
+};
+export type RevokeWearableLinkApiResponse = unknown;
+export type RevokeWearableLinkApiArg = {
+  /** The `provider` of a wearable link. */
+  provider: string;
+};
+export type StartWearableAuthorizationApiResponse =
+  /** status 200 Where to send the member. */ WearableAuthorization;
+export type StartWearableAuthorizationApiArg = {
+  /** The `provider` of a wearable link. */
+  provider: string;
+};
+export type SyncWearableLinkApiResponse =
+  /** status 200 The link after the attempt, also when the provider failed. */ WearableLink;
+export type SyncWearableLinkApiArg = {
+  /** The `provider` of a wearable link. */
+  provider: string;
+};
 export type ProblemCode =
   | 'invalidRequest'
   | 'invalidCredentials'
@@ -538,6 +611,7 @@ export type ProblemCode =
   | 'mediaCorrupt'
   | 'tooManyPixels'
   | 'videoTooLong'
+  | 'authorizationFailed'
   | 'rateLimited'
   | 'unavailable'
   | 'internal';
@@ -611,6 +685,7 @@ export type EquipmentList = Equipment[];
 export type WeightUnit = 'kg' | 'lb';
 export type Voice = 'coach' | 'guide';
 export type Revision = number;
+export type MaxHeartRate = number;
 export type User = {
   id: string;
   email: string;
@@ -631,6 +706,9 @@ export type User = {
   coachId?: string;
   createdAt: string;
   revision: Revision;
+  maxHeartRate?: MaxHeartRate;
+  /** Whether the coach sees recovery data, heart rate and the recovery bonus. It starts as true. */
+  isWearableDataShared?: boolean;
 };
 export type AuthSession = {
   accessToken: string;
@@ -662,6 +740,8 @@ export type UserPatch = {
   weightUnit?: WeightUnit;
   voice?: Voice;
   isOnboarded?: boolean;
+  maxHeartRate?: MaxHeartRate;
+  isWearableDataShared?: boolean;
 };
 export type Purchase = {
   receipt: string;
@@ -710,6 +790,35 @@ export type DatedRecord = {
   revision: Revision;
 };
 export type CheckIn = CheckInInput & DatedRecord;
+export type RecoverySource = 'provider' | 'healthKit' | 'healthConnect';
+export type HrvMethod = 'sdnn' | 'rmssd';
+export type EnergyState = 'push' | 'steady' | 'recover';
+export type EnergyReason =
+  | 'highRecovery'
+  | 'hrvAtBaseline'
+  | 'moderateRecovery'
+  | 'lowRecovery'
+  | 'severalStrainSigns'
+  | 'fewStrainSigns';
+export type StrainSign = 'lowHrv' | 'shortSleep' | 'highRestingHr';
+export type Energy = {
+  state: EnergyState;
+  reason: EnergyReason;
+  strainSigns: StrainSign[];
+  baselineHrvMs?: number;
+  baselineRestingHr?: number;
+};
+export type RecoveryDay = {
+  localDate: LocalDate;
+  source?: RecoverySource;
+  hrvMs?: number;
+  hrvMethod?: HrvMethod;
+  restingHr?: number;
+  sleepMin?: number;
+  recoveryPct?: number;
+  energy?: Energy;
+  revision: Revision;
+};
 export type Today = {
   localDate: LocalDate;
   pillarDay: PillarDay;
@@ -719,6 +828,7 @@ export type Today = {
   streaks: Streak[];
   quote: Quote;
   checkIn?: CheckIn;
+  recoveryDay?: RecoveryDay;
 };
 export type PillarDayFlags = {
   physicalDone?: boolean;
@@ -753,6 +863,13 @@ export type WorkoutSet = {
 };
 export type WorkoutSets = WorkoutSet[];
 export type RemovedSetIds = string[];
+export type Bpm = number;
+export type HeartRateSummary = {
+  averageBpm: Bpm;
+  maxBpm?: Bpm;
+  /** The time in zones 1 to 5. A watch workout has none. */
+  zoneDurationsSec?: number[];
+};
 export type Workout = {
   id: string;
   localDate: LocalDate;
@@ -768,6 +885,9 @@ export type Workout = {
   sets: WorkoutSets;
   removedSetIds: RemovedSetIds;
   revision: Revision;
+  heartRate?: HeartRateSummary;
+  /** Present when a watch also recorded this app workout. */
+  isWatchLinked?: boolean;
 };
 export type Prescription = {
   exerciseId: ContentId;
@@ -910,6 +1030,7 @@ export type ChangedRecords = {
   journalEntries: JournalEntry[];
   spiritPractices: SpiritPractice[];
   bodyMetrics: BodyMetric[];
+  recoveryDays: RecoveryDay[];
 };
 export type Collection =
   | 'pillarDays'
@@ -920,6 +1041,7 @@ export type Collection =
   | 'challengeCompletions'
   | 'journalEntries'
   | 'spiritPractices'
+  | 'recoveryDays'
   | 'bodyMetrics';
 export type Deletion = {
   collection: Collection;
@@ -1038,6 +1160,7 @@ export type WorkoutInput = {
   exerciseNotes?: ExerciseNotes;
   sets?: WorkoutSets;
   removedSetIds?: RemovedSetIds;
+  heartRate?: HeartRateSummary;
 };
 export type WorkoutSetsInput = {
   sets: WorkoutSets;
@@ -1134,4 +1257,49 @@ export type Photo = PhotoInput & {
 export type PhotoPage = {
   items: Photo[];
   nextCursor?: string;
+};
+export type HealthBatchResult = {
+  skippedCount: number;
+};
+export type HealthStore = 'healthKit' | 'healthConnect';
+export type ExternalId = string;
+export type HealthSampleKind = 'hrv' | 'restingHr' | 'sleep';
+export type HealthSample = {
+  id: ExternalId;
+  kind: HealthSampleKind;
+  startedAt: string;
+  endedAt?: string;
+  value?: number | null;
+};
+export type WatchWorkout = {
+  id: ExternalId;
+  startedAt: string;
+  endedAt: string;
+  /** Such as "Run". It is cut to 80 characters. */
+  title?: string;
+  mode?: Mode;
+  averageBpm?: number | null;
+  maxBpm?: number | null;
+};
+export type HealthBatch = {
+  source: HealthStore;
+  samples?: HealthSample[];
+  deletedSampleIds?: ExternalId[];
+  workouts?: WatchWorkout[];
+};
+export type WearableLinkStatus = 'connected' | 'revoked' | 'error';
+export type WearableLink = {
+  provider: string;
+  name: string;
+  status?: WearableLinkStatus;
+  lastSyncAt?: string;
+};
+export type WearableLinks = WearableLink[];
+export type WearableAuthorizationResult = {
+  code: string;
+  state: string;
+};
+export type WearableAuthorization = {
+  authorizationUrl: string;
+  redirectUrl: string;
 };

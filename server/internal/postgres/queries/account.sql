@@ -18,6 +18,8 @@ UPDATE users SET
     equipment = coalesce(sqlc.narg(equipment), equipment),
     weight_unit = coalesce(sqlc.narg(weight_unit), weight_unit),
     voice = coalesce(sqlc.narg(voice), voice),
+    max_heart_rate = coalesce(sqlc.narg(max_heart_rate), max_heart_rate),
+    is_wearable_data_shared = coalesce(sqlc.narg(is_wearable_data_shared), is_wearable_data_shared),
     is_onboarded = coalesce(sqlc.narg(is_onboarded), is_onboarded)
 WHERE id = @id
 RETURNING *;

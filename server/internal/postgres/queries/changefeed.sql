@@ -10,6 +10,7 @@ SELECT revision FROM (
     UNION ALL SELECT user_id, revision FROM journal_entries
     UNION ALL SELECT user_id, revision FROM spirit_practices
     UNION ALL SELECT user_id, revision FROM body_metrics
+    UNION ALL SELECT user_id, revision FROM recovery_days
 ) AS changes
 WHERE changes.user_id = @user_id::uuid AND changes.revision > @after_revision::bigint
 ORDER BY revision

@@ -46,3 +46,10 @@ SELECT * FROM streaks WHERE user_id = $1 AND pillar = $2;
 INSERT INTO streaks (user_id, pillar, run_length, best, last_date) VALUES ($1, $2, $3, $4, $5)
 ON CONFLICT (user_id, pillar) DO UPDATE
 SET run_length = excluded.run_length, best = excluded.best, last_date = excluded.last_date;
+
+-- name: SetPillarDayRecovery :exec
+INSERT INTO pillar_days
+    (user_id, local_date, physical_done, mental_done, spirit_done, celebrated, recovery_pct, revision)
+VALUES ($1, $2, false, false, false, false, $3, $4)
+ON CONFLICT (user_id, local_date) DO UPDATE
+SET recovery_pct = excluded.recovery_pct, revision = excluded.revision;

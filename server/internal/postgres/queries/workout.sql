@@ -4,9 +4,9 @@ SELECT * FROM workouts WHERE id = $1;
 -- name: UpsertWorkout :one
 INSERT INTO workouts AS stored (
     id, user_id, local_date, started_at, ended_at, time_zone, source, status, muscles, modes, title,
-    exercise_notes, removed_set_ids, revision
+    exercise_notes, removed_set_ids, heart_rate, is_counted, revision
 )
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
 ON CONFLICT (id) DO UPDATE SET
     started_at = excluded.started_at,
     ended_at = excluded.ended_at,
@@ -16,6 +16,8 @@ ON CONFLICT (id) DO UPDATE SET
     title = excluded.title,
     exercise_notes = excluded.exercise_notes,
     removed_set_ids = excluded.removed_set_ids,
+    heart_rate = excluded.heart_rate,
+    is_counted = excluded.is_counted,
     revision = excluded.revision
 WHERE stored.user_id = excluded.user_id
 RETURNING *;

@@ -1,0 +1,71 @@
+package wearable_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tercet/dev/fake"
+	"tercet/internal/adapter/oauthprovider"
+	"tercet/internal/api"
+	"tercet/internal/apitest"
+)
+
+const linkPath = "/wearable-links/oauth"
+
+// fixture is a member in the aligned tier on a server with the fake provider.
+type fixture struct {
+	*apitest.Server
+	owner *apitest.Member
+	t     *testing.T
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	server := apitest.NewServer(t)
+	return fixture{Server: server, owner: server.CreateMemberInTier(api.TierAligned), t: t}
+}
+
+func newConnectedFixture(t *testing.T) fixture {
+	t.Helper()
+	f := newFixture(t)
+	f.connectLink()
+	return f
+}
+
+func (f fixture) approveAuthorization() api.WearableAuthorizationResult {
+	authorization := apitest.Decode[api.WearableAuthorization](f.owner.Send(http.MethodPost, linkPath+"/authorization", nil))
+	result, err := f.WearableProvider.ApproveAuthorization(f.owner.User.ID, authorization.AuthorizationURL)
+	require.NoError(f.t, err)
+	return result
+}
+
+func (f fixture) connectLink() api.WearableLink {
+	return apitest.Decode[api.WearableLink](f.owner.Send(http.MethodPut, linkPath, f.approveAuthorization()))
+}
+
+func (f fixture) getLink() api.WearableLink {
+	return apitest.Decode[api.WearableLinks](f.owner.Send(http.MethodGet, "/wearable-links", nil))[0]
+}
+
+func (f fixture) syncAfter(duration time.Duration) api.WearableLink {
+	f.Clock.Advance(duration)
+	return apitest.Decode[api.WearableLink](f.owner.Send(http.MethodPost, linkPath+"/sync", nil))
+}
+
+func (f fixture) isSyncedNow() bool {
+	return f.getLink().LastSyncAt.Equal(f.Clock.Now())
+}
+
+func (f fixture) accessAccount(access func(*fake.WearableAccount)) {
+	f.WearableProvider.AccessAccount(f.owner.User.ID, access)
+}
+
+func (f fixture) setTodaysSleeps(sleeps ...oauthprovider.SleepRecord) {
+	for index := range sleeps {
+		sleeps[index].Date = apitest.StartDate
+	}
+	f.accessAccount(func(state *fake.WearableAccount) { state.SleepsByDate[apitest.StartDate] = sleeps })
+}
