@@ -88,6 +88,29 @@ test('a saved routine opens with its exercises', async ({ phone }) => {
   await expect(phone.getByRole('button', /^1 Bench press/)).toBeVisible();
 });
 
+test('a routine built from nothing keeps its sets and reps', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await phone.openTab('Physical');
+  await phone.pressButton('Routines');
+  await captureScreen(phone, 'training/routines-empty');
+
+  await phone.pressButton('Create routine');
+  await phone.fillField('Name', 'Five by five');
+  await phone.pressButton('Add Exercise');
+  await phone.fillField('Search exercises', 'back squat');
+  await phone.pressButton(/^Back squat/);
+  await phone.pressButton(/^1 Back squat/);
+  for (const groupName of ['Sets', 'Reps']) {
+    await phone.getByRole('radiogroup', groupName).getByText('5', { exact: true }).click();
+  }
+  await captureScreen(phone, 'training/routine-exercise');
+  await phone.pressButton('Close');
+  await phone.pressButton('Save routine');
+  await phone.pressButton(/^Five by five/);
+
+  await expect(phone.getByRole('button', /^1 Back squat 5 × 5/)).toBeVisible();
+});
+
 test('an empty workout takes a member’s own exercise', async ({ phone }) => {
   await phone.launchAsNewMember();
   await phone.openTab('Physical');

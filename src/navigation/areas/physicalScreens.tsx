@@ -13,6 +13,7 @@ import { ExerciseScreen } from '@/screens/Physical/Library/ExerciseScreen';
 import { WorkoutPreviewScreen } from '@/screens/Physical/Preview/WorkoutPreviewScreen';
 import { RecordsScreen } from '@/screens/Physical/Records/RecordsScreen';
 import { RoutineEditorScreen } from '@/screens/Physical/Routines/RoutineEditorScreen';
+import { RoutineExercisePickerScreen } from '@/screens/Physical/Routines/RoutineExercisePickerScreen';
 import { RoutinesScreen } from '@/screens/Physical/Routines/RoutinesScreen';
 import { WorkoutSummaryScreen } from '@/screens/Physical/Summary/WorkoutSummaryScreen';
 import type { CustomExerciseInput, RoutineInput, WorkoutSet } from '@/store/api/generated';
@@ -34,7 +35,9 @@ export type PhysicalRoutes = {
   Exercise: { exerciseId: string };
   CustomExercise: { exercise: Draft<CustomExerciseInput> };
   Routines: undefined;
-  RoutineEditor: { routine: Draft<RoutineInput> };
+  /** `addedExerciseId` is the answer of `RoutineExercisePicker`. */
+  RoutineEditor: { routine: Draft<RoutineInput>; addedExerciseId?: string };
+  RoutineExercisePicker: { routine: Draft<RoutineInput>; excludedIds: string[] };
   Records: undefined;
   DailyChallenge: undefined;
 };
@@ -55,6 +58,7 @@ export const physicalScreens = (
     <Stack.Screen name="CustomExercise" component={CustomExerciseScreen} options={RISE_OPTIONS} />
     <Stack.Screen name="Routines" component={RoutinesScreen} />
     <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} options={RISE_OPTIONS} />
+    <Stack.Screen name="RoutineExercisePicker" component={RoutineExercisePickerScreen} />
     <Stack.Screen name="Records" component={RecordsScreen} />
     <Stack.Screen name="DailyChallenge" component={DailyChallengeScreen} />
   </Stack.Group>

@@ -17,7 +17,7 @@ export const routineSchema = z.object({
   name: nameSchema,
   prescriptions: z
     .array(z.custom<Prescription>())
-    .min(1, 'Keep at least one exercise')
+    .min(1, 'Add at least one exercise')
     .max(MAX_ROUTINE_EXERCISE_COUNT, `Keep it to ${MAX_ROUTINE_EXERCISE_COUNT} exercises`),
 });
 

@@ -1,5 +1,5 @@
-import { adaptPrescriptions, derivePrescriptions } from './routines';
-import { createRequest, createSet } from './testing/fixtures';
+import { adaptPrescriptions, derivePrescriptions, listRoutineGroups } from './routines';
+import { createRequest, createSet, getExercise } from './testing/fixtures';
 
 function createPrescriptions(...exerciseIds) {
   return exerciseIds.map((exerciseId) => ({
@@ -71,4 +71,9 @@ describe('derivePrescriptions', () => {
   ])('derives from a set with %j the prescription %j', (values, expected) => {
     expect(derivePrescriptions([createSet(values)], createRequest())).toMatchObject([expected]);
   });
+});
+
+test('the muscle groups of an edited routine follow its exercises', () => {
+  const exercises = ['bench-press', 'back-squat'].map(getExercise);
+  expect(listRoutineGroups(['chest', 'core'], exercises)).toEqual(['chest', 'legs']);
 });

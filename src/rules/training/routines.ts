@@ -1,6 +1,7 @@
-import type { Exercise, Prescription, WorkoutSet } from '@/store/api/generated';
+import type { Exercise, MuscleGroup, Prescription, WorkoutSet } from '@/store/api/generated';
 
 import { isEligible, type Restrictions } from './eligibility';
+import { listPrimaryGroups, targetsAnyGroup, targetsGroup } from './muscles';
 import { prescribeExercise, type TrainingProfile } from './prescription';
 import { isWorkingSet } from './records';
 import { prescribeSwap, rankSwaps } from './swaps';
@@ -69,4 +70,16 @@ export function derivePrescriptions(
       restSec: firstSet.restSec ?? defaults.restSec,
     };
   });
+}
+
+/** Keeps the `chosenGroups` that `exercises` still train, and adds those of the other exercises. */
+export function listRoutineGroups(
+  chosenGroups: readonly MuscleGroup[],
+  exercises: readonly Exercise[],
+): MuscleGroup[] {
+  const keptGroups = chosenGroups.filter((group) =>
+    exercises.some((exercise) => targetsGroup(exercise, group)),
+  );
+  const others = exercises.filter((exercise) => !targetsAnyGroup(exercise, keptGroups));
+  return [...keptGroups, ...listPrimaryGroups(others)];
 }

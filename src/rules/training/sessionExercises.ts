@@ -1,4 +1,4 @@
-import type { BodyPart, Exercise, Workout, WorkoutSet } from '@/store/api/generated';
+import type { BodyPart, Exercise, WorkoutSet } from '@/store/api/generated';
 
 import { isEligible } from './eligibility';
 import { targetsAnyGroup } from './muscles';
@@ -6,14 +6,17 @@ import { supportsMode } from './prescription';
 import { rankSwaps } from './swaps';
 import { replaceOpenSets } from './workoutEdits';
 import { hasOpenSets, listWorkoutExercises } from './workoutExercises';
-import type { TrainingContext } from './workoutPlan';
+import type { TrainingContext, WorkoutHeading } from './workoutPlan';
 import { getCurrentExercise, type WorkoutSession } from './workoutSession';
 
 /** Without a `replacement`, the exercise is skipped. */
 export type ExerciseSwap = { originalId: string; replacement?: Exercise };
 
 /** Lists the eligible exercises for the workout's muscles, those of its modes first. */
-export function listAddableExercises(workout: Workout, context: TrainingContext): Exercise[] {
+export function listAddableExercises(
+  workout: WorkoutHeading & { sets: readonly { exerciseId: string }[] },
+  context: TrainingContext,
+): Exercise[] {
   const { muscles, sets } = workout;
   const modes = workout.modes.length > 0 ? workout.modes : (['strength'] as const);
   const getRank = (exercise: Exercise) =>

@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSave } from '@/components/domain/useSave';
-import { SingleChoiceChips } from '@/components/ui/Chips';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { formatClock, formatCount } from '@/rules/format';
 import { setRestDuration } from '@/rules/training/workoutEdits';
 import { getRemainingPrescription } from '@/rules/training/workoutExercises';
@@ -18,16 +15,12 @@ import { skipExercises } from '@/rules/training/workoutSession';
 import { swapExercise } from '@/store/training/workouts';
 import { editSession, editWorkout } from '@/store/training/writeSession';
 
+import { NumberChips } from '../NumberChips';
 import { SwapSheet } from '../SwapSheet';
 import type { ExerciseProps } from '../workoutProps';
 import { ReorderSheet } from './ReorderSheet';
 
-const REST_LABELS = Object.fromEntries(
-  [0, 30, 45, 60, 90, 120, 150, 180, 240, 300].map((restSec) => [
-    restSec,
-    restSec === 0 ? 'Off' : formatClock(restSec),
-  ]),
-);
+const REST_OPTIONS_SEC = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300];
 
 /** The button that opens the current exercise's options, with the sheets that they lead to. */
 export function ExerciseMenu({ workout, context, entry }: ExerciseProps) {
@@ -81,17 +74,15 @@ export function ExerciseMenu({ workout, context, entry }: ExerciseProps) {
               />
             )}
           </RowGroup>
-          <Column gap={4}>
-            <Text variant="overline">Rest between sets</Text>
-            <SingleChoiceChips
-              label="Rest between sets"
-              options={REST_LABELS}
-              value={String(restSec)}
-              onChange={(value) =>
-                runSave(editWorkout(workoutId, setRestDuration(exerciseId, Number(value))))
-              }
-            />
-          </Column>
+          <NumberChips
+            label="Rest between sets"
+            options={REST_OPTIONS_SEC}
+            value={restSec}
+            formatOption={(option) => (option === 0 ? 'Off' : formatClock(option))}
+            onChange={(value) =>
+              runSave(editWorkout(workoutId, setRestDuration(exerciseId, value)))
+            }
+          />
         </Sheet>
       )}
       {openSheet === 'swap' && (

@@ -5,17 +5,14 @@ import { StyleSheet } from 'react-native';
 import { MODE_LABELS, MUSCLE_GROUP_LABELS } from '@/components/domain/trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MultipleChoiceChips, SingleChoiceChips } from '@/components/ui/Chips';
-import { Column, Row } from '@/components/ui/Layout';
+import { MultipleChoiceChips } from '@/components/ui/Chips';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TARGET_MINUTES_OPTIONS } from '@/rules/training/generateWorkout';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
 
+import { NumberChips } from '../NumberChips';
 import { useSuggestedFocus } from '../useSuggestedFocus';
-
-const DURATION_LABELS = Object.fromEntries(
-  TARGET_MINUTES_OPTIONS.map((minutes) => [minutes, String(minutes)]),
-);
 
 export function FocusCard() {
   const navigation = useNavigation();
@@ -46,15 +43,13 @@ export function FocusCard() {
           onChange={(modes) => setChoices({ ...choices, modes })}
         />
       </Column>
-      <Row style={styles.duration}>
-        <Text variant="overline">Minutes</Text>
-        <SingleChoiceChips
-          label="Minutes"
-          options={DURATION_LABELS}
-          value={String(focus.targetMinutes)}
-          onChange={(minutes) => setChoices({ ...choices, targetMinutes: Number(minutes) })}
-        />
-      </Row>
+      <NumberChips
+        label="Minutes"
+        options={TARGET_MINUTES_OPTIONS}
+        value={focus.targetMinutes}
+        onChange={(targetMinutes) => setChoices({ ...choices, targetMinutes })}
+        style={styles.duration}
+      />
       <Button
         label="Generate"
         onPress={() => navigation.navigate('WorkoutPreview', { source: focus })}
@@ -65,5 +60,10 @@ export function FocusCard() {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  duration: { flexWrap: 'wrap', rowGap: 2, justifyContent: 'space-between' },
+  duration: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -1,30 +1,55 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatCount } from '@/rules/format';
 import { routineSchema } from '@/rules/training/forms';
+import { prescribeExercise } from '@/rules/training/prescription';
+import { listRoutineGroups } from '@/rules/training/routines';
+import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
-import { describePrescription } from '../descriptions';
 import { EditorScreen } from '../EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
+import { PrescriptionList } from './PrescriptionList';
 
-export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
-  const { routine } = route.params;
-  const { getExercise } = useTrainingContext();
+export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineEditor'>) {
+  const { routine, addedExerciseId } = route.params;
+  const context = useTrainingContext();
   const form = useForm({ resolver: zodResolver(routineSchema), defaultValues: routine });
   const { field, fieldState } = useController({ control: form.control, name: 'prescriptions' });
-  const removeExercise = (removedIndex: number) =>
-    field.onChange(field.value.filter((_, index) => index !== removedIndex));
+
+  const appendExercise = useEffectEvent((exerciseId: string) => {
+    const prescription = prescribeExercise(context.getExercise(exerciseId), routine.modes, context);
+    field.onChange([
+      ...field.value.filter((other) => other.exerciseId !== exerciseId),
+      prescription,
+    ]);
+    navigation.setParams({ addedExerciseId: undefined });
+  });
+  useEffect(() => {
+    if (addedExerciseId) {
+      appendExercise(addedExerciseId);
+    }
+  }, [addedExerciseId]);
+
+  function openPicker() {
+    const excludedIds = field.value.map(({ exerciseId }) => exerciseId);
+    navigation.navigate('RoutineExercisePicker', { routine, excludedIds });
+  }
+
+  function createSave({ name, prescriptions }: Pick<RoutineInput, 'name' | 'prescriptions'>) {
+    const exercises = prescriptions.map(({ exerciseId }) => context.getExercise(exerciseId));
+    const muscles = listRoutineGroups(routine.muscles, exercises);
+    const modes = [...new Set(prescriptions.map(({ mode }) => mode))];
+    return saveRoutine({ ...routine, name, prescriptions, muscles, modes });
+  }
+
   const removal = routine.id
     ? {
         label: 'Delete routine',
@@ -35,38 +60,21 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
     : undefined;
 
   return (
-    <EditorScreen
-      form={form}
-      saveLabel="Save routine"
-      createSave={(values) => saveRoutine({ ...routine, ...values })}
-      removal={removal}
-    >
+    <EditorScreen form={form} saveLabel="Save routine" createSave={createSave} removal={removal}>
       <ScreenTitle title={routine.id ? 'Edit routine' : 'New routine'} />
       {routine.id !== undefined && <RejectionNotice collection="routines" recordId={routine.id} />}
-      <FormTextField control={form.control} name="name" label="Name" selectTextOnFocus />
-      <RowGroup label={formatCount(field.value.length, 'exercise')}>
-        {field.value.map((prescription, index) => {
-          const exercise = getExercise(prescription.exerciseId);
-          return (
-            <ListRow
-              key={exercise.id}
-              leading={<IconTile text={String(index + 1)} />}
-              title={exercise.name}
-              subtitle={describePrescription(prescription, exercise)}
-              trailing={
-                <IconButton
-                  icon="remove-circle-outline"
-                  label={`Remove ${exercise.name}`}
-                  color="foregroundSubtle"
-                  isDisabled={field.value.length === 1}
-                  onPress={() => removeExercise(index)}
-                />
-              }
-            />
-          );
-        })}
-      </RowGroup>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Push day"
+        selectTextOnFocus
+      />
+      {field.value.length > 0 && (
+        <PrescriptionList prescriptions={field.value} context={context} onChange={field.onChange} />
+      )}
       <ErrorText message={fieldState.error?.message} />
+      <Button variant="outlined" icon="add" label="Add Exercise" onPress={openPicker} />
     </EditorScreen>
   );
 }

@@ -22,6 +22,11 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
     return <PendingScreen query={query} />;
   }
 
+  const createRoutine = () =>
+    navigation.navigate('RoutineEditor', {
+      routine: { name: '', muscles: [], modes: [], prescriptions: [] },
+    });
+
   function renderRoutine(routine: Routine) {
     const { id, name, muscles, modes, prescriptions } = routine;
     const source = { title: name, muscles, modes, prescriptions };
@@ -54,14 +59,25 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
 
   return (
     <RowListScreen
-      header={<TopBar />}
+      header={
+        <TopBar
+          actions={
+            <Button
+              variant="text"
+              label="New"
+              accessibilityLabel="New routine"
+              onPress={createRoutine}
+            />
+          }
+        />
+      }
       data={query.data}
       renderRow={renderRoutine}
       ListEmptyComponent={
         <EmptyView
           title="No routines yet"
-          message="Save a generated or a finished workout, and start it again from here."
-          action={<Button label="Plan a workout" onPress={navigation.goBack} />}
+          message="Build your own, or save a generated or finished workout."
+          action={<Button label="Create routine" onPress={createRoutine} />}
         />
       }
     >

@@ -1,0 +1,22 @@
+import type { ScreenProps } from '@/navigation/routes';
+import { listAddableExercises } from '@/rules/training/sessionExercises';
+
+import { ExerciseBrowser } from '../Library/ExerciseBrowser';
+import { useTrainingContext } from '../useTrainingContext';
+
+export function RoutineExercisePickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'RoutineExercisePicker'>) {
+  const { routine, excludedIds } = route.params;
+  const context = useTrainingContext();
+  const sets = excludedIds.map((exerciseId) => ({ exerciseId }));
+  return (
+    <ExerciseBrowser
+      title="Add Exercise"
+      exercises={listAddableExercises({ muscles: [], modes: routine.modes, sets }, context)}
+      actionIcon="add-circle-outline"
+      onSelect={({ id }) => navigation.popTo('RoutineEditor', { routine, addedExerciseId: id })}
+    />
+  );
+}
