@@ -3,7 +3,13 @@ import type { Exercise, Workout } from '@/store/api/generated';
 import { listPrimaryGroups } from './muscles';
 import { isWorkingSet } from './records';
 import { markSetDone, replaceOpenSets, replaceSets, updateSet } from './workoutEdits';
-import { hasOpenSets, listWorkoutExercises, type WorkoutExercise } from './workoutExercises';
+import {
+  hasOpenSets,
+  listOpenSets,
+  listWorkoutExercises,
+  splitWarmUp,
+  type WorkoutExercise,
+} from './workoutExercises';
 
 export type WorkoutTimer = {
   /** `work` times the set `setId`, and `rest` follows it. */
@@ -52,14 +58,26 @@ export const startTimer =
 
 export const stopTimer: SessionEdit = (session) => ({ ...session, timer: undefined });
 
-/** Logs a set, starts its rest and moves on when its exercise has no open set left. */
+function dropOpenDrills(workout: Workout): Workout {
+  const openDrills = listOpenSets({ sets: splitWarmUp(workout.sets).warmUp });
+  return replaceSets(
+    workout,
+    workout.sets.filter((set) => !openDrills.includes(set)),
+  );
+}
+
+/**
+ * Logs a set, starts its rest and moves on when its exercise has no open set left. A working set
+ * ends the warm-up.
+ */
 export const completeSet =
   (setId: string): SessionEdit =>
   (session, nowMs) => {
     const set = session.workout.sets.find(({ id }) => id === setId);
     if (!set || set.done) return session;
-    const workout = markSetDone(setId)(session.workout);
-    const currentExerciseId = findOpenExerciseId(workout, set.order) ?? set.exerciseId;
+    const logged = markSetDone(setId)(session.workout);
+    const workout = set.isWarmup ? logged : dropOpenDrills(logged);
+    const currentExerciseId = findOpenExerciseId(logged, set.order) ?? set.exerciseId;
     const startRest = startTimer('rest', setId, set.restSec);
     return startRest({ workout, currentExerciseId, lastSetAtMs: nowMs }, nowMs);
   };

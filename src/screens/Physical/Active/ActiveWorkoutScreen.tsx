@@ -79,7 +79,7 @@ export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>
   return (
     // The key scrolls back to the top for each exercise.
     <Screen
-      key={entry?.exerciseId}
+      key={entry?.isWarmUpDrill ? 'warmUp' : entry?.exerciseId}
       header={header}
       footer={timer && <TimerPanel workout={workout} context={context} timer={timer} />}
     >

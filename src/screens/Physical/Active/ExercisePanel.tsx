@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { computeOverloadHint } from '@/rules/training/overload';
 import { getRemainingPrescription, splitWarmUp } from '@/rules/training/workoutExercises';
 import { useFindLastPerformancesQuery } from '@/store/training/queries';
-import { SECTION_GAP } from '@/theme/metrics';
+import { TOUCH_TARGET } from '@/theme/metrics';
 
 import type { ExerciseProps } from '../workoutProps';
 import { ExerciseMenu } from './ExerciseMenu';
@@ -31,31 +32,28 @@ export function ExercisePanel(props: ExerciseProps) {
 
   return (
     <>
-      <Row gap={4}>
-        <Column isFlexible gap={2}>
-          <Text variant="overline">
-            Exercise {mainIds.indexOf(exerciseId) + 1} of {mainIds.length}
-            {exercise.isUnilateral && ' · each side'}
-          </Text>
-          <Text variant="screenTitle" role="heading">
-            {exercise.name}
-          </Text>
-        </Column>
-        <ExerciseMenu {...props} />
-      </Row>
-      <Row style={styles.hint}>
-        <Text variant="captionStrong" color="accent" style={styles.hintText}>
-          {performancesById && (hint?.text ?? exercise.cues[0])}
+      <Column>
+        <Text variant="overline">
+          Exercise {mainIds.indexOf(exerciseId) + 1} of {mainIds.length}
+          {exercise.isUnilateral && ' · each side'}
         </Text>
-        <Button
-          variant="text"
-          isCompact
-          color="foregroundMuted"
-          icon="information-circle-outline"
-          label="How to"
-          onPress={() => navigation.navigate('Exercise', { exerciseId })}
-        />
-      </Row>
+        <Row gap={4}>
+          <Touchable
+            aria-label={`How to do ${exercise.name}`}
+            onPress={() => navigation.navigate('Exercise', { exerciseId })}
+            style={styles.title}
+          >
+            <Text variant="screenTitle" role="heading" style={styles.name}>
+              {exercise.name}
+            </Text>
+            <Icon name="information-circle-outline" size={20} color="foregroundSubtle" />
+          </Touchable>
+          <ExerciseMenu {...props} />
+        </Row>
+        <Text variant="captionStrong" color="accent">
+          {performancesById ? (hint?.text ?? exercise.cues[0]) : ' '}
+        </Text>
+      </Column>
       {note ? <Notice icon="create-outline" color="achievement" message={note} /> : null}
       <SetTable {...props} lastSets={lastSets} />
     </>
@@ -63,6 +61,6 @@ export function ExercisePanel(props: ExerciseProps) {
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: -SECTION_GAP - 6, marginBottom: -10 },
-  hintText: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
+  name: { flexShrink: 1 },
 });

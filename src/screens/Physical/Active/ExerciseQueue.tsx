@@ -20,7 +20,10 @@ import type { ExerciseProps } from '../workoutProps';
 /** The workout's other exercises. Pressing one makes it the current one. */
 export function ExerciseQueue({ workout, context, entry: current }: ExerciseProps) {
   const { runSave } = useSave();
-  const { main } = splitWarmUp(workout.sets);
+  const { warmUp, main } = splitWarmUp(workout.sets);
+  const [openDrill] = listOpenSets({ sets: warmUp });
+  const openExercise = (exerciseId: string) =>
+    runSave(editSession(workout.id, selectExercise(exerciseId)));
   const others = main.filter(({ exerciseId }) => exerciseId !== current.exerciseId);
   const sections = [
     { label: 'Up next', entries: others.filter(hasOpenSets) },
@@ -41,23 +44,36 @@ export function ExerciseQueue({ workout, context, entry: current }: ExerciseProp
       : volume;
   }
 
-  return sections.map(({ label, entries }) => (
-    <RowGroup key={label} label={label}>
-      {entries.map((entry) => (
-        <ListRow
-          key={entry.exerciseId}
-          leading={
-            hasOpenSets(entry) ? (
-              <IconTile text={String(main.indexOf(entry) + 1)} />
-            ) : (
-              <IconTile icon="checkmark" />
-            )
-          }
-          title={context.getExercise(entry.exerciseId).name}
-          subtitle={describeEntry(entry)}
-          onPress={() => runSave(editSession(workout.id, selectExercise(entry.exerciseId)))}
-        />
+  return (
+    <>
+      {openDrill && !current.isWarmUpDrill && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="sunny" color="achievement" />}
+            title="Back to the warm-up"
+            onPress={() => openExercise(openDrill.exerciseId)}
+          />
+        </RowGroup>
+      )}
+      {sections.map(({ label, entries }) => (
+        <RowGroup key={label} label={label}>
+          {entries.map((entry) => (
+            <ListRow
+              key={entry.exerciseId}
+              leading={
+                hasOpenSets(entry) ? (
+                  <IconTile text={String(main.indexOf(entry) + 1)} />
+                ) : (
+                  <IconTile icon="checkmark" />
+                )
+              }
+              title={context.getExercise(entry.exerciseId).name}
+              subtitle={describeEntry(entry)}
+              onPress={() => openExercise(entry.exerciseId)}
+            />
+          ))}
+        </RowGroup>
       ))}
-    </RowGroup>
-  ));
+    </>
+  );
 }

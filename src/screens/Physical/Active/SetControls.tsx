@@ -79,10 +79,7 @@ export function SetControls({
         onPress={toggleSet}
         style={[styles.tick, { backgroundColor: isDone ? colors.accent : toTint(colors.accent) }]}
       >
-        <Icon
-          name={isDone ? 'checkmark-done' : 'checkmark'}
-          color={isDone ? 'onAccent' : 'accent'}
-        />
+        <Icon name="checkmark" color={isDone ? 'onAccent' : 'accent'} />
       </Touchable>
     </>
   );

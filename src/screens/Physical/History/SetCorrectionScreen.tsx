@@ -8,6 +8,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextField } from '@/components/ui/TextField';
 import type { ScreenProps } from '@/navigation/routes';
 import { createSetSchema } from '@/rules/training/forms';
+import type { SetValues } from '@/rules/training/overload';
 import { FIELDS_BY_LOAD_TYPE, formatSetField } from '@/rules/training/setFields';
 import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
@@ -31,11 +32,17 @@ export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
     ),
   });
 
+  /** An unedited weight keeps its stored value, which the field shows rounded. */
+  function createCorrection(values: SetValues) {
+    const weightKg = form.getFieldState('weightKg').isDirty ? values.weightKg : set.weightKg;
+    return editWorkout(workoutId, updateSet(set.id, { ...values, weightKg }));
+  }
+
   return (
     <EditorScreen
       form={form}
       saveLabel="Save correction"
-      createSave={(values) => editWorkout(workoutId, updateSet(set.id, values))}
+      createSave={createCorrection}
       removal={{
         label: 'Remove set',
         question: 'Remove this set?',

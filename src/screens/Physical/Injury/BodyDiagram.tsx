@@ -8,7 +8,7 @@ import { toTint } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-const FIGURE_HEIGHT = 440;
+const FIGURE_HEIGHT = 540;
 const FIGURE_WIDTH = FIGURE_HEIGHT / 2;
 
 export const SIDE_LABELS = { front: 'Front', back: 'Back' };
@@ -25,8 +25,8 @@ const TARGETS: Record<BodySide, Target[]> = {
     { part: 'abdomen', offset: 0, top: 0.37 },
     { part: 'wrist', offset: 0.35, top: 0.475 },
     { part: 'hip', offset: 0.12, top: 0.47 },
-    { part: 'thigh', offset: 0.105, top: 0.575 },
-    { part: 'knee', offset: 0.1, top: 0.685 },
+    { part: 'thigh', offset: 0.105, top: 0.585 },
+    { part: 'knee', offset: 0.1, top: 0.71 },
     { part: 'ankle', offset: 0.1, top: 0.86 },
   ],
   back: [
@@ -35,7 +35,7 @@ const TARGETS: Record<BodySide, Target[]> = {
     { part: 'upperArm', offset: 0.23, top: 0.31 },
     { part: 'lowerBack', offset: 0, top: 0.41 },
     { part: 'hamstring', offset: 0.105, top: 0.6 },
-    { part: 'calf', offset: 0.11, top: 0.76 },
+    { part: 'calf', offset: 0.11, top: 0.77 },
   ],
 };
 
@@ -94,7 +94,7 @@ export function BodyDiagram({ side, selectedPart, onSelect }: BodyDiagramProps) 
 
 const styles = StyleSheet.create({
   // The drawing has empty margins above the head and below the feet.
-  diagram: { alignSelf: 'center', width: FIGURE_WIDTH, marginVertical: -20 },
+  diagram: { alignSelf: 'center', width: FIGURE_WIDTH, marginVertical: -24 },
   target: {
     position: 'absolute',
     width: TOUCH_TARGET,

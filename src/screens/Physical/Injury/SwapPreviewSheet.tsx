@@ -27,30 +27,30 @@ export function SwapPreviewSheet({
   onClose,
 }: SwapPreviewSheetProps) {
   const hasReplacement = swaps.some(({ replacement }) => replacement);
+  const labelWithoutSwap = swaps.length > 0 ? 'Skip and continue' : 'Continue';
   return (
     <Sheet title={`Rest your ${describeBodyParts([part])}`} onClose={onClose}>
       <Text color="foregroundMuted">
         Logged sets stay. If the pain is sharp or lasts, stop and see a clinician.
       </Text>
-      <RowGroup>
-        {swaps.map(({ originalId, replacement }) => {
-          const { name } = context.getExercise(originalId);
-          return (
-            <ListRow
-              key={originalId}
-              leading={
-                <IconTile icon={replacement ? 'swap-horizontal' : 'play-skip-forward-outline'} />
-              }
-              title={replacement?.name ?? name}
-              subtitle={replacement ? `In place of ${name}` : 'No safe swap, so it is skipped'}
-            />
-          );
-        })}
-      </RowGroup>
-      <Button
-        label={hasReplacement ? 'Swap and continue' : 'Skip and continue'}
-        onPress={onConfirm}
-      />
+      {swaps.length > 0 && (
+        <RowGroup>
+          {swaps.map(({ originalId, replacement }) => {
+            const { name } = context.getExercise(originalId);
+            return (
+              <ListRow
+                key={originalId}
+                leading={
+                  <IconTile icon={replacement ? 'swap-horizontal' : 'play-skip-forward-outline'} />
+                }
+                title={replacement?.name ?? name}
+                subtitle={replacement ? `In place of ${name}` : 'No safe swap, so it is skipped'}
+              />
+            );
+          })}
+        </RowGroup>
+      )}
+      <Button label={hasReplacement ? 'Swap and continue' : labelWithoutSwap} onPress={onConfirm} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import { SyncMarker } from '@/components/domain/SyncMarker';
+import { EQUIPMENT_LABELS } from '@/components/domain/trainingLabels';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Exercise } from '@/store/api/generated';
 
-import { describeEquipment, describeMuscles } from '../descriptions';
+import { describeMuscles } from '../descriptions';
 import { MODE_ICONS } from '../modeIcons';
 
 interface ExerciseRowProps {
@@ -15,13 +16,14 @@ interface ExerciseRowProps {
 }
 
 export function ExerciseRow({ exercise, actionIcon, onPress }: ExerciseRowProps) {
+  const [mainEquipment] = exercise.equipment;
   return (
     <ListRow
       leading={<IconTile icon={MODE_ICONS[exercise.mode]} />}
       title={exercise.name}
       subtitle={[
         describeMuscles(exercise.muscles),
-        describeEquipment(exercise.equipment.slice(0, 1)),
+        mainEquipment && EQUIPMENT_LABELS[mainEquipment],
       ]
         .filter(Boolean)
         .join(' · ')}
