@@ -1,4 +1,4 @@
-import { rankRestedMuscles } from './restedMuscles';
+import { isRecoveryAdvised, rankRestedMuscles, suggestFocus } from './restedMuscles';
 import { createSet, EXERCISES } from './testing/fixtures';
 
 function createWorkout(localDate, exerciseId, setOverrides) {
@@ -28,4 +28,12 @@ test.each([
   ['an unfinished workout', { ...createWorkout('2026-10-20', 'bench-press'), status: 'active' }],
 ])('does not count %s as training', (_, workout) => {
   expect(rankRestedMuscles([workout], EXERCISES)[0]).toEqual({ group: 'chest' });
+});
+
+test.each([
+  [3, { muscles: ['legs', 'core'], modes: ['strength'] }],
+  [4, { muscles: [], modes: ['mobility'] }],
+])('soreness %i suggests %j', (soreness, expected) => {
+  const ranking = [{ group: 'legs' }, { group: 'core' }, { group: 'chest' }];
+  expect(suggestFocus(ranking, isRecoveryAdvised(soreness))).toMatchObject(expected);
 });

@@ -1,0 +1,106 @@
+import { createContext, getExercise } from '@/rules/training/testing/fixtures';
+import { enterSetValue, removeSet } from '@/rules/training/workoutEdits';
+import { completeSet, stopTimer } from '@/rules/training/workoutSession';
+
+import { BENCH_PLAN, startBenchWorkout } from './testing/benchWorkout';
+import { deleteWorkout, finishWorkout, startWorkout, swapExercise } from './workouts';
+import { editSession, editWorkout } from './writeSession';
+
+const context = createContext();
+let device, workout, getServerWorkout;
+
+beforeEach(async () => {
+  ({ device, workout, getServerWorkout } = await startBenchWorkout());
+  await dispatch(editWorkout(workout.id, enterSetValue(workout.sets[0].id, 'weightKg', 60)));
+});
+afterEach(() => jest.restoreAllMocks());
+
+const dispatch = (thunk) => device.store.dispatch(thunk);
+const logSet = (index) => dispatch(editSession(workout.id, completeSet(workout.sets[index].id)));
+const logAllSets = () => Promise.all([0, 1, 2].map(logSet));
+const listNotifications = () => [...device.services.localNotifications.scheduledById.values()];
+
+test('three sets logged at once survive termination in the same active workout', async () => {
+  device.services.connectivity.setOffline(true);
+  await logAllSets();
+
+  await device.restartApp();
+
+  const sets = Array(3).fill({ done: true, weightKg: 60 });
+  expect(await device.listRecords('workouts')).toMatchObject([
+    { id: workout.id, status: 'active', sets },
+  ]);
+});
+
+test('a second start leaves one active workout', async () => {
+  await dispatch(startWorkout(BENCH_PLAN, context));
+  expect(await device.listRecords('workouts')).toHaveLength(1);
+});
+
+test('a set removed after it synced is removed from the server', async () => {
+  await dispatch(editWorkout(workout.id, removeSet(workout.sets[1].id)));
+  await device.runSync();
+  expect((await getServerWorkout()).sets).toHaveLength(2);
+});
+
+test('a swap replaces the open sets only', async () => {
+  await logSet(0);
+
+  await dispatch(
+    swapExercise(
+      workout.id,
+      { originalId: 'bench-press', replacement: getExercise('push-up') },
+      context,
+    ),
+  );
+
+  await device.runSync();
+  expect((await getServerWorkout()).sets.map(({ exerciseId }) => exerciseId)).toEqual([
+    'bench-press',
+    'push-up',
+    'push-up',
+  ]);
+});
+
+test('finishing offline completes the physical pillar on the start date', async () => {
+  device.services.connectivity.setOffline(true);
+  await logSet(0);
+
+  await dispatch(finishWorkout(workout.id, context));
+
+  expect(await device.listRecords('pillarDays')).toMatchObject([
+    { localDate: workout.localDate, physicalDone: true },
+  ]);
+});
+
+test('the next workout is prefilled from the finished one', async () => {
+  await logAllSets();
+  await dispatch(finishWorkout(workout.id, context));
+
+  await dispatch(startWorkout(BENCH_PLAN, context));
+
+  const next = (await device.listRecords('workouts')).find(({ status }) => status === 'active');
+  expect(next.sets[0]).toMatchObject({ weightKg: 62.5, reps: 8, targetReps: 8 });
+});
+
+describe('rest notification', () => {
+  test('is scheduled once, 90 s after the latest set', async () => {
+    await logSet(0);
+    const nowMs = Date.now() + 5_000;
+    jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+
+    await logSet(1);
+
+    expect(listNotifications()).toMatchObject([{ deliveryTimeMs: nowMs + 90_000 }]);
+  });
+
+  test.each([
+    ['Skip', () => editSession(workout.id, stopTimer)],
+    ['finishing', () => finishWorkout(workout.id, context)],
+    ['discarding', () => deleteWorkout(workout.id)],
+  ])('is cancelled by %s', async (_, createThunk) => {
+    await logSet(0);
+    await dispatch(createThunk());
+    expect(listNotifications()).toEqual([]);
+  });
+});
