@@ -13,7 +13,7 @@ export function PhysicalTask(props: PillarTaskProps) {
   const navigation = useNavigation();
   const context = useTrainingContext();
   const localDate = useAppSelector(selectLocalDate);
-  const { focus } = useSuggestedFocus();
+  const focus = useSuggestedFocus()?.focus;
   const { data: session } = useFindActiveSessionQuery();
   const { data: recentWorkouts } = useListRecentWorkoutsQuery();
 
@@ -25,7 +25,7 @@ export function PhysicalTask(props: PillarTaskProps) {
         onPress: () => navigation.navigate('ActiveWorkout'),
       };
     }
-    if (!props.isDone) {
+    if (focus && !props.isDone) {
       return {
         title: getWorkoutTitle(focus),
         subtitle: `About ${focus.targetMinutes} min`,
@@ -35,7 +35,7 @@ export function PhysicalTask(props: PillarTaskProps) {
     const workout = recentWorkouts?.find((recent) => recent.localDate === localDate);
     return {
       title: workout ? getWorkoutTitle(workout) : 'Movement',
-      subtitle: workout ? describeWorkout(workout, context) : 'Done for today',
+      subtitle: workout ? describeWorkout(workout, context) : 'Today’s physical practice',
       onPress: () => navigation.navigate('Tabs', { screen: 'Physical' }),
     };
   }

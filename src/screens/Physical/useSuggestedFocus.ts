@@ -24,15 +24,18 @@ function describeRest({ group, lastTrainedDate }: RestedMuscle, today: LocalDate
   return `You last trained ${group} ${['today', 'yesterday'][dayCount] ?? `${dayCount} days ago`}.`;
 }
 
-/** Today's suggested workout, with the reason for it. */
-export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } {
+/** Today's suggested workout, with the reason for it. Undefined while the history loads. */
+export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } | undefined {
   const localDate = useAppSelector(selectLocalDate);
   const { exercises } = useTrainingContext();
-  const { data: workouts } = useListRecentWorkoutsQuery();
+  const { data: workouts, isLoading } = useListRecentWorkoutsQuery();
   const { currentData: checkIn } = useFindCheckInQuery({ kind: 'daily', localDate });
   const isRecoveryDay = isRecoveryAdvised(checkIn?.soreness);
 
   return useMemo(() => {
+    if (isLoading) {
+      return undefined;
+    }
     const ranking = rankRestedMuscles(workouts ?? [], exercises);
     const focus = suggestFocus(ranking, isRecoveryDay);
     if (isRecoveryDay) {
@@ -45,5 +48,5 @@ export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } {
         ? describeRest(longestRested, localDate)
         : 'Choose what to train, or start with this.',
     };
-  }, [workouts, exercises, isRecoveryDay, localDate]);
+  }, [isLoading, workouts, exercises, isRecoveryDay, localDate]);
 }

@@ -7,9 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MultipleChoiceChips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TARGET_MINUTES_OPTIONS } from '@/rules/training/generateWorkout';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
+import { CARD_RADIUS } from '@/theme/metrics';
 
 import { NumberChips } from '../NumberChips';
 import { useSuggestedFocus } from '../useSuggestedFocus';
@@ -18,6 +20,9 @@ export function FocusCard() {
   const navigation = useNavigation();
   const suggestion = useSuggestedFocus();
   const [choices, setChoices] = useState<Partial<WorkoutFocus>>({});
+  if (!suggestion) {
+    return <SkeletonBlock height={410} borderRadius={CARD_RADIUS} />;
+  }
   const focus = { ...suggestion.focus, ...choices };
 
   return (
