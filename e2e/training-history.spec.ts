@@ -1,8 +1,13 @@
-import { signInSeededMember } from '@testing/testMember';
+import { createTestMember, signInSeededMember } from '@testing/testMember';
 
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
-import { launchWithBenchHistory, listServerWorkouts, openLatestWorkout } from './support/training';
+import {
+  launchWithBenchHistory,
+  listServerWorkouts,
+  openLatestWorkout,
+  saveBenchWorkout,
+} from './support/training';
 
 test('a day on the calendar leads to its workout', async ({ phone }) => {
   await phone.launchAs(await signInSeededMember('aligned'));
@@ -18,6 +23,22 @@ test('a day on the calendar leads to its workout', async ({ phone }) => {
 
   await expect(phone.getByLabel(/^Set 1: /).first()).toBeVisible();
   await captureScreen(phone, 'training/detail');
+});
+
+test('scrolling the history loads pages back to the first workout', async ({ phone }) => {
+  const member = await createTestMember({ ageDays: 60 });
+  for (let ageDays = 1; ageDays <= 45; ageDays += 1) {
+    await saveBenchWorkout(member, { ageDays, weightKg: ageDays });
+  }
+  await phone.launchAs(member);
+  await phone.openTab('Physical');
+  await phone.pressButton('All workouts');
+  await phone.getByRole('heading', 'All workouts').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2_000);
+    expect(await phone.getByRole('button', /1,080 kg$/).count()).toBe(1);
+  }).toPass();
 });
 
 test('the library finds an exercise and shows its chart', async ({ phone }) => {

@@ -9,10 +9,12 @@ import type { Phone } from './Phone';
 
 const DAY_MS = 86_400_000;
 
-/** Launches as a new member who benched `weightKg` for three sets of 8 two days ago. */
-export async function launchWithBenchHistory(phone: Phone, weightKg = 60): Promise<TestMember> {
-  const member = await createTestMember({ ageDays: 7 });
-  const startedAtMs = Date.now() - 2 * DAY_MS;
+/** Saves three sets of 8 bench presses on the server, `ageDays` days ago. */
+export async function saveBenchWorkout(
+  member: TestMember,
+  { ageDays, weightKg }: { ageDays: number; weightKg: number },
+): Promise<void> {
+  const startedAtMs = Date.now() - ageDays * DAY_MS;
   const set = {
     exerciseId: 'bench-press',
     weightKg,
@@ -30,6 +32,11 @@ export async function launchWithBenchHistory(phone: Phone, weightKg = 60): Promi
     modes: ['strength'],
     sets: [0, 1, 2].map((order) => ({ ...set, id: randomUUID(), order })),
   } satisfies WorkoutInput);
+}
+
+export async function launchWithBenchHistory(phone: Phone, weightKg = 60): Promise<TestMember> {
+  const member = await createTestMember({ ageDays: 7 });
+  await saveBenchWorkout(member, { ageDays: 2, weightKg });
   await phone.launchAs(member);
   return member;
 }

@@ -1,5 +1,5 @@
-export type DecimalError = 'empty' | 'notANumber' | 'ambiguousSeparator';
-export type DecimalResult =
+type DecimalError = 'empty' | 'notANumber' | 'ambiguousSeparator';
+type DecimalResult =
   { isValid: true; value: number } | { isValid: false; error: DecimalError };
 
 const UNICODE_DIGIT = /\p{Nd}/u;

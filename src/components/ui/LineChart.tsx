@@ -11,7 +11,7 @@ import { TEXT_STYLES } from '@/theme/typography';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

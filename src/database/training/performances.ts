@@ -15,7 +15,7 @@ export interface Performance {
   note?: string;
 }
 
-export type PerformanceKey = Pick<Prescription, 'exerciseId' | 'mode'>;
+type PerformanceKey = Pick<Prescription, 'exerciseId' | 'mode'>;
 
 const RECENT_PERFORMANCE_COUNT = 40;
 

@@ -9,7 +9,7 @@ import type { Performance } from './performances';
 export type ExerciseRecord = ScoredSet & { localDate: LocalDate };
 
 /** `isFirst` marks an exercise that had no earlier record to beat. */
-export type WorkoutRecord = ScoredSet & { isFirst: boolean };
+type WorkoutRecord = ScoredSet & { isFirst: boolean };
 
 /**
  * Lists the best set of each of `exercises` before `beforeMs`, newest first. Of equal sets, the

@@ -4,7 +4,7 @@ import { roundToDecimals } from '../decimal';
 import { convertFromKg } from '../units';
 
 /** All weights are in the member's unit. */
-export type PlateLoad = {
+type PlateLoad = {
   barWeight: number;
   /** Heaviest first. */
   platesPerSide: number[];

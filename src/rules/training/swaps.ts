@@ -4,7 +4,7 @@ import { isEligible, isWithinExperience, type Restrictions } from './eligibility
 import { listPrimaryGroups, targetsAnyGroup } from './muscles';
 import { isSteadyCardio, prescribeExercise, type TrainingProfile } from './prescription';
 
-export type SwapContext = Restrictions & {
+type SwapContext = Restrictions & {
   exercises: readonly Exercise[];
   experience: Experience;
   /** Exercises that are already in the workout. */

@@ -4,7 +4,7 @@ import { isEligible, type Restrictions } from './eligibility';
 import { listPrimaryGroups } from './muscles';
 import { estimateTotalMinutes } from './prescription';
 
-export type WarmUpContext = Restrictions & { exercises: readonly Exercise[] };
+type WarmUpContext = Restrictions & { exercises: readonly Exercise[] };
 
 export const MAX_WARM_UP_MINUTES = 5;
 const TARGET_WARM_UP_MINUTES = 3.5;

@@ -26,7 +26,7 @@ import type {
 const MAX_NAMED_GROUP_COUNT = 3;
 
 /** Joins labels into a phrase with one capital: "Chest, back and arms". */
-export function joinLabels(labels: readonly string[]): string {
+function joinLabels(labels: readonly string[]): string {
   return formatList(labels.map((label, index) => (index === 0 ? label : label.toLowerCase())));
 }
 

@@ -43,6 +43,7 @@ export const trainingApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     findActiveSession: build.query<WorkoutSession | null, void>({
       queryFn: createLocalQuery(findActiveSession),
+      keepUnusedDataFor: 0,
       providesTags: ['workouts'],
     }),
     findWorkout: build.query({

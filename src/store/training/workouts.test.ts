@@ -13,7 +13,10 @@ beforeEach(async () => {
   ({ device, workout, getServerWorkout } = await startBenchWorkout());
   await dispatch(editWorkout(workout.id, enterSetValue(workout.sets[0].id, 'weightKg', 60)));
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 const dispatch = (thunk) => device.store.dispatch(thunk);
 const logSet = (index) => dispatch(editSession(workout.id, completeSet(workout.sets[index].id)));
@@ -62,9 +65,11 @@ test('a swap replaces the open sets only', async () => {
   ]);
 });
 
-test('finishing offline completes the physical pillar on the start date', async () => {
+test('finishing after midnight completes the physical pillar on the start date', async () => {
   device.services.connectivity.setOffline(true);
   await logSet(0);
+  await device.runSync();
+  jest.useFakeTimers({ now: Date.now() + 86_400_000, advanceTimers: true });
 
   await dispatch(finishWorkout(workout.id, context));
 

@@ -13,7 +13,7 @@ import { describePrescription } from '../descriptions';
 import { NumberChips } from '../NumberChips';
 
 const TARGETS = [
-  { name: 'setCount', label: 'Sets', values: [1, 2, 3, 4, 5, 6, 8, 10] },
+  { name: 'setCount', label: 'Sets', values: [1, 2, 3, 4, 5, 6] },
   { name: 'targetReps', label: 'Reps', values: [1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20] },
   { name: 'durationSec', label: 'Seconds', values: [20, 30, 45, 60, 120, 300, 600, 1200] },
 ] as const;
