@@ -19,6 +19,7 @@ const COLLECTIONS: Record<CollectionName, { label: string; icon: IconName; color
   customExercises: { label: 'Exercise', icon: 'body-outline', color: 'physical' },
   challengeCompletions: { label: 'Daily challenge', icon: 'flash-outline', color: 'physical' },
   bodyMetrics: { label: 'Body measurement', icon: 'scale-outline', color: 'physical' },
+  recoveryDays: { label: 'Recovery', icon: 'pulse-outline' },
   journalEntries: { label: 'Journal entry', icon: 'book-outline', color: 'mental' },
   spiritPractices: { label: 'Spirit session', icon: 'leaf-outline', color: 'spirit' },
 };

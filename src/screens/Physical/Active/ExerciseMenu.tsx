@@ -15,7 +15,7 @@ import { skipExercises } from '@/rules/training/workoutSession';
 import { swapExercise } from '@/store/training/workouts';
 import { editSession, editWorkout } from '@/store/training/writeSession';
 
-import { NumberChips } from '../NumberChips';
+import { NumberChips } from '@/components/ui/NumberChips';
 import { SwapSheet } from '../SwapSheet';
 import type { ExerciseProps } from '../workoutProps';
 import { ReorderSheet } from './ReorderSheet';

@@ -14,7 +14,7 @@ import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
 import { describeSet } from '../descriptions';
-import { EditorScreen } from '../EditorScreen';
+import { EditorScreen } from '@/components/domain/EditorScreen';
 import { MODE_ICONS } from '../modeIcons';
 import { SET_FIELDS } from '../setLabels';
 import { useTrainingContext } from '../useTrainingContext';

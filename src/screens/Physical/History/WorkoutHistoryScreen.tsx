@@ -16,7 +16,7 @@ import {
   useListWorkoutsInRangeQuery,
 } from '@/store/training/queries';
 
-import { RowListScreen } from '../RowListScreen';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { CalendarDay } from './CalendarDay';
 import { WorkoutRow } from './WorkoutRow';

@@ -13,7 +13,7 @@ import { TARGET_MINUTES_OPTIONS } from '@/rules/training/generateWorkout';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
 import { CARD_RADIUS } from '@/theme/metrics';
 
-import { NumberChips } from '../NumberChips';
+import { NumberChips } from '@/components/ui/NumberChips';
 import { useSuggestedFocus } from '../useSuggestedFocus';
 
 export function FocusCard() {

@@ -23,7 +23,7 @@ import { customExerciseSchema } from '@/rules/training/forms';
 import type { MovementPattern } from '@/store/api/generated';
 import { saveCustomExercise } from '@/store/training/library';
 
-import { EditorScreen } from '../EditorScreen';
+import { EditorScreen } from '@/components/domain/EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { EXERCISE_MODE_LABELS, LOAD_TYPE_LABELS, MOVEMENT_LABELS } from './customExerciseLabels';
 

@@ -17,7 +17,7 @@ import { searchExercises } from '@/rules/training/search';
 import type { Exercise } from '@/store/api/generated';
 import { GUTTER } from '@/theme/metrics';
 
-import { RowListScreen } from '../RowListScreen';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { ExerciseRow } from './ExerciseRow';
 
 const { cardio, mobility, flex } = MODE_LABELS;

@@ -11,7 +11,7 @@ import { formatDate } from '@/rules/format';
 import { useListExerciseRecordsQuery } from '@/store/training/queries';
 
 import { describeRecord } from '../descriptions';
-import { RowListScreen } from '../RowListScreen';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {

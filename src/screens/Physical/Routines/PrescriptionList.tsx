@@ -10,7 +10,7 @@ import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
 
 import { describePrescription } from '../descriptions';
-import { NumberChips } from '../NumberChips';
+import { NumberChips } from '@/components/ui/NumberChips';
 
 const TARGETS = [
   { name: 'setCount', label: 'Sets', values: [1, 2, 3, 4, 5, 6] },

@@ -14,7 +14,7 @@ import { listRoutineGroups } from '@/rules/training/routines';
 import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
-import { EditorScreen } from '../EditorScreen';
+import { EditorScreen } from '@/components/domain/EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { PrescriptionList } from './PrescriptionList';
 

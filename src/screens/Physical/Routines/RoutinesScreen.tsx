@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { Routine } from '@/store/api/generated';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
-import { RowListScreen } from '../RowListScreen';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
