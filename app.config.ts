@@ -33,6 +33,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     // The rest timer's notification has to arrive on the second.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these, but the system's pickers grant access to the chosen file.
+    // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
   },
   plugins: [
     'expo-asset',
@@ -41,6 +47,14 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-sqlite',
     ['expo-audio', { enableBackgroundPlayback: true }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Tercet uses the camera for the photos and form videos that you take.',
+        microphonePermission: 'Tercet records sound with your form videos.',
+        photosPermission: 'Tercet uses only the photos and videos that you choose.',
+      },
+    ],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#1F4D3A' }],
     [

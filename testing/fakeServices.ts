@@ -7,10 +7,12 @@ import type { WeightUnit } from '@/store/api/generated';
 import { FakeBilling } from '../dev/FakeBilling';
 import { FakeBiometrics } from '../dev/FakeBiometrics';
 import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
+import { FakeSharing } from '../dev/FakeSharing';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeFiles } from './FakeFiles';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeOperatingSystem } from './FakeOperatingSystem';
+import { FakeDatePicker, FakeDocumentPicker, FakeMediaPicker } from './FakePickers';
 import { FakeSqlite } from './FakeSqlite';
 import { getApiUrl } from './testMember';
 
@@ -42,13 +44,18 @@ export function createFakeServices() {
         credentials = null;
       },
     },
+    DatePicker: FakeDatePicker,
+    documentPicker: new FakeDocumentPicker(),
     files: new FakeFiles(network.fetch),
     haptics: { playFeedback: () => undefined },
+    imageCache: { clearImages: async () => undefined },
     keepAwake: { acquireLock: () => () => undefined },
     localization,
     localNotifications: new FakeLocalNotifications(),
+    mediaPicker: new FakeMediaPicker(),
     operatingSystem: new FakeOperatingSystem(),
     screenCapture: { preventCapture: () => () => undefined },
+    sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),
   } satisfies Services;
 }

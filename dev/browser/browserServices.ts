@@ -3,7 +3,10 @@ import type { Services } from '@/services/services';
 
 import { FakeBiometrics } from '../FakeBiometrics';
 import { FakeLocalNotifications } from '../FakeLocalNotifications';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
+import { BrowserMediaPicker } from './BrowserMediaPicker';
+import { BrowserSharing } from './BrowserSharing';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -18,15 +21,18 @@ export function createBrowserServices(deviceServices: Services): Partial<Service
         localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
       deleteCredentials: async () => localStorage.removeItem(CREDENTIALS_KEY),
     },
+    DatePicker: BrowserDatePicker,
     files: browserFiles,
     haptics: { playFeedback: () => undefined },
     keepAwake: { acquireLock: () => () => undefined },
     localNotifications: new FakeLocalNotifications(),
+    mediaPicker: new BrowserMediaPicker(deviceServices.mediaPicker),
     operatingSystem: {
       ...deviceServices.operatingSystem,
       subscribeToBackButton: () => () => undefined,
       openAppSettings: async () => alert('On a phone, this opens the system settings.'),
     },
     screenCapture: { preventCapture: () => () => undefined },
+    sharing: new BrowserSharing(),
   };
 }

@@ -5,14 +5,19 @@ import { serverBilling } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceCredentialStore } from './credentialStore';
+import { DeviceDatePicker } from './DatePicker';
+import { deviceDocumentPicker } from './documentPicker';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
+import { deviceImageCache } from './imageCache';
 import { deviceKeepAwake } from './keepAwake';
 import { deviceLocalization } from './localization';
 import { createDeviceLocalNotifications } from './localNotifications';
+import { deviceMediaPicker } from './mediaPicker';
 import { deviceOperatingSystem } from './operatingSystem';
 import { deviceScreenCapture } from './screenCapture';
 import type { Services } from './services';
+import { deviceSharing } from './sharing';
 import { deviceSqlite } from './sqlite';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -25,13 +30,18 @@ export function createDeviceServices(apiUrl: string): Services {
     biometrics: deviceBiometrics,
     connectivity: createDeviceConnectivity(),
     credentialStore: deviceCredentialStore,
+    DatePicker: DeviceDatePicker,
+    documentPicker: deviceDocumentPicker,
     files: deviceFiles,
     haptics: deviceHaptics,
+    imageCache: deviceImageCache,
     keepAwake: deviceKeepAwake,
     localization: deviceLocalization,
     localNotifications: createDeviceLocalNotifications(),
+    mediaPicker: deviceMediaPicker,
     operatingSystem: deviceOperatingSystem,
     screenCapture: deviceScreenCapture,
+    sharing: deviceSharing,
     sqlite: deviceSqlite,
   };
 }

@@ -27,3 +27,24 @@ test('acceptance 8: the Android app may run a media playback service', () => {
     'expo.modules.audio.service.AudioControlsService',
   );
 });
+
+test.each([
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+])('the iOS app gives its own reason in %s', (key) => {
+  expect(nativeConfig.ios.infoPlist[key]).toMatch(/^Tercet /);
+});
+
+test('the Android app removes the permissions to read shared storage', () => {
+  const removedPermissions = nativeConfig.android.manifest.manifest['uses-permission']
+    .filter((element) => element.$['tools:node'] === 'remove')
+    .map(getAndroidName);
+
+  expect(removedPermissions).toEqual(
+    expect.arrayContaining([
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+    ]),
+  );
+});

@@ -1,15 +1,22 @@
+import type { ComponentType } from 'react';
+
 import type { AudioPlayer } from './audioPlayer';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
 import type { CredentialStore } from './credentialStore';
+import type { DatePickerProps } from './DatePicker';
+import type { DocumentPicker } from './documentPicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { ImageCache } from './imageCache';
 import type { KeepAwake } from './keepAwake';
 import type { Localization } from './localization';
 import type { LocalNotifications } from './localNotifications';
+import type { MediaPicker } from './mediaPicker';
 import type { OperatingSystem } from './operatingSystem';
 import type { ScreenCapture } from './screenCapture';
+import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 
 /** Everything that the app needs from the device. An entry point hands it to `App`. */
@@ -23,12 +30,17 @@ export interface Services {
   biometrics: Biometrics;
   connectivity: Connectivity;
   credentialStore: CredentialStore;
+  DatePicker: ComponentType<DatePickerProps>;
+  documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
+  imageCache: ImageCache;
   keepAwake: KeepAwake;
   localization: Localization;
   localNotifications: LocalNotifications;
+  mediaPicker: MediaPicker;
   operatingSystem: OperatingSystem;
   screenCapture: ScreenCapture;
+  sharing: Sharing;
   sqlite: Sqlite;
 }

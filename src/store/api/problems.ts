@@ -16,6 +16,12 @@ const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
   recordDeleted: 'This was deleted on another device.',
   dateOutOfRange: 'Its date is out of range. Check your phone’s clock.',
   bodyTooLarge: 'This is too large to send.',
+  fileTooLarge: 'This file is too large. Photos can be up to 10 MB, and videos up to 100 MB.',
+  unsupportedMediaType: 'This kind of file can’t be used. Choose a JPEG, PNG, MP4 or MOV.',
+  mediaTypeMismatch: 'This file isn’t the kind that its name says. Choose another.',
+  mediaCorrupt: 'This file is damaged or incomplete. Choose another.',
+  tooManyPixels: 'This photo is over 25 megapixels. Choose a smaller one.',
+  videoTooLong: 'This video is over 60 seconds. Trim it and try again.',
   rateLimited: 'That was a lot of attempts. Wait a while and try again.',
   unavailable: 'Tercet is unavailable just now. Try again in a moment.',
 };
