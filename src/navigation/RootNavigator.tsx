@@ -6,6 +6,7 @@ import { selectIsMemberLoaded, selectUser } from '@/store/member/selectors';
 import type { RootState } from '@/store/rootReducer';
 
 import { authScreens } from './areas/authScreens';
+import { bodyScreens } from './areas/bodyScreens';
 import { communityScreens } from './areas/communityScreens';
 import { mentalScreens } from './areas/mentalScreens';
 import { physicalScreens } from './areas/physicalScreens';
@@ -24,6 +25,7 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Tabs" component={TabNavigator} options={FADE_OPTIONS} />
       {todayScreens}
       {physicalScreens}
+      {bodyScreens}
       {mentalScreens}
       {spiritScreens}
       {communityScreens}

@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { generatedApi } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
+import { UploadQueue } from '../media/uploadQueue';
 import { loadCachedResponses } from '../member/cache';
 import { checkDeviceTimeZone } from '../member/profile';
 import { getDownloadsDirectory } from '../spirit/downloads';
@@ -57,6 +58,7 @@ export async function openMemberSession(
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
   store.dispatch(watchDevice());
+  await new UploadQueue(store, sessionSignal).start();
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
   // After a new sign-in, the profile to compare with arrives with the first sync.
@@ -82,6 +84,7 @@ export async function openMemberSession(
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
         services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
+        services.imageCache.clearImages(),
         database.runTransaction(deleteAllDownloads),
         database.runTransaction(deleteSyncedData),
         // Queued directly behind the deletion, so that no late response is stored after it.
