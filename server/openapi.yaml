@@ -472,6 +472,7 @@ paths:
     post:
       operationId: createPost
       summary: Publishes a post. Repeating an id answers the existing post.
+      description: It answers `guidelinesNotAccepted` until `PATCH /me` has set `hasAcceptedGuidelines`.
       requestBody:
         required: true
         content:
@@ -485,6 +486,18 @@ paths:
               schema: { $ref: '#/components/schemas/Post' }
         default: { $ref: '#/components/responses/Problem' }
   /community/posts/{id}:
+    get:
+      operationId: getPost
+      summary: A post that is deleted or hidden from the member answers 404.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: deletePost
       parameters:
@@ -688,6 +701,294 @@ paths:
               schema: { $ref: '#/components/schemas/WearableLink' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /community/posts/{id}/like:
+    put:
+      operationId: likePost
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unlikePost
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/posts/{id}/comments:
+    get:
+      operationId: listComments
+      summary: Pages a post's comments, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of comments.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CommentPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createComment
+      summary: Publishes a comment, after the guidelines are accepted. Repeating an id answers the existing comment.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CommentInput' }
+      responses:
+        '200':
+          description: The published comment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/comments/{id}:
+    delete:
+      operationId: deleteComment
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/reports:
+    post:
+      operationId: reportContent
+      summary: Hides another member's post or comment from the reporter, and from everyone after 3 members' reports.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportInput' }
+      responses:
+        '204': { description: The report is recorded. }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/blocks:
+    get:
+      operationId: listBlockedMembers
+      responses:
+        '200':
+          description: The members whom the caller has blocked, by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Authors' }
+        default: { $ref: '#/components/responses/Problem' }
+  /community/blocks/{id}:
+    put:
+      operationId: blockMember
+      summary: Hides two members' posts and comments from each other.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The member is blocked. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unblockMember
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The block is lifted. }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams:
+    get:
+      operationId: listTeams
+      summary: The challenges that the caller has joined or administers.
+      responses:
+        '200':
+          description: Running challenges, then upcoming, then finished; within each, the latest end first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Teams' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: saveTeam
+      summary: Creates a challenge, which its admin joins, or edits it. Problems are `roleRequired` and `endBeforeStart`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeamInput' }
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams/preview:
+    post:
+      operationId: previewTeam
+      summary: The challenge of a code, before joining. Problems are `teamCodeNotFound` and `challengeEnded`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeamCodeInput' }
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams/join:
+    post:
+      operationId: joinTeam
+      summary: Joins by code, with the problems of the preview. Joining again succeeds.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeamCodeInput' }
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams/{id}/leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: The challenge and a page of its ranking, for its members and its admin.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - name: offset
+          in: query
+          description: The `nextOffset` of the previous page.
+          schema: { type: integer, minimum: 0, maximum: 1000000 }
+      responses:
+        '200':
+          description: One page of the ranking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Leaderboard' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams/{id}/code:
+    post:
+      operationId: replaceTeamCode
+      summary: Gives the admin a new code. The old one stops working.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teams/{id}/members/{userId}:
+    delete:
+      operationId: removeTeamMember
+      summary: Leaves the challenge when `userId` is the caller's. Only its admin can remove someone else.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema: { type: string, format: uuid }
+      responses:
+        '204': { description: The member is not in the challenge. }
+        default: { $ref: '#/components/responses/Problem' }
+  /badges:
+    get:
+      operationId: listBadges
+      summary: Every badge, earned or locked, by category and then by target.
+      responses:
+        '200':
+          description: The badges.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Badges' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Pages the inbox, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of notifications.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      responses:
+        '200':
+          description: The number of unread notifications.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadCount' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationSelection' }
+      responses:
+        '200':
+          description: The number that remain unread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadCount' }
+        default: { $ref: '#/components/responses/Problem' }
+  /device-token:
+    put:
+      operationId: saveDeviceToken
+      summary: Sends the member's pushes to this device until the current session ends.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceToken' }
+      responses:
+        '204': { description: The token is stored. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteDeviceToken
+      summary: Stops pushes to the current session's device.
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /live:
+    get:
+      operationId: openLiveConnection
+      summary: A WebSocket on which the server says what to refetch.
+      description: |
+        Send a `LiveAuthentication` within 10 seconds. Every message from the server is a `LiveEvent`.
+        Close code 4401 means that the token was refused or its session revoked: refresh, then reconnect.
+        After any other close, reconnect with backoff. The connection outlives its access token.
+      security: []
+      responses:
+        '101':
+          description: The connection is open.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveEvent' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -777,6 +1078,11 @@ components:
         - tooManyPixels
         - videoTooLong
         - authorizationFailed
+        - guidelinesNotAccepted
+        - roleRequired
+        - teamCodeNotFound
+        - challengeEnded
+        - endBeforeStart
         - rateLimited
         - unavailable
         - internal
@@ -968,6 +1274,8 @@ components:
         isWearableDataShared:
           type: boolean
           description: Whether the coach sees recovery data, heart rate and the recovery bonus. It starts as true.
+        hasAcceptedGuidelines: { type: boolean }
+        mutedNotificationKinds: { $ref: '#/components/schemas/MutedNotificationKinds' }
     UserPatch:
       type: object
       description: The first `timeZone` takes effect at once, and a later one at the old zone's next midnight.
@@ -988,6 +1296,8 @@ components:
         isOnboarded: { type: boolean }
         maxHeartRate: { $ref: '#/components/schemas/MaxHeartRate' }
         isWearableDataShared: { type: boolean }
+        hasAcceptedGuidelines: { type: boolean }
+        mutedNotificationKinds: { $ref: '#/components/schemas/MutedNotificationKinds' }
     Purchase:
       type: object
       required: [receipt]
@@ -1679,18 +1989,30 @@ components:
         displayName: { type: string }
     PostInput:
       type: object
+      description: |
+        `photoKey` is an uploaded `postPhoto`. `workoutId` shares a finished workout that has been synced, and
+        `badgeType` an earned badge. One that the author does not have answers 404.
       required: [id, body]
       properties:
         id: { type: string, format: uuid }
         body: { type: string, minLength: 1, maxLength: 1000 }
+        photoKey: { $ref: '#/components/schemas/StorageKey' }
+        workoutId: { type: string, format: uuid }
+        badgeType: { $ref: '#/components/schemas/BadgeType' }
     Post:
       type: object
-      required: [id, author, body, createdAt]
+      required: [id, author, body, createdAt, likeCount, commentCount, isLiked]
       properties:
         id: { type: string, format: uuid }
         author: { $ref: '#/components/schemas/Author' }
         body: { type: string }
         createdAt: { type: string, format: date-time }
+        likeCount: { type: integer }
+        commentCount: { type: integer }
+        isLiked: { type: boolean }
+        photo: { $ref: '#/components/schemas/Image' }
+        workout: { $ref: '#/components/schemas/SharedWorkout' }
+        badge: { $ref: '#/components/schemas/BadgeDefinition' }
     PostPage:
       type: object
       required: [items]
@@ -1931,3 +2253,257 @@ components:
       properties:
         code: { type: string, minLength: 1, maxLength: 2000 }
         state: { type: string, minLength: 1, maxLength: 200 }
+    SharedWorkout:
+      type: object
+      description: The done working sets of a workout when it was shared. It holds no heart rate.
+      required: [localDate, muscles, modes, exerciseCount, setCount, volumeKg, recordCount]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        title: { type: string }
+        muscles: { $ref: '#/components/schemas/MuscleGroups' }
+        modes: { $ref: '#/components/schemas/Modes' }
+        durationSec: { type: integer }
+        exerciseCount: { type: integer }
+        setCount: { type: integer }
+        volumeKg: { type: number, format: double }
+        recordCount: { type: integer }
+    CommentInput:
+      type: object
+      required: [id, body]
+      properties:
+        id: { type: string, format: uuid }
+        body: { type: string, minLength: 1, maxLength: 1000 }
+    Comment:
+      type: object
+      required: [id, postId, author, body, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        postId: { type: string, format: uuid }
+        author: { $ref: '#/components/schemas/Author' }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+    CommentPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Comment' }
+        nextCursor: { type: string }
+    ContentKind: { type: string, enum: [post, comment] }
+    ReportReason: { type: string, enum: [spam, harassment, harmfulAdvice, inappropriate, other] }
+    ReportInput:
+      type: object
+      required: [kind, contentId, reason]
+      properties:
+        kind: { $ref: '#/components/schemas/ContentKind' }
+        contentId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+    Authors:
+      type: array
+      items: { $ref: '#/components/schemas/Author' }
+
+    TeamMetric:
+      type: string
+      description: |
+        `workouts` counts the workouts that complete the physical pillar. `alignment` sums the daily scores
+        without the recovery bonus.
+      enum: [workouts, alignment]
+    TeamStatus:
+      type: string
+      description: As of the caller's local date.
+      enum: [running, upcoming, finished]
+    TeamInput:
+      type: object
+      description: The dates are inclusive, in each member's own zone, and span at most 366 days.
+      required: [id, name, metric, startDate, endDate]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, minLength: 1, maxLength: 60 }
+        metric: { $ref: '#/components/schemas/TeamMetric' }
+        startDate: { $ref: '#/components/schemas/LocalDate' }
+        endDate: { $ref: '#/components/schemas/LocalDate' }
+    Team:
+      allOf:
+        - $ref: '#/components/schemas/TeamInput'
+        - type: object
+          required: [status, memberCount, isMember, isAdmin]
+          properties:
+            status: { $ref: '#/components/schemas/TeamStatus' }
+            memberCount: { type: integer }
+            isMember: { type: boolean }
+            isAdmin:
+              type: boolean
+              description: An admin who leaves still administers the challenge.
+            adminName: { type: string }
+            code:
+              type: string
+              description: Present for the admin only.
+    Teams:
+      type: array
+      items: { $ref: '#/components/schemas/Team' }
+    TeamCodeInput:
+      type: object
+      required: [code]
+      properties:
+        code:
+          type: string
+          description: Six characters. Letter case, spaces and hyphens are ignored.
+          maxLength: 40
+    LeaderboardRow:
+      type: object
+      description: Equal totals share a rank, as in 4, 4, 6.
+      required: [rank, member, total]
+      properties:
+        rank: { type: integer }
+        member: { $ref: '#/components/schemas/Author' }
+        total: { type: integer }
+    Leaderboard:
+      type: object
+      description: "`ownRow` is the caller's row wherever it ranks. An admin who has left has none."
+      required: [team, rows]
+      properties:
+        team: { $ref: '#/components/schemas/Team' }
+        rows:
+          type: array
+          items: { $ref: '#/components/schemas/LeaderboardRow' }
+        ownRow: { $ref: '#/components/schemas/LeaderboardRow' }
+        nextOffset: { type: integer }
+
+    BadgeCategory:
+      type: string
+      enum:
+        [workouts, programWeeks, records, physicalStreak, mentalStreak, spiritStreak, completeDays]
+    BadgeType:
+      type: string
+      description: A category followed by its target.
+      enum:
+        - workouts1
+        - workouts10
+        - workouts25
+        - workouts50
+        - workouts100
+        - programWeeks4
+        - programWeeks8
+        - programWeeks12
+        - programWeeks16
+        - records1
+        - records10
+        - records25
+        - records50
+        - physicalStreak7
+        - physicalStreak30
+        - physicalStreak100
+        - mentalStreak7
+        - mentalStreak30
+        - mentalStreak100
+        - spiritStreak7
+        - spiritStreak30
+        - spiritStreak100
+        - completeDays1
+        - completeDays7
+        - completeDays30
+        - completeDays100
+    BadgeDefinition:
+      type: object
+      required: [type, category, target, title, description]
+      properties:
+        type: { $ref: '#/components/schemas/BadgeType' }
+        category: { $ref: '#/components/schemas/BadgeCategory' }
+        target: { type: integer }
+        title: { type: string }
+        description: { type: string }
+    Badge:
+      allOf:
+        - $ref: '#/components/schemas/BadgeDefinition'
+        - type: object
+          required: [progress]
+          properties:
+            progress:
+              type: integer
+              description: From 0 to `target`. A locked streak badge shows the current streak.
+            earnedAt:
+              type: string
+              format: date-time
+              description: Absent while the badge is locked.
+            workoutId:
+              type: string
+              format: uuid
+              description: The workout that earned it, unless that was deleted.
+    Badges:
+      type: array
+      items: { $ref: '#/components/schemas/Badge' }
+
+    NotificationKind: { type: string, enum: [workoutMilestone, programWeek, personalRecord] }
+    MutedNotificationKinds:
+      type: array
+      description: The kinds that are not pushed. They still reach the inbox.
+      maxItems: 20
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/NotificationKind' }
+    NotificationTargetType: { type: string, enum: [workout, badge] }
+    NotificationTarget:
+      type: object
+      description: What a tap opens. `id` is a workout's id or a `BadgeType`.
+      required: [type, id]
+      properties:
+        type: { $ref: '#/components/schemas/NotificationTargetType' }
+        id: { type: string }
+    Notification:
+      type: object
+      description: Its push has the data `notificationId`, `targetType` and `targetId`, all strings.
+      required: [id, kind, title, body, target, isRead, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        title: { type: string }
+        body: { type: string }
+        target: { $ref: '#/components/schemas/NotificationTarget' }
+        isRead: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    NotificationPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Notification' }
+        nextCursor: { type: string }
+    NotificationSelection:
+      type: object
+      description: Without `ids` it selects all of the member's notifications.
+      properties:
+        ids:
+          type: array
+          maxItems: 100
+          items: { type: string, format: uuid }
+    UnreadCount:
+      type: object
+      required: [unreadCount]
+      properties:
+        unreadCount: { type: integer }
+    DevicePlatform: { type: string, enum: [ios, android] }
+    DeviceToken:
+      type: object
+      required: [token, platform]
+      properties:
+        token: { type: string, pattern: '^[!-~]+$', maxLength: 1000 }
+        platform: { $ref: '#/components/schemas/DevicePlatform' }
+    LiveAuthentication:
+      type: object
+      required: [accessToken]
+      properties:
+        accessToken: { type: string }
+    LiveEventType:
+      type: string
+      description: |
+        `ready` follows authentication and any gap in delivery: refetch everything that is live.
+        `notifications` covers the inbox and its count, and `badges` the badges. `team` covers the list of
+        challenges and the leaderboard of `teamId`, or without one every leaderboard.
+      enum: [ready, notifications, badges, team]
+    LiveEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveEventType' }
+        teamId: { type: string, format: uuid }

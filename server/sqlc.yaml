@@ -34,3 +34,5 @@ sql:
             go_type: { import: tercet/internal/api, type: HeartRateSummary, pointer: true }
           - column: recovery_days.energy
             go_type: { import: tercet/internal/api, type: Energy, pointer: true }
+          - column: posts.workout
+            go_type: { import: tercet/internal/api, type: SharedWorkout, pointer: true }

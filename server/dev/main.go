@@ -56,12 +56,14 @@ func runServer() error {
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
 	mailer := &fake.Mailer{Output: os.Stdout}
+	pushSender := &fake.PushSender{}
 	wearableProvider := fake.StartWearableProvider()
 	defer wearableProvider.Close()
 	publicURL := cmp.Or(os.Getenv("EXPO_PUBLIC_API_URL"), "http://"+config.HTTPAddress)
 	application, err := app.New(config, app.Dependencies{
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects, ReceiptVerifier: fake.ReceiptVerifier{},
 		WearableProviders: wearableProvider.NewAdapters(publicURL + authorizationPath),
+		PushSender:        pushSender,
 	})
 	if err != nil {
 		return err
@@ -76,7 +78,8 @@ func runServer() error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	return application.Run(ctx, listener, newHandler(routes{application: application, mailer: mailer, wearableProvider: wearableProvider}))
+	devRoutes := routes{application: application, mailer: mailer, wearableProvider: wearableProvider, pushSender: pushSender}
+	return application.Run(ctx, listener, newHandler(devRoutes))
 }
 
 func seedAccounts(ctx context.Context, application *app.App, wearableProvider *fake.WearableProvider) error {

@@ -43,6 +43,7 @@ type routes struct {
 	application      *app.App
 	mailer           *fake.Mailer
 	wearableProvider *fake.WearableProvider
+	pushSender       *fake.PushSender
 }
 
 // newHandler adds the dev routes to the API, and admits the browser preview on this machine.
@@ -50,6 +51,7 @@ func newHandler(devRoutes routes) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", devRoutes.application.Handler)
 	mux.HandleFunc("GET /dev/mail", devRoutes.getLastMail)
+	mux.HandleFunc("GET /dev/pushes", devRoutes.listPushes)
 	mux.HandleFunc("POST /dev/members", devRoutes.createMember)
 	mux.HandleFunc("GET "+authorizationPath, reportError(devRoutes.redirectAuthorization))
 	mux.HandleFunc("POST /dev/wearable/approvals", reportError(devRoutes.approveAuthorization))
@@ -76,6 +78,10 @@ func (r routes) getLastMail(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	writeJSON(writer, mailResponse{Subject: mail.Subject, Body: mail.Body})
+}
+
+func (r routes) listPushes(writer http.ResponseWriter, request *http.Request) {
+	writeJSON(writer, r.pushSender.ListPushes(request.URL.Query().Get("token")))
 }
 
 func (r routes) createMember(writer http.ResponseWriter, request *http.Request) {

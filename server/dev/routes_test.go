@@ -17,7 +17,9 @@ import (
 func newDevServer(t *testing.T) *apitest.Server {
 	t.Helper()
 	server := apitest.NewServer(t)
-	devServer := httptest.NewServer(newHandler(routes{application: server.App, mailer: server.Mailer, wearableProvider: server.WearableProvider}))
+	devServer := httptest.NewServer(newHandler(routes{
+		application: server.App, mailer: server.Mailer, wearableProvider: server.WearableProvider, pushSender: server.PushSender,
+	}))
 	t.Cleanup(devServer.Close)
 	server.URL = devServer.URL
 	return server

@@ -18,6 +18,8 @@ CREATE TABLE users (
     is_onboarded boolean NOT NULL DEFAULT false,
     max_heart_rate integer,
     is_wearable_data_shared boolean NOT NULL DEFAULT true,
+    has_accepted_guidelines boolean NOT NULL DEFAULT false,
+    muted_notification_kinds text[] NOT NULL DEFAULT '{}',
     coach_id uuid REFERENCES users ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
     -- The sync cursor. Every write increments it, which also locks this row until the commit.

@@ -7,7 +7,8 @@ CREATE TABLE pillar_days (
     celebrated boolean NOT NULL,
     recovery_pct integer CHECK (recovery_pct BETWEEN 0 AND 100),
     revision bigint NOT NULL,
-    PRIMARY KEY (user_id, local_date)
+    -- Leaderboards and badges read the flags from the index alone.
+    PRIMARY KEY (user_id, local_date) INCLUDE (physical_done, mental_done, spirit_done)
 );
 CREATE INDEX pillar_days_by_revision ON pillar_days (user_id, revision);
 

@@ -16,11 +16,14 @@ CREATE TABLE workouts (
     is_watch_linked boolean NOT NULL DEFAULT false,
     -- Whether it completes the physical pillar and counts toward milestones and leaderboards.
     is_counted boolean NOT NULL,
+    -- The number of exercises in which it beat an earlier best when it was last saved.
+    record_count integer NOT NULL DEFAULT 0,
     -- A change to a set raises the revision of its workout.
     revision bigint NOT NULL
 );
 CREATE INDEX workouts_by_revision ON workouts (user_id, revision);
 CREATE INDEX finished_workouts_by_time ON workouts (user_id, started_at, id) WHERE status = 'done';
+CREATE INDEX counted_workouts ON workouts (user_id, local_date) WHERE is_counted;
 
 CREATE TABLE workout_sets (
     id uuid PRIMARY KEY,

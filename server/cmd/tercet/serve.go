@@ -9,6 +9,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
 
+	"tercet/internal/adapter/gorush"
 	"tercet/internal/adapter/oauthprovider"
 	"tercet/internal/adapter/s3"
 	"tercet/internal/adapter/smtp"
@@ -17,8 +18,9 @@ import (
 )
 
 type serveConfig struct {
-	App  app.Config
-	SMTP smtp.Config
+	App    app.Config
+	SMTP   smtp.Config
+	Gorush gorush.Config
 }
 
 func serveAPI(ctx context.Context, _ *cli.Command) error {
@@ -48,6 +50,7 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 	application, err := app.New(config.App, app.Dependencies{
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects,
 		WearableProviders: wearableProviders,
+		PushSender:        gorush.NewPushSender(config.Gorush),
 	})
 	if err != nil {
 		return err

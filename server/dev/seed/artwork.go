@@ -2,6 +2,7 @@ package seed
 
 import (
 	"image"
+	"math/rand/v2"
 
 	"tercet/internal/api"
 )
@@ -69,4 +70,21 @@ func mirrorOutline(rightHalf []point) []point {
 		outline[len(outline)-1-index] = point{figureCenterX - offset.x, offset.y}
 	}
 	return outline
+}
+
+// drawLandscape draws a low sun over ranges of hills.
+func drawLandscape(random *rand.Rand) image.Image {
+	const width, height = 180, 120
+	c := newCanvas(width, height, 0xf3dcb8)
+	sunCenter := point{40 + 100*random.Float32(), 38}
+	c.fillEllipse(0xf7e7cb, sunCenter, 24, 24)
+	c.fillEllipse(0xfff7e6, sunCenter, 13, 13)
+	for index, rgb := range []uint32{0xb5c49f, 0x86a584, 0x4f7f68, 0x1f4d3a} {
+		outline := []point{{2 * width, 3 * height}, {-width, 3 * height}}
+		for x := float32(-45); x <= width+45; x += 45 {
+			outline = append(outline, point{x, 46 + 16*float32(index) + 24*random.Float32()})
+		}
+		c.fillShape(rgb, outline)
+	}
+	return c.RGBA
 }

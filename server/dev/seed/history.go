@@ -9,18 +9,23 @@ import (
 	"github.com/google/uuid"
 
 	"tercet/dev/fake"
+	"tercet/internal/account"
 	"tercet/internal/api"
 	"tercet/internal/app"
-	"tercet/internal/calendar"
 	"tercet/internal/catalog"
 	"tercet/internal/media"
 	"tercet/internal/member"
+	"tercet/internal/notification"
 	"tercet/internal/record"
 	"tercet/internal/spiritpractice"
 	"tercet/internal/wearable"
 )
 
-const historyDayCount = 91
+const (
+	historyDayCount = 91
+	// unreadDayCount is the number of final days whose notifications stay unread.
+	unreadDayCount = 9
+)
 
 // history replays one member's past through the feature functions, on a clock of its own.
 type history struct {
@@ -35,37 +40,46 @@ type history struct {
 	owner            member.Member
 	experience       api.Experience
 
-	now          time.Time
-	dayIndex     int
-	workoutCount int
-	journalCount int
+	now                  time.Time
+	dayIndex             int
+	workoutCount         int
+	journalCount         int
+	lastWorkoutIDByTitle map[string]*uuid.UUID
 }
 
 func newHistory(application *app.App, wearableProvider *fake.WearableProvider, texts sampleTexts, accountIndex int) *history {
 	h := &history{
-		catalog:          application.Catalog,
-		wearables:        application.Wearables,
-		wearableProvider: wearableProvider,
-		texts:            texts,
-		random:           rand.New(rand.NewPCG(uint64(accountIndex), 0)),
-		accountIndex:     accountIndex,
-		now:              application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
+		catalog:              application.Catalog,
+		wearables:            application.Wearables,
+		wearableProvider:     wearableProvider,
+		texts:                texts,
+		random:               rand.New(rand.NewPCG(uint64(accountIndex), 0)),
+		accountIndex:         accountIndex,
+		now:                  application.Store.Now().UTC().AddDate(0, 0, -historyDayCount),
+		lastWorkoutIDByTitle: map[string]*uuid.UUID{},
 	}
 	h.store = &record.Store{Database: application.Store.Database, Now: func() time.Time { return h.now }}
 	h.media = &media.Service{Store: h.store, Objects: application.Media.Objects, Signer: application.Media.Signer}
 	return h
 }
 
-// saveHistory fills the days from user's sign-up to yesterday.
-func (h *history) saveHistory(ctx context.Context, user api.User) error {
-	zone, err := calendar.LoadZone(user.TimeZone)
-	if err != nil {
+// setOwner makes user, who accepts the community's guidelines, the member that h acts for.
+func (h *history) setOwner(ctx context.Context, user api.User) (err error) {
+	if h.owner, err = account.GetMember(ctx, h.store, user.ID); err != nil {
 		return err
 	}
-	h.owner = member.Member{ID: user.ID, Role: user.Role, Tier: user.Tier, Zones: calendar.ZoneSchedule{Zone: zone}, CreatedAt: user.CreatedAt}
 	h.experience = user.Experience
+	_, err = account.UpdateUser(ctx, h.store, h.owner, nil, api.UserPatch{HasAcceptedGuidelines: new(true)})
+	return err
+}
+
+// saveHistory fills the days from user's sign-up to yesterday.
+func (h *history) saveHistory(ctx context.Context, user api.User) error {
+	if err := h.setOwner(ctx, user); err != nil {
+		return err
+	}
 	for h.dayIndex = range historyDayCount {
-		h.now = user.CreatedAt.In(zone).AddDate(0, 0, h.dayIndex)
+		h.now = user.CreatedAt.In(h.owner.Zones.Zone).AddDate(0, 0, h.dayIndex)
 		if err := h.saveDay(ctx); err != nil {
 			return err
 		}
@@ -93,6 +107,7 @@ func (h *history) saveDay(ctx context.Context) error {
 		{h.now.Weekday() == time.Sunday, 19, h.saveWeeklyCheckIn},
 		{true, 20, h.savePosts},
 		{h.isPracticeDay(0.75, 4), 21, h.saveJournalEntry},
+		{h.dayIndex == historyDayCount-unreadDayCount, 22, h.markNotificationsRead},
 	}
 	year, month, day := h.now.Date()
 	for _, activity := range activities {
@@ -128,6 +143,11 @@ func (h *history) saveSpiritPractice(ctx context.Context) error {
 	}
 	input.PlayedSec = input.DurationSec
 	_, err := spiritpractice.Save(ctx, h.store, h.catalog, h.owner, nil, input)
+	return err
+}
+
+func (h *history) markNotificationsRead(ctx context.Context) error {
+	_, err := notification.MarkRead(ctx, h.store, h.owner, api.NotificationSelection{})
 	return err
 }
 

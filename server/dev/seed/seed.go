@@ -21,15 +21,18 @@ func CreateAccounts(ctx context.Context, application *app.App, wearableProvider 
 	if err != nil {
 		return err
 	}
-	group, ctx := errgroup.WithContext(ctx)
+	group, groupContext := errgroup.WithContext(ctx)
 	for accountIndex, definition := range accounts {
 		if !slices.Contains(seededEmails, definition.Email) {
 			group.Go(func() error {
-				return seedAccount(ctx, newHistory(application, wearableProvider, texts, accountIndex), definition, application.Auth.BcryptCost)
+				return seedAccount(groupContext, newHistory(application, wearableProvider, texts, accountIndex), definition, application.Auth.BcryptCost)
 			})
 		}
 	}
-	return group.Wait()
+	if err := group.Wait(); err != nil || slices.Contains(seededEmails, colleagueDomain) {
+		return err
+	}
+	return seedCommunity(ctx, application, texts, accounts)
 }
 
 func seedAccount(ctx context.Context, memberHistory *history, definition Account, bcryptCost int) error {

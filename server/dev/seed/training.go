@@ -92,7 +92,7 @@ func (h *history) saveWorkout(ctx context.Context) error {
 			*sets[len(sets)-1].Reps -= 1 + h.random.IntN(2)
 		}
 	}
-	_, err := workout.Save(ctx, h.store, h.catalog, h.owner, nil, api.WorkoutInput{
+	saved, err := workout.Save(ctx, h.store, h.catalog, h.owner, nil, api.WorkoutInput{
 		ID:        uuid.New(),
 		StartedAt: h.now,
 		EndedAt:   new(h.now.Add(time.Duration(44+h.random.IntN(14)) * time.Minute)),
@@ -102,6 +102,7 @@ func (h *history) saveWorkout(ctx context.Context) error {
 		Title:     &plan.name,
 		Sets:      &sets,
 	})
+	h.lastWorkoutIDByTitle[plan.name] = &saved.ID
 	return err
 }
 

@@ -29,7 +29,16 @@ type sampleTexts struct {
 	CheckInNotes      []string
 	WeeklyReflections []string
 	Intentions        []string
-	Posts             []string
+	Posts             []samplePost
+	Comments          []string
+	ColleagueNames    []string
+}
+
+type samplePost struct {
+	api.PostInput
+	HasPhoto bool
+	// WorkoutTitle shares the latest workout with that title.
+	WorkoutTitle string
 }
 
 func loadTexts() (sampleTexts, error) {
@@ -84,14 +93,27 @@ func (h *history) saveCheckIn(ctx context.Context, kind api.CheckInKind, note st
 
 // savePosts publishes the member's posts of the day. The posts are spread evenly up to yesterday.
 func (h *history) savePosts(ctx context.Context) error {
-	for index, body := range h.texts.Posts {
+	for index, sample := range h.texts.Posts {
 		dayIndex := (index+1)*historyDayCount/len(h.texts.Posts) - 1
 		if dayIndex != h.dayIndex || index%postAuthorCount != h.accountIndex%postAuthorCount {
 			continue
 		}
-		if _, err := community.CreatePost(ctx, h.store, h.owner, api.PostInput{ID: uuid.New(), Body: body}); err != nil {
+		if err := h.savePost(ctx, sample); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (h *history) savePost(ctx context.Context, sample samplePost) error {
+	sample.ID, sample.WorkoutID = uuid.New(), h.lastWorkoutIDByTitle[sample.WorkoutTitle]
+	if sample.HasPhoto {
+		storageKey, err := h.uploadImage(ctx, api.MediaPurposePostPhoto, drawLandscape(h.random))
+		if err != nil {
+			return err
+		}
+		sample.PhotoKey = &storageKey
+	}
+	_, err := community.CreatePost(ctx, h.media, h.owner, sample.PostInput)
+	return err
 }

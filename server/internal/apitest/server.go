@@ -38,6 +38,7 @@ type Server struct {
 	Objects          fake.ObjectStore
 	Redis            *miniredis.Miniredis
 	WearableProvider *fake.WearableProvider
+	PushSender       *fake.PushSender
 
 	t      testing.TB
 	client *http.Client
@@ -56,6 +57,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		Objects:          fake.ObjectStore{Directory: t.TempDir()},
 		Redis:            miniredis.RunT(t),
 		WearableProvider: fake.StartWearableProvider(),
+		PushSender:       &fake.PushSender{},
 		t:                t,
 	}
 	t.Cleanup(server.WearableProvider.Close)
@@ -80,6 +82,7 @@ func (s *Server) StartReplica(options ...Option) *Server {
 		Mailer:            server.Mailer,
 		Objects:           server.Objects,
 		ReceiptVerifier:   fake.ReceiptVerifier{},
+		PushSender:        server.PushSender,
 		WearableProviders: server.WearableProvider.NewAdapters("https://provider.example/authorize"),
 	}
 	for _, applyOption := range options {

@@ -15,7 +15,9 @@ import (
 	"tercet/internal/catalog"
 	"tercet/internal/httpapi"
 	"tercet/internal/jobs"
+	"tercet/internal/live"
 	"tercet/internal/media"
+	"tercet/internal/notification"
 	"tercet/internal/postgres"
 	"tercet/internal/purchase"
 	"tercet/internal/record"
@@ -34,6 +36,8 @@ type Dependencies struct {
 	ReceiptVerifier purchase.ReceiptVerifier
 	// WearableProviders is keyed by the id that links store. It may be empty.
 	WearableProviders map[string]wearable.Provider
+	// PushSender is nil on a server that sends no pushes.
+	PushSender notification.PushSender
 }
 
 // App is the API's handler and the services behind it.
@@ -49,6 +53,7 @@ type App struct {
 	logger      *slog.Logger
 	redisClient *redis.Client
 	queue       *jobs.Queue
+	hub         *live.Hub
 }
 
 // New builds the API from config and dependencies. It connects to neither Redis nor the object store.
@@ -89,7 +94,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		redisClient: redisClient,
 		queue:       jobs.NewQueue(redisClient, dependencies.Logger),
 	}
-	application.Jobs = application.listJobs()
+	application.hub = &live.Hub{Store: store, Redis: redisClient, Authenticate: application.Auth.Authenticate, Logger: dependencies.Logger}
+	application.Jobs = application.listJobs(notification.Pusher{Store: store, Sender: dependencies.PushSender})
 	application.Handler, err = httpapi.NewHandler(&httpapi.Server{
 		Logger:            dependencies.Logger,
 		TrustedProxyCount: config.TrustedProxyCount,
@@ -98,6 +104,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		Auth:              application.Auth,
 		Media:             application.Media,
 		Wearables:         application.Wearables,
+		Live:              application.hub,
 		ReceiptVerifier:   dependencies.ReceiptVerifier,
 	})
 	return application, err

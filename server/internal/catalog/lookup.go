@@ -21,6 +21,16 @@ func (c *Catalog) FindLoadType(exerciseID string) (api.LoadType, bool) {
 	return loadType, isFound
 }
 
+// GetExerciseName returns the name of a catalog exercise, or "" for another id.
+func (c *Catalog) GetExerciseName(exerciseID string) string {
+	for _, exercise := range c.Exercises {
+		if exercise.ID == exerciseID {
+			return exercise.Name
+		}
+	}
+	return ""
+}
+
 // CheckExerciseID accepts a catalog slug or any UUID, because a custom exercise can be synced
 // after the record that refers to it.
 func (c *Catalog) CheckExerciseID(field, exerciseID string) error {

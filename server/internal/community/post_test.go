@@ -16,6 +16,12 @@ import (
 
 const postsPath = "/community/posts"
 
+func createAuthor(server *apitest.Server) *apitest.Member {
+	author := server.CreateMember()
+	author.UpdateProfile(api.UserPatch{HasAcceptedGuidelines: new(true)})
+	return author
+}
+
 func createPost(member *apitest.Member, body string) api.Post {
 	return apitest.Decode[api.Post](member.Send(http.MethodPost, postsPath, api.PostInput{ID: uuid.New(), Body: body}))
 }
@@ -27,8 +33,8 @@ func listPosts(member *apitest.Member, query string) api.PostPage {
 func TestFeedPagesEveryMembersPostsNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	member := server.CreateMember()
-	older := createPost(server.CreateMember(), "older")
+	member := createAuthor(server)
+	older := createPost(createAuthor(server), "older")
 	server.Clock.Advance(time.Minute)
 	newer := createPost(member, "newer")
 
@@ -41,7 +47,7 @@ func TestFeedPagesEveryMembersPostsNewestFirst(t *testing.T) {
 
 func TestPostNamesItsAuthor(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).CreateMember()
+	member := createAuthor(apitest.NewServer(t))
 	member.UpdateProfile(api.UserPatch{DisplayName: new("Maya")})
 
 	assert.Equal(t, api.Author{ID: member.User.ID, DisplayName: "Maya"}, createPost(member, "Hello").Author)
@@ -49,7 +55,7 @@ func TestPostNamesItsAuthor(t *testing.T) {
 
 func TestRepeatedIDAnswersTheExistingPost(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).CreateMember()
+	member := createAuthor(apitest.NewServer(t))
 	expected := createPost(member, "first")
 
 	actual := apitest.Decode[api.Post](member.Send(http.MethodPost, postsPath, api.PostInput{ID: expected.ID, Body: "second"}))
@@ -59,7 +65,7 @@ func TestRepeatedIDAnswersTheExistingPost(t *testing.T) {
 
 func TestRetryDoesNotRestoreADeletedPost(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).CreateMember()
+	member := createAuthor(apitest.NewServer(t))
 	post := createPost(member, "Hello")
 	member.Send(http.MethodDelete, postsPath+"/"+post.ID.String(), nil).RequireStatus(http.StatusNoContent)
 
@@ -71,8 +77,8 @@ func TestRetryDoesNotRestoreADeletedPost(t *testing.T) {
 func TestWriteToAnotherMembersPostAnswersNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	member := server.CreateMember()
-	post := createPost(server.CreateMember(), "Hello")
+	member := createAuthor(server)
+	post := createPost(createAuthor(server), "Hello")
 
 	member.Send(http.MethodPost, postsPath, api.PostInput{ID: post.ID, Body: "overwritten"}).RequireStatus(http.StatusNotFound)
 	member.Send(http.MethodDelete, postsPath+"/"+post.ID.String(), nil).RequireStatus(http.StatusNotFound)
@@ -82,7 +88,7 @@ func TestWriteToAnotherMembersPostAnswersNotFound(t *testing.T) {
 
 func TestBodyHolds1To1000CodePoints(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).CreateMember()
+	member := createAuthor(apitest.NewServer(t))
 
 	createPost(member, strings.Repeat("🌿", 1000))
 	for _, body := range []string{"", " \n", strings.Repeat("🌿", 1001)} {
@@ -92,7 +98,7 @@ func TestBodyHolds1To1000CodePoints(t *testing.T) {
 
 func TestPostsPast30InAnHourAreThrottled(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).CreateMember()
+	member := createAuthor(apitest.NewServer(t))
 	for range 30 {
 		createPost(member, "Hello")
 	}

@@ -12,6 +12,7 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
+	"tercet/internal/live"
 	"tercet/internal/media"
 	"tercet/internal/purchase"
 	"tercet/internal/record"
@@ -29,6 +30,7 @@ type Server struct {
 	Auth      *auth.Service
 	Media     *media.Service
 	Wearables *wearable.Service
+	Live      *live.Hub
 	// ReceiptVerifier is nil while purchases are closed.
 	ReceiptVerifier purchase.ReceiptVerifier
 }

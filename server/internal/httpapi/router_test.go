@@ -20,7 +20,7 @@ func TestEveryPrivateOperationRequiresAnAccessToken(t *testing.T) {
 	server := apitest.NewServer(t)
 	document, err := openapi3.NewLoader().LoadFromData(tercet.OpenAPIDocument)
 	require.NoError(t, err)
-	publicPrefixes := []string{"/healthz", "/readyz", "/auth/", "/objects/"}
+	publicPrefixes := []string{"/healthz", "/readyz", "/auth/", "/objects/", "/live"}
 
 	for path, pathItem := range document.Paths.Map() {
 		if slices.ContainsFunc(publicPrefixes, func(prefix string) bool { return strings.HasPrefix(path, prefix) }) {

@@ -75,18 +75,16 @@ func (q *Queue) enqueuePending(ctx context.Context, job Job) error {
 	if err != nil {
 		return fmt.Errorf("list pending ids: %w", err)
 	}
-	for _, id := range ids {
-		if err := q.enqueueTask(ctx, asynq.NewTask(job.Name, []byte(id))); err != nil {
-			return err
-		}
-	}
-	return nil
+	return q.Enqueue(ctx, job.Name, ids)
 }
 
-func (q *Queue) enqueueTask(ctx context.Context, task *asynq.Task) error {
-	_, err := q.client.EnqueueContext(ctx, task, asynq.Unique(uniquePeriod), asynq.MaxRetry(maxRetryCount), asynq.Timeout(jobTimeout))
-	if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
-		return fmt.Errorf("enqueue task %s: %w", task.Payload(), err)
+// Enqueue adds a task for each of ids that has no unfinished one.
+func (q *Queue) Enqueue(ctx context.Context, jobName string, ids []string) error {
+	for _, id := range ids {
+		task := asynq.NewTask(jobName, []byte(id), asynq.Unique(uniquePeriod), asynq.MaxRetry(maxRetryCount), asynq.Timeout(jobTimeout))
+		if _, err := q.client.EnqueueContext(ctx, task); err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
+			return fmt.Errorf("enqueue %s %s: %w", jobName, id, err)
+		}
 	}
 	return nil
 }

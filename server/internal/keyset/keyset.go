@@ -12,7 +12,8 @@ import (
 	"tercet/internal/problem"
 )
 
-const defaultLimit = 20
+// DefaultLimit is the page size of a request without a limit.
+const DefaultLimit = 20
 
 // Position is the sort key of a row.
 type Position struct {
@@ -31,7 +32,7 @@ type Page struct {
 func ParsePage(cursor *string, limit *int) (Page, error) {
 	page := Page{
 		Before:   Position{Time: time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)},
-		RowLimit: defaultLimit + 1,
+		RowLimit: DefaultLimit + 1,
 	}
 	if limit != nil {
 		page.RowLimit = *limit + 1

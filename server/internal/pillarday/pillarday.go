@@ -3,15 +3,16 @@ package pillarday
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
 
+	"tercet/internal/achievement"
 	"tercet/internal/api"
 	"tercet/internal/calendar"
 	"tercet/internal/convert"
 	"tercet/internal/member"
+	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
 )
@@ -20,12 +21,24 @@ var pillars = []api.Pillar{api.PillarPhysical, api.PillarMental, api.PillarSpiri
 
 // MarkDone completes pillar on localDate, within the transaction that saves the activity.
 func MarkDone(ctx context.Context, tx *record.Tx, pillar api.Pillar, localDate calendar.Date) error {
-	return mergeDay(ctx, tx, db.PillarDay{
+	return mergeAndAward(ctx, tx, db.PillarDay{
 		LocalDate:    localDate,
 		PhysicalDone: pillar == api.PillarPhysical,
 		MentalDone:   pillar == api.PillarMental,
 		SpiritDone:   pillar == api.PillarSpirit,
 	})
+}
+
+// CreditWorkout completes the physical pillar and awards the badges of a workout that counts.
+func CreditWorkout(ctx context.Context, tx *record.Tx, row db.Workout) error {
+	tx.AddSignal(record.SignalActivityChanged, tx.Member.ID)
+	if !row.IsCounted {
+		return nil
+	}
+	if _, err := mergeDay(ctx, tx, db.PillarDay{LocalDate: row.LocalDate, PhysicalDone: true}); err != nil {
+		return err
+	}
+	return achievement.AwardBadges(ctx, tx, &row.ID)
 }
 
 // MergeFlags sets the flags that are true and leaves the others as they are.
@@ -38,7 +51,7 @@ func MergeFlags(
 			return api.PillarDay{}, err
 		}
 		if !tx.IsReplay {
-			err := mergeDay(ctx, tx, db.PillarDay{
+			err := mergeAndAward(ctx, tx, db.PillarDay{
 				LocalDate:    localDate,
 				PhysicalDone: convert.ValueOrZero(flags.PhysicalDone),
 				MentalDone:   convert.ValueOrZero(flags.MentalDone),
@@ -74,28 +87,35 @@ func ToPillarDay(row db.PillarDay) api.PillarDay {
 	}
 }
 
-func mergeDay(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
-	_, err := tx.MergePillarDay(ctx, db.MergePillarDayParams{
-		UserID:       tx.Member.ID,
-		LocalDate:    day.LocalDate,
-		PhysicalDone: day.PhysicalDone,
-		MentalDone:   day.MentalDone,
-		SpiritDone:   day.SpiritDone,
-		Celebrated:   day.Celebrated,
-		Revision:     tx.Revision,
-	})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
+func mergeAndAward(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
+	if isChanged, err := mergeDay(ctx, tx, day); err != nil || !isChanged {
+		return err
 	}
-	if err != nil {
-		return fmt.Errorf("merge pillar day %s: %w", day.LocalDate, err)
+	tx.AddSignal(record.SignalActivityChanged, tx.Member.ID)
+	return achievement.AwardBadges(ctx, tx, nil)
+}
+
+func mergeDay(ctx context.Context, tx *record.Tx, day db.PillarDay) (isChanged bool, err error) {
+	var (
+		batch       pgx.Batch
+		changedDays []db.PillarDay
+		streaks     []db.Streak
+	)
+	postgres.QueueRows(&batch, &changedDays, db.MergePillarDay,
+		tx.Member.ID, day.LocalDate, day.PhysicalDone, day.MentalDone, day.SpiritDone, day.Celebrated, tx.Revision)
+	postgres.QueueRows(&batch, &streaks, db.ListStreaks, tx.Member.ID)
+	if err := tx.SendBatch(ctx, &batch); err != nil {
+		return false, fmt.Errorf("merge pillar day %s: %w", day.LocalDate, err)
+	}
+	if len(changedDays) == 0 {
+		return false, nil
 	}
 	for _, pillar := range listDonePillars(day) {
-		if err := updateStreak(ctx, tx, pillar, day.LocalDate); err != nil {
-			return err
+		if err := updateStreak(ctx, tx, pillar, findStreak(streaks, pillar), day.LocalDate); err != nil {
+			return false, err
 		}
 	}
-	return nil
+	return true, nil
 }
 
 func listDonePillars(day db.PillarDay) []api.Pillar {

@@ -8,7 +8,7 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/apitest"
 	"tercet/internal/calendar"
-	"tercet/internal/pillarday"
+	"tercet/internal/streak"
 )
 
 func saveWorkoutAt(member *apitest.Member, startedAt string) {
@@ -28,7 +28,7 @@ func TestStreakRuleCases(t *testing.T) {
 		ExpectedBest    int
 	}
 	apitest.RunRuleCases(t, "streak", func(t *testing.T, ruleCase streakCase) {
-		actual := pillarday.ComputeStreak(ruleCase.DoneDates)
+		actual := streak.Compute(ruleCase.DoneDates)
 
 		assert.Equal(t, ruleCase.ExpectedCurrent, actual.CurrentOn(ruleCase.Today))
 		assert.Equal(t, ruleCase.ExpectedBest, actual.Best)

@@ -18,7 +18,8 @@ import (
 // Store is the database together with the server's clock.
 type Store struct {
 	*postgres.Database
-	Now func() time.Time
+	Now     func() time.Time
+	Signals SignalBuffer
 }
 
 // Tx is one write of one member.
@@ -32,6 +33,7 @@ type Tx struct {
 	IsReplay bool
 
 	transaction pgx.Tx
+	signals     []Signal
 }
 
 // SendBatch runs the queued queries in one round trip.
@@ -74,5 +76,6 @@ func Write[T any](
 	if err := transaction.Commit(ctx); err != nil {
 		return zero, fmt.Errorf("commit write: %w", err)
 	}
+	store.Signals.Add(tx.signals...)
 	return result, nil
 }

@@ -10,6 +10,7 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/calendar"
 	"tercet/internal/convert"
+	"tercet/internal/pillarday"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
 )
@@ -51,13 +52,13 @@ func saveWatchWorkout(ctx context.Context, tx *record.Tx, source api.RecoverySou
 		return err
 	}
 	if len(linkedRows) > 0 {
-		return creditWorkout(ctx, tx, linkedRows[0])
+		return pillarday.CreditWorkout(ctx, tx, linkedRows[0])
 	}
 	row, err := tx.UpsertWorkout(ctx, toWatchRow(tx, input))
 	if err != nil {
 		return err
 	}
-	return creditWorkout(ctx, tx, row)
+	return pillarday.CreditWorkout(ctx, tx, row)
 }
 
 func toWatchRow(tx *record.Tx, input api.WatchWorkout) db.UpsertWorkoutParams {

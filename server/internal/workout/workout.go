@@ -11,6 +11,7 @@ import (
 	"tercet/internal/convert"
 	"tercet/internal/keyset"
 	"tercet/internal/member"
+	"tercet/internal/notification"
 	"tercet/internal/postgres/db"
 	"tercet/internal/problem"
 	"tercet/internal/record"
@@ -51,6 +52,10 @@ func ListFinished(ctx context.Context, store *record.Store, owner member.Member,
 // Delete removes a workout with its sets and the records that it held. Its day stays done.
 func Delete(ctx context.Context, store *record.Store, owner member.Member, workoutID uuid.UUID) error {
 	return record.Delete(ctx, store, owner, api.CollectionWorkouts, workoutID, func(tx *record.Tx) (int64, error) {
+		if err := notification.DeleteForTarget(ctx, tx, workoutID.String()); err != nil {
+			return 0, err
+		}
+		tx.AddSignal(record.SignalActivityChanged, owner.ID)
 		return tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
 	})
 }

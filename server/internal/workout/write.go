@@ -7,6 +7,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
+	"tercet/internal/achievement"
 	"tercet/internal/api"
 	"tercet/internal/catalog"
 	"tercet/internal/personalrecord"
@@ -17,7 +18,8 @@ import (
 	"tercet/internal/record"
 )
 
-// writeDraft merges inputSets into workout, and stores it with its best sets in one round trip.
+// writeDraft merges inputSets into workout and stores it. A finished one also updates the day,
+// the records and the badges.
 func writeDraft(
 	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, inputSets []api.WorkoutSet,
 ) (api.Workout, error) {
@@ -28,6 +30,24 @@ func writeDraft(
 	if err != nil {
 		return api.Workout{}, err
 	}
+	row, records, err := storeDraft(ctx, tx, content, workout, changedSets)
+	if err != nil {
+		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
+	}
+	if !workout.isFinished() {
+		return toWorkout(row, workout.sets), nil
+	}
+	if err := achievement.AnnounceRecords(ctx, tx, content, row, records); err != nil {
+		return api.Workout{}, err
+	}
+	return toWorkout(row, workout.sets), pillarday.CreditWorkout(ctx, tx, row)
+}
+
+// storeDraft writes workout with its sets, best sets and watch link in one round trip, and returns
+// the stored row and the records that it set.
+func storeDraft(
+	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, changedSets []db.WorkoutSet,
+) (db.Workout, []db.ListWorkoutRecordsRow, error) {
 	isFinishedInApp := workout.isFinished() && workout.Source == string(api.WorkoutSourceApp)
 	if isFinishedInApp {
 		workout.IsCounted = workout.IsWatchLinked || slices.ContainsFunc(workout.sets, personalrecord.IsDoneWorkingSet)
@@ -35,6 +55,7 @@ func writeDraft(
 	var (
 		batch            pgx.Batch
 		rows, linkedRows []db.Workout
+		records          []db.ListWorkoutRecordsRow
 	)
 	postgres.QueueRows(&batch, &rows, db.UpsertWorkout,
 		workout.ID, workout.UserID, workout.LocalDate, workout.StartedAt, workout.EndedAt, workout.TimeZone, workout.Source,
@@ -46,29 +67,22 @@ func writeDraft(
 	queueSetUpsert(&batch, workout.ID, changedSets)
 	if workout.isFinished() {
 		if err := personalrecord.QueueWorkoutUpdate(ctx, tx, &batch, content, workout.ID, workout.sets); err != nil {
-			return api.Workout{}, err
+			return db.Workout{}, nil, err
 		}
+		postgres.QueueRows(&batch, &records, db.ListWorkoutRecords, workout.ID)
 	}
 	if isFinishedInApp && workout.EndedAt != nil {
 		postgres.QueueRows(&batch, &linkedRows, db.ReplaceWatchWorkouts, workout.UserID, workout.ID, workout.StartedAt, workout.EndedAt, tx.Revision)
 	}
-	if err := tx.SendBatch(ctx, &batch); err != nil {
-		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
-	}
-	if len(rows) == 0 {
+	switch err := tx.SendBatch(ctx, &batch); {
+	case err != nil:
+		return db.Workout{}, nil, err
+	case len(rows) == 0:
 		// Another member created a workout with this id after loadDraft.
-		return api.Workout{}, problem.ErrNotFound
+		return db.Workout{}, nil, problem.ErrNotFound
+	case len(linkedRows) > 0:
+		return linkedRows[0], records, nil
+	default:
+		return rows[0], records, nil
 	}
-	if len(linkedRows) > 0 {
-		rows = linkedRows
-	}
-	return toWorkout(rows[0], workout.sets), creditWorkout(ctx, tx, rows[0])
-}
-
-// creditWorkout completes the physical pillar for a workout that counts.
-func creditWorkout(ctx context.Context, tx *record.Tx, row db.Workout) error {
-	if !row.IsCounted {
-		return nil
-	}
-	return pillarday.MarkDone(ctx, tx, api.PillarPhysical, row.LocalDate)
 }

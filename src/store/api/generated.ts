@@ -252,6 +252,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.postInput,
       }),
     }),
+    getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+      query: (queryArg) => ({ url: `/community/posts/${queryArg.id}` }),
+    }),
     deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
       query: (queryArg) => ({
         url: `/community/posts/${queryArg.id}`,
@@ -350,6 +353,145 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/wearable-links/${queryArg.provider}/sync`,
         method: 'POST',
       }),
+    }),
+    likePost: build.mutation<LikePostApiResponse, LikePostApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts/${queryArg.id}/like`,
+        method: 'PUT',
+      }),
+    }),
+    unlikePost: build.mutation<UnlikePostApiResponse, UnlikePostApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts/${queryArg.id}/like`,
+        method: 'DELETE',
+      }),
+    }),
+    listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts/${queryArg.id}/comments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createComment: build.mutation<CreateCommentApiResponse, CreateCommentApiArg>({
+      query: (queryArg) => ({
+        url: `/community/posts/${queryArg.id}/comments`,
+        method: 'POST',
+        body: queryArg.commentInput,
+      }),
+    }),
+    deleteComment: build.mutation<DeleteCommentApiResponse, DeleteCommentApiArg>({
+      query: (queryArg) => ({
+        url: `/community/comments/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    reportContent: build.mutation<ReportContentApiResponse, ReportContentApiArg>({
+      query: (queryArg) => ({
+        url: `/community/reports`,
+        method: 'POST',
+        body: queryArg.reportInput,
+      }),
+    }),
+    listBlockedMembers: build.query<ListBlockedMembersApiResponse, ListBlockedMembersApiArg>({
+      query: () => ({ url: `/community/blocks` }),
+    }),
+    blockMember: build.mutation<BlockMemberApiResponse, BlockMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/community/blocks/${queryArg.id}`,
+        method: 'PUT',
+      }),
+    }),
+    unblockMember: build.mutation<UnblockMemberApiResponse, UnblockMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/community/blocks/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+      query: () => ({ url: `/teams` }),
+    }),
+    saveTeam: build.mutation<SaveTeamApiResponse, SaveTeamApiArg>({
+      query: (queryArg) => ({
+        url: `/teams`,
+        method: 'POST',
+        body: queryArg.teamInput,
+      }),
+    }),
+    previewTeam: build.mutation<PreviewTeamApiResponse, PreviewTeamApiArg>({
+      query: (queryArg) => ({
+        url: `/teams/preview`,
+        method: 'POST',
+        body: queryArg.teamCodeInput,
+      }),
+    }),
+    joinTeam: build.mutation<JoinTeamApiResponse, JoinTeamApiArg>({
+      query: (queryArg) => ({
+        url: `/teams/join`,
+        method: 'POST',
+        body: queryArg.teamCodeInput,
+      }),
+    }),
+    getLeaderboard: build.query<GetLeaderboardApiResponse, GetLeaderboardApiArg>({
+      query: (queryArg) => ({
+        url: `/teams/${queryArg.id}/leaderboard`,
+        params: {
+          limit: queryArg.limit,
+          offset: queryArg.offset,
+        },
+      }),
+    }),
+    replaceTeamCode: build.mutation<ReplaceTeamCodeApiResponse, ReplaceTeamCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/teams/${queryArg.id}/code`,
+        method: 'POST',
+      }),
+    }),
+    removeTeamMember: build.mutation<RemoveTeamMemberApiResponse, RemoveTeamMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/teams/${queryArg.id}/members/${queryArg.userId}`,
+        method: 'DELETE',
+      }),
+    }),
+    listBadges: build.query<ListBadgesApiResponse, ListBadgesApiArg>({
+      query: () => ({ url: `/badges` }),
+    }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getUnreadCount: build.query<GetUnreadCountApiResponse, GetUnreadCountApiArg>({
+      query: () => ({ url: `/notifications/unread-count` }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/read`,
+        method: 'POST',
+        body: queryArg.notificationSelection,
+      }),
+    }),
+    saveDeviceToken: build.mutation<SaveDeviceTokenApiResponse, SaveDeviceTokenApiArg>({
+      query: (queryArg) => ({
+        url: `/device-token`,
+        method: 'PUT',
+        body: queryArg.deviceToken,
+      }),
+    }),
+    deleteDeviceToken: build.mutation<DeleteDeviceTokenApiResponse, DeleteDeviceTokenApiArg>({
+      query: () => ({ url: `/device-token`, method: 'DELETE' }),
+    }),
+    openLiveConnection: build.query<OpenLiveConnectionApiResponse, OpenLiveConnectionApiArg>({
+      query: () => ({ url: `/live` }),
     }),
   }),
   overrideExisting: false,
@@ -521,6 +663,10 @@ export type CreatePostApiResponse = /** status 200 The published post. */ Post;
 export type CreatePostApiArg = {
   postInput: PostInput;
 };
+export type GetPostApiResponse = /** status 200 The post. */ Post;
+export type GetPostApiArg = {
+  id: string;
+};
 export type DeletePostApiResponse = unknown;
 export type DeletePostApiArg = {
   id: string;
@@ -592,6 +738,101 @@ export type SyncWearableLinkApiArg = {
   /** The `provider` of a wearable link. */
   provider: string;
 };
+export type LikePostApiResponse = /** status 200 The post. */ Post;
+export type LikePostApiArg = {
+  id: string;
+};
+export type UnlikePostApiResponse = /** status 200 The post. */ Post;
+export type UnlikePostApiArg = {
+  id: string;
+};
+export type ListCommentsApiResponse = /** status 200 One page of comments. */ CommentPage;
+export type ListCommentsApiArg = {
+  id: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCommentApiResponse = /** status 200 The published comment. */ Comment;
+export type CreateCommentApiArg = {
+  id: string;
+  commentInput: CommentInput;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  id: string;
+};
+export type ReportContentApiResponse = unknown;
+export type ReportContentApiArg = {
+  reportInput: ReportInput;
+};
+export type ListBlockedMembersApiResponse =
+  /** status 200 The members whom the caller has blocked, by name. */ Authors;
+export type ListBlockedMembersApiArg = void;
+export type BlockMemberApiResponse = unknown;
+export type BlockMemberApiArg = {
+  id: string;
+};
+export type UnblockMemberApiResponse = unknown;
+export type UnblockMemberApiArg = {
+  id: string;
+};
+export type ListTeamsApiResponse =
+  /** status 200 Running challenges, then upcoming, then finished; within each, the latest end first. */ Teams;
+export type ListTeamsApiArg = void;
+export type SaveTeamApiResponse = /** status 200 The challenge. */ Team;
+export type SaveTeamApiArg = {
+  teamInput: TeamInput;
+};
+export type PreviewTeamApiResponse = /** status 200 The challenge. */ Team;
+export type PreviewTeamApiArg = {
+  teamCodeInput: TeamCodeInput;
+};
+export type JoinTeamApiResponse = /** status 200 The challenge. */ Team;
+export type JoinTeamApiArg = {
+  teamCodeInput: TeamCodeInput;
+};
+export type GetLeaderboardApiResponse = /** status 200 One page of the ranking. */ Leaderboard;
+export type GetLeaderboardApiArg = {
+  id: string;
+  limit?: number;
+  /** The `nextOffset` of the previous page. */
+  offset?: number;
+};
+export type ReplaceTeamCodeApiResponse = /** status 200 The challenge. */ Team;
+export type ReplaceTeamCodeApiArg = {
+  id: string;
+};
+export type RemoveTeamMemberApiResponse = unknown;
+export type RemoveTeamMemberApiArg = {
+  id: string;
+  userId: string;
+};
+export type ListBadgesApiResponse = /** status 200 The badges. */ Badges;
+export type ListBadgesApiArg = void;
+export type ListNotificationsApiResponse =
+  /** status 200 One page of notifications. */ NotificationPage;
+export type ListNotificationsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetUnreadCountApiResponse =
+  /** status 200 The number of unread notifications. */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkNotificationsReadApiResponse =
+  /** status 200 The number that remain unread. */ UnreadCount;
+export type MarkNotificationsReadApiArg = {
+  notificationSelection: NotificationSelection;
+};
+export type SaveDeviceTokenApiResponse = unknown;
+export type SaveDeviceTokenApiArg = {
+  deviceToken: DeviceToken;
+};
+export type DeleteDeviceTokenApiResponse = unknown;
+export type DeleteDeviceTokenApiArg = void;
+export type OpenLiveConnectionApiResponse = unknown;
+export type OpenLiveConnectionApiArg = void;
 export type ProblemCode =
   | 'invalidRequest'
   | 'invalidCredentials'
@@ -612,6 +853,11 @@ export type ProblemCode =
   | 'tooManyPixels'
   | 'videoTooLong'
   | 'authorizationFailed'
+  | 'guidelinesNotAccepted'
+  | 'roleRequired'
+  | 'teamCodeNotFound'
+  | 'challengeEnded'
+  | 'endBeforeStart'
   | 'rateLimited'
   | 'unavailable'
   | 'internal';
@@ -686,6 +932,8 @@ export type WeightUnit = 'kg' | 'lb';
 export type Voice = 'coach' | 'guide';
 export type Revision = number;
 export type MaxHeartRate = number;
+export type NotificationKind = 'workoutMilestone' | 'programWeek' | 'personalRecord';
+export type MutedNotificationKinds = NotificationKind[];
 export type User = {
   id: string;
   email: string;
@@ -709,6 +957,8 @@ export type User = {
   maxHeartRate?: MaxHeartRate;
   /** Whether the coach sees recovery data, heart rate and the recovery bonus. It starts as true. */
   isWearableDataShared?: boolean;
+  hasAcceptedGuidelines?: boolean;
+  mutedNotificationKinds?: MutedNotificationKinds;
 };
 export type AuthSession = {
   accessToken: string;
@@ -742,6 +992,8 @@ export type UserPatch = {
   isOnboarded?: boolean;
   maxHeartRate?: MaxHeartRate;
   isWearableDataShared?: boolean;
+  hasAcceptedGuidelines?: boolean;
+  mutedNotificationKinds?: MutedNotificationKinds;
 };
 export type Purchase = {
   receipt: string;
@@ -1209,21 +1461,90 @@ export type Author = {
   id: string;
   displayName: string;
 };
+export type Image = {
+  url: SignedUrl;
+  thumbnailUrl: SignedUrl;
+  expiresAt: string;
+  width: number;
+  height: number;
+};
+export type SharedWorkout = {
+  localDate: LocalDate;
+  title?: string;
+  muscles: MuscleGroups;
+  modes: Modes;
+  durationSec?: number;
+  exerciseCount: number;
+  setCount: number;
+  volumeKg: number;
+  recordCount: number;
+};
+export type BadgeType =
+  | 'workouts1'
+  | 'workouts10'
+  | 'workouts25'
+  | 'workouts50'
+  | 'workouts100'
+  | 'programWeeks4'
+  | 'programWeeks8'
+  | 'programWeeks12'
+  | 'programWeeks16'
+  | 'records1'
+  | 'records10'
+  | 'records25'
+  | 'records50'
+  | 'physicalStreak7'
+  | 'physicalStreak30'
+  | 'physicalStreak100'
+  | 'mentalStreak7'
+  | 'mentalStreak30'
+  | 'mentalStreak100'
+  | 'spiritStreak7'
+  | 'spiritStreak30'
+  | 'spiritStreak100'
+  | 'completeDays1'
+  | 'completeDays7'
+  | 'completeDays30'
+  | 'completeDays100';
+export type BadgeCategory =
+  | 'workouts'
+  | 'programWeeks'
+  | 'records'
+  | 'physicalStreak'
+  | 'mentalStreak'
+  | 'spiritStreak'
+  | 'completeDays';
+export type BadgeDefinition = {
+  type: BadgeType;
+  category: BadgeCategory;
+  target: number;
+  title: string;
+  description: string;
+};
 export type Post = {
   id: string;
   author: Author;
   body: string;
   createdAt: string;
+  likeCount: number;
+  commentCount: number;
+  isLiked: boolean;
+  photo?: Image;
+  workout?: SharedWorkout;
+  badge?: BadgeDefinition;
 };
 export type PostPage = {
   items: Post[];
   nextCursor?: string;
 };
+export type StorageKey = string;
 export type PostInput = {
   id: string;
   body: string;
+  photoKey?: StorageKey;
+  workoutId?: string;
+  badgeType?: BadgeType;
 };
-export type StorageKey = string;
 export type Media = {
   storageKey: StorageKey;
   contentType: string;
@@ -1243,13 +1564,6 @@ export type PhotoInput = {
   takenOn: LocalDate;
   pose: Pose;
   storageKey: StorageKey;
-};
-export type Image = {
-  url: SignedUrl;
-  thumbnailUrl: SignedUrl;
-  expiresAt: string;
-  width: number;
-  height: number;
 };
 export type Photo = PhotoInput & {
   image: Image;
@@ -1302,4 +1616,105 @@ export type WearableAuthorizationResult = {
 export type WearableAuthorization = {
   authorizationUrl: string;
   redirectUrl: string;
+};
+export type Comment = {
+  id: string;
+  postId: string;
+  author: Author;
+  body: string;
+  createdAt: string;
+};
+export type CommentPage = {
+  items: Comment[];
+  nextCursor?: string;
+};
+export type CommentInput = {
+  id: string;
+  body: string;
+};
+export type ContentKind = 'post' | 'comment';
+export type ReportReason = 'spam' | 'harassment' | 'harmfulAdvice' | 'inappropriate' | 'other';
+export type ReportInput = {
+  kind: ContentKind;
+  contentId: string;
+  reason: ReportReason;
+};
+export type Authors = Author[];
+export type TeamMetric = 'workouts' | 'alignment';
+export type TeamInput = {
+  id: string;
+  name: string;
+  metric: TeamMetric;
+  startDate: LocalDate;
+  endDate: LocalDate;
+};
+export type TeamStatus = 'running' | 'upcoming' | 'finished';
+export type Team = TeamInput & {
+  status: TeamStatus;
+  memberCount: number;
+  isMember: boolean;
+  /** An admin who leaves still administers the challenge. */
+  isAdmin: boolean;
+  adminName?: string;
+  /** Present for the admin only. */
+  code?: string;
+};
+export type Teams = Team[];
+export type TeamCodeInput = {
+  /** Six characters. Letter case, spaces and hyphens are ignored. */
+  code: string;
+};
+export type LeaderboardRow = {
+  rank: number;
+  member: Author;
+  total: number;
+};
+export type Leaderboard = {
+  team: Team;
+  rows: LeaderboardRow[];
+  ownRow?: LeaderboardRow;
+  nextOffset?: number;
+};
+export type Badge = BadgeDefinition & {
+  /** From 0 to `target`. A locked streak badge shows the current streak. */
+  progress: number;
+  /** Absent while the badge is locked. */
+  earnedAt?: string;
+  /** The workout that earned it, unless that was deleted. */
+  workoutId?: string;
+};
+export type Badges = Badge[];
+export type NotificationTargetType = 'workout' | 'badge';
+export type NotificationTarget = {
+  type: NotificationTargetType;
+  id: string;
+};
+export type Notification = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+  isRead: boolean;
+  createdAt: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor?: string;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type NotificationSelection = {
+  ids?: string[];
+};
+export type DevicePlatform = 'ios' | 'android';
+export type DeviceToken = {
+  token: string;
+  platform: DevicePlatform;
+};
+export type LiveEventType = 'ready' | 'notifications' | 'badges' | 'team';
+export type LiveEvent = {
+  type: LiveEventType;
+  teamId?: string;
 };

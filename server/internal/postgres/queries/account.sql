@@ -20,6 +20,8 @@ UPDATE users SET
     voice = coalesce(sqlc.narg(voice), voice),
     max_heart_rate = coalesce(sqlc.narg(max_heart_rate), max_heart_rate),
     is_wearable_data_shared = coalesce(sqlc.narg(is_wearable_data_shared), is_wearable_data_shared),
+    has_accepted_guidelines = coalesce(sqlc.narg(has_accepted_guidelines), has_accepted_guidelines),
+    muted_notification_kinds = coalesce(sqlc.narg(muted_notification_kinds), muted_notification_kinds),
     is_onboarded = coalesce(sqlc.narg(is_onboarded), is_onboarded)
 WHERE id = @id
 RETURNING *;

@@ -38,3 +38,7 @@ RETURNING code_hash;
 
 -- name: DeleteVerificationCode :execrows
 DELETE FROM verification_codes WHERE email = $1 AND purpose = $2 AND code_hash = $3;
+
+-- name: ListRevokedSessionIDs :many
+SELECT unnest(sqlc.arg(ids)::uuid[])::uuid AS id
+EXCEPT SELECT auth_sessions.id FROM auth_sessions WHERE auth_sessions.id = ANY(sqlc.arg(ids)::uuid[]);

@@ -1,16 +1,80 @@
--- name: GetPost :one
-SELECT sqlc.embed(posts), display_name FROM posts JOIN users ON users.id = posts.user_id
-WHERE posts.id = $1 AND user_id = $2;
+-- name: GetOwnPost :one
+SELECT * FROM posts WHERE id = $1 AND user_id = $2;
 
--- name: CreatePost :exec
-INSERT INTO posts (id, user_id, body, created_at) VALUES ($1, $2, $3, $4)
+-- name: GetVisiblePostID :one
+SELECT id FROM posts
+WHERE id = @id AND NOT is_deleted AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'post', id, user_id, report_count);
+
+-- name: CreatePost :execrows
+INSERT INTO posts (id, user_id, body, photo_key, workout, badge_type, created_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7)
 ON CONFLICT (id) DO NOTHING;
 
--- name: DeletePost :execrows
-UPDATE posts SET is_deleted = true, body = '' WHERE id = $1 AND user_id = $2;
+-- name: DeletePost :exec
+WITH deleted_comments AS (
+    DELETE FROM comments WHERE comments.post_id = $1
+), deleted_likes AS (
+    DELETE FROM likes WHERE likes.post_id = $1
+)
+UPDATE posts SET is_deleted = true, body = '', photo_key = NULL, workout = NULL, badge_type = NULL
+WHERE posts.id = $1;
 
--- name: ListPosts :many
-SELECT sqlc.embed(posts), display_name FROM posts JOIN users ON users.id = posts.user_id
-WHERE NOT is_deleted AND (posts.created_at, posts.id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY posts.created_at DESC, posts.id DESC
-LIMIT @row_limit::integer;
+-- name: ListFeedPositions :many
+SELECT created_at AS time, id FROM posts
+WHERE NOT is_deleted AND (created_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
+    AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'post', id, user_id, report_count)
+ORDER BY created_at DESC, id DESC
+LIMIT sqlc.arg(row_limit)::integer;
+
+-- name: ListPostDetails :many
+SELECT sqlc.embed(posts), display_name, width, height,
+    (SELECT count(*) FROM likes WHERE likes.post_id = posts.id)::integer AS like_count,
+    EXISTS (SELECT FROM likes WHERE likes.post_id = posts.id AND likes.user_id = sqlc.arg(viewer_id)) AS is_liked,
+    (
+        SELECT count(*) FROM comments
+        WHERE comments.post_id = posts.id AND NOT comments.is_deleted
+            AND is_visible_to(sqlc.arg(viewer_id), 'comment', comments.id, comments.user_id, comments.report_count)
+    )::integer AS comment_count
+FROM posts
+JOIN users ON users.id = posts.user_id
+LEFT JOIN uploads ON uploads.storage_key = posts.photo_key
+WHERE posts.id = ANY(sqlc.arg(post_ids)::uuid[]) AND NOT posts.is_deleted
+ORDER BY posts.created_at DESC, posts.id DESC;
+
+-- name: GetWorkoutTotals :one
+SELECT sqlc.embed(workouts),
+    count(DISTINCT workout_sets.exercise_id)::integer AS exercise_count,
+    count(workout_sets.id)::integer AS set_count,
+    coalesce(
+        sum(workout_sets.weight_kg * workout_sets.reps) FILTER (WHERE load_type IS DISTINCT FROM 'assisted'), 0
+    )::double precision AS volume_kg
+FROM workouts
+LEFT JOIN workout_sets ON workout_sets.workout_id = workouts.id AND done AND NOT is_warmup
+LEFT JOIN best_sets ON best_sets.workout_id = workouts.id AND best_sets.exercise_id = workout_sets.exercise_id
+WHERE workouts.id = $1 AND workouts.user_id = $2 AND status = 'done'
+GROUP BY workouts.id;
+
+-- name: CreateLike :exec
+INSERT INTO likes (post_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING;
+
+-- name: DeleteLike :exec
+DELETE FROM likes WHERE post_id = $1 AND user_id = $2;
+
+-- name: GetOwnComment :one
+SELECT sqlc.embed(comments), display_name FROM comments JOIN users ON users.id = comments.user_id
+WHERE comments.id = $1 AND user_id = $2;
+
+-- name: CreateComment :exec
+INSERT INTO comments (id, post_id, user_id, body, created_at) VALUES ($1, $2, $3, $4, $5)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: DeleteComment :execrows
+UPDATE comments SET is_deleted = true, body = '' WHERE id = $1 AND user_id = $2;
+
+-- name: ListComments :many
+SELECT sqlc.embed(comments), display_name FROM comments JOIN users ON users.id = comments.user_id
+WHERE post_id = sqlc.arg(post_id) AND NOT is_deleted
+    AND (comments.created_at, comments.id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
+    AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'comment', comments.id, user_id, report_count)
+ORDER BY comments.created_at DESC, comments.id DESC
+LIMIT sqlc.arg(row_limit)::integer;

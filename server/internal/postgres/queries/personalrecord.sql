@@ -25,3 +25,20 @@ DELETE FROM best_sets WHERE user_id = $1 AND exercise_id = $2;
 SELECT workout_sets.* FROM workout_sets JOIN workouts ON workouts.id = workout_sets.workout_id
 WHERE user_id = $1 AND status = 'done' AND exercise_id = $2
 ORDER BY set_order, workout_sets.id;
+
+-- name: ListWorkoutRecords :many
+-- An exercise's first workout has no best to beat, and so sets no record here.
+SELECT best_sets.exercise_id, custom_exercises.name AS custom_name
+FROM best_sets
+JOIN workouts ON workouts.id = best_sets.workout_id
+LEFT JOIN custom_exercises
+    ON custom_exercises.user_id = workouts.user_id AND custom_exercises.id::text = best_sets.exercise_id
+WHERE best_sets.workout_id = $1 AND best_sets.score > (
+    SELECT earlier_sets.score
+    FROM best_sets AS earlier_sets JOIN workouts AS earlier ON earlier.id = earlier_sets.workout_id
+    WHERE earlier_sets.user_id = best_sets.user_id AND earlier_sets.exercise_id = best_sets.exercise_id
+        AND earlier.started_at < workouts.started_at
+    ORDER BY earlier_sets.score DESC
+    LIMIT 1
+)
+ORDER BY best_sets.exercise_id;

@@ -39,9 +39,6 @@ ORDER BY local_date;
 -- name: ListStreaks :many
 SELECT * FROM streaks WHERE user_id = $1;
 
--- name: GetStreak :one
-SELECT * FROM streaks WHERE user_id = $1 AND pillar = $2;
-
 -- name: UpsertStreak :exec
 INSERT INTO streaks (user_id, pillar, run_length, best, last_date) VALUES ($1, $2, $3, $4, $5)
 ON CONFLICT (user_id, pillar) DO UPDATE

@@ -35,6 +35,8 @@ WITH replaced AS (
 ), tombstones AS (
     INSERT INTO deletions (user_id, record_id, collection, revision)
     SELECT $1, replaced.id, 'workouts', $5::bigint FROM replaced
+), moved_badges AS (
+    UPDATE badges SET workout_id = $2 FROM replaced WHERE badges.workout_id = replaced.id
 )
 UPDATE workouts SET
     is_watch_linked = true,

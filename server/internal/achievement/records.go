@@ -1,0 +1,50 @@
+package achievement
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"tercet/internal/api"
+	"tercet/internal/catalog"
+	"tercet/internal/convert"
+	"tercet/internal/notification"
+	"tercet/internal/postgres/db"
+	"tercet/internal/record"
+)
+
+// AnnounceRecords makes a finished workout's record count and its one notification match records.
+func AnnounceRecords(ctx context.Context, tx *record.Tx, content *catalog.Catalog, row db.Workout, records []db.ListWorkoutRecordsRow) error {
+	if len(records) == 0 && row.RecordCount == 0 {
+		return nil
+	}
+	var batch pgx.Batch
+	batch.Queue(db.SetWorkoutRecordCount, row.ID, len(records))
+	if len(records) > 0 {
+		notification.QueueUpsert(tx, &batch, describeRecords(content, row.ID, records))
+	} else if err := notification.DeleteForTarget(ctx, tx, row.ID.String()); err != nil {
+		return err
+	}
+	return tx.SendBatch(ctx, &batch)
+}
+
+func describeRecords(content *catalog.Catalog, workoutID uuid.UUID, records []db.ListWorkoutRecordsRow) notification.Message {
+	names := convert.Slice(records, func(row db.ListWorkoutRecordsRow) string {
+		return cmp.Or(convert.ValueOrZero(row.CustomName), content.GetExerciseName(row.ExerciseID))
+	})
+	message := notification.Message{
+		Kind:   api.NotificationKindPersonalRecord,
+		Target: api.NotificationTarget{Type: api.NotificationTargetTypeWorkout, ID: workoutID.String()},
+		Title:  "New personal record",
+		Body:   names[0],
+	}
+	if lastIndex := len(names) - 1; lastIndex > 0 {
+		message.Title = fmt.Sprintf("%d new personal records", len(names))
+		message.Body = strings.Join(names[:lastIndex], ", ") + " and " + names[lastIndex]
+	}
+	return message
+}

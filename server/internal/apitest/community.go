@@ -1,0 +1,52 @@
+package apitest
+
+import (
+	"net/http"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"tercet/internal/account"
+	"tercet/internal/api"
+)
+
+// CreateAdmin signs up a new member and makes them a team admin.
+func (s *Server) CreateAdmin() *Member {
+	s.t.Helper()
+	admin := s.CreateMember()
+	_, err := account.UpdateAccess(s.t.Context(), s.Store, admin.User.ID, account.Access{Role: new(api.RoleAdmin)})
+	require.NoError(s.t, err)
+	return admin
+}
+
+// NewTeamInput returns a challenge of the week that starts on StartDate.
+func NewTeamInput(metric api.TeamMetric) api.TeamInput {
+	return api.TeamInput{ID: uuid.New(), Name: "Reset", Metric: metric, StartDate: StartDate, EndDate: StartDate + 6}
+}
+
+// SaveTeam posts input and returns the challenge.
+func (m *Member) SaveTeam(input api.TeamInput) api.Team {
+	m.server.t.Helper()
+	return Decode[api.Team](m.Send(http.MethodPost, "/teams", input))
+}
+
+// SendJoin asks to join the challenge with code.
+func (m *Member) SendJoin(code string) Response {
+	m.server.t.Helper()
+	return m.Send(http.MethodPost, "/teams/join", api.TeamCodeInput{Code: code})
+}
+
+// FinishWorkouts saves count equal workouts that started at an RFC 3339 timestamp, and returns the last.
+func (m *Member) FinishWorkouts(count int, startedAt string) (last api.Workout) {
+	m.server.t.Helper()
+	for range count {
+		last = m.SaveWorkout(NewWorkoutInput(startedAt, NewSet("bench-press", 60, 8)))
+	}
+	return last
+}
+
+// ListNotifications returns the first page of the member's inbox.
+func (m *Member) ListNotifications() []api.Notification {
+	m.server.t.Helper()
+	return Decode[api.NotificationPage](m.Send(http.MethodGet, "/notifications", nil)).Items
+}

@@ -1,0 +1,54 @@
+package community
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/internal/api"
+	"tercet/internal/convert"
+	"tercet/internal/member"
+	"tercet/internal/postgres/db"
+	"tercet/internal/problem"
+	"tercet/internal/ratelimit"
+	"tercet/internal/record"
+)
+
+var reportLimit = ratelimit.Limit{Name: "reports per member", MaxAttemptCount: 20, Window: time.Hour}
+
+// ReportContent counts reporter's report of another member's post or comment, once.
+func ReportContent(ctx context.Context, store *record.Store, reporter member.Member, input api.ReportInput) error {
+	if err := reportLimit.CountAttempt(ctx, store, reporter.ID.String()); err != nil {
+		return err
+	}
+	return store.RunTransaction(ctx, func(queries *db.Queries) error {
+		rowCount, err := queries.CreateReport(ctx, db.CreateReportParams{
+			UserID: reporter.ID, Kind: string(input.Kind), ContentID: input.ContentID, Reason: string(input.Reason), CreatedAt: store.Now(),
+		})
+		switch {
+		case err != nil || rowCount == 0:
+			return err
+		case input.Kind == api.ContentKindPost:
+			return problem.RequireRows(queries.CountPostReport(ctx, db.CountPostReportParams{ID: input.ContentID, ReporterID: reporter.ID}))
+		default:
+			return problem.RequireRows(queries.CountCommentReport(ctx, db.CountCommentReportParams{ID: input.ContentID, ReporterID: reporter.ID}))
+		}
+	})
+}
+
+// BlockMember hides owner and another member from each other. Blocking again succeeds.
+func BlockMember(ctx context.Context, store *record.Store, owner member.Member, blockedID uuid.UUID) error {
+	return problem.RequireRows(store.CreateBlock(ctx, db.CreateBlockParams{UserID: owner.ID, BlockedID: blockedID}))
+}
+
+// UnblockMember lifts owner's block. A block by the other member stays.
+func UnblockMember(ctx context.Context, store *record.Store, owner member.Member, blockedID uuid.UUID) error {
+	return store.DeleteBlock(ctx, db.DeleteBlockParams{UserID: owner.ID, BlockedID: blockedID})
+}
+
+// ListBlockedMembers returns the members whom owner has blocked.
+func ListBlockedMembers(ctx context.Context, store *record.Store, owner member.Member) ([]api.Author, error) {
+	rows, err := store.ListBlockedUsers(ctx, owner.ID)
+	return convert.Slice(rows, func(row db.ListBlockedUsersRow) api.Author { return api.Author(row) }), err
+}

@@ -1,0 +1,59 @@
+package record
+
+import (
+	"sync"
+
+	"github.com/google/uuid"
+)
+
+// SignalKind says what a committed write changed, and so what its signal's ID names.
+type SignalKind int
+
+const (
+	// SignalPushPending names a notification.
+	SignalPushPending SignalKind = iota
+	// SignalNotificationsChanged names the member whose inbox changed.
+	SignalNotificationsChanged
+	// SignalBadgeEarned names the member.
+	SignalBadgeEarned
+	// SignalActivityChanged names a member whose leaderboard totals may have changed.
+	SignalActivityChanged
+	// SignalTeamChanged names a team.
+	SignalTeamChanged
+	// SignalMembershipEnded names a member who is no longer in one of their teams.
+	SignalMembershipEnded
+)
+
+// Signal tells the background workers about a committed write.
+type Signal struct {
+	Kind SignalKind
+	ID   uuid.UUID
+}
+
+// SignalBuffer collects distinct signals in memory, so that no request waits for Redis.
+type SignalBuffer struct {
+	signals sync.Map
+}
+
+// Add records signals.
+func (b *SignalBuffer) Add(signals ...Signal) {
+	for _, added := range signals {
+		b.signals.Store(added, nil)
+	}
+}
+
+// Drain removes the collected signals and returns their ids.
+func (b *SignalBuffer) Drain() map[SignalKind]uuid.UUIDs {
+	idsByKind := map[SignalKind]uuid.UUIDs{}
+	for key := range b.signals.Range {
+		b.signals.Delete(key)
+		drained := key.(Signal)
+		idsByKind[drained.Kind] = append(idsByKind[drained.Kind], drained.ID)
+	}
+	return idsByKind
+}
+
+// AddSignal records a signal if, and after, the write commits.
+func (tx *Tx) AddSignal(kind SignalKind, id uuid.UUID) {
+	tx.signals = append(tx.signals, Signal{Kind: kind, ID: id})
+}

@@ -1,0 +1,60 @@
+CREATE TABLE posts (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    body text NOT NULL,
+    photo_key text UNIQUE REFERENCES uploads,
+    workout jsonb,
+    badge_type text,
+    report_count integer NOT NULL DEFAULT 0,
+    created_at timestamptz NOT NULL,
+    -- A deleted post keeps its id and loses its body, so a retried request cannot restore it.
+    is_deleted boolean NOT NULL DEFAULT false
+);
+CREATE INDEX posts_by_time ON posts (created_at, id) WHERE NOT is_deleted;
+CREATE INDEX posts_by_user ON posts (user_id);
+
+CREATE TABLE comments (
+    id uuid PRIMARY KEY,
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    body text NOT NULL,
+    report_count integer NOT NULL DEFAULT 0,
+    created_at timestamptz NOT NULL,
+    is_deleted boolean NOT NULL DEFAULT false
+);
+CREATE INDEX comments_by_post ON comments (post_id, created_at, id);
+CREATE INDEX comments_by_user ON comments (user_id);
+
+CREATE TABLE likes (
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (post_id, user_id)
+);
+CREATE INDEX likes_by_user ON likes (user_id);
+
+CREATE TABLE reports (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    kind text NOT NULL CHECK (kind IN ('post', 'comment')),
+    content_id uuid NOT NULL,
+    reason text NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, kind, content_id)
+);
+
+CREATE TABLE blocks (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (user_id, blocked_id)
+);
+CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
+
+-- Content is hidden from its reporters, from everyone after 3 reports, and across a block.
+CREATE FUNCTION is_visible_to(viewer_id uuid, item_kind text, item_id uuid, author_id uuid, report_count integer)
+RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN report_count < 3
+        AND NOT EXISTS (SELECT FROM reports WHERE user_id = viewer_id AND kind = item_kind AND content_id = item_id)
+        AND NOT EXISTS (SELECT FROM blocks WHERE user_id = viewer_id AND blocked_id = author_id)
+        AND NOT EXISTS (SELECT FROM blocks WHERE user_id = author_id AND blocked_id = viewer_id);
+END
+$$;

@@ -1,0 +1,1 @@
+DROP TABLE device_tokens, notifications, badges;
