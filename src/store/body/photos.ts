@@ -1,6 +1,7 @@
 import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
 
 import { readStoredValue, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+import { sortPhotos } from '@/rules/body/timeline';
 
 import { baseApi } from '../api/baseApi';
 import type { Photo, PhotoInput, PhotoPage } from '../api/generated';
@@ -14,7 +15,7 @@ const PAGE_SIZE = 100;
 /** The whole timeline without its images, latest first, so that filters and paging work offline. */
 export const PHOTOS_KEY: StoredValueKey<Photo[]> = { scope: 'cache', name: 'photos' };
 
-export const photosApi = baseApi.enhanceEndpoints({ addTagTypes: ['photos'] }).injectEndpoints({
+const photosApi = baseApi.enhanceEndpoints({ addTagTypes: ['photos'] }).injectEndpoints({
   endpoints: (build) => ({
     /** Keeps `PHOTOS_KEY` current while it has a subscriber. */
     refreshPhotos: build.query<null, void>({
@@ -27,6 +28,12 @@ export const photosApi = baseApi.enhanceEndpoints({ addTagTypes: ['photos'] }).i
     }),
   }),
 });
+
+export const { useRefreshPhotosQuery } = photosApi;
+
+/** Fetches newly signed URLs. Calls made while a refresh is in progress share it. */
+export const renewPhotoUrls = () =>
+  photosApi.endpoints.refreshPhotos.initiate(undefined, { subscribe: false, forceRefetch: true });
 
 export const savePhoto =
   (body: PhotoInput): AppThunk =>
@@ -59,7 +66,7 @@ const fetchPhotos = (): AppThunk => async (dispatch) => {
     photos.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
-  await dispatch(saveStoredValue(PHOTOS_KEY, photos));
+  await dispatch(saveStoredValue(PHOTOS_KEY, sortPhotos(photos)));
 };
 
 const replaceCachedPhoto =
@@ -69,14 +76,9 @@ const replaceCachedPhoto =
       const photos = ((await readStoredValue(sql, PHOTOS_KEY)) ?? [])
         .filter(({ id }) => id !== photoId)
         .concat(photo ?? []);
-      await writeStoredValue(sql, PHOTOS_KEY, photos.sort(compareLatestFirst));
+      await writeStoredValue(sql, PHOTOS_KEY, sortPhotos(photos));
     });
     dispatch(invalidateStoredValue(PHOTOS_KEY));
     // A refresh in progress may have read the timeline before this change.
     dispatch(photosApi.util.invalidateTags(['photos']));
   };
-
-/** The order of `GET /photos`. */
-function compareLatestFirst(first: Photo, second: Photo): number {
-  return first.takenOn + first.id < second.takenOn + second.id ? 1 : -1;
-}
