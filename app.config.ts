@@ -21,6 +21,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Heart-rate readings continue while the phone is locked during a workout.
+    infoPlist: { UIBackgroundModes: ['bluetooth-central'] },
   },
   android: {
     package: APPLICATION_ID,
@@ -31,8 +33,15 @@ const config: ExpoConfig = {
     },
     // Journals must not reach a cloud backup.
     allowBackup: false,
-    // The rest timer's notification has to arrive on the second.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // The rest timer's notification has to arrive on the second.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_HEART_RATE',
+      'android.permission.health.READ_HEART_RATE_VARIABILITY',
+      'android.permission.health.READ_RESTING_HEART_RATE',
+      'android.permission.health.READ_SLEEP',
+    ],
     // Libraries declare these, but the system's pickers grant access to the chosen file.
     // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
     blockedPermissions: [
@@ -46,6 +55,25 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-secure-store',
     'expo-sqlite',
+    'react-native-health-connect',
+    // Health Connect's client library needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Tercet reads your sleep, heart data and workouts to shape each day’s training.',
+        NSHealthUpdateUsageDescription: 'Tercet does not change your health data.',
+      },
+    ],
+    [
+      'react-native-ble-manager',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Tercet connects to your heart-rate sensor during workouts.',
+      },
+    ],
     ['expo-audio', { enableBackgroundPlayback: true }],
     [
       'expo-image-picker',

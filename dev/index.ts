@@ -8,6 +8,8 @@ import type { Services } from '@/services/services';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
 import { FakeBilling } from './FakeBilling';
+import { FakeWearables } from './FakeWearables';
+import { lazyBluetoothSensors } from './lazyBluetoothSensors';
 
 // Without an address, requests go to the page's own origin, as they do in the Playwright flows.
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '');
@@ -15,6 +17,8 @@ const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '
 const services: Services = {
   ...deviceServices,
   billing: new FakeBilling(),
+  heartRateSensors: lazyBluetoothSensors,
+  wearables: new FakeWearables(Platform.OS === 'android' ? 'healthConnect' : 'healthKit'),
   ...(Platform.OS === 'web' && createBrowserServices(deviceServices)),
 };
 

@@ -4,10 +4,13 @@ import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 import type { WeightUnit } from '@/store/api/generated';
 
+import { FakeAuthorizationBrowser } from '../dev/FakeAuthorizationBrowser';
 import { FakeBilling } from '../dev/FakeBilling';
 import { FakeBiometrics } from '../dev/FakeBiometrics';
+import { FakeHeartRateSensors } from '../dev/FakeHeartRateSensors';
 import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
 import { FakeSharing } from '../dev/FakeSharing';
+import { FakeWearables } from '../dev/FakeWearables';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeFiles } from './FakeFiles';
 import { FakeNetwork } from './FakeNetwork';
@@ -32,6 +35,10 @@ export function createFakeServices() {
     fetch: network.fetch,
     createUuid: () => randomUUID(),
     audioPlayer: new FakeAudioPlayer(),
+    authorizationBrowser: new FakeAuthorizationBrowser({
+      apiUrl: getApiUrl(),
+      fetch: network.fetch,
+    }),
     billing: new FakeBilling(),
     biometrics: new FakeBiometrics(),
     connectivity: network,
@@ -48,6 +55,7 @@ export function createFakeServices() {
     documentPicker: new FakeDocumentPicker(),
     files: new FakeFiles(network.fetch),
     haptics: { playFeedback: () => undefined },
+    heartRateSensors: new FakeHeartRateSensors(),
     imageCache: { clearImages: async () => undefined },
     keepAwake: { acquireLock: () => () => undefined },
     localization,
@@ -57,5 +65,6 @@ export function createFakeServices() {
     screenCapture: { preventCapture: () => () => undefined },
     sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),
+    wearables: new FakeWearables(),
   } satisfies Services;
 }

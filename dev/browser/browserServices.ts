@@ -1,7 +1,10 @@
 import type { StoredCredentials } from '@/services/credentialStore';
+import type { DeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 
+import { FakeAuthorizationBrowser } from '../FakeAuthorizationBrowser';
 import { FakeBiometrics } from '../FakeBiometrics';
+import { FakeHeartRateSensors } from '../FakeHeartRateSensors';
 import { FakeLocalNotifications } from '../FakeLocalNotifications';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
@@ -11,8 +14,9 @@ import { BrowserSharing } from './BrowserSharing';
 const CREDENTIALS_KEY = 'credentials';
 
 /** Stand-ins for the device services that a browser lacks. */
-export function createBrowserServices(deviceServices: Services): Partial<Services> {
+export function createBrowserServices(deviceServices: DeviceServices): Partial<Services> {
   return {
+    authorizationBrowser: new FakeAuthorizationBrowser(deviceServices),
     biometrics: new FakeBiometrics(),
     credentialStore: {
       loadCredentials: async () =>
@@ -24,6 +28,7 @@ export function createBrowserServices(deviceServices: Services): Partial<Service
     DatePicker: BrowserDatePicker,
     files: browserFiles,
     haptics: { playFeedback: () => undefined },
+    heartRateSensors: new FakeHeartRateSensors(),
     keepAwake: { acquireLock: () => () => undefined },
     localNotifications: new FakeLocalNotifications(),
     mediaPicker: new BrowserMediaPicker(deviceServices.mediaPicker),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { DeviceAudioPlayer } from './audioPlayer';
+import { deviceAuthorizationBrowser } from './authorizationBrowser';
 import { serverBilling } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
@@ -20,12 +21,16 @@ import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSqlite } from './sqlite';
 
-export function createDeviceServices(apiUrl: string): Services {
+/** Each entry point adds the two services whose libraries load only on a phone. */
+export type DeviceServices = Omit<Services, 'heartRateSensors' | 'wearables'>;
+
+export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch: (input, init) => fetch(input, init),
     createUuid: randomUUID,
     audioPlayer: new DeviceAudioPlayer(),
+    authorizationBrowser: deviceAuthorizationBrowser,
     billing: serverBilling,
     biometrics: deviceBiometrics,
     connectivity: createDeviceConnectivity(),

@@ -29,7 +29,9 @@ test('acceptance 8: the Android app may run a media playback service', () => {
 });
 
 test.each([
+  'NSBluetoothAlwaysUsageDescription',
   'NSCameraUsageDescription',
+  'NSHealthShareUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ])('the iOS app gives its own reason in %s', (key) => {
@@ -47,4 +49,51 @@ test('the Android app removes the permissions to read shared storage', () => {
       'android.permission.READ_MEDIA_IMAGES',
     ]),
   );
+});
+
+test('the iOS app has the HealthKit entitlement, without background delivery', () => {
+  const { entitlements } = nativeConfig.ios;
+
+  expect(entitlements['com.apple.developer.healthkit']).toBe(true);
+  expect(entitlements['com.apple.developer.healthkit.background-delivery']).toBeUndefined();
+});
+
+test('the iOS app receives Bluetooth readings in the background', () => {
+  expect(nativeConfig.ios.infoPlist.UIBackgroundModes).toContain('bluetooth-central');
+});
+
+test('the Android app may read five health types and write none', () => {
+  const healthPermissions = nativeConfig.android.manifest.manifest['uses-permission']
+    .map(getAndroidName)
+    .filter((name) => name.startsWith('android.permission.health.'));
+
+  expect(healthPermissions.sort()).toEqual([
+    'android.permission.health.READ_EXERCISE',
+    'android.permission.health.READ_HEART_RATE',
+    'android.permission.health.READ_HEART_RATE_VARIABILITY',
+    'android.permission.health.READ_RESTING_HEART_RATE',
+    'android.permission.health.READ_SLEEP',
+  ]);
+});
+
+test('the Android app declares the rationale activity that Health Connect requires', () => {
+  const [application] = nativeConfig.android.manifest.manifest.application;
+
+  expect(application['activity-alias'].map(getAndroidName)).toContain(
+    'ViewPermissionUsageActivity',
+  );
+});
+
+test('the Android app has the minimum SDK version of Health Connect', () => {
+  expect(nativeConfig.android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'android.minSdkVersion', value: '26' }),
+  );
+});
+
+test('the Android app scans for sensors without deriving a location', () => {
+  const scanPermission = nativeConfig.android.manifest.manifest['uses-permission'].find(
+    (element) => getAndroidName(element) === 'android.permission.BLUETOOTH_SCAN',
+  );
+
+  expect(scanPermission.$['android:usesPermissionFlags']).toBe('neverForLocation');
 });

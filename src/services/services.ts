@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AudioPlayer } from './audioPlayer';
+import type { AuthorizationBrowser } from './authorizationBrowser';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
@@ -9,6 +10,7 @@ import type { DatePickerProps } from './DatePicker';
 import type { DocumentPicker } from './documentPicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { HeartRateSensors } from './heartRateSensors';
 import type { ImageCache } from './imageCache';
 import type { KeepAwake } from './keepAwake';
 import type { Localization } from './localization';
@@ -18,6 +20,7 @@ import type { OperatingSystem } from './operatingSystem';
 import type { ScreenCapture } from './screenCapture';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { Wearables } from './wearables';
 
 /** Everything that the app needs from the device. An entry point hands it to `App`. */
 export interface Services {
@@ -26,6 +29,7 @@ export interface Services {
   fetch: typeof fetch;
   createUuid: () => string;
   audioPlayer: AudioPlayer;
+  authorizationBrowser: AuthorizationBrowser;
   billing: Billing;
   biometrics: Biometrics;
   connectivity: Connectivity;
@@ -34,6 +38,7 @@ export interface Services {
   documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
+  heartRateSensors: HeartRateSensors;
   imageCache: ImageCache;
   keepAwake: KeepAwake;
   localization: Localization;
@@ -43,4 +48,5 @@ export interface Services {
   screenCapture: ScreenCapture;
   sharing: Sharing;
   sqlite: Sqlite;
+  wearables: Wearables;
 }
