@@ -12,6 +12,12 @@ export function DataGroup() {
   return (
     <RowGroup label="Your data">
       <ListRow
+        leading={<IconTile icon="watch-outline" />}
+        title="Integrations"
+        subtitle="Wearables and heart rate"
+        onPress={() => navigation.navigate('Integrations')}
+      />
+      <ListRow
         leading={<IconTile icon={icon} color={color} />}
         title="Sync"
         subtitle={summary}

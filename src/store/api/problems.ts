@@ -22,6 +22,7 @@ const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
   mediaCorrupt: 'This file is damaged or incomplete. Choose another.',
   tooManyPixels: 'This photo is over 25 megapixels. Choose a smaller one.',
   videoTooLong: 'This video is over 60 seconds. Trim it and try again.',
+  authorizationFailed: 'That connection didn’t complete. Try connecting again.',
   rateLimited: 'That was a lot of attempts. Wait a while and try again.',
   unavailable: 'Tercet is unavailable just now. Try again in a moment.',
 };

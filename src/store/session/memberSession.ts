@@ -14,6 +14,7 @@ import { createMemberStore, type MemberStore } from '../store';
 import { publishChanges } from '../sync/publishChanges';
 import { RetryingTask } from '../sync/retryingTask';
 import { runSyncAttempt } from '../sync/synchronize';
+import { watchWearables } from '../wearables/watchWearables';
 import { watchDevice } from './watchDevice';
 
 /** One member's store, database and background work. */
@@ -58,6 +59,7 @@ export async function openMemberSession(
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
   store.dispatch(watchDevice());
+  watchWearables(store, sessionSignal);
   await new UploadQueue(store, sessionSignal).start();
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());

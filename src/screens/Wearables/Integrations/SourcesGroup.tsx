@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useServices } from '@/hooks/useServices';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import type { HealthAccess } from '@/services/wearables';
+import type { WearableLink } from '@/store/api/generated';
+import {
+  connectHealthStore,
+  disconnectHealthStore,
+  HEALTH_CONNECTION_KEY,
+} from '@/store/wearables/healthStore';
+import {
+  connectProvider,
+  PROVIDER_LINKS_KEY,
+  revokeProvider,
+} from '@/store/wearables/providerLinks';
+
+import { HEALTH_STORE_NAMES } from '../healthStoreNames';
+import { SourceRow } from './SourceRow';
+import { useRequest } from './useRequest';
+
+/** The phone's health store, and each provider that the server offers. */
+export function SourcesGroup() {
+  const { wearables } = useServices();
+  const connection = useStoredValue(HEALTH_CONNECTION_KEY);
+  const links = useStoredValue(PROVIDER_LINKS_KEY);
+  const request = useRequest();
+  const [access, setAccess] = useState<HealthAccess>();
+  if (connection === undefined || links === undefined) {
+    return <SkeletonRows rowCount={2} />;
+  }
+  const name = HEALTH_STORE_NAMES[wearables.healthStore];
+  const openPermissions = () => wearables.openPermissionSettings();
+
+  return (
+    <Column gap={12}>
+      <RowGroup label="Recovery and workouts">
+        <SourceRow
+          source={{ ...connection, name }}
+          icon="heart-outline"
+          benefit="Sleep, HRV and workouts"
+          request={request}
+          onConnect={() => request.runThunk(connectHealthStore(), setAccess)}
+          onDisconnect={() => request.runThunk(disconnectHealthStore())}
+          onOpenPermissions={openPermissions}
+        />
+        {links?.map((link) => (
+          <ProviderRow key={link.provider} link={link} />
+        ))}
+      </RowGroup>
+      {access === 'denied' && (
+        <Notice
+          icon="lock-closed-outline"
+          message={`Tercet isn’t allowed to read from ${name}. Allow it there, then connect again.`}
+          actions={<Button variant="text" label={`Open ${name}`} onPress={openPermissions} />}
+        />
+      )}
+      {access === 'unavailable' && (
+        <Notice message={`${name} is missing or out of date on this phone.`} />
+      )}
+    </Column>
+  );
+}
+
+function ProviderRow({ link }: { link: WearableLink }) {
+  const request = useRequest();
+  return (
+    <SourceRow
+      source={link}
+      icon="watch-outline"
+      benefit="Adds a recovery score"
+      request={request}
+      onConnect={() => request.runThunk(connectProvider(link.provider))}
+      onDisconnect={() => request.runThunk(revokeProvider(link.provider))}
+    />
+  );
+}
