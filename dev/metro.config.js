@@ -1,8 +1,6 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite runs on WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
