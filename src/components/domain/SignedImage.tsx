@@ -56,7 +56,7 @@ export function SignedImage(props: SignedImageProps) {
       placeholder={size === 'full' ? createSource(apiUrl, image, 'thumbnail') : undefined}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
-      alt=""
+      accessibilityLabel=""
       onLoad={() => setFailure(null)}
       onError={handleError}
       style={StyleSheet.absoluteFill}

@@ -82,6 +82,7 @@ export function MetricChartCard({ measure }: { measure: Measure }) {
           <LegendItem label="Measured" opacity={0.4} />
         </Row>
       )}
+      {first && series.length === 1 && <Notice message="Log another day to see your trend." />}
       <View style={styles.ranges}>
         <SingleChoiceChips
           label="Period"

@@ -49,7 +49,7 @@ export function NewPhotoScreen({ route }: ScreenProps<'NewPhoto'>) {
         source={file.uri}
         cachePolicy="memory"
         accessible
-        alt="Your new photo"
+        accessibilityLabel="Your new photo"
         style={[styles.preview, { width: file.width * scale, height: file.height * scale }]}
       />
       <PhotoFields details={details} onChange={setDetails} />

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import type { Photo } from '@/store/api/generated';
@@ -15,6 +15,7 @@ interface PhotoPagerProps {
 /** Shows one photo per page, and loads only that one and its neighbors. */
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const listRef = useRef<FlatList<Photo>>(null);
   const pageOffsetRef = useRef(index * width);
 
@@ -49,14 +50,11 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
         length: width,
         offset: itemIndex * width,
       })}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ flex: 1 }}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       renderItem={({ item }) => (
-        <View
-          accessible
-          role="img"
-          aria-label={describePhoto(item)}
-          style={{ width, height: '100%' }}
-        >
+        <View accessible role="img" aria-label={describePhoto(item)} style={{ width, height }}>
           <PhotoImage image={item.image} size="full" contentFit="contain" />
         </View>
       )}

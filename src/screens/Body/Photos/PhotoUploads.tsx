@@ -22,7 +22,7 @@ export function PhotoUploads({ uploads }: { uploads: QueuedUpload<'progressPhoto
               <Image
                 source={upload.uri}
                 cachePolicy="memory"
-                alt=""
+                accessibilityLabel=""
                 style={StyleSheet.absoluteFill}
               />
             </PhotoFrame>

@@ -25,6 +25,9 @@ import { usePhotos } from './usePhotos';
 
 const FILTER_LABELS: Record<PoseFilter, string> = { all: 'All', ...POSE_LABELS };
 
+/** Keeps the thumbnails that load ahead of the viewport to about one row. */
+const DRAW_DISTANCE = 120;
+
 const selectPhotoUploads = createUploadsSelector('progressPhoto');
 
 export function ProgressPhotosScreen({ navigation }: ScreenProps<'ProgressPhotos'>) {
@@ -47,6 +50,7 @@ export function ProgressPhotosScreen({ navigation }: ScreenProps<'ProgressPhotos
         header={<BodyHeader addLabel="Add photo" onAdd={isEmpty ? undefined : addPhoto} />}
         onRefresh={refreshPhotos}
         data={items}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) =>
@@ -79,6 +83,12 @@ export function ProgressPhotosScreen({ navigation }: ScreenProps<'ProgressPhotos
           />
         )}
         <ComparisonCard photos={visiblePhotos} />
+        {photos?.length === 0 && uploads.length > 0 && (
+          <EmptyView
+            title="Your timeline starts here"
+            message="Photos appear by month once they have uploaded."
+          />
+        )}
         {isEmpty && (
           <EmptyView
             title={filter === 'all' ? 'No photos yet' : `No ${filter} photos yet`}
