@@ -579,7 +579,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: deletePhoto
-      summary: Deletes a photo and its files, in every tier.
+      summary: Deletes a photo and its files, in every tier. Deleting it again answers 404.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:

@@ -3,6 +3,7 @@ package workout
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,14 +29,19 @@ func SaveWatchWorkouts(
 	ctx context.Context, tx *record.Tx, source api.RecoverySource, firstDate calendar.Date, inputs []api.WatchWorkout,
 ) (skippedCount int, err error) {
 	for _, input := range inputs {
-		duration := input.EndedAt.Sub(input.StartedAt)
-		if duration <= 0 || duration > maxWatchDuration || tx.CheckDateRange(tx.Member.Zones.DateAt(input.StartedAt), firstDate) != nil {
+		if !isPossible(input) || tx.CheckDateRange(tx.Member.Zones.DateAt(input.StartedAt), firstDate) != nil {
 			skippedCount++
 		} else if err := saveWatchWorkout(ctx, tx, source, input); err != nil {
 			return 0, fmt.Errorf("save watch workout: %w", err)
 		}
 	}
 	return skippedCount, nil
+}
+
+// isPossible also refuses U+0000, which PostgreSQL cannot store and which would fail every later sync.
+func isPossible(input api.WatchWorkout) bool {
+	duration := input.EndedAt.Sub(input.StartedAt)
+	return duration > 0 && duration <= maxWatchDuration && !strings.ContainsRune(input.ID+convert.ValueOrZero(input.Title), 0)
 }
 
 func saveWatchWorkout(ctx context.Context, tx *record.Tx, source api.RecoverySource, input api.WatchWorkout) error {

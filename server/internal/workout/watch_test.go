@@ -110,10 +110,12 @@ func TestImpossibleWatchWorkoutIsSkipped(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMemberInTier(api.TierAligned)
 	reversed := apitest.NewWatchWorkout("2026-10-26T09:00:00Z", "2026-10-26T08:00:00Z")
+	unstorable := apitest.NewWatchWorkout("2026-10-26T06:00:00Z", "2026-10-26T07:00:00Z")
+	unstorable.Title = new("Run\x00")
 
-	result := saveWatchWorkouts(owner, api.HealthStoreHealthKit, reversed, newEveningWatchWorkout())
+	result := saveWatchWorkouts(owner, api.HealthStoreHealthKit, reversed, unstorable, newEveningWatchWorkout())
 
-	assert.Equal(t, 1, result.SkippedCount)
+	assert.Equal(t, 2, result.SkippedCount)
 	assert.Len(t, owner.ListChanges(0).Records.Workouts, 1)
 }
 
