@@ -3,6 +3,7 @@ package seed
 import (
 	"bytes"
 	"context"
+	"errors"
 	"image"
 	"image/jpeg"
 	"math"
@@ -33,10 +34,10 @@ func (h *history) saveBodyMetric(ctx context.Context) error {
 func (h *history) savePhotos(ctx context.Context) error {
 	for _, pose := range []api.Pose{api.PoseFront, api.PoseSide, api.PoseBack} {
 		storageKey, err := h.uploadImage(ctx, api.MediaPurposeProgressPhoto, drawFigure(pose, float32(h.dayIndex)/historyDayCount))
-		if err != nil {
+		if err != nil || storageKey == nil {
 			return err
 		}
-		input := api.PhotoInput{ID: uuid.New(), TakenOn: calendar.DateOf(h.now), Pose: pose, StorageKey: storageKey}
+		input := api.PhotoInput{ID: uuid.New(), TakenOn: calendar.DateOf(h.now), Pose: pose, StorageKey: *storageKey}
 		if _, err := photo.Save(ctx, h.media, h.owner, input); err != nil {
 			return err
 		}
@@ -44,11 +45,15 @@ func (h *history) savePhotos(ctx context.Context) error {
 	return nil
 }
 
-func (h *history) uploadImage(ctx context.Context, purpose api.MediaPurpose, pixels image.Image) (storageKey string, err error) {
+// uploadImage returns a nil key while the object store is down, so that the server starts without photos.
+func (h *history) uploadImage(ctx context.Context, purpose api.MediaPurpose, pixels image.Image) (storageKey *string, err error) {
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, pixels, &jpeg.Options{Quality: 95}); err != nil {
-		return "", err
+		return nil, err
 	}
 	stored, err := h.media.SaveUpload(ctx, h.owner, media.Upload{Purpose: purpose, Content: &encoded})
-	return stored.StorageKey, err
+	if errors.Is(err, media.ErrStoreUnavailable) {
+		return nil, nil
+	}
+	return &stored.StorageKey, err
 }

@@ -7,6 +7,8 @@ import (
 	"math"
 
 	"golang.org/x/image/vector"
+
+	"tercet/internal/convert"
 )
 
 // pixelsPerUnit converts the coordinates of the drawings to pixels.
@@ -29,15 +31,23 @@ func (c canvas) fillBelow(y int, rgb uint32) {
 
 // fillShape fills the smooth closed curve that has controlPoints.
 func (c canvas) fillShape(rgb uint32, controlPoints []point) {
-	const half = pixelsPerUnit / 2.0
-	rasterizer := vector.NewRasterizer(c.Bounds().Dx(), c.Bounds().Dy())
-	first, last := controlPoints[0], controlPoints[len(controlPoints)-1]
-	rasterizer.MoveTo((last.x+first.x)*half, (last.y+first.y)*half)
-	for index, current := range controlPoints {
-		next := controlPoints[(index+1)%len(controlPoints)]
-		rasterizer.QuadTo(current.x*pixelsPerUnit, current.y*pixelsPerUnit, (current.x+next.x)*half, (current.y+next.y)*half)
+	var bounds image.Rectangle
+	for _, control := range controlPoints {
+		x, y := int(control.x*pixelsPerUnit), int(control.y*pixelsPerUnit)
+		bounds = bounds.Union(image.Rect(x, y, x+1, y+1))
 	}
-	rasterizer.Draw(c.RGBA, c.Bounds(), toUniform(rgb), image.Point{})
+	bounds = bounds.Intersect(c.Bounds())
+	pixels := convert.Slice(controlPoints, func(control point) point {
+		return point{control.x*pixelsPerUnit - float32(bounds.Min.X), control.y*pixelsPerUnit - float32(bounds.Min.Y)}
+	})
+	rasterizer := vector.NewRasterizer(bounds.Dx(), bounds.Dy())
+	first, last := pixels[0], pixels[len(pixels)-1]
+	rasterizer.MoveTo((last.x+first.x)/2, (last.y+first.y)/2)
+	for index, current := range pixels {
+		next := pixels[(index+1)%len(pixels)]
+		rasterizer.QuadTo(current.x, current.y, (current.x+next.x)/2, (current.y+next.y)/2)
+	}
+	rasterizer.Draw(c.RGBA, bounds, toUniform(rgb), image.Point{})
 }
 
 func (c canvas) fillEllipse(rgb uint32, center point, radiusX, radiusY float32) {

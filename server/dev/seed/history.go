@@ -99,7 +99,7 @@ func (h *history) saveDay(ctx context.Context) error {
 		save  func(context.Context) error
 	}{
 		{h.dayIndex%3 == 0, 6, h.saveBodyMetric},
-		{h.dayIndex%30 == 0 && h.isPayingMember(), 6, h.savePhotos},
+		{h.dayIndex%30 == 0 && h.isPayingMember() && h.owner.Tier == api.TierAligned, 6, h.savePhotos},
 		{h.isPracticeDay(0.6, 1), 7, h.saveSpiritPractice},
 		{h.isPracticeDay(0.7, 0), 8, h.saveDailyCheckIn},
 		{h.now.Weekday() == time.Wednesday && h.owner.Tier == api.TierElite, 12, h.saveWatchRun},

@@ -112,7 +112,7 @@ func (h *history) savePost(ctx context.Context, sample samplePost) error {
 		if err != nil {
 			return err
 		}
-		sample.PhotoKey = &storageKey
+		sample.PhotoKey = storageKey
 	}
 	_, err := community.CreatePost(ctx, h.media, h.owner, sample.PostInput)
 	return err

@@ -18,7 +18,8 @@ import (
 
 const objectAudience = "object"
 
-var errStoreUnavailable = problem.New(api.ProblemCodeUnavailable, "the object store is unreachable")
+// ErrStoreUnavailable answers a request that the object store failed.
+var ErrStoreUnavailable = problem.New(api.ProblemCodeUnavailable, "the object store is unreachable")
 
 // Object is an open stored object.
 type Object struct {
@@ -63,7 +64,7 @@ func (s *Service) OpenSignedObject(ctx context.Context, signed string) (Object, 
 		return Object{}, problem.ErrNotFound
 	}
 	if err != nil {
-		return Object{}, fmt.Errorf("open object %s: %w: %w", claims.Subject, errStoreUnavailable, err)
+		return Object{}, fmt.Errorf("open object %s: %w: %w", claims.Subject, ErrStoreUnavailable, err)
 	}
 	return object, nil
 }

@@ -116,7 +116,7 @@ func (s *Service) storeFile(ctx context.Context, owner member.Member, upload Upl
 			continue
 		}
 		if err := s.Objects.PutObject(ctx, key, file.format.contentType, content, content.Size()); err != nil {
-			return api.Media{}, fmt.Errorf("put object %s: %w: %w", key, errStoreUnavailable, err)
+			return api.Media{}, fmt.Errorf("put object %s: %w: %w", key, ErrStoreUnavailable, err)
 		}
 	}
 	row, err := s.Store.CompleteUpload(ctx, storageKey)
