@@ -46,6 +46,7 @@ function createCannedDay(day: Date): Readings {
 /** A health store in memory. Its cursor is the number of writes that were read. */
 export class FakeWearables implements Wearables {
   access: HealthAccess = 'granted';
+  /** Canned days are part of every read, so that each new date has readings. */
   hasCannedData = true;
   private readonly writes: Readings[] = [];
 
@@ -64,10 +65,9 @@ export class FakeWearables implements Wearables {
     if (this.access !== 'granted') {
       throw new Error(`access to ${this.healthStore} is ${this.access}`);
     }
-    const cannedDays =
-      this.hasCannedData && cursor === undefined
-        ? eachDayOfInterval({ start: backfillStart, end: new Date() }).map(createCannedDay)
-        : [];
+    const cannedDays = this.hasCannedData
+      ? eachDayOfInterval({ start: backfillStart, end: new Date() }).map(createCannedDay)
+      : [];
     const changes = [...cannedDays, ...this.writes.slice(Number(cursor ?? 0))];
     return {
       samples: changes.flatMap(({ samples = [] }) => samples),
