@@ -12,6 +12,7 @@ export type WorkoutCursor = Pick<Workout, 'localDate' | 'startedAt' | 'id'>;
 
 const SELECT_FINISHED = `SELECT data FROM workouts WHERE status = 'done'`;
 const NEWEST_FIRST = 'ORDER BY local_date DESC, started_at_ms DESC, id DESC';
+const FROM_ACTIVE = `FROM workouts WHERE status = 'active' ${NEWEST_FIRST} LIMIT 1`;
 
 export function getProgressKey(workoutId: string): StoredValueKey<WorkoutProgress> {
   return { scope: 'draft', name: `workoutProgress/${workoutId}` };
@@ -22,11 +23,12 @@ export async function readSession(sql: SqlConnection, workout: Workout): Promise
 }
 
 export async function findActiveSession(sql: SqlConnection): Promise<WorkoutSession | null> {
-  const workout = await queryRecord<Workout>(
-    sql,
-    `SELECT data FROM workouts WHERE status = 'active' ${NEWEST_FIRST} LIMIT 1`,
-  );
+  const workout = await queryRecord<Workout>(sql, `SELECT data ${FROM_ACTIVE}`);
   return workout && readSession(sql, workout);
+}
+
+export async function findActiveWorkoutId(sql: SqlConnection): Promise<string | undefined> {
+  return (await sql.getFirstAsync<{ id: string }>(`SELECT id ${FROM_ACTIVE}`, []))?.id;
 }
 
 /** Lists the finished workouts that are older than `cursor`, or the newest ones without it. */

@@ -1,6 +1,7 @@
 import { readStoredValue, writeStoredValue } from '@/database/storedValues';
 import { findLastPerformances } from '@/database/training/performances';
 import { findActiveSession, getProgressKey } from '@/database/training/workouts';
+import { removeHistogram } from '@/database/wearables/heartRateHistograms';
 import { computeOverloadHint } from '@/rules/training/overload';
 import { prescribeExercise } from '@/rules/training/prescription';
 import { isWorkingSet } from '@/rules/training/records';
@@ -15,6 +16,7 @@ import { getRemainingPrescription, listWorkoutExercises } from '@/rules/training
 import type { TrainingContext, WorkoutPlan } from '@/rules/training/workoutPlan';
 import { finishSession, type WorkoutSession } from '@/rules/training/workoutSession';
 import { buildEmptySets, buildWorkoutSets } from '@/rules/training/workoutSets';
+import { getMaxHeartRate, summarizeHeartRate } from '@/rules/wearables/heartRateZones';
 
 import type { BodyPart, Exercise, Prescription, WorkoutSet } from '../api/generated';
 import { markPillarDone } from '../days/pillarDays';
@@ -128,7 +130,12 @@ export const finishWorkout = (workoutId: string, { exercises }: TrainingContext)
     if (session.workout.sets.some(isWorkingSet)) {
       await markPillarDone(write, 'physical', session.workout.localDate);
     }
-    return finishSession(exercises)(session, Date.now());
+    const { workout } = finishSession(exercises)(session, Date.now());
+    const histogram = await removeHistogram(write.sql, workoutId);
+    const heartRate = histogram
+      ? summarizeHeartRate(histogram, getMaxHeartRate(write.user))
+      : workout.heartRate;
+    return { workout: { ...workout, heartRate } };
   });
 
 export const deleteWorkout =
@@ -139,6 +146,7 @@ export const deleteWorkout =
       writeLocally(async (write) => {
         const progress = await readStoredValue(write.sql, progressKey);
         await writeStoredValue(write.sql, progressKey, null);
+        await removeHistogram(write.sql, workoutId);
         await write.deleteRecord(
           { collection: 'workouts', recordId: workoutId },
           `/workouts/${workoutId}`,
