@@ -37,3 +37,11 @@ test.each([
   const ranking = [{ group: 'legs' }, { group: 'core' }, { group: 'chest' }];
   expect(suggestFocus(ranking, isRecoveryAdvised(soreness))).toMatchObject(expected);
 });
+
+test.each([
+  [1, 'recover', true],
+  [1, 'steady', false],
+  [4, 'push', true],
+])('soreness %i with energy %s advises recovery: %s', (soreness, energyState, expected) => {
+  expect(isRecoveryAdvised(soreness, energyState)).toBe(expected);
+});

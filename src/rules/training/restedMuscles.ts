@@ -1,4 +1,4 @@
-import type { Exercise, MuscleGroup, Workout } from '@/store/api/generated';
+import type { EnergyState, Exercise, MuscleGroup, Workout } from '@/store/api/generated';
 
 import { DEFAULT_TARGET_MINUTES, TARGET_MINUTES_OPTIONS } from './generateWorkout';
 import { listPrimaryGroups, MUSCLE_GROUPS, targetsGroup } from './muscles';
@@ -40,8 +40,8 @@ export function rankRestedMuscles(
   );
 }
 
-export function isRecoveryAdvised(soreness = 0): boolean {
-  return soreness >= MIN_RECOVERY_SORENESS;
+export function isRecoveryAdvised(soreness = 0, energyState?: EnergyState): boolean {
+  return energyState === 'recover' || soreness >= MIN_RECOVERY_SORENESS;
 }
 
 /** Suggests strength for the longest rested groups, or short whole-body mobility to recover. */

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatClock } from '@/rules/format';
 import type { WorkoutSession } from '@/rules/training/workoutSession';
+import { useHeartRateMonitor } from '@/screens/Wearables/HeartRate/useHeartRateMonitor';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
@@ -19,6 +20,8 @@ export function ActiveWorkoutBar() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { data: session } = useFindActiveSessionQuery();
+  // The tabs stay mounted under every screen, so the sensor records wherever the member is.
+  useHeartRateMonitor(Boolean(session));
   if (!session) {
     return null;
   }

@@ -5,12 +5,16 @@ import type { WorkoutProps } from './workoutProps';
 
 export function WorkoutStats({ workout, context }: WorkoutProps) {
   const { duration, volume, setCount } = describeTotals(workout, context);
+  const { averageBpm, maxBpm } = workout.heartRate ?? {};
+  const isFromWatch = workout.source === 'watch';
   return (
     <StatRow
       stats={[
         { label: 'Time', value: duration },
         ...(volume ? [{ label: 'Lifted', value: volume }] : []),
-        { label: 'Sets', value: String(setCount) },
+        ...(isFromWatch ? [] : [{ label: 'Sets', value: String(setCount) }]),
+        ...(averageBpm ? [{ label: 'Avg bpm', value: String(averageBpm) }] : []),
+        ...(isFromWatch && maxBpm ? [{ label: 'Highest bpm', value: String(maxBpm) }] : []),
       ]}
     />
   );

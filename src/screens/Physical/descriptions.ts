@@ -99,10 +99,11 @@ export function describeTotals(
   };
 }
 
-/** Formats `51 min · 5,840 kg`, or `20 min · 12 sets` without weights. */
+/** Formats `51 min · 5,840 kg`, `20 min · 12 sets` without weights, or `34 min · Watch`. */
 export function describeWorkout(workout: Workout, context: TrainingContext): string {
   const { duration, volume, setCount } = describeTotals(workout, context);
-  return `${duration} · ${volume ?? formatCount(setCount, 'set')}`;
+  const detail = workout.source === 'watch' ? 'Watch' : (volume ?? formatCount(setCount, 'set'));
+  return `${duration} · ${detail}`;
 }
 
 export function describeSetProgress({ sets }: Workout): string {

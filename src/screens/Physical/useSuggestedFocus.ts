@@ -9,6 +9,7 @@ import {
   type RestedMuscle,
 } from '@/rules/training/restedMuscles';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
+import { useRecoveryDays } from '@/screens/Wearables/Energy/useRecoveryDays';
 import type { LocalDate } from '@/store/api/generated';
 import { useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';
@@ -28,9 +29,12 @@ function describeRest({ group, lastTrainedDate }: RestedMuscle, today: LocalDate
 export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } | undefined {
   const localDate = useAppSelector(selectLocalDate);
   const { exercises } = useTrainingContext();
-  const { data: workouts, isLoading } = useListRecentWorkoutsQuery();
+  const { data: workouts, isLoading: isHistoryLoading } = useListRecentWorkoutsQuery();
   const { currentData: checkIn } = useFindCheckInQuery({ kind: 'daily', localDate });
-  const isRecoveryDay = isRecoveryAdvised(checkIn?.soreness);
+  const recovery = useRecoveryDays();
+  const energyState = recovery.today?.energy?.state;
+  const isRecoveryDay = isRecoveryAdvised(checkIn?.soreness, energyState);
+  const isLoading = isHistoryLoading || recovery.query.isLoading;
 
   return useMemo(() => {
     if (isLoading) {
@@ -39,7 +43,8 @@ export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } | u
     const ranking = rankRestedMuscles(workouts ?? [], exercises);
     const focus = suggestFocus(ranking, isRecoveryDay);
     if (isRecoveryDay) {
-      return { focus, reason: 'You’re sore today, so mobility comes first.' };
+      const cause = energyState === 'recover' ? 'Your energy is low' : 'You’re sore';
+      return { focus, reason: `${cause} today, so mobility comes first.` };
     }
     const longestRested = workouts?.length ? ranking[0] : undefined;
     return {
@@ -48,5 +53,5 @@ export function useSuggestedFocus(): { focus: WorkoutFocus; reason: string } | u
         ? describeRest(longestRested, localDate)
         : 'Choose what to train, or start with this.',
     };
-  }, [isLoading, workouts, exercises, isRecoveryDay, localDate]);
+  }, [isLoading, workouts, exercises, isRecoveryDay, energyState, localDate]);
 }

@@ -1,16 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
+import { ENERGY_ACCENTS } from '@/screens/Wearables/Energy/energyAccents';
+import { useRecoveryDays } from '@/screens/Wearables/Energy/useRecoveryDays';
+import { useSourceStatus } from '@/screens/Wearables/Energy/useSourceStatus';
+import type { ColorName } from '@/theme/colors';
+
+interface CardContent {
+  title: string;
+  color: ColorName;
+  caption: string;
+  route: 'Energy' | 'Integrations';
+}
 
 export function EnergyCard() {
+  const navigation = useNavigation();
+  const { query, days = [], today } = useRecoveryDays();
+  const { isConnected, failedLink } = useSourceStatus();
+
+  function describeCard(): CardContent {
+    if (today?.energy) {
+      const { state } = today.energy;
+      const caption = describeReadings(today);
+      return {
+        title: ENERGY_LABELS[state],
+        color: ENERGY_ACCENTS[state],
+        caption,
+        route: 'Energy',
+      };
+    }
+    if (failedLink) {
+      const caption = `${failedLink.name} stopped syncing`;
+      return { title: 'Reconnect', color: 'danger', caption, route: 'Integrations' };
+    }
+    if (isConnected && days.length > 0) {
+      const caption = 'They arrive after you wake';
+      return { title: 'No readings yet', color: 'foreground', caption, route: 'Energy' };
+    }
+    const caption = 'Sleep and HRV guide you';
+    return { title: 'Connect a wearable', color: 'brand', caption, route: 'Integrations' };
+  }
+  const { title, color, caption, route } = describeCard();
+
   return (
-    <Card style={styles.card}>
+    <Card onPress={() => navigation.navigate(route)} style={styles.card}>
       <Text variant="overline">Today’s energy</Text>
-      <Text variant="row" color="brand">
-        Connect a wearable
-      </Text>
-      <Text variant="caption">Sleep and HRV guide you</Text>
+      {query.isLoading ? (
+        <SkeletonBlock height={44} />
+      ) : (
+        <>
+          <Text variant={today?.energy ? 'cardTitle' : 'row'} color={color}>
+            {title}
+          </Text>
+          <Text variant="caption">{caption}</Text>
+        </>
+      )}
+      {today?.energy && failedLink && (
+        <Text variant="captionStrong" color="danger">
+          Reconnect
+        </Text>
+      )}
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { SpiritTask } from '@/screens/Spirit/SpiritTask';
 import type { PillarDay } from '@/store/api/generated';
 import { selectCatalog, selectTimeOfDay } from '@/store/member/selectors';
 import { requestSync } from '@/store/sync/synchronize';
+import { syncWearables } from '@/store/wearables/watchWearables';
 import { CARD_RADIUS } from '@/theme/metrics';
 
 import { AlignmentCard } from './AlignmentCard';
@@ -32,7 +33,10 @@ export function TodayScreen() {
   const { today, days, isLoading } = useCurrentWeek();
 
   return (
-    <Screen header={<TabHeader />} onRefresh={() => dispatch(requestSync())}>
+    <Screen
+      header={<TabHeader />}
+      onRefresh={() => Promise.all([dispatch(requestSync()), dispatch(syncWearables())])}
+    >
       <Entrance style={styles.greeting}>
         <ScreenTitle overline={formatDate(today.localDate, 'long')} title={`Good ${timeOfDay}`} />
         <Text variant="quote">{getDailyItem(quotes, today.localDate)?.text}</Text>

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { requestSync } from '@/store/sync/synchronize';
 import { startBenchWorkout } from '@/store/training/testing/benchWorkout';
+import { liveBpmChanged } from '@/store/wearables/heartRateSlice';
 
 import { ActiveWorkoutScreen } from './ActiveWorkoutScreen';
 import { useSetFields } from './useSetFields';
@@ -67,6 +68,13 @@ describe('with 60 kg typed', () => {
     ({ syncWorkout } = await renderWorkout());
     await fillField('Set 1 weight', '60');
     useSetFields.mockClear();
+  });
+
+  test('a heart-rate reading renders the ring and no set row', () => {
+    act(() => void dispatch(liveBpmChanged(138)));
+
+    expect(screen.getByLabelText('Heart rate 138, zone 3')).toBeOnTheScreen();
+    expect(listRenderedOrders()).toEqual([]);
   });
 
   test('a tick shows before it is stored', async () => {

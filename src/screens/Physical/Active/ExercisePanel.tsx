@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +13,7 @@ import { TOUCH_TARGET } from '@/theme/metrics';
 
 import type { ExerciseProps } from '../workoutProps';
 import { ExerciseMenu } from './ExerciseMenu';
+import { HeartRateHeader } from './HeartRateHeader';
 import { SetTable } from './SetTable';
 
 /** The current exercise: its name, hint, note and sets. */
@@ -32,28 +33,28 @@ export function ExercisePanel(props: ExerciseProps) {
 
   return (
     <>
-      <Column>
-        <Text variant="overline">
-          Exercise {mainIds.indexOf(exerciseId) + 1} of {mainIds.length}
-          {exercise.isUnilateral && ' · each side'}
-        </Text>
-        <Row gap={4}>
-          <Touchable
-            aria-label={`How to do ${exercise.name}`}
-            onPress={() => navigation.navigate('Exercise', { exerciseId })}
-            style={styles.title}
-          >
-            <Text variant="screenTitle" role="heading" style={styles.name}>
-              {exercise.name}
-            </Text>
-            <Icon name="information-circle-outline" size={20} color="foregroundSubtle" />
-          </Touchable>
+      <HeartRateHeader>
+        <Row gap={4} style={styles.overlineRow}>
+          <Text variant="overline" style={styles.overline}>
+            Exercise {mainIds.indexOf(exerciseId) + 1} of {mainIds.length}
+            {exercise.isUnilateral && ' · each side'}
+          </Text>
           <ExerciseMenu {...props} />
         </Row>
+        <Touchable
+          aria-label={`How to do ${exercise.name}`}
+          onPress={() => navigation.navigate('Exercise', { exerciseId })}
+          style={styles.title}
+        >
+          <Text variant="screenTitle" role="heading" style={styles.name}>
+            {exercise.name}
+          </Text>
+          <Icon name="information-circle-outline" size={20} color="foregroundSubtle" />
+        </Touchable>
         <Text variant="captionStrong" color="accent">
           {performancesById ? (hint?.text ?? exercise.cues[0]) : ' '}
         </Text>
-      </Column>
+      </HeartRateHeader>
       {note ? <Notice icon="create-outline" color="achievement" message={note} /> : null}
       <SetTable {...props} lastSets={lastSets} />
     </>
@@ -61,6 +62,9 @@ export function ExercisePanel(props: ExerciseProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
+  // The menu's touch target is taller than the overline beside it.
+  overlineRow: { marginVertical: -10, zIndex: 1 },
+  overline: { flex: 1, paddingVertical: 10 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
   name: { flexShrink: 1 },
 });

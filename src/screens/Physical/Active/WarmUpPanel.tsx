@@ -14,6 +14,7 @@ import { editSession } from '@/store/training/writeSession';
 import { describeSet } from '../descriptions';
 import { StepList } from '../StepList';
 import type { ExerciseProps } from '../workoutProps';
+import { HeartRateHeader } from './HeartRateHeader';
 import { SetControls } from './SetControls';
 
 /** Every drill of the warm-up, with the cues of the current one. */
@@ -26,11 +27,13 @@ export function WarmUpPanel({ workout, context, entry }: ExerciseProps) {
 
   return (
     <>
-      <ScreenTitle
-        overline={formatCount(warmUp.length, 'drill')}
-        title="Warm-up"
-        action={<Button variant="text" isCompact label="Skip warm-up" onPress={skipWarmUp} />}
-      />
+      <HeartRateHeader>
+        <ScreenTitle
+          overline={formatCount(warmUp.length, 'drill')}
+          title="Warm-up"
+          action={<Button variant="text" isCompact label="Skip warm-up" onPress={skipWarmUp} />}
+        />
+      </HeartRateHeader>
       <RowGroup>
         {warmUp.map((set) => {
           const exercise = context.getExercise(set.exerciseId);

@@ -13,6 +13,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate, formatTime } from '@/rules/format';
 import { derivePrescriptions } from '@/rules/training/routines';
+import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
 import { useFindWorkoutQuery } from '@/store/training/queries';
 import { deleteWorkout } from '@/store/training/workouts';
 
@@ -22,6 +23,7 @@ import { useTrainingContext } from '../useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
 import { WorkoutStats } from '../WorkoutStats';
 import { LoggedSets } from './LoggedSets';
+import { WatchNote } from './WatchNote';
 
 export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutDetail'>) {
   const { workoutId } = route.params;
@@ -85,11 +87,17 @@ export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutD
         <WorkoutStats workout={workout} context={context} />
       )}
       <LoggedSets workout={workout} context={context} isCorrecting={isCorrecting} />
+      <ZoneTimesCard heartRate={workout.heartRate} />
       <WorkedMusclesCard workout={workout} context={context} />
+      <WatchNote workout={workout} />
       {isConfirming && (
         <ConfirmationSheet
           title="Delete this workout?"
-          message="Its sets leave your history, records and hints. Your streak stays."
+          message={
+            workout.source === 'watch'
+              ? 'It leaves your history and won’t sync again. Your streak stays.'
+              : 'Its sets leave your history, records and hints. Your streak stays.'
+          }
           confirmLabel="Delete workout"
           onConfirm={() => runSave(deleteWorkout(workoutId), navigation.goBack)}
           onClose={() => setIsConfirming(false)}

@@ -16,9 +16,11 @@ export function WorkoutRow({ workout, context }: WorkoutProps) {
   const today = useAppSelector(selectLocalDate);
   const isThisYear = workout.localDate.startsWith(today.slice(0, 4));
   const date = formatDate(workout.localDate, isThisYear ? 'short' : 'medium');
+  const icon =
+    workout.source === 'watch' ? 'watch-outline' : MODE_ICONS[workout.modes[0] ?? 'strength'];
   return (
     <ListRow
-      leading={<IconTile icon={MODE_ICONS[workout.modes[0] ?? 'strength']} />}
+      leading={<IconTile icon={icon} />}
       title={getWorkoutTitle(workout)}
       subtitle={`${date} · ${describeWorkout(workout, context)}`}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}

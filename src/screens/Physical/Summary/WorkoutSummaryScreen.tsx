@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import { isPillarDone } from '@/rules/pillarDay';
 import { isResistanceMode } from '@/rules/training/prescription';
+import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
 import { useCountFinishedWorkoutsQuery, useFindWorkoutQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
@@ -62,6 +63,7 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
         <WorkoutStats workout={workout} context={context} />
       </Entrance>
       <NewRecords workout={workout} context={context} />
+      <ZoneTimesCard heartRate={workout.heartRate} />
       <Entrance index={3}>
         <WorkedMusclesCard workout={workout} context={context} />
       </Entrance>

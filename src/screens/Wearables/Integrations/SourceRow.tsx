@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { useFeatureGate } from '@/components/domain/useFeatureGate';
 import { Button } from '@/components/ui/Button';
@@ -17,8 +17,8 @@ import type { WearableLink } from '@/store/api/generated';
 import { selectNowMs } from '@/store/member/deviceSlice';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { RowAction } from './RowAction';
-import type { Request } from './useRequest';
+import { RowAction } from '../RowAction';
+import type { RequestState } from './useRequest';
 
 type Source = Omit<WearableLink, 'provider'>;
 
@@ -27,11 +27,14 @@ interface SourceRowProps {
   icon: IconName;
   /** What connecting brings. */
   benefit: string;
-  request: Request;
+  request: RequestState;
   onConnect: () => void;
   onDisconnect: () => void;
   onOpenPermissions?: () => void;
 }
+
+/** With larger text, the action goes below the title to leave that its width. */
+const MAX_INLINE_FONT_SCALE = 1.2;
 
 function describeLastSync(lastSyncAt: string | undefined, nowMs: number): string {
   if (lastSyncAt === undefined) {
@@ -52,6 +55,7 @@ export function SourceRow(props: SourceRowProps) {
   const lastSync = useAppSelector((state) =>
     describeLastSync(source.lastSyncAt, selectNowMs(state)),
   );
+  const isActionInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const [isManaging, setIsManaging] = useState(false);
   const connectSource = () => runWithFeature(onConnect);
   const closeSheetAndRun = (action: () => void) => () => {
@@ -59,10 +63,10 @@ export function SourceRow(props: SourceRowProps) {
     action();
   };
 
-  const rowProps = {
+  const { action, ...rowProps } = {
     revoked: {
       subtitle: benefit,
-      trailing: <RowAction label="Connect" isLocked={!hasFeature} />,
+      action: <RowAction label="Connect" isLocked={!hasFeature} />,
       onPress: connectSource,
     },
     connected: {
@@ -71,10 +75,10 @@ export function SourceRow(props: SourceRowProps) {
     },
     error: {
       subtitle: 'Stopped syncing',
-      trailing: <RowAction label="Reconnect" color="danger" />,
+      action: <RowAction label="Reconnect" color="danger" />,
       onPress: () => setIsManaging(true),
     },
-    pending: { subtitle: 'One moment', trailing: <ActivityIndicator color={colors.accent} /> },
+    pending: { subtitle: 'One moment', action: <ActivityIndicator color={colors.accent} /> },
   }[request.isPending ? 'pending' : status];
 
   return (
@@ -83,7 +87,9 @@ export function SourceRow(props: SourceRowProps) {
         {...rowProps}
         leading={<IconTile icon={icon} color={status === 'error' ? 'danger' : 'accent'} />}
         title={name}
+        trailing={isActionInline ? action : undefined}
       >
+        {!isActionInline && action}
         <ErrorText message={request.errorMessage} />
       </ListRow>
       {isManaging && (

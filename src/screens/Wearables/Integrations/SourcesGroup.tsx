@@ -20,7 +20,8 @@ import {
   revokeProvider,
 } from '@/store/wearables/providerLinks';
 
-import { HEALTH_STORE_NAMES } from '../healthStoreNames';
+import { useRecoveryDays } from '../Energy/useRecoveryDays';
+import { HEALTH_STORE_NAMES } from './healthStoreNames';
 import { SourceRow } from './SourceRow';
 import { useRequest } from './useRequest';
 
@@ -29,6 +30,7 @@ export function SourcesGroup() {
   const { wearables } = useServices();
   const connection = useStoredValue(HEALTH_CONNECTION_KEY);
   const links = useStoredValue(PROVIDER_LINKS_KEY);
+  const { days } = useRecoveryDays();
   const request = useRequest();
   const [access, setAccess] = useState<HealthAccess>();
   if (connection === undefined || links === undefined) {
@@ -36,6 +38,12 @@ export function SourcesGroup() {
   }
   const name = HEALTH_STORE_NAMES[wearables.healthStore];
   const openPermissions = () => wearables.openPermissionSettings();
+  const permissionsButton = (
+    <Button variant="text" label={`Open ${name}`} onPress={openPermissions} />
+  );
+  // This is also all that HealthKit reveals of a refusal.
+  const isEmpty =
+    connection?.status === 'connected' && connection.lastSyncAt !== undefined && days?.length === 0;
 
   return (
     <Column gap={12}>
@@ -57,7 +65,13 @@ export function SourcesGroup() {
         <Notice
           icon="lock-closed-outline"
           message={`Tercet isn’t allowed to read from ${name}. Allow it there, then connect again.`}
-          actions={<Button variant="text" label={`Open ${name}`} onPress={openPermissions} />}
+          actions={permissionsButton}
+        />
+      )}
+      {isEmpty && !request.isPending && (
+        <Notice
+          message={`No sleep or heart readings have arrived. Check that ${name} shares them with Tercet.`}
+          actions={permissionsButton}
         />
       )}
       {access === 'unavailable' && (

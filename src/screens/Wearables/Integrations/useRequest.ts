@@ -4,7 +4,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { describeError } from '@/store/api/problems';
 import type { AppThunk } from '@/store/store';
 
-export type Request = ReturnType<typeof useRequest>;
+export type RequestState = ReturnType<typeof useRequest>;
 
 /** Runs a thunk that needs the server or a system prompt, and keeps the reason when it fails. */
 export function useRequest() {

@@ -1,0 +1,259 @@
+import { signInSeededMember, type TestMember } from '@testing/testMember';
+
+import type { User, WearableLink } from '@/store/api/generated';
+
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+import { captureScreen } from './support/screenshots';
+import {
+  finishWorkout,
+  listServerWorkouts,
+  logSet,
+  openLatestWorkout,
+  startChestWorkout,
+} from './support/training';
+import {
+  configureFake,
+  openHeartRate,
+  pressEnergyCard,
+  writeHealthReadings,
+} from './support/wearables';
+
+async function getProviderLink(member: TestMember) {
+  return (await member.sendRequest<WearableLink[]>('GET', '/wearable-links'))[0];
+}
+
+async function connectHealthStore(phone: Phone) {
+  await pressEnergyCard(phone);
+  await phone.pressButton(/Apple Health.*Connect/);
+  await expect(phone.getByRole('button', /Apple Health Synced at/)).toBeVisible();
+  await phone.pressButton('Back');
+}
+
+async function startWorkoutWithSensor(phone: Phone) {
+  const member = await phone.launchAsNewMember({ tier: 'aligned' });
+  await openHeartRate(phone);
+  await phone.pressButton('Find a sensor');
+  await phone.pressButton(/Chest strap.*Pair/);
+  await phone.getByRole('button', 'Forget sensor').waitFor();
+  await phone.restartApp();
+  await startChestWorkout(phone);
+  await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
+  return member;
+}
+
+test('a provider leads through each energy state to Reconnect and revoke', async ({ phone }) => {
+  const member = await phone.launchAsNewMember({ tier: 'aligned' });
+  const devPath = `/dev/members/${member.user.id}`;
+  await expect(phone.getByText('Connect a wearable')).toBeVisible();
+  await pressEnergyCard(phone);
+  await phone.getByText('Adds a recovery score').waitFor();
+  await captureScreen(phone, 'wearables/integrations-empty');
+  await phone.pressButton(/Adds a recovery score/);
+  await expect(phone.getByText(/^Synced at/)).toBeVisible();
+
+  for (const [recoveryPct, label, score] of [
+    [74, 'Push', 7],
+    [50, 'Train steady', 5],
+    [20, 'Recover: mobility day', 2],
+  ] as const) {
+    await member.sendRequest('PUT', `${devPath}/recovery`, {
+      recoveryPct,
+      hrvMs: recoveryPct - 6,
+      sleepMin: 400,
+    });
+    await phone.restartApp();
+    await expect(phone.getByLabel(`Alignment ${score} of 100`)).toBeVisible();
+    await phone.getByRole('button', /^Today’s energy/).scrollIntoViewIfNeeded();
+    await expect(phone.getByText(label)).toBeVisible();
+    await captureScreen(phone, `wearables/card-${recoveryPct}`);
+  }
+  await expect(phone.getByRole('button', /^Physical, not done.*Mobility/)).toBeVisible();
+
+  await member.sendRequest('DELETE', `${devPath}/wearable-token`);
+  await phone.restartApp();
+  await phone.pressButton(/^Today’s energy.*Reconnect/);
+  await expect(phone.getByText(/^Your recovery is low, at 20%/)).toBeVisible();
+  await captureScreen(phone, 'wearables/energy-error');
+  await phone.pressButton('Reconnect');
+  await phone.pressButton(/Stopped syncing/);
+  await captureScreen(phone, 'wearables/integrations-error');
+  await phone.pressButton('Reconnect');
+
+  await phone.pressButton(/Synced at/);
+  await phone.pressButton('Disconnect');
+  await expect(phone.getByText('Adds a recovery score')).toBeVisible();
+  expect(await getProviderLink(member)).toMatchObject({ status: 'revoked' });
+  await phone.pressButton('Your readings');
+  await expect(phone.getByRole('heading', 'Recover: mobility day')).toBeVisible();
+});
+
+test('the health store gives an energy and a baseline, which show offline', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await connectHealthStore(phone);
+  await phone.setOffline(true);
+  await phone.restartApp();
+
+  await phone.pressButton(/^Today’s energy Push/);
+
+  await expect(phone.getByText(/^Your HRV is at or above your 14-day baseline/)).toBeVisible();
+  await expect(phone.getByText(/^Baseline \d+ ms$/)).toBeVisible();
+  await captureScreen(phone, 'wearables/energy-offline');
+});
+
+test('the energy screen charts each reading of a member with history', async ({ phone }) => {
+  await phone.launchAs(await signInSeededMember('aligned'));
+
+  await phone.pressButton(/^Today’s energy Push/);
+
+  for (const label of ['Recovery', 'Heart-rate variability', 'Sleep', 'Resting heart rate']) {
+    await expect(phone.getByRole('img', new RegExp(`^${label}: `))).toBeVisible();
+  }
+  await captureScreen(phone, 'wearables/energy');
+  await phone.getByText(/not medical advice/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'wearables/energy-end');
+});
+
+test('a denied health store leaves the card at "Connect a wearable"', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await configureFake(phone, 'wearables', { access: 'denied' });
+  await pressEnergyCard(phone);
+
+  await phone.pressButton(/Apple Health.*Connect/);
+
+  await expect(phone.getByRole('button', 'Open Apple Health')).toBeVisible();
+  await captureScreen(phone, 'wearables/integrations-denied');
+  await phone.pressButton('Back');
+  await expect(phone.getByText('Connect a wearable')).toBeVisible();
+});
+
+test('an empty health store points to its permissions', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await configureFake(phone, 'wearables', { hasCannedData: false });
+  await pressEnergyCard(phone);
+
+  await phone.pressButton(/Apple Health.*Connect/);
+
+  await expect(phone.getByText(/^No sleep or heart readings have arrived/)).toBeVisible();
+  await captureScreen(phone, 'wearables/integrations-no-readings');
+});
+
+test('connecting a provider offline says so', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await pressEnergyCard(phone);
+  await phone.getByText('Adds a recovery score').waitFor();
+  await phone.setOffline(true);
+
+  await phone.pressButton(/Adds a recovery score/);
+
+  await expect(phone.getByText(/^You’re offline, or Tercet/)).toBeVisible();
+  await captureScreen(phone, 'wearables/integrations-offline');
+});
+
+test('a free member upgrades and then connects', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await pressEnergyCard(phone);
+  await captureScreen(phone, 'wearables/integrations-locked');
+
+  await phone.pressButton(/Apple Health.*Connect/);
+  await phone.pressButton('Upgrade to Aligned');
+
+  await expect(phone.getByRole('button', /Apple Health Synced at/)).toBeVisible();
+  await captureScreen(phone, 'wearables/integrations');
+});
+
+test('a member stops sharing wearable data with the coach', async ({ phone }) => {
+  const member = await phone.launchAsNewMember({ tier: 'elite' });
+  await phone.pressButton('Settings');
+  await phone.pressButton(/Integrations/);
+
+  await phone.getByRole('switch', /Share with your coach/).click();
+
+  await expect
+    .poll(() => member.sendRequest<User>('GET', '/me'))
+    .toMatchObject({ isWearableDataShared: false });
+});
+
+test('a watch workout completes the pillar and appears in the history', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned', ageDays: 2 });
+  const startedAt = new Date(new Date().setUTCHours(0, 0, 0, 0));
+  const endedAt = new Date(startedAt.getTime() + 34 * 60_000);
+  const run = { id: 'run', title: 'Run', averageBpm: 148, maxBpm: 171 };
+  await configureFake(phone, 'wearables', { hasCannedData: false });
+  await writeHealthReadings(phone, {
+    workouts: [{ ...run, startedAt: startedAt.toISOString(), endedAt: endedAt.toISOString() }],
+  });
+
+  await connectHealthStore(phone);
+
+  await expect(phone.getByRole('button', /^Physical, done.*Run.*34 min · Watch/)).toBeVisible();
+  await phone.openTab('Physical');
+  await phone.getByRole('button', /^Run .* Watch/).click();
+  await expect(phone.getByLabel('Avg bpm: 148')).toBeVisible();
+  await captureScreen(phone, 'wearables/watch-workout');
+});
+
+test('a sensor is paired once Bluetooth is on, and can be forgotten', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await configureFake(phone, 'heartRateSensors', { access: 'off' });
+  await openHeartRate(phone);
+  await captureScreen(phone, 'wearables/sensor-empty');
+  await phone.pressButton('Find a sensor');
+  await expect(phone.getByText(/^Bluetooth is off/)).toBeVisible();
+  await captureScreen(phone, 'wearables/sensor-off');
+
+  await configureFake(phone, 'heartRateSensors', { access: 'granted' });
+  await phone.getByRole('heading', 'Nearby').waitFor();
+  await captureScreen(phone, 'wearables/sensor-scan');
+  await phone.pressButton(/Armband.*Pair/);
+  await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
+  await captureScreen(phone, 'wearables/sensor-paired');
+
+  await phone.pressButton('Forget sensor');
+  await expect(phone.getByText('No sensor yet')).toBeVisible();
+});
+
+test('the ring goes away when readings stop, and returns with them', async ({ phone }) => {
+  await startWorkoutWithSensor(phone);
+  await captureScreen(phone, 'wearables/workout-ring');
+
+  await configureFake(phone, 'heartRateSensors', { nearbySensors: [] });
+  await phone.getByLabel(/^Heart rate/).waitFor({ state: 'hidden' });
+
+  const nearbySensors = [{ id: 'strap', name: 'Chest strap' }];
+  await configureFake(phone, 'heartRateSensors', { nearbySensors, bpm: 175 });
+  await expect(phone.getByLabel('Heart rate 175, zone 5')).toBeVisible();
+});
+
+test('a new maximum heart rate moves the zones', async ({ phone }) => {
+  await startWorkoutWithSensor(phone);
+  await phone.pressButton(/^Heart rate 142/);
+  await phone.pressButton(/Maximum heart rate/);
+
+  await phone.fillField('Beats per minute', '170');
+  await captureScreen(phone, 'wearables/sensor-maximum');
+  await phone.pressButton('Save');
+
+  await expect(phone.getByLabel('Heart rate 142, zone 4')).toBeVisible();
+});
+
+test('heart rate from before a restart reaches the summary and the server', async ({ phone }) => {
+  const member = await startWorkoutWithSensor(phone);
+  await configureFake(phone, 'heartRateSensors', { bpm: 175 });
+  await phone.getByLabel('Heart rate 175, zone 5').waitFor();
+  await phone.fillField('Set 1 weight', '40');
+  await logSet(phone, 1);
+
+  await phone.restartApp();
+  await phone.pressButton(/^Resume workout/);
+  await finishWorkout(phone);
+
+  await expect(phone.getByText('Highest 175 bpm')).toBeVisible();
+  await captureScreen(phone, 'wearables/workout-summary');
+  await phone.pressButton('Done');
+  await openLatestWorkout(phone);
+  await expect(phone.getByRole('heading', 'Time in zones')).toBeVisible();
+  await expect
+    .poll(() => listServerWorkouts(member))
+    .toMatchObject([{ heartRate: { maxBpm: 175 } }]);
+});
