@@ -7,9 +7,11 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
 const SHORTCUTS = [
+  { label: 'Records', icon: 'trophy-outline', route: 'Records' },
+  { label: 'Photos', icon: 'images-outline', route: 'ProgressPhotos' },
+  { label: 'Body', icon: 'analytics-outline', route: 'BodyMetrics' },
   { label: 'Routines', icon: 'bookmark-outline', route: 'Routines' },
   { label: 'Exercises', icon: 'list-outline', route: 'ExerciseLibrary' },
-  { label: 'Records', icon: 'trophy-outline', route: 'Records' },
 ] as const;
 
 export function ShortcutTiles() {
