@@ -1,19 +1,27 @@
-import { parseISO } from 'date-fns';
+import { lightFormat, parse } from 'date-fns';
 
-import { toLocalDate } from '@/rules/localDate';
 import type { DatePickerProps } from '@/services/DatePicker';
 
-export function BrowserDatePicker({ value, minimumDate, maximumDate, onChange }: DatePickerProps) {
+const INPUTS = {
+  date: { label: 'Date picker', format: 'yyyy-MM-dd' },
+  time: { label: 'Time picker', format: 'HH:mm' },
+};
+
+export function BrowserDatePicker(props: DatePickerProps) {
+  const { mode = 'date', value, minimumDate, maximumDate, onChange } = props;
+  const { label, format } = INPUTS[mode];
   return (
     <input
-      type="date"
-      aria-label="Date picker"
+      type={mode}
+      aria-label={label}
       autoFocus
       required
-      defaultValue={toLocalDate(value)}
-      min={minimumDate && toLocalDate(minimumDate)}
-      max={maximumDate && toLocalDate(maximumDate)}
-      onChange={({ target }) => target.validity.valid && onChange(parseISO(target.value))}
+      defaultValue={lightFormat(value, format)}
+      min={minimumDate && lightFormat(minimumDate, format)}
+      max={maximumDate && lightFormat(maximumDate, format)}
+      onChange={({ target }) =>
+        target.validity.valid && onChange(parse(target.value, format, value))
+      }
       style={{ padding: 12, fontSize: 16 }}
     />
   );

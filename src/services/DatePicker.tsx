@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 /** The picker is open for as long as it is rendered. Its dates are in the device's zone. */
 export interface DatePickerProps {
+  mode?: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
@@ -17,7 +18,7 @@ function InlineDatePicker({ onChange, onClose, ...props }: DatePickerProps) {
   return (
     <DateTimePicker
       {...props}
-      display="inline"
+      display={props.mode === 'time' ? 'spinner' : 'inline'}
       onValueChange={(_event, date) => onChange(date)}
       onDismiss={onClose}
     />
@@ -25,9 +26,11 @@ function InlineDatePicker({ onChange, onClose, ...props }: DatePickerProps) {
 }
 
 // The library's component would reset the open dialog to `value` at each render.
-function DialogDatePicker({ value, minimumDate, maximumDate, onChange, onClose }: DatePickerProps) {
+function DialogDatePicker(props: DatePickerProps) {
+  const { mode = 'date', value, minimumDate, maximumDate, onChange, onClose } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
+      mode,
       value,
       minimumDate,
       maximumDate,
@@ -40,8 +43,8 @@ function DialogDatePicker({ value, minimumDate, maximumDate, onChange, onClose }
   );
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('date');
-  }, []);
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 
