@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Android issues a push token only to an app that has its operator's FCM configuration.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE as string | undefined,
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -84,7 +86,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
-    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#1F4D3A' }],
+    [
+      'expo-notifications',
+      { icon: resolveAsset('notification-icon.png'), color: '#1F4D3A', defaultChannel: 'updates' },
+    ],
     [
       'expo-splash-screen',
       {

@@ -1,10 +1,21 @@
 import type { LocalNotification, LocalNotifications } from '@/services/localNotifications';
 
-export class FakeLocalNotifications implements LocalNotifications {
+import { FakeNotificationTaps } from './FakeNotificationTaps';
+
+export class FakeLocalNotifications extends FakeNotificationTaps implements LocalNotifications {
   isPermissionGranted = true;
+  hasRequestedPermission = true;
   readonly scheduledById = new Map<string, LocalNotification>();
 
+  async getPermission() {
+    if (!this.hasRequestedPermission) {
+      return 'undetermined';
+    }
+    return this.isPermissionGranted ? 'granted' : 'denied';
+  }
+
   async requestPermission() {
+    this.hasRequestedPermission = true;
     return this.isPermissionGranted;
   }
 

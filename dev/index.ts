@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
 import { FakeBilling } from './FakeBilling';
+import { FakePush } from './FakePush';
 import { FakeWearables } from './FakeWearables';
 import { lazyBluetoothSensors } from './lazyBluetoothSensors';
 
@@ -18,6 +19,10 @@ const services: Services = {
   ...deviceServices,
   billing: new FakeBilling(),
   heartRateSensors: lazyBluetoothSensors,
+  push: new FakePush({
+    token: deviceServices.createUuid(),
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+  }),
   wearables: new FakeWearables(Platform.OS === 'android' ? 'healthConnect' : 'healthKit'),
   ...(Platform.OS === 'web' && createBrowserServices(deviceServices)),
 };

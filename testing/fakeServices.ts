@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
@@ -9,6 +10,7 @@ import { FakeBilling } from '../dev/FakeBilling';
 import { FakeBiometrics } from '../dev/FakeBiometrics';
 import { FakeHeartRateSensors } from '../dev/FakeHeartRateSensors';
 import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
+import { FakePush } from '../dev/FakePush';
 import { FakeSharing } from '../dev/FakeSharing';
 import { FakeWearables } from '../dev/FakeWearables';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
@@ -17,7 +19,11 @@ import { FakeNetwork } from './FakeNetwork';
 import { FakeOperatingSystem } from './FakeOperatingSystem';
 import { FakeDatePicker, FakeDocumentPicker, FakeMediaPicker } from './FakePickers';
 import { FakeSqlite } from './FakeSqlite';
+import { FakeWebSockets } from './FakeWebSockets';
 import { getApiUrl } from './testMember';
+
+// Each background task listens to the session's signal, and Node reports a leak from 11 listeners.
+setMaxListeners(40);
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -62,9 +68,11 @@ export function createFakeServices() {
     localNotifications: new FakeLocalNotifications(),
     mediaPicker: new FakeMediaPicker(),
     operatingSystem: new FakeOperatingSystem(),
+    push: new FakePush({ token: randomUUID(), platform: 'ios' }),
     screenCapture: { preventCapture: () => () => undefined },
     sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),
     wearables: new FakeWearables(),
+    webSockets: new FakeWebSockets(),
   } satisfies Services;
 }

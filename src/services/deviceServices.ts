@@ -16,10 +16,12 @@ import { deviceLocalization } from './localization';
 import { createDeviceLocalNotifications } from './localNotifications';
 import { deviceMediaPicker } from './mediaPicker';
 import { deviceOperatingSystem } from './operatingSystem';
+import { devicePush } from './push';
 import { deviceScreenCapture } from './screenCapture';
 import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSqlite } from './sqlite';
+import { deviceWebSockets } from './webSockets';
 
 /** Each entry point adds the two services whose libraries load only on a phone. */
 export type DeviceServices = Omit<Services, 'heartRateSensors' | 'wearables'>;
@@ -45,8 +47,10 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     localNotifications: createDeviceLocalNotifications(),
     mediaPicker: deviceMediaPicker,
     operatingSystem: deviceOperatingSystem,
+    push: devicePush,
     screenCapture: deviceScreenCapture,
     sharing: deviceSharing,
     sqlite: deviceSqlite,
+    webSockets: deviceWebSockets,
   };
 }

@@ -1,7 +1,20 @@
 import * as Notifications from 'expo-notifications';
 
-/** Android channels, with the names that members see in the system settings. */
-const CHANNEL_NAMES = { restTimer: 'Rest timer' };
+import {
+  subscribeToTaps,
+  type NotificationData,
+  type NotificationHandler,
+} from './notificationTaps';
+
+/** Android channels, with the names that members see in the system settings. Pushes use `updates`. */
+const CHANNEL_NAMES = {
+  restTimer: 'Rest timer',
+  reminders: 'Daily reminders',
+  updates: 'Milestones and updates',
+};
+
+/** It covers pushes too. While it is `undetermined`, the system can still show its prompt. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
   /** Scheduling an id again replaces the earlier notification. */
@@ -10,14 +23,18 @@ export interface LocalNotification {
   title: string;
   body: string;
   deliveryTimeMs: number;
+  data?: NotificationData;
 }
 
 export interface LocalNotifications {
+  getPermission(): Promise<NotificationPermission>;
   /** Asks the first time, and afterwards returns the member's answer. */
   requestPermission(): Promise<boolean>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
+  /** Reports taps, starting with one that launched the app. Returns the function that unsubscribes. */
+  onTap(handler: NotificationHandler): () => void;
 }
 
 export function createDeviceLocalNotifications(): LocalNotifications {
@@ -30,15 +47,24 @@ export function createDeviceLocalNotifications(): LocalNotifications {
     }),
   });
   return {
+    async getPermission() {
+      // Before Android 13 the permission needs no request, which would have created the channels.
+      await createChannels();
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) {
+        return 'granted';
+      }
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
     async requestPermission() {
       // Android shows its permission prompt only once a channel exists.
       await createChannels();
       return (await Notifications.requestPermissionsAsync()).granted;
     },
-    async scheduleNotification({ id, channel, title, body, deliveryTimeMs }) {
+    async scheduleNotification({ id, channel, title, body, deliveryTimeMs, data = {} }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true },
+        content: { title, body, data, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: deliveryTimeMs,
@@ -48,6 +74,7 @@ export function createDeviceLocalNotifications(): LocalNotifications {
     },
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     cancelAllNotifications: Notifications.cancelAllScheduledNotificationsAsync,
+    onTap: (handler) => subscribeToTaps('local', handler),
   };
 }
 

@@ -17,10 +17,12 @@ import type { Localization } from './localization';
 import type { LocalNotifications } from './localNotifications';
 import type { MediaPicker } from './mediaPicker';
 import type { OperatingSystem } from './operatingSystem';
+import type { Push } from './push';
 import type { ScreenCapture } from './screenCapture';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 import type { Wearables } from './wearables';
+import type { WebSockets } from './webSockets';
 
 /** Everything that the app needs from the device. An entry point hands it to `App`. */
 export interface Services {
@@ -45,8 +47,10 @@ export interface Services {
   localNotifications: LocalNotifications;
   mediaPicker: MediaPicker;
   operatingSystem: OperatingSystem;
+  push: Push;
   screenCapture: ScreenCapture;
   sharing: Sharing;
   sqlite: Sqlite;
   wearables: Wearables;
+  webSockets: WebSockets;
 }

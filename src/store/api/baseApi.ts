@@ -15,5 +15,22 @@ export const baseApi = createApi({
   baseQuery: sendRequest,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  tagTypes: [
+    'badges',
+    'blockedMembers',
+    'comments',
+    'feed',
+    'leaderboard',
+    'notifications',
+    'post',
+    'teams',
+  ],
   endpoints: () => ({}),
 });
+
+/** The `infiniteQueryOptions` of a list with a keyset cursor. Send `pageParam` as the `params`. */
+export const CURSOR_PAGING = {
+  initialPageParam: {},
+  getNextPageParam: ({ nextCursor }: { nextCursor?: string }) =>
+    nextCursor ? { cursor: nextCursor } : undefined,
+};

@@ -23,6 +23,11 @@ const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
   tooManyPixels: 'This photo is over 25 megapixels. Choose a smaller one.',
   videoTooLong: 'This video is over 60 seconds. Trim it and try again.',
   authorizationFailed: 'That connection didn’t complete. Try connecting again.',
+  guidelinesNotAccepted: 'Agree to the community guidelines first.',
+  roleRequired: 'Your account’s role doesn’t allow this.',
+  teamCodeNotFound: 'No challenge has that code. Check it with your team admin.',
+  challengeEnded: 'That challenge has ended. Ask your team admin about the next one.',
+  endBeforeStart: 'The end date can’t be before the start date.',
   rateLimited: 'That was a lot of attempts. Wait a while and try again.',
   unavailable: 'Tercet is unavailable just now. Try again in a moment.',
 };

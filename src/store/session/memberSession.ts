@@ -6,9 +6,11 @@ import type { Services } from '@/services/services';
 
 import { generatedApi } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
+import { watchLiveEvents } from '../live/liveConnection';
 import { UploadQueue } from '../media/uploadQueue';
 import { loadCachedResponses } from '../member/cache';
 import { checkDeviceTimeZone } from '../member/profile';
+import { watchPush } from '../notifications/watchPush';
 import { getDownloadsDirectory } from '../spirit/downloads';
 import { createMemberStore, type MemberStore } from '../store';
 import { publishChanges } from '../sync/publishChanges';
@@ -60,6 +62,8 @@ export async function openMemberSession(
   await store.dispatch(publishChanges(['users']));
   store.dispatch(watchDevice());
   watchWearables(store, sessionSignal);
+  watchLiveEvents(store, sessionSignal);
+  watchPush(store, sessionSignal);
   await new UploadQueue(store, sessionSignal).start();
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
@@ -82,6 +86,10 @@ export async function openMemberSession(
           refreshTokenRequest: { refreshToken },
         }),
       );
+      // Revoking the session deletes its device token, but that request fails while offline.
+      services.push
+        .unregister()
+        .catch((error: unknown) => console.error('push.unregister failed', error));
       await Promise.all([
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
