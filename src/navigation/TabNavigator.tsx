@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CommunityScreen } from '@/screens/Community/CommunityScreen';
 import { MentalScreen } from '@/screens/Mental/MentalScreen';
+import { useNotificationTaps } from '@/screens/Notifications/useOpenNotification';
+import { useReminders } from '@/screens/Notifications/useReminders';
 import { ActiveWorkoutBar } from '@/screens/Physical/ActiveWorkoutBar';
 import { PhysicalScreen } from '@/screens/Physical/PhysicalScreen';
 import { MiniPlayer } from '@/screens/Spirit/MiniPlayer';
@@ -17,6 +19,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
   useCelebration();
+  useNotificationTaps();
+  useReminders();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

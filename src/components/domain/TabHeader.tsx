@@ -9,6 +9,7 @@ import { Row } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 import { Touchable } from '../ui/Touchable';
 import { ConnectionBanner } from './ConnectionBanner';
+import { InboxButton } from './InboxButton';
 import { StreakCounters } from './StreakCounters';
 
 /** The header of every tab. */
@@ -19,6 +20,7 @@ export function TabHeader() {
     <>
       <Row gap={0} style={styles.header}>
         <StreakCounters />
+        <InboxButton />
         <Touchable
           aria-label="Settings"
           onPress={() => navigation.navigate('Settings')}

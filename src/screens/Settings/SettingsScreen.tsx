@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 
 import { version } from '../../../package.json';
+import { ActivityGroup } from './ActivityGroup';
 import { DataGroup } from './DataGroup';
 import { PreferencesGroup } from './PreferencesGroup';
 import { PrivacyGroup } from './PrivacyGroup';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
     <Screen header={<TopBar />}>
       <ScreenTitle title="Settings" />
       <ProfileCard />
+      <ActivityGroup />
       <TrainingGroup />
       <PreferencesGroup />
       <PrivacyGroup />

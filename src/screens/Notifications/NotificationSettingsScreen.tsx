@@ -1,0 +1,51 @@
+import { PermissionNotice } from '@/components/domain/PermissionNotice';
+import { useSave } from '@/components/domain/useSave';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { useAppSelector } from '@/hooks/useStore';
+import { PILLARS } from '@/rules/pillarDay';
+import { selectUser } from '@/store/member/selectors';
+import { selectNotificationPermission } from '@/store/notifications/permission';
+import { setKindEnabled } from '@/store/notifications/preferences';
+import { ThemeScope } from '@/theme/ThemeScope';
+
+import { NOTIFICATION_KINDS } from './notificationKinds';
+import { ReminderRow } from './ReminderRow';
+
+export function NotificationSettingsScreen() {
+  const { runSave } = useSave();
+  const permission = useAppSelector(selectNotificationPermission);
+  const { mutedNotificationKinds = [] } = useAppSelector(selectUser);
+  const isPermitted = permission === 'granted';
+  return (
+    <Screen header={<TopBar />}>
+      <ScreenTitle title="Notifications" />
+      {permission === 'denied' && (
+        <PermissionNotice message="Notifications are off for Tercet in your phone’s settings, so nothing is sent." />
+      )}
+      <RowGroup label="Daily reminders">
+        {PILLARS.map((pillar) => (
+          <ThemeScope key={pillar} accent={pillar}>
+            <ReminderRow pillar={pillar} isPermitted={isPermitted} />
+          </ThemeScope>
+        ))}
+      </RowGroup>
+      <Text variant="caption">A reminder stays quiet once that pillar is done for the day.</Text>
+      <RowGroup label="Updates">
+        {NOTIFICATION_KINDS.map(({ kind, ...description }) => (
+          <SwitchRow
+            key={kind}
+            {...description}
+            isOn={isPermitted && !mutedNotificationKinds.includes(kind)}
+            onChange={(isOn) => runSave(setKindEnabled(kind, isOn))}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption">Updates that you turn off still appear in your inbox.</Text>
+    </Screen>
+  );
+}

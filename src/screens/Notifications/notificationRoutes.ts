@@ -1,0 +1,29 @@
+import type { NavigationProp } from '@react-navigation/native';
+
+import type { RootRoutes } from '@/navigation/routes';
+import type { NotificationLink } from '@/rules/notifications/notificationLink';
+import type { NotificationTargetType, Pillar } from '@/store/api/generated';
+
+type Navigation = Pick<NavigationProp<RootRoutes>, 'navigate'>;
+
+/** The server's targets, and that of the local reminders. */
+type TargetType = NotificationTargetType | 'pillar';
+
+const PILLAR_TABS = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
+
+const ROUTES: Partial<Record<TargetType, (navigation: Navigation, targetId: string) => void>> = {
+  badge: (navigation, badgeType) => navigation.navigate('Badge', { badgeType }),
+  workout: (navigation, workoutId) => navigation.navigate('WorkoutDetail', { workoutId }),
+  pillar: (navigation, pillar) =>
+    navigation.navigate('Tabs', { screen: PILLAR_TABS[pillar as Pillar] }, { pop: true }),
+};
+
+/** A target that only a newer version of the app knows opens the inbox. */
+export function openTarget(navigation: Navigation, { targetType, targetId }: NotificationLink) {
+  const openRoute = ROUTES[targetType as TargetType];
+  if (openRoute) {
+    openRoute(navigation, targetId);
+  } else {
+    navigation.navigate('Inbox');
+  }
+}
