@@ -25,6 +25,8 @@ interface LineChartProps<Point extends ChartPoint> {
   trendPoints?: readonly ChartPoint[];
   formatX: (point: Point) => string;
   formatY: (value: number) => string;
+  /** Fixes the vertical scale, which otherwise fits the values. */
+  yDomain?: [min: number, max: number];
   /** Adds labelled grid lines. */
   hasAxes?: boolean;
   color?: ColorName;
@@ -50,6 +52,7 @@ export function LineChart<Point extends ChartPoint>({
   trendPoints,
   formatX,
   formatY,
+  yDomain,
   hasAxes = false,
   color = 'accent',
   height = 120,
@@ -67,7 +70,7 @@ export function LineChart<Point extends ChartPoint>({
   const yValues = [...points, ...mainPoints].map(({ y }) => y);
   const left = hasAxes ? AXIS_WIDTH : INSET;
   const xScale = scaleLinear(getDomain([firstPoint.x, lastPoint.x], 0), [left, width - INSET]);
-  const yScale = scaleLinear(getDomain(yValues, DOMAIN_MARGIN), [height, INSET]);
+  const yScale = scaleLinear(yDomain ?? getDomain(yValues, DOMAIN_MARGIN), [height, INSET]);
   const getX = (point: ChartPoint) => xScale(point.x);
   const getY = (point: ChartPoint) => yScale(point.y);
   const drawLine = line(getX, getY);

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
-import { SyncMarker } from '@/components/domain/SyncMarker';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -13,16 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useStreaks } from '@/hooks/useStreaks';
-import { formatCount, formatDate, formatTime } from '@/rules/format';
-import { TIMER_TITLE } from '@/rules/spirit/tracks';
-import type { SpiritPractice } from '@/store/api/generated';
-import { selectCatalog, selectLocalDate } from '@/store/member/selectors';
+import { formatCount } from '@/rules/format';
+import { selectLocalDate } from '@/store/member/selectors';
 import { useListPracticesQuery, useSummarizePracticesQuery } from '@/store/spirit/practices';
 import { requestSync } from '@/store/sync/synchronize';
 
 import { BrowseLibraryButton } from './BrowseLibraryButton';
-import { CoverTile } from './CoverTile';
 import { formatPlayedTime } from './labels';
+import { PracticeRow } from './PracticeRow';
 import { WeekMinutesCard } from './WeekMinutesCard';
 
 const PAGE_SIZE = 50;
@@ -80,27 +75,5 @@ function HistorySummary() {
         Sessions
       </Text>
     </>
-  );
-}
-
-function PracticeRow({ practice }: { practice: SpiritPractice }) {
-  const { id, audioSessionId, localDate, startedAt, timeZone, playedSec } = practice;
-  const session = useAppSelector(selectCatalog).audioSessions.find(
-    (candidate) => candidate.id === audioSessionId,
-  );
-  return (
-    <ListRow
-      leading={<CoverTile trackId={audioSessionId} size={44} />}
-      title={audioSessionId ? (session?.title ?? 'Guided session') : TIMER_TITLE}
-      subtitle={`${formatDate(localDate, 'medium')} · ${formatTime(startedAt, timeZone)}`}
-      trailing={
-        <Text variant="label" color="accent">
-          {formatPlayedTime(playedSec)}
-        </Text>
-      }
-    >
-      <SyncMarker collection="spiritPractices" recordId={id} />
-      <RejectionNotice collection="spiritPractices" recordId={id} />
-    </ListRow>
   );
 }

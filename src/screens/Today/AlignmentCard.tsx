@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { AlignmentRing } from '@/components/domain/AlignmentRing';
 import { WeekRings } from '@/components/domain/WeekRings';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { isPillarDone, listDonePillars, PILLARS } from '@/rules/pillarDay';
@@ -29,14 +31,21 @@ function describeProgress(day: PillarDay): { title: string; message: string } {
 }
 
 export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarDay[] }) {
+  const navigation = useNavigation();
   const { title, message } = describeProgress(today);
   return (
-    <Card style={styles.card}>
+    <Card onPress={() => navigation.navigate('Insights')} style={styles.card}>
       <Row gap={20}>
         <AlignmentRing size={108} score={today.score} donePillars={listDonePillars(today)} />
         <Column isFlexible gap={4}>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption">{message}</Text>
+          <Row gap={2}>
+            <Text variant="captionStrong" color="brand">
+              Insights
+            </Text>
+            <Icon name="chevron-forward" size={14} color="brand" />
+          </Row>
         </Column>
       </Row>
       <WeekRings days={week} today={today.localDate} />
