@@ -6,7 +6,7 @@ import { subHours } from 'date-fns';
 import type { CheckIn, CheckInInput } from '@/store/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { Phone } from './support/Phone';
+import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 import { saveBenchWorkout } from './support/training';
 
