@@ -1,6 +1,12 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars';
 import { useSave } from '@/components/domain/useSave';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { formatTime } from '@/rules/format';
@@ -9,6 +15,7 @@ import type { Pillar } from '@/store/api/generated';
 import { selectNowMs } from '@/store/member/deviceSlice';
 import { saveReminder } from '@/store/notifications/preferences';
 import { getReminderKey } from '@/store/notifications/reminders';
+import { useTheme } from '@/theme/ThemeScope';
 
 const SUBTITLES: Record<Pillar, string> = {
   physical: 'A reminder to move',
@@ -18,7 +25,10 @@ const SUBTITLES: Record<Pillar, string> = {
 
 /** A pillar's reminder switch and, while that is on, its time. */
 export function ReminderRow({ pillar, isPermitted }: { pillar: Pillar; isPermitted: boolean }) {
+  const { DatePicker } = useServices();
+  const { colors } = useTheme();
   const { runSave } = useSave();
+  const [isPicking, setIsPicking] = useState(false);
   const reminder = useStoredValue(getReminderKey(pillar)) ?? DEFAULT_REMINDERS[pillar];
   const time = getReminderTime(reminder, new Date(useAppSelector(selectNowMs)));
   const formattedTime = formatTime(time.toISOString());
@@ -27,12 +37,40 @@ export function ReminderRow({ pillar, isPermitted }: { pillar: Pillar; isPermitt
     runSave(saveReminder(pillar, { ...reminder, ...changes }));
 
   return (
-    <SwitchRow
-      icon={PILLAR_ICONS[pillar]}
-      title={PILLAR_LABELS[pillar]}
-      subtitle={isOn ? `Every day at ${formattedTime}` : SUBTITLES[pillar]}
-      isOn={isOn}
-      onChange={(isEnabled) => updateReminder({ isEnabled })}
-    />
+    <>
+      <SwitchRow
+        icon={PILLAR_ICONS[pillar]}
+        title={PILLAR_LABELS[pillar]}
+        subtitle={SUBTITLES[pillar]}
+        isOn={isOn}
+        onChange={(isEnabled) => updateReminder({ isEnabled })}
+      />
+      {isOn && (
+        <Column gap={8} style={styles.time}>
+          <Button
+            variant="outlined"
+            isCompact
+            color="accent"
+            icon="time-outline"
+            label={`Every day at ${formattedTime}`}
+            accessibilityLabel={`${PILLAR_LABELS[pillar]} reminder: every day at ${formattedTime}`}
+            onPress={() => setIsPicking(!isPicking)}
+          />
+          {isPicking && (
+            <DatePicker
+              mode="time"
+              value={time}
+              accentColor={colors.accent}
+              onChange={(date) =>
+                updateReminder({ hours: date.getHours(), minutes: date.getMinutes() })
+              }
+              onClose={() => setIsPicking(false)}
+            />
+          )}
+        </Column>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ time: { paddingBottom: 12 } });
