@@ -35,7 +35,6 @@ export const communityApi = generatedApi
   });
 
 export const {
-  useBlockMemberMutation,
   useGetPostQuery,
   useListBlockedMembersQuery,
   useListCommentPagesInfiniteQuery,

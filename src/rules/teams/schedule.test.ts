@@ -1,0 +1,13 @@
+import { describeSchedule } from './schedule';
+
+const SCHEDULE = { startDate: '2027-01-10', endDate: '2027-01-16' };
+
+test.each([
+  ['2027-01-07', 'Starts in 3 days'],
+  ['2027-01-09', 'Starts tomorrow'],
+  ['2027-01-10', '7 days left'],
+  ['2027-01-16', 'Last day'],
+  ['2027-01-17', 'Finished'],
+])('on %s it says %s', (today, expected) => {
+  expect(describeSchedule(SCHEDULE, today)).toContain(expected);
+});

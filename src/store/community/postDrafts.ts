@@ -1,0 +1,78 @@
+import { writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+import type { PickedPhoto } from '@/services/mediaPicker';
+
+import type { BadgeDefinition } from '../api/generated';
+import type { AppThunk } from '../store';
+import { invalidateStoredValue, saveStoredValue } from '../storedValues';
+
+/** What a post shares beside its text. Each subject has a draft of its own. */
+export interface PostSubject {
+  workoutId?: string;
+  badge?: BadgeDefinition;
+}
+
+/** A copy of a picked photo in the app's own files. */
+export interface DraftPhoto extends Omit<PickedPhoto, 'uri'> {
+  id: string;
+  path: string;
+}
+
+export interface PostDraft {
+  body: string;
+  photo?: DraftPhoto;
+}
+
+/** The last request that sent a draft, whose response can have been lost. */
+interface PostAttempt {
+  postId: string;
+  draft: PostDraft;
+}
+
+export const getPostDraftKey = ({ workoutId, badge }: PostSubject): StoredValueKey<PostDraft> => ({
+  scope: 'draft',
+  name: `post/${workoutId ?? badge?.type ?? 'text'}`,
+});
+
+export const getPostAttemptKey = (subject: PostSubject): StoredValueKey<PostAttempt> => ({
+  scope: 'draft',
+  name: `${getPostDraftKey(subject).name}/attempt`,
+});
+
+/** Resolves to the draft's photo once that is on disk. */
+export const addDraftPhoto =
+  (
+    subject: PostSubject,
+    body: string,
+    { uri, ...details }: PickedPhoto,
+  ): AppThunk<Promise<DraftPhoto>> =>
+  async (dispatch, _getState, { httpClient, services }) => {
+    const id = services.createUuid();
+    const photo = {
+      ...details,
+      id,
+      path: `members/${httpClient.credentials.userId}/drafts/${id}.jpg`,
+    };
+    await services.files.copyFile(uri, photo.path);
+    await dispatch(saveStoredValue(getPostDraftKey(subject), { body, photo }));
+    return photo;
+  };
+
+export const removeDraftPhoto =
+  (subject: PostSubject, body: string, photo: DraftPhoto): AppThunk =>
+  async (dispatch, _getState, { services }) => {
+    await dispatch(saveStoredValue(getPostDraftKey(subject), { body }));
+    await services.files.deleteFile(photo.path);
+  };
+
+export const deletePostDraft =
+  (subject: PostSubject, photo: DraftPhoto | undefined): AppThunk =>
+  async (dispatch, _getState, { database, services }) => {
+    await database.runTransaction(async (sql) => {
+      await writeStoredValue(sql, getPostDraftKey(subject), null);
+      await writeStoredValue(sql, getPostAttemptKey(subject), null);
+    });
+    dispatch(invalidateStoredValue(getPostDraftKey(subject)));
+    if (photo) {
+      await services.files.deleteFile(photo.path);
+    }
+  };

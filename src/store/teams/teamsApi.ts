@@ -1,0 +1,45 @@
+import type { StoredValueKey } from '@/database/storedValues';
+
+import { generatedApi, type Leaderboard, type Team } from '../api/generated';
+
+const LEADERBOARD_PAGE_SIZE = 50;
+
+export const TEAMS_KEY: StoredValueKey<Team[]> = { scope: 'cache', name: 'teams' };
+
+export const getLeaderboardKey = (teamId: string): StoredValueKey<Leaderboard> => ({
+  scope: 'cache',
+  name: `leaderboard/${teamId}`,
+});
+
+const TEAM_CHANGE = { invalidatesTags: ['teams', 'leaderboard'] } as const;
+
+export const {
+  useJoinTeamMutation,
+  useListLeaderboardPagesInfiniteQuery,
+  useListTeamsQuery,
+  usePreviewTeamMutation,
+  useRemoveTeamMemberMutation,
+  useReplaceTeamCodeMutation,
+  useSaveTeamMutation,
+} = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      listTeams: { providesTags: ['teams'] },
+      saveTeam: TEAM_CHANGE,
+      joinTeam: TEAM_CHANGE,
+      replaceTeamCode: TEAM_CHANGE,
+      removeTeamMember: TEAM_CHANGE,
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listLeaderboardPages: build.infiniteQuery<Leaderboard, string, number>({
+        infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+        query: ({ queryArg: teamId, pageParam: offset }) => ({
+          url: `/teams/${teamId}/leaderboard`,
+          params: { offset, limit: LEADERBOARD_PAGE_SIZE },
+        }),
+        providesTags: (_result, _error, teamId) => [{ type: 'leaderboard', id: teamId }],
+      }),
+    }),
+  });
