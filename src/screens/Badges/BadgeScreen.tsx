@@ -40,6 +40,13 @@ function BadgeDetail({ badge }: { badge: Badge }) {
         label="All badges"
         onPress={() => navigation.navigate('Badges', undefined, { pop: true })}
       />
+      {isEarned(badge) && (
+        <Button
+          label="Share with the community"
+          icon="share-outline"
+          onPress={() => navigation.navigate('NewPost', { badge })}
+        />
+      )}
     </>
   );
   return (

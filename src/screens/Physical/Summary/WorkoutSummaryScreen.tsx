@@ -10,6 +10,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { isPillarDone } from '@/rules/pillarDay';
 import { isResistanceMode } from '@/rules/training/prescription';
 import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
+import { WorkoutBadges } from '@/screens/Badges/WorkoutBadges';
+import { ShareWorkoutRow } from '@/screens/Community/ShareWorkoutRow';
 import { useCountFinishedWorkoutsQuery, useFindWorkoutQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
@@ -62,7 +64,9 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
       <Entrance index={1}>
         <WorkoutStats workout={workout} context={context} />
       </Entrance>
+      <WorkoutBadges workoutId={workout.id} />
       <NewRecords workout={workout} context={context} />
+      <ShareWorkoutRow workoutId={workout.id} />
       <ZoneTimesCard heartRate={workout.heartRate} />
       <Entrance index={3}>
         <WorkedMusclesCard workout={workout} context={context} />

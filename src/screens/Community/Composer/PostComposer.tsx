@@ -1,0 +1,173 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { MediaSourceSheet } from '@/components/domain/MediaSourceSheet';
+import { useSave } from '@/components/domain/useSave';
+import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useShowToast } from '@/components/ui/ToastHost';
+import { TopBar } from '@/components/ui/TopBar';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { MAX_MESSAGE_LENGTH, messageSchema } from '@/rules/community/messageSchema';
+import { DraftStatus } from '@/screens/Mental/DraftStatus';
+import { useAutosave } from '@/screens/Mental/useAutosave';
+import {
+  addDraftPhoto,
+  deletePostDraft,
+  getPostDraftKey,
+  removeDraftPhoto,
+  type PostDraft,
+  type PostSubject,
+} from '@/store/community/postDrafts';
+import { publishPost } from '@/store/community/publishing';
+import { saveStoredValue } from '@/store/storedValues';
+
+import { SharedBadgeCard } from '../SharedCards';
+import { DraftPhotoPreview } from './DraftPhotoPreview';
+import { GuidelinesSheet } from './GuidelinesSheet';
+import { usePublishing } from './usePublishing';
+import { WorkoutPreview } from './WorkoutPreview';
+
+interface PostComposerProps {
+  subject: PostSubject;
+  initialDraft: PostDraft;
+}
+
+export function PostComposer({ subject, initialDraft }: PostComposerProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { mediaPicker } = useServices();
+  const { runSave, isSaving } = useSave();
+  const [photo, setPhoto] = useState(initialDraft.photo);
+  const [sheet, setSheet] = useState<'photo' | 'guidelines' | 'discard' | null>(null);
+  const form = useForm({
+    resolver: zodResolver(messageSchema),
+    defaultValues: { body: initialDraft.body },
+  });
+  const hasStoredDraft = Boolean(useStoredValue(getPostDraftKey(subject)));
+
+  const { submitForm, isSubmitting, status } = usePublishing(form, async (body) => {
+    const outcome = await dispatch(publishPost(subject, { body, photo }));
+    if (outcome === 'published') {
+      showToast({ message: 'Posted to the community' });
+      // The member can close the screen during a slow upload.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+    return outcome;
+  });
+  const autosaveStatus = useAutosave({
+    subscribe: form.subscribe,
+    saveDraft: ({ body }) => saveStoredValue(getPostDraftKey(subject), { body, photo }),
+    isEnabled: !isSubmitting,
+  });
+  const closeSheet = () => setSheet(null);
+
+  function togglePhoto() {
+    if (photo) {
+      runSave(removeDraftPhoto(subject, form.getValues('body'), photo), () => setPhoto(undefined));
+    } else {
+      setSheet('photo');
+    }
+  }
+
+  const discardButton = hasStoredDraft && (
+    <IconButton
+      icon="trash-outline"
+      label="Discard draft"
+      isDisabled={isSubmitting}
+      onPress={() => setSheet('discard')}
+    />
+  );
+  const footer = (
+    <>
+      {status}
+      <Row gap={8} style={styles.actions}>
+        <Button
+          variant="outlined"
+          icon={photo ? 'close-circle-outline' : 'image-outline'}
+          label={photo ? 'Remove photo' : 'Add photo'}
+          isDisabled={isSubmitting}
+          onPress={togglePhoto}
+        />
+        <Button
+          label="Post"
+          isBusy={isSubmitting}
+          isDisabled={isSaving}
+          onPress={submitForm}
+          style={styles.submit}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <TopBar exit="close" actions={discardButton}>
+          <DraftStatus status={autosaveStatus} />
+        </TopBar>
+      }
+      footer={footer}
+    >
+      <ScreenTitle title="New post" />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Your post"
+        placeholder="A small win, a question or a word of support"
+        multiline
+        autoFocus={initialDraft.body === ''}
+        readOnly={isSubmitting}
+        maxCharacterCount={MAX_MESSAGE_LENGTH}
+      />
+      {subject.workoutId && <WorkoutPreview workoutId={subject.workoutId} />}
+      {subject.badge && <SharedBadgeCard badge={subject.badge} />}
+      {photo && <DraftPhotoPreview photo={photo} />}
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="people-outline" />}
+          title="Visible to all members"
+          subtitle="Read the community guidelines"
+          onPress={() => setSheet('guidelines')}
+        />
+      </RowGroup>
+      {sheet === 'guidelines' && <GuidelinesSheet onClose={closeSheet} />}
+      {sheet === 'photo' && (
+        <MediaSourceSheet
+          title="Add a photo"
+          pickMedia={(source) => mediaPicker.pickPhoto(source)}
+          onPicked={(file) =>
+            runSave(addDraftPhoto(subject, form.getValues('body'), file), setPhoto)
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'discard' && (
+        <ConfirmationSheet
+          title="Discard this draft?"
+          message="What you have written here will not be kept."
+          confirmLabel="Discard draft"
+          onConfirm={() => runSave(deletePostDraft(subject, photo), navigation.goBack)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' }, submit: { flexGrow: 1 } });

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+
+import { useRequestToast } from '@/components/domain/useRequestToast';
+import { listOptions } from '@/components/ui/Chips';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ReportReason } from '@/store/api/generated';
+import {
+  blockMember,
+  deleteContent,
+  getContentKind,
+  reportContent,
+  type Content,
+} from '@/store/community/moderation';
+import { selectUser } from '@/store/member/selectors';
+
+const REPORT_REASONS: Record<ReportReason, string> = {
+  spam: 'Spam or advertising',
+  harassment: 'Harassment or hate',
+  harmfulAdvice: 'Harmful advice',
+  inappropriate: 'Explicit or inappropriate',
+  other: 'Something else',
+};
+
+interface ContentMenuProps {
+  content: Content;
+  onClose: () => void;
+}
+
+/** Deletes the member's own post or comment, and reports or blocks another member's. */
+export function ContentMenu(props: ContentMenuProps) {
+  const isOwn = useAppSelector(selectUser).id === props.content.author.id;
+  return isOwn ? <DeletionSheet {...props} /> : <ModerationSheets {...props} />;
+}
+
+function DeletionSheet({ content, onClose }: ContentMenuProps) {
+  const dispatch = useAppDispatch();
+  const runRequest = useRequestToast();
+  const kind = getContentKind(content);
+  return (
+    <ConfirmationSheet
+      title={`Delete your ${kind}?`}
+      message="It is removed for everyone and can’t be brought back."
+      confirmLabel={`Delete ${kind}`}
+      onConfirm={() =>
+        runRequest(() => dispatch(deleteContent(content)), `Your ${kind} is deleted`)
+      }
+      onClose={onClose}
+    />
+  );
+}
+
+function ModerationSheets({ content, onClose }: ContentMenuProps) {
+  const dispatch = useAppDispatch();
+  const runRequest = useRequestToast();
+  const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
+  const { id: authorId, displayName } = content.author;
+  const kind = getContentKind(content);
+
+  function sendReport(reason: ReportReason) {
+    onClose();
+    runRequest(
+      () => dispatch(reportContent(content, reason)),
+      `Reported. You won’t see that ${kind} again.`,
+    );
+  }
+
+  if (step === 'block') {
+    return (
+      <ConfirmationSheet
+        title={`Block ${displayName}?`}
+        message="You won’t see each other’s posts or comments. They aren’t told, and you can undo it in Settings."
+        confirmLabel="Block"
+        onConfirm={() =>
+          runRequest(() => dispatch(blockMember(authorId)).unwrap(), `${displayName} is blocked`)
+        }
+        onClose={onClose}
+      />
+    );
+  }
+  return step === 'report' ? (
+    <Sheet key={step} title={`Report this ${kind}`} onClose={onClose}>
+      <Text color="foregroundMuted">Choose a reason. The author isn’t told who reported it.</Text>
+      <RowGroup>
+        {listOptions(REPORT_REASONS).map((reason) => (
+          <ListRow key={reason} title={REPORT_REASONS[reason]} onPress={() => sendReport(reason)} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  ) : (
+    <Sheet key={step} title={`${displayName}’s ${kind}`} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="flag-outline" />}
+          title={`Report ${kind}`}
+          onPress={() => setStep('report')}
+        />
+        <ListRow
+          leading={<IconTile icon="ban-outline" color="danger" />}
+          title={`Block ${displayName}`}
+          titleColor="danger"
+          onPress={() => setStep('block')}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

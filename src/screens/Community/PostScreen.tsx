@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/pagingProps';
+import { QueryStatus } from '@/components/domain/QueryStatus';
+import { RowListScreen } from '@/components/domain/RowListScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { getProblem } from '@/store/api/problems';
+import { useGetPostQuery, useListCommentPagesInfiniteQuery } from '@/store/community/communityApi';
+import type { Content } from '@/store/community/moderation';
+import { refreshPost } from '@/store/community/postCache';
+
+import { CommentBar } from './Composer/CommentBar';
+import { ContentHeader } from './ContentHeader';
+import { ContentMenu } from './ContentMenu';
+import { PostCard } from './PostCard';
+
+const AVATAR_SIZE = 32;
+
+export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
+  const postId = route.params.post.id;
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const inputRef = useRef<TextInput>(null);
+  const { data: post = route.params.post, error } = useGetPostQuery({ id: postId });
+  const query = useListCommentPagesInfiniteQuery(postId, { refetchOnMountOrArgChange: true });
+  const comments = query.data?.pages.flatMap(({ items }) => items);
+  const [menuContent, setMenuContent] = useState<Content | null>(null);
+
+  // Keeps the comment count, here and in the feed, equal to the list below it.
+  useEffect(() => void dispatch(refreshPost(postId)), [dispatch, postId, query.data]);
+
+  if (getProblem(error)?.code === 'notFound') {
+    return (
+      <Screen header={<TopBar />}>
+        <EmptyView
+          title="This post is gone"
+          message="It was deleted, or it is hidden from you."
+          action={<Button label="Back to the feed" onPress={navigation.goBack} />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <RowListScreen
+        header={<OnlineTopBar />}
+        data={comments ?? []}
+        renderRow={(comment) => (
+          <View style={styles.comment}>
+            <ContentHeader content={comment} avatarSize={AVATAR_SIZE} onOpenMenu={setMenuContent} />
+            <Text selectable style={styles.commentBody}>
+              {comment.body}
+            </Text>
+          </View>
+        )}
+        {...createPagingProps(query)}
+      >
+        <PostCard
+          post={post}
+          onOpenComments={() => inputRef.current?.focus()}
+          onOpenMenu={setMenuContent}
+        />
+        <Text variant="overline" role="heading">
+          Comments
+        </Text>
+        <QueryStatus query={query} hasContent={comments !== undefined} />
+        {comments?.length === 0 && (
+          <EmptyView title="No comments yet" message="A kind word goes a long way." />
+        )}
+      </RowListScreen>
+      <CommentBar postId={postId} inputRef={inputRef} />
+      {menuContent && <ContentMenu content={menuContent} onClose={() => setMenuContent(null)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  comment: { paddingTop: 8, paddingBottom: 12 },
+  commentBody: { marginLeft: AVATAR_SIZE + 12 },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { MemberRow } from '@/components/domain/MemberRow';
+import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/pagingProps';
+import { QueryStatus } from '@/components/domain/QueryStatus';
+import { RowListScreen } from '@/components/domain/RowListScreen';
+import { useRequestToast } from '@/components/domain/useRequestToast';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Author } from '@/store/api/generated';
+import { selectUser } from '@/store/member/selectors';
+import { useRemoveTeamMemberMutation } from '@/store/teams/teamsApi';
+
+import { formatTeamTotal } from './labels';
+import { useLeaderboard } from './useLeaderboard';
+
+export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
+  const { team } = route.params;
+  const runRequest = useRequestToast();
+  const userId = useAppSelector(selectUser).id;
+  const { query, rows } = useLeaderboard(team.id);
+  const [removeMember] = useRemoveTeamMemberMutation();
+  const [selectedMember, setSelectedMember] = useState<Author | null>(null);
+  const handleRemove = ({ id, displayName }: Author) =>
+    runRequest(
+      () => removeMember({ id: team.id, userId: id }).unwrap(),
+      `${displayName} is removed`,
+    );
+  return (
+    <>
+      <RowListScreen
+        header={<OnlineTopBar />}
+        data={rows}
+        renderRow={({ member, total }) => (
+          <MemberRow
+            member={member}
+            subtitle={formatTeamTotal(total, team.metric)}
+            action={
+              member.id === userId
+                ? undefined
+                : { label: 'Remove', onPress: () => setSelectedMember(member) }
+            }
+          />
+        )}
+        {...createPagingProps(query)}
+      >
+        <ScreenTitle overline={team.name} title="Members" />
+        <QueryStatus query={query} hasContent />
+        {rows.length === 0 && (
+          <EmptyView
+            title="Nobody has joined"
+            message="Share the invite code to bring your team in."
+          />
+        )}
+      </RowListScreen>
+      {selectedMember && (
+        <ConfirmationSheet
+          title={`Remove ${selectedMember.displayName}?`}
+          message="They leave the leaderboard. Replace the invite code too if they shouldn’t join again."
+          confirmLabel="Remove"
+          onConfirm={() => handleRemove(selectedMember)}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
+    </>
+  );
+}
