@@ -19,6 +19,7 @@ import { FakeNetwork } from './FakeNetwork';
 import { FakeOperatingSystem } from './FakeOperatingSystem';
 import { FakeDatePicker, FakeDocumentPicker, FakeMediaPicker } from './FakePickers';
 import { FakeSqlite } from './FakeSqlite';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 import { FakeWebSockets } from './FakeWebSockets';
 import { getApiUrl } from './testMember';
 
@@ -72,6 +73,7 @@ export function createFakeServices() {
     screenCapture: { preventCapture: () => () => undefined },
     sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),
+    VideoPlayer: FakeVideoPlayer,
     wearables: new FakeWearables(),
     webSockets: new FakeWebSockets(),
   } satisfies Services;

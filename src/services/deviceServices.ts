@@ -21,6 +21,7 @@ import { deviceScreenCapture } from './screenCapture';
 import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSqlite } from './sqlite';
+import { DeviceVideoPlayer } from './VideoPlayer';
 import { deviceWebSockets } from './webSockets';
 
 /** Each entry point adds the two services whose libraries load only on a phone. */
@@ -51,6 +52,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     screenCapture: deviceScreenCapture,
     sharing: deviceSharing,
     sqlite: deviceSqlite,
+    VideoPlayer: DeviceVideoPlayer,
     webSockets: deviceWebSockets,
   };
 }

@@ -21,6 +21,7 @@ import type { Push } from './push';
 import type { ScreenCapture } from './screenCapture';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { VideoPlayerProps } from './VideoPlayer';
 import type { Wearables } from './wearables';
 import type { WebSockets } from './webSockets';
 
@@ -51,6 +52,7 @@ export interface Services {
   screenCapture: ScreenCapture;
   sharing: Sharing;
   sqlite: Sqlite;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   wearables: Wearables;
   webSockets: WebSockets;
 }
