@@ -1,14 +1,7 @@
-import type { Measure } from '@/rules/body/measures';
 import type { PhotoPair } from '@/rules/body/timeline';
 import { formatCount, formatDate } from '@/rules/format';
 import { countDaysBetween } from '@/rules/localDate';
 import type { Photo, Pose } from '@/store/api/generated';
-
-export const MEASURE_LABELS: Record<Measure, string> = {
-  weightKg: 'Weight',
-  bodyFatPct: 'Body fat',
-  waistCm: 'Waist',
-};
 
 export const POSE_LABELS: Record<Pose, string> = { front: 'Front', side: 'Side', back: 'Back' };
 

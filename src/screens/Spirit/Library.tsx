@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { TIER_LABELS } from '@/components/domain/tiers';
 import { useFeatureGate } from '@/components/domain/useFeatureGate';
 import { SingleChoiceChips } from '@/components/ui/Chips';
+import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +12,6 @@ import { useAppSelector } from '@/hooks/useStore';
 import { formatMinutes } from '@/rules/format';
 import type { AudioKind, AudioSession } from '@/store/api/generated';
 import { selectCatalog } from '@/store/member/selectors';
-import { GUTTER } from '@/theme/metrics';
 
 import { CoverTile } from './CoverTile';
 import { AUDIO_KIND_LABELS } from './labels';
@@ -32,19 +31,14 @@ export function Library() {
 
   return (
     <Column gap={10}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -GUTTER }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER }}
-      >
+      <EdgeScroller>
         <SingleChoiceChips
           label="Kind"
           options={AUDIO_KIND_LABELS}
           value={kind}
           onChange={setKind}
         />
-      </ScrollView>
+      </EdgeScroller>
       <RowGroup>
         {sessions.map((session) => {
           const selectSession = () => setSelectedSession(session);

@@ -2,6 +2,7 @@ import type { Problem } from '../api/generated';
 import { getRejection } from '../api/problems';
 import { selectIsInForeground } from '../member/deviceSlice';
 import type { MemberStore } from '../store';
+import { subscribeToChanges } from '../subscribeToChanges';
 import { RetryingTask } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';
 import { ATTACH_THUNKS, type QueuedPurpose } from './definitions';
@@ -31,18 +32,12 @@ export class UploadQueue {
   /** Loads the stored uploads and follows the store until the session ends. */
   async start(): Promise<void> {
     const task = new RetryingTask(() => this.runAttempt(), this.sessionSignal);
-    let state = this.store.getState();
-    const unsubscribe = this.store.subscribe(() => {
-      const previousState = state;
-      state = this.store.getState();
+    subscribeToChanges(this.store, this.sessionSignal, TRIGGER_SELECTORS, () => {
       if (this.activeTransfer && !this.isQueued(this.activeTransfer.uploadId)) {
         this.activeTransfer.controller.abort();
       }
-      if (TRIGGER_SELECTORS.some((select) => select(state) !== select(previousState))) {
-        void task.requestRun();
-      }
+      void task.requestRun();
     });
-    this.sessionSignal.addEventListener('abort', unsubscribe);
     await this.store.dispatch(publishUploads());
   }
 

@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/components/domain/EditorScreen';
+import { MEASURE_LABELS } from '@/components/domain/measureLabels';
 import { RejectionNotice } from '@/components/domain/RejectionNotice';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -21,8 +22,6 @@ import {
 import { formatDate } from '@/rules/format';
 import { deleteBodyMetric, saveBodyMetric, useListBodyMetricsQuery } from '@/store/body/metrics';
 import { selectLocalDate, selectUser } from '@/store/member/selectors';
-
-import { MEASURE_LABELS } from '../labels';
 
 export function BodyMetricEditorScreen({ navigation, route }: ScreenProps<'BodyMetricEditor'>) {
   const { metric } = route.params;

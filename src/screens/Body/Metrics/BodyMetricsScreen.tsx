@@ -1,24 +1,18 @@
-import { useState } from 'react';
-
+import { BodyMetricsChart } from '@/components/domain/BodyMetricsChart';
 import { PendingScreen } from '@/components/domain/PendingScreen';
-import { Button } from '@/components/ui/Button';
-import { SingleChoiceChips } from '@/components/ui/Chips';
-import { EmptyView } from '@/components/ui/EmptyView';
 import { RowListScreen } from '@/components/domain/RowListScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/navigation/routes';
-import type { Measure } from '@/rules/body/measures';
 import { useListBodyMetricsQuery } from '@/store/body/metrics';
 
 import { BodyHeader } from '../BodyHeader';
-import { MEASURE_LABELS } from '../labels';
-import { MetricChartCard } from './MetricChartCard';
 import { MetricRow } from './MetricRow';
 
 export function BodyMetricsScreen({ navigation }: ScreenProps<'BodyMetrics'>) {
   const query = useListBodyMetricsQuery();
-  const [measure, setMeasure] = useState<Measure>('weightKg');
   if (!query.data) {
     return <PendingScreen query={query} />;
   }
@@ -39,13 +33,7 @@ export function BodyMetricsScreen({ navigation }: ScreenProps<'BodyMetrics'>) {
       <ScreenTitle title="Body metrics" />
       {hasMetrics ? (
         <>
-          <SingleChoiceChips
-            label="Measure"
-            options={MEASURE_LABELS}
-            value={measure}
-            onChange={setMeasure}
-          />
-          <MetricChartCard measure={measure} />
+          <BodyMetricsChart metrics={query.data} />
           <Text variant="overline" role="heading">
             History
           </Text>

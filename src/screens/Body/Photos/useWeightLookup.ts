@@ -1,13 +1,13 @@
+import { useMeasureSeries } from '@/hooks/useMeasureSeries';
 import { formatMeasure } from '@/rules/body/measures';
 import { findNearestPoint } from '@/rules/body/series';
 import { formatDate } from '@/rules/format';
 import type { Photo } from '@/store/api/generated';
-
-import { useSeries } from '../useSeries';
+import { useListBodyMetricsQuery } from '@/store/body/metrics';
 
 /** `findWeight` returns the weight for a photo. The label names a date that is not the photo's. */
 export function useWeightLookup() {
-  const { series, unit } = useSeries('weightKg');
+  const { series, unit } = useMeasureSeries(useListBodyMetricsQuery().data, 'weightKg');
 
   function findWeight({ takenOn }: Photo) {
     const point = findNearestPoint(series, takenOn);

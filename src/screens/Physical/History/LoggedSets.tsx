@@ -1,23 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { getWorkingIndex, splitWarmUp } from '@/rules/training/workoutExercises';
 import type { WorkoutSet } from '@/store/api/generated';
 import { useListWorkoutRecordsQuery } from '@/store/training/queries';
-import { TOUCH_TARGET } from '@/theme/metrics';
 
-import { describeSet } from '../descriptions';
-import { getSetName } from '../setLabels';
 import type { WorkoutProps } from '../workoutProps';
+import { SetCards } from './SetCards';
 
-/** A card per exercise with its sets. While `isCorrecting`, each set opens its correction. */
+/** The member's own sets and records. While `isCorrecting`, each set opens its correction. */
 export function LoggedSets({
   workout,
   context,
@@ -25,69 +14,16 @@ export function LoggedSets({
 }: WorkoutProps & { isCorrecting: boolean }) {
   const navigation = useNavigation();
   const { data: records = [] } = useListWorkoutRecordsQuery(workout);
-  const { warmUp, main } = splitWarmUp(workout.sets.filter(({ done }) => done));
-
-  function renderSet(set: WorkoutSet, setName: string) {
-    const values = describeSet(set, context);
-    const isRecord = records.some(({ id, isFirst }) => id === set.id && !isFirst);
-    const line = (
-      <Row
-        key={set.id}
-        accessible
-        aria-label={`${setName}: ${values}${isRecord ? ', record' : ''}`}
-        gap={8}
-        style={isCorrecting ? styles.target : styles.line}
-      >
-        <Text color="foregroundMuted" style={styles.name}>
-          {setName}
-        </Text>
-        {isRecord && <Icon name="trophy" size={16} color="achievement" />}
-        <Text variant="label" isTabular>
-          {values}
-        </Text>
-        {isCorrecting && <Icon name="create-outline" size={18} color="accent" />}
-      </Row>
-    );
-    const openCorrection = () =>
-      navigation.navigate('SetCorrection', { workoutId: workout.id, set, setName });
-    return isCorrecting ? (
-      <Touchable key={set.id} aria-label={`Correct ${setName}: ${values}`} onPress={openCorrection}>
-        {line}
-      </Touchable>
-    ) : (
-      line
-    );
-  }
+  const openCorrection = (set: WorkoutSet, setName: string) =>
+    navigation.navigate('SetCorrection', { workoutId: workout.id, set, setName });
 
   return (
-    <>
-      {main.map((entry, index) => {
-        const { exerciseId, sets } = entry;
-        return (
-          <Card key={exerciseId} style={styles.card}>
-            <ListRow
-              leading={<IconTile text={String(index + 1)} />}
-              title={context.getExercise(exerciseId).name}
-              subtitle={workout.exerciseNotes[exerciseId] || undefined}
-              onPress={() => navigation.navigate('Exercise', { exerciseId })}
-            />
-            {sets.map((set) => renderSet(set, getSetName(getWorkingIndex(entry, set))))}
-          </Card>
-        );
-      })}
-      {warmUp.length > 0 && (
-        <Card style={styles.card}>
-          <ListRow leading={<IconTile icon="sunny" color="achievement" />} title="Warm-up" />
-          {warmUp.map((set) => renderSet(set, context.getExercise(set.exerciseId).name))}
-        </Card>
-      )}
-    </>
+    <SetCards
+      workout={workout}
+      context={context}
+      recordSetIds={records.filter(({ isFirst }) => !isFirst).map(({ id }) => id)}
+      onOpenExercise={(exerciseId) => navigation.navigate('Exercise', { exerciseId })}
+      onCorrectSet={isCorrecting ? openCorrection : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: 4, paddingBottom: 12 },
-  line: { paddingVertical: 4 },
-  target: { minHeight: TOUCH_TARGET },
-  name: { flex: 1 },
-});

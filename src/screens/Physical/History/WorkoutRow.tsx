@@ -11,7 +11,8 @@ import { describeWorkout, getWorkoutTitle } from '../descriptions';
 import { MODE_ICONS } from '../modeIcons';
 import type { WorkoutProps } from '../workoutProps';
 
-export function WorkoutRow({ workout, context }: WorkoutProps) {
+/** Without `onPress`, it opens the member's own workout. */
+export function WorkoutRow({ workout, context, onPress }: WorkoutProps & { onPress?: () => void }) {
   const navigation = useNavigation();
   const today = useAppSelector(selectLocalDate);
   const isThisYear = workout.localDate.startsWith(today.slice(0, 4));
@@ -23,7 +24,7 @@ export function WorkoutRow({ workout, context }: WorkoutProps) {
       leading={<IconTile icon={icon} />}
       title={getWorkoutTitle(workout)}
       subtitle={`${date} · ${describeWorkout(workout, context)}`}
-      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+      onPress={onPress ?? (() => navigation.navigate('WorkoutDetail', { workoutId: workout.id }))}
     >
       <SyncMarker collection="workouts" recordId={workout.id} />
     </ListRow>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { MODE_LABELS, MUSCLE_GROUP_LABELS } from '@/components/domain/trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceChips } from '@/components/ui/Chips';
+import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { EmptyView } from '@/components/ui/EmptyView';
 import type { IconName } from '@/components/ui/Icon';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -15,9 +16,7 @@ import { BLANK_CUSTOM_EXERCISE } from '@/rules/training/customExercise';
 import { MUSCLE_GROUPS, targetsGroup } from '@/rules/training/muscles';
 import { searchExercises } from '@/rules/training/search';
 import type { Exercise } from '@/store/api/generated';
-import { GUTTER } from '@/theme/metrics';
 
-import { RowListScreen } from '@/components/domain/RowListScreen';
 import { ExerciseRow } from './ExerciseRow';
 
 const { cardio, mobility, flex } = MODE_LABELS;
@@ -102,26 +101,15 @@ export function ExerciseBrowser({
         returnKeyType="search"
       />
       {scope === undefined && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.filters}
-          contentContainerStyle={styles.filterContent}
-        >
+        <EdgeScroller>
           <SingleChoiceChips
             label="Filter"
             options={FILTER_LABELS}
             value={filter}
             onChange={setFilter}
           />
-        </ScrollView>
+        </EdgeScroller>
       )}
     </RowListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { marginHorizontal: -GUTTER, marginTop: -6 },
-  filterContent: { paddingHorizontal: GUTTER },
-});

@@ -1,22 +1,18 @@
 import { PendingScreen } from '@/components/domain/PendingScreen';
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Routine } from '@/store/api/generated';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
-import { RowListScreen } from '@/components/domain/RowListScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { RoutineRow } from './RoutineRow';
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
-  const { getExercise } = useTrainingContext();
   const query = useListRoutinesQuery();
   if (!query.data) {
     return <PendingScreen query={query} />;
@@ -28,27 +24,14 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
     });
 
   function renderRoutine(routine: Routine) {
-    const { id, name, muscles, modes, prescriptions } = routine;
-    const source = { title: name, muscles, modes, prescriptions };
     return (
       <Row gap={0}>
         <Column isFlexible>
-          <ListRow
-            leading={<IconTile icon="bookmark" />}
-            title={name}
-            subtitle={prescriptions
-              .map(({ exerciseId }) => getExercise(exerciseId).name)
-              .join(', ')}
-            maxLineCount={2}
-            trailing={null}
-            onPress={() => navigation.navigate('WorkoutPreview', { source })}
-          >
-            <SyncMarker collection="routines" recordId={id} />
-          </ListRow>
+          <RoutineRow routine={routine} trailing={null} />
         </Column>
         <IconButton
           icon="create-outline"
-          label={`Edit ${name}`}
+          label={`Edit ${routine.name}`}
           color="foregroundSubtle"
           onPress={() => navigation.navigate('RoutineEditor', { routine })}
           style={{ marginRight: -8 }}

@@ -1,5 +1,6 @@
 import { ConnectionBanner } from '@/components/domain/ConnectionBanner';
 import { PendingScreen } from '@/components/domain/PendingScreen';
+import { RecoveryMetricCard } from '@/components/domain/RecoveryMetricCard';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +18,6 @@ import { ThemeScope } from '@/theme/ThemeScope';
 
 import { ENERGY_ACCENTS } from './energyAccents';
 import { EnergySummaryCard } from './EnergySummaryCard';
-import { MetricCard } from './MetricCard';
 import { useRecoveryDays } from './useRecoveryDays';
 import { useSourceStatus } from './useSourceStatus';
 
@@ -64,7 +64,7 @@ export function EnergyScreen({ navigation }: ScreenProps<'Energy'>) {
         <EnergySummaryCard today={today} />
         {listMetricSeries(days, localDate).map((series, index) => (
           <Entrance key={series.metric} index={index}>
-            <MetricCard series={series} />
+            <RecoveryMetricCard series={series} />
           </Entrance>
         ))}
         <Text variant="caption">

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { SingleChoiceChips } from '@/components/ui/Chips';
-import { EmptyView } from '@/components/ui/EmptyView';
-import { Column, Row } from '@/components/ui/Layout';
-import { LineChart } from '@/components/ui/LineChart';
-import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { useMeasureSeries } from '@/hooks/useMeasureSeries';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatChange, formatMeasure, type Measure } from '@/rules/body/measures';
 import { selectChartPoints, type ChartRange } from '@/rules/body/series';
 import { formatDate } from '@/rules/format';
+import type { BodyMetric } from '@/store/api/generated';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { MEASURE_LABELS } from '../labels';
-import { useSeries } from '../useSeries';
+import { Card } from '../ui/Card';
+import { SingleChoiceChips } from '../ui/Chips';
+import { EmptyView } from '../ui/EmptyView';
+import { Column, Row } from '../ui/Layout';
+import { LineChart } from '../ui/LineChart';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { MEASURE_LABELS } from './measureLabels';
 
 const RANGE_LABELS: Record<ChartRange, string> = {
   month: '1M',
@@ -25,9 +26,9 @@ const RANGE_LABELS: Record<ChartRange, string> = {
   all: 'All',
 };
 
-export function MetricChartCard({ measure }: { measure: Measure }) {
+export function MetricChartCard({ metrics, measure }: { metrics: BodyMetric[]; measure: Measure }) {
   const today = useAppSelector(selectLocalDate);
-  const { series, unit } = useSeries(measure);
+  const { series, unit } = useMeasureSeries(metrics, measure);
   const [range, setRange] = useState<ChartRange>('quarter');
   const label = MEASURE_LABELS[measure];
   const latest = series.at(-1);

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { formatDate, formatMinutes } from '@/rules/format';
 import type { Metric, MetricSeries } from '@/rules/recovery/metricSeries';
 
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { DailyBars } from './DailyBars';
 
 const METRIC_FORMATS: Record<Metric, { label: string; formatValue: (value: number) => string }> = {
@@ -17,7 +17,7 @@ const METRIC_FORMATS: Record<Metric, { label: string; formatValue: (value: numbe
 };
 
 /** Two weeks of one metric, with the value of today or of the day under a finger. */
-export function MetricCard({ series }: { series: MetricSeries }) {
+export function RecoveryMetricCard({ series }: { series: MetricSeries }) {
   const { metric, points, baseline } = series;
   const { label, formatValue } = METRIC_FORMATS[metric];
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
