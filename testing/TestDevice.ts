@@ -12,7 +12,7 @@ export class TestDevice {
   private static readonly openDevices: TestDevice[] = [];
 
   readonly services = createFakeServices();
-  readonly sessionManager = new SessionManager(this.services);
+  sessionManager = new SessionManager(this.services);
 
   constructor() {
     TestDevice.openDevices.push(this);
@@ -53,6 +53,14 @@ export class TestDevice {
   async restartApp(): Promise<void> {
     await this.sessionManager.closeSession();
     await this.sessionManager.restoreSession();
+  }
+
+  /** Ends the process at once: no pending statement returns, and an open transaction rolls back. */
+  terminateApp(): void {
+    this.services.sqlite.abandonConnections();
+    // This stops the session's timers. It never resolves if a statement was pending.
+    void this.sessionManager.closeSession();
+    this.sessionManager = new SessionManager(this.services);
   }
 
   listRecords<Name extends CollectionName>(collection: Name): Promise<RecordOf<Name>[]> {

@@ -1,37 +1,69 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
 import getPort from 'get-port';
 
-import { startDevServer } from '../dev/devServer';
+import { buildDevServer, spawnDevServer } from '../dev/devServer';
 
-/**
- * Runs the dev server on a new database and a free port, and publishes its address as
- * `TEST_API_URL`. Resolves to the function that stops it and drops the database.
- */
-export async function startApiServer(): Promise<() => Promise<void>> {
-  const port = await getPort();
-  const adminUrl = process.env.TEST_DATABASE_URL ?? 'postgres:///postgres';
-  const databaseName = `tercet_test_${Date.now()}_${port}`;
-  const databaseUrl = new URL(adminUrl);
-  databaseUrl.pathname = databaseName;
+const ADMIN_URL = process.env.TEST_DATABASE_URL ?? 'postgres:///postgres';
 
-  const environment = {
-    DATABASE_URL: databaseUrl.href,
-    HTTP_ADDRESS: `127.0.0.1:${port}`,
-    BCRYPT_COST: '4',
-    LOG_LEVEL: 'error',
-  };
-  const server = await startDevServer(environment, 'ignore');
-  if (!server) {
-    throw new Error('the API server exited; the tests need PostgreSQL at TEST_DATABASE_URL');
+/** The dev server on a database of its own. */
+export class ApiServer {
+  private process: ChildProcess | null = null;
+
+  private constructor(
+    private readonly httpAddress: string,
+    private readonly databaseName: string,
+  ) {}
+
+  /**
+   * Starts a server and publishes its address as `TEST_API_URL`. One that will be restarted needs a
+   * `preferredPort` below the ephemeral range, where no outgoing connection can take it meanwhile.
+   */
+  static async create(preferredPort?: number): Promise<ApiServer> {
+    buildDevServer();
+    const port = await getPort({ host: '127.0.0.1', port: preferredPort });
+    const server = new ApiServer(`127.0.0.1:${port}`, `tercet_test_${Date.now()}_${port}`);
+    await server.startProcess();
+    process.env.TEST_API_URL = `http://${server.httpAddress}`;
+    return server;
   }
-  process.env.TEST_API_URL = `http://${environment.HTTP_ADDRESS}`;
 
-  const exit = once(server, 'exit');
-  return async () => {
-    server.kill();
-    await exit;
-    execFileSync('psql', ['--quiet', '--command', `DROP DATABASE ${databaseName}`, adminUrl]);
-  };
+  get databaseUrl(): string {
+    const url = new URL(ADMIN_URL);
+    url.pathname = this.databaseName;
+    return url.href;
+  }
+
+  async startProcess(): Promise<void> {
+    const environment = {
+      DATABASE_URL: this.databaseUrl,
+      HTTP_ADDRESS: this.httpAddress,
+      BCRYPT_COST: '4',
+      LOG_LEVEL: 'error',
+    };
+    this.process = await spawnDevServer(environment, 'ignore');
+    if (!this.process) {
+      throw new Error('the API server exited; the tests need PostgreSQL at TEST_DATABASE_URL');
+    }
+  }
+
+  async killProcess(): Promise<void> {
+    if (this.process?.kill('SIGKILL')) {
+      await once(this.process, 'exit');
+    }
+  }
+
+  /** Ends the process and drops the database. */
+  async close(): Promise<void> {
+    await this.killProcess();
+    const command = `DROP DATABASE ${this.databaseName} WITH (FORCE)`;
+    execFileSync('psql', ['--quiet', '--command', command, ADMIN_URL]);
+  }
+}
+
+/** Starts the server that a test run shares, and resolves to the function that closes it. */
+export async function startApiServer(): Promise<() => Promise<void>> {
+  const server = await ApiServer.create();
+  return () => server.close();
 }
