@@ -16,10 +16,15 @@ export interface Database {
 
 export async function openDatabase(sqlite: Sqlite, userId: string): Promise<Database> {
   const connection = await sqlite.openConnection(`tercet-${userId}.db`);
-  await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
-  await applyMigrations(connection, MIGRATIONS);
+  try {
+    await connection.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+    );
+    await applyMigrations(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
 
   const mutex = new Mutex();
   return {
@@ -51,7 +56,8 @@ async function runInTransaction<Result>(sql: SqlConnection, task: Task<Result>):
     await sql.execAsync('COMMIT');
     return result;
   } catch (error) {
-    await sql.execAsync('ROLLBACK');
+    // After a full disk SQLite has already rolled back, and ROLLBACK's own error would hide that.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }
