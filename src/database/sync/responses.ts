@@ -2,8 +2,9 @@ import type { SqlConnection } from '@/services/sqlite';
 import type { Problem } from '@/store/api/generated';
 
 import { getRecordKey, type CollectionName, type RecordOf } from '../records';
-import { readSyncCursor } from './changePages';
+import { raiseKnownRevision, readSyncCursor } from './changePages';
 import { deleteOperation, rebaseOperations, type Operation } from './operations';
+import { queueAllSets } from './queuedSets';
 import { applyServerChange, reconcileRecord, setRejection } from './unsyncedRecords';
 
 /** A deletion is final, so it outranks every revision. */
@@ -30,7 +31,10 @@ export async function completeOperation(
     if (record.revision > (await readSyncCursor(sql))) {
       await applyServerChange(sql, key, record, record.revision);
     }
-    await rebaseOperations(sql, key, record.revision);
+    if (key.recordId === operation.recordId) {
+      await rebaseOperations(sql, key, record.revision);
+    }
+    await raiseKnownRevision(sql, record.revision);
   }
   if (operation.method !== 'PATCH') {
     await setRejection(sql, operation, null);
@@ -46,4 +50,5 @@ export async function rejectOperation(
 ): Promise<void> {
   await deleteOperation(sql, operation.id);
   await setRejection(sql, operation, problem);
+  await queueAllSets(sql, operation);
 }

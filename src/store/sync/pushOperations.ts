@@ -8,6 +8,8 @@ import type { AppThunk } from '../store';
 import { publishChanges } from './publishChanges';
 import { selectIsOffline } from './syncSlice';
 
+const NO_CONTENT = 204;
+
 /**
  * Tries each queued operation once. One that fails holds back only the later operations of its own
  * record. Resolves to false when any has to be retried.
@@ -46,6 +48,8 @@ const pushOperation =
           url,
           body,
           headers: { 'Idempotency-Key': idempotencyKey },
+          // A captive portal's empty 200 must not count as a deletion.
+          validateStatus: ({ ok, status }) => (method === 'DELETE' ? status === NO_CONTENT : ok),
         }),
       );
       await database.runTransaction((sql) => completeOperation(sql, operation, response.body));

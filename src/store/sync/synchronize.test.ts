@@ -91,6 +91,18 @@ describe('the queue', () => {
     expect(await listServerBodies()).toEqual(['retried']);
   });
 
+  test('retries a deletion when a captive portal answers an empty 200', async () => {
+    const entry = await createSyncedEntry('first');
+    phone.services.connectivity.interceptor = async (request, forward) =>
+      request.method === 'DELETE' ? new Response() : forward();
+    await phone.store.dispatch(deleteJournalEntry(entry.id));
+    await phone.runSync();
+
+    await syncWithoutFaults();
+
+    expect(await listServerBodies()).toEqual([]);
+  });
+
   test('sends other records while one keeps failing', async () => {
     interceptRequests('failing', () => createProblemResponse(500, 'internal'));
     await createEntry(phone, 'failing');

@@ -1,10 +1,6 @@
-import { applyChangePage, readSyncCursor } from '@/database/sync/changePages';
-
-import type { ChangePage } from '../api/generated';
-import { sendRequest } from '../api/sendRequest';
 import { refreshCatalog, refreshToday } from '../member/cache';
 import type { AppThunk } from '../store';
-import { publishChanges } from './publishChanges';
+import { pullChanges } from './pullChanges';
 import { pushOperations } from './pushOperations';
 import { selectIsOffline, syncFailed, syncSucceeded } from './syncSlice';
 
@@ -29,26 +25,16 @@ export const runSyncAttempt = (): AppThunk<Promise<boolean>> => async (dispatch,
 };
 
 const exchangeChanges = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
-  const isQueueEmpty = await dispatch(pushOperations());
+  // Pushing first would raise the revision of a restored server, and so hide the restore.
   await dispatch(pullChanges());
+  let isQueueEmpty = true;
+  if (getState().sync.unsyncedRecords.length > 0) {
+    isQueueEmpty = await dispatch(pushOperations());
+    await dispatch(pullChanges());
+  }
   await dispatch(refreshToday());
   if (Date.now() - (getState().sync.lastSyncedAtMs ?? 0) > CATALOG_CHECK_IDLE_MS) {
     await dispatch(refreshCatalog());
   }
   return isQueueEmpty;
 };
-
-const pullChanges =
-  (): AppThunk =>
-  async (dispatch, _getState, { database }) => {
-    let hasMore = true;
-    while (hasMore) {
-      const cursor = await database.runQuery(readSyncCursor);
-      const { body: page } = await dispatch(
-        sendRequest<ChangePage>({ url: '/sync', params: { cursor } }),
-      );
-      const collections = await database.runTransaction((sql) => applyChangePage(sql, page));
-      await dispatch(publishChanges(collections));
-      hasMore = page.hasMore;
-    }
-  };
