@@ -1,0 +1,78 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createProblemResponse } from '../responses';
+import type { SeededRandom } from './SeededRandom';
+
+const FAULT_PCT = 15;
+
+type Fault = (forward: () => Promise<Response>, request: Request) => Promise<Response>;
+
+function failRequest(): never {
+  throw new TypeError('Network request failed');
+}
+
+/** Delivers a request whose response nobody will read. */
+const discardResponse = (forward: () => Promise<Response>) =>
+  forward()
+    .then((response) => response.arrayBuffer())
+    .catch(() => undefined);
+
+/** Injects faults between one device and the server. */
+export class FaultyNetwork {
+  isEnabled = false;
+  private readonly expiredAuthorizations = new Set<string | null>();
+  private readonly delayedRequests: (() => Promise<Response>)[] = [];
+
+  private readonly faults: Record<string, Fault> = {
+    lostRequest: async () => failRequest(),
+    lostResponse: (forward) => discardResponse(forward).then(failRequest),
+    duplicateRequest: async (forward) =>
+      (await Promise.all([discardResponse(forward), forward()]))[1],
+    lateRequest: async (forward) => {
+      this.delayedRequests.push(forward);
+      return this.random.drawBoolean(50) ? forward() : failRequest();
+    },
+    errorBeforeCommit: () => createProblemResponse(503, 'unavailable'),
+    errorAfterCommit: async (forward) => {
+      await discardResponse(forward);
+      return new Response('Bad Gateway', { status: 502 });
+    },
+    expiredToken: (forward, request) => {
+      this.expiredAuthorizations.add(request.headers.get('Authorization'));
+      this.invalidateExpiredToken(request);
+      return forward();
+    },
+    terminationInRequest: async (forward) => {
+      const delivery = discardResponse(forward);
+      await sleep(this.random.drawInteger(3));
+      this.callbacks.terminateApp();
+      return delivery.then(failRequest);
+    },
+  };
+
+  constructor(
+    private readonly random: SeededRandom,
+    private readonly callbacks: { countFault(name: string): void; terminateApp(): void },
+  ) {}
+
+  readonly intercept = (request: Request, forward: () => Promise<Response>) => {
+    this.invalidateExpiredToken(request);
+    if (!this.isEnabled || !this.random.drawBoolean(FAULT_PCT)) {
+      return forward();
+    }
+    const [name, applyFault] = this.random.drawItem(Object.entries(this.faults));
+    this.callbacks.countFault(name);
+    return applyFault(forward, request);
+  };
+
+  async deliverDelayedRequests(): Promise<void> {
+    await Promise.all(this.delayedRequests.splice(0).map(discardResponse));
+  }
+
+  /** The server answers an invalid token as it does an expired one. */
+  private invalidateExpiredToken(request: Request): void {
+    if (this.expiredAuthorizations.has(request.headers.get('Authorization'))) {
+      request.headers.set('Authorization', 'Bearer expired');
+    }
+  }
+}
