@@ -1,0 +1,31 @@
+//go:build integration
+
+package faulttest_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tercet/internal/api"
+	"tercet/internal/apitest"
+)
+
+func TestRestoredBackupServesTheSameData(t *testing.T) {
+	t.Parallel()
+	database := startCluster(t)
+	original := database.startServer("postgres")
+	seedAccounts(t, original)
+	member := original.CreateMember()
+
+	database.runTool("pg_dump", "--format=custom", "--file=tercet.dump", "postgres")
+	database.runTool("createdb", "restored")
+	database.runTool("pg_restore", "--single-transaction", "--no-owner", "--dbname=restored", "tercet.dump")
+
+	restored := database.startServer("restored")
+	tables := listTables(t, original.Database)
+	assert.Equal(t, hashTables(t, original.Database, tables), hashTables(t, restored.Database, tables))
+	response := restored.Send(http.MethodPost, "/journal", newJournalEntry(restored.Clock.Now()), apitest.WithAccessToken(member.AccessToken))
+	assert.Equal(t, member.User.Revision+1, apitest.Decode[api.JournalEntry](response).Revision)
+}
