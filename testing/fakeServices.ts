@@ -13,6 +13,7 @@ import { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
 import { FakePush } from '../dev/FakePush';
 import { FakeSharing } from '../dev/FakeSharing';
 import { FakeWearables } from '../dev/FakeWearables';
+import { FakeAppearance } from './FakeAppearance';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeFiles } from './FakeFiles';
 import { FakeNetwork } from './FakeNetwork';
@@ -41,6 +42,7 @@ export function createFakeServices() {
     apiUrl: getApiUrl(),
     fetch: network.fetch,
     createUuid: () => randomUUID(),
+    appearance: new FakeAppearance(),
     audioPlayer: new FakeAudioPlayer(),
     authorizationBrowser: new FakeAuthorizationBrowser({
       apiUrl: getApiUrl(),

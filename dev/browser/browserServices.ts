@@ -1,3 +1,4 @@
+import type { ThemePreference } from '@/services/appearance';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
@@ -12,10 +13,16 @@ import { BrowserMediaPicker } from './BrowserMediaPicker';
 import { BrowserSharing } from './BrowserSharing';
 
 const CREDENTIALS_KEY = 'credentials';
+const THEME_KEY = 'themePreference';
 
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices(deviceServices: DeviceServices): Partial<Services> {
   return {
+    appearance: {
+      loadPreference: () => (localStorage.getItem(THEME_KEY) ?? 'system') as ThemePreference,
+      savePreference: (preference) => localStorage.setItem(THEME_KEY, preference),
+      applyNativeTheme: () => undefined,
+    },
     authorizationBrowser: new FakeAuthorizationBrowser(deviceServices),
     biometrics: new FakeBiometrics(),
     credentialStore: {

@@ -1,7 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,7 +11,8 @@ import { AppRuntimeContext, useSessionManager, useSessionState } from '@/hooks/u
 import { FailureView } from '@/screens/Startup/FailureView';
 import type { Services } from '@/services/services';
 import { SessionManager } from '@/store/session/sessionManager';
-import { ThemeScope, useTheme } from '@/theme/ThemeScope';
+import { ThemePreferenceProvider } from '@/theme/ThemePreferenceProvider';
+import { useTheme } from '@/theme/ThemeScope';
 
 interface SessionProvidersProps {
   /** Called once the stored session has been read and there is something to show. */
@@ -23,7 +23,6 @@ interface SessionProvidersProps {
 /** Provides the services, the theme, the session's store and navigation to its children. */
 export function AppShell({ services, ...props }: SessionProvidersProps & { services: Services }) {
   const [runtime] = useState(() => ({ services, sessionManager: new SessionManager(services) }));
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
     void runtime.sessionManager.restoreSession();
@@ -35,9 +34,9 @@ export function AppShell({ services, ...props }: SessionProvidersProps & { servi
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ThemeScope scheme={scheme}>
+            <ThemePreferenceProvider appearance={services.appearance}>
               <SessionProviders {...props} />
-            </ThemeScope>
+            </ThemePreferenceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { deviceAppearance } from './appearance';
 import { DeviceAudioPlayer } from './audioPlayer';
 import { deviceAuthorizationBrowser } from './authorizationBrowser';
 import { serverBilling } from './billing';
@@ -32,6 +33,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch: (input, init) => fetch(input, init),
     createUuid: randomUUID,
+    appearance: deviceAppearance,
     audioPlayer: new DeviceAudioPlayer(),
     authorizationBrowser: deviceAuthorizationBrowser,
     billing: serverBilling,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from './appearance';
 import type { AudioPlayer } from './audioPlayer';
 import type { AuthorizationBrowser } from './authorizationBrowser';
 import type { Billing } from './billing';
@@ -31,6 +32,7 @@ export interface Services {
   apiUrl: string;
   fetch: typeof fetch;
   createUuid: () => string;
+  appearance: Appearance;
   audioPlayer: AudioPlayer;
   authorizationBrowser: AuthorizationBrowser;
   billing: Billing;
