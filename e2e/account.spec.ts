@@ -78,19 +78,13 @@ test.describe('on a phone in New York', () => {
     await expect(phone.getByText('A fresh day')).toBeVisible();
     await phone.pressButton('Settings');
     await expect(phone.getByText('Up to date')).toBeVisible();
-    for (const answer of [
-      'Noor',
-      'Feel calmer',
-      'Intermediate',
-      'Knee',
-      'Home',
-      'Pounds',
-      'Guide',
-    ]) {
+    await expect(phone.getByText('Noor')).toBeVisible();
+    await phone.pressButton(/^Your practice/);
+    for (const answer of ['Feel calmer', 'Intermediate', 'Knee', 'Home', 'Pounds', 'Guide']) {
       await expect(phone.getByText(answer)).toBeVisible();
     }
     await expect(phone.getByText('New York · follows your phone')).toBeVisible();
-    await captureScreen(phone, 'settings/filled');
+    await captureScreen(phone, 'settings/practice');
   });
 });
 
@@ -99,9 +93,12 @@ test('a profile edit made offline waits on the Sync screen and then syncs', asyn
   await phone.setOffline(true);
 
   await phone.pressButton('Settings');
+  await phone.pressButton(/^Your practice/);
   await phone.pressButton(/^Injuries/);
   await phone.getByRole('checkbox', 'Wrist').click();
   await phone.pressButton('Save');
+  await expect(phone.getByRole('heading', 'Your practice')).toBeVisible();
+  await phone.pressButton('Back');
   await phone.pressButton(/^Sync.*1 change waiting/);
   await expect(phone.getByText('Profile')).toBeVisible();
   await captureScreen(phone, 'settings/sync-offline');

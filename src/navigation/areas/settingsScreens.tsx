@@ -1,7 +1,12 @@
 import type { ProfileField } from '@/rules/profile';
+import { DataUseScreen } from '@/screens/Settings/About/DataUseScreen';
+import { HelpScreen } from '@/screens/Settings/About/HelpScreen';
+import { LicensesScreen } from '@/screens/Settings/About/LicensesScreen';
 import { EditProfileScreen } from '@/screens/Settings/EditProfileScreen';
+import { PracticeSettingsScreen } from '@/screens/Settings/PracticeSettingsScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SyncScreen } from '@/screens/Settings/SyncScreen';
+import { ThemeScreen } from '@/screens/Settings/ThemeScreen';
 
 import { Stack } from '../Stack';
 
@@ -9,6 +14,11 @@ export type SettingsRoutes = {
   Settings: undefined;
   EditProfile: { field: ProfileField };
   Sync: undefined;
+  PracticeSettings: undefined;
+  Theme: undefined;
+  DataUse: undefined;
+  Help: undefined;
+  Licenses: undefined;
 };
 
 export const settingsScreens = (
@@ -16,5 +26,10 @@ export const settingsScreens = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Sync" component={SyncScreen} />
+    <Stack.Screen name="PracticeSettings" component={PracticeSettingsScreen} />
+    <Stack.Screen name="Theme" component={ThemeScreen} />
+    <Stack.Screen name="DataUse" component={DataUseScreen} />
+    <Stack.Screen name="Help" component={HelpScreen} />
+    <Stack.Screen name="Licenses" component={LicensesScreen} />
   </Stack.Group>
 );

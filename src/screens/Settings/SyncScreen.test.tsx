@@ -1,18 +1,28 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderScreen } from '@testing/renderScreen';
+import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
+import { mentalScreens } from '@/navigation/areas/mentalScreens';
+import { Stack } from '@/navigation/Stack';
 import { createJournalEntry } from '@/store/journal/entries';
 
 import { SyncScreen } from './SyncScreen';
 
 beforeEach(async () => {
   const device = await TestDevice.createSignedIn(await createTestMember());
-  await device.store.dispatch(createJournalEntry({ kind: 'journal', body: '' }));
+  await device.store.dispatch(
+    createJournalEntry({ kind: 'journal', title: 'Unfinished', body: '' }),
+  );
   await device.runSync();
   device.services.connectivity.setOffline(true);
-  await renderScreen('Sync', SyncScreen, { device });
+  await renderNavigator(
+    <Stack.Navigator>
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      {mentalScreens}
+    </Stack.Navigator>,
+    device,
+  );
 });
 
 test('a rejected record is listed with the reason', async () => {
@@ -25,4 +35,10 @@ test('discarding the rejected record empties the list', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Discard change' }));
 
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+test('Edit opens the rejected entry in its editor', async () => {
+  await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  expect(await screen.findByDisplayValue('Unfinished')).toBeOnTheScreen();
 });

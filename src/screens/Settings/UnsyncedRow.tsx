@@ -1,3 +1,5 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
 import { RejectionNotice } from '@/components/domain/RejectionNotice';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -5,10 +7,14 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import type { CollectionName } from '@/database/records';
 import type { UnsyncedRecord } from '@/database/sync/unsyncedRecords';
+import { useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
-import { useGetRecordSummaryQuery } from '@/store/sync/recordSummary';
-import { CARD_PADDING } from '@/theme/metrics';
+import { selectLocalDate } from '@/store/member/selectors';
+import { useGetLocalRecordQuery } from '@/store/sync/localRecord';
 import type { ColorName } from '@/theme/colors';
+import { CARD_PADDING } from '@/theme/metrics';
+
+import { findEditorRoute } from './editorRoutes';
 
 const COLLECTIONS: Record<CollectionName, { label: string; icon: IconName; color?: ColorName }> = {
   users: { label: 'Profile', icon: 'person-outline' },
@@ -25,21 +31,29 @@ const COLLECTIONS: Record<CollectionName, { label: string; icon: IconName; color
 };
 
 export function UnsyncedRow({ rejection, ...key }: UnsyncedRecord) {
-  const { currentData: summary } = useGetRecordSummaryQuery(key);
+  const navigation = useNavigation();
+  const today = useAppSelector(selectLocalDate);
+  const { currentData: record } = useGetLocalRecordQuery(key);
+  const route = record ? findEditorRoute(key.collection, record, today) : undefined;
   const { label, icon, color } = COLLECTIONS[key.collection];
   const details = [
-    summary?.name,
-    summary?.localDate && formatDate(summary.localDate, 'short'),
+    record && 'name' in record && record.name,
+    record && 'localDate' in record && formatDate(record.localDate, 'short'),
     rejection ? 'Not accepted' : 'Waiting to sync',
   ];
   return (
     <Column style={rejection && { paddingBottom: CARD_PADDING }}>
       <ListRow
         leading={<IconTile icon={icon} color={color} />}
-        title={summary?.isDeleted ? `${label} deleted` : label}
+        title={record === null ? `${label} deleted` : label}
         subtitle={details.filter(Boolean).join(' · ')}
       />
-      <RejectionNotice {...key} />
+      <RejectionNotice
+        {...key}
+        onEdit={
+          route && (() => navigation.dispatch(CommonActions.navigate(route.name, route.params)))
+        }
+      />
     </Column>
   );
 }
