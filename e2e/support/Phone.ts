@@ -22,6 +22,8 @@ export class Phone {
 
   /** Serves the app's files from disk, so that it starts offline as an installed app does. */
   async installApp(): Promise<void> {
+    // A page that came from disk needs this permission for its WebSocket to the test server.
+    await this.page.context().grantPermissions(['local-network-access'], { origin: getApiUrl() });
     await this.page.context().route(
       ({ pathname }) => /^\/($|_expo\/|assets\/)/.test(pathname),
       (route) => {
