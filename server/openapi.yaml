@@ -768,6 +768,7 @@ paths:
     post:
       operationId: reportContent
       summary: Hides another member's post or comment from the reporter, and from everyone after 3 members' reports.
+      description: Reporting a `conciergeReply` in the member's own thread shows that reply to their coach.
       requestBody:
         required: true
         content:
@@ -987,6 +988,331 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LiveEvent' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /coaching:
+    get:
+      operationId: getCoaching
+      summary: The member's coach, or why there is none.
+      responses:
+        '200':
+          description: The state of the assignment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Coaching' }
+        default: { $ref: '#/components/responses/Problem' }
+  /form-videos:
+    get:
+      operationId: listFormVideos
+      summary: Pages the member's form videos, newest first, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of videos.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideoPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createFormVideo
+      summary: Sends an uploaded `formVideo` to the coach. Repeating an id answers the stored video.
+      description: |
+        It needs the `formVideos` feature. Without a coach, the video waits until one is assigned.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FormVideoInput' }
+      responses:
+        '200':
+          description: The stored video.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /form-videos/{id}:
+    get:
+      operationId: getFormVideo
+      summary: One of the member's videos with a fresh URL, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The video.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideo' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteFormVideo
+      summary: Deletes a video with its file and feedback, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /concierge:
+    get:
+      operationId: getConcierge
+      summary: What the chat screen shows around the messages, in every tier.
+      responses:
+        '200':
+          description: The state of the thread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Concierge' }
+        default: { $ref: '#/components/responses/Problem' }
+  /concierge/messages:
+    get:
+      operationId: listChatMessages
+      summary: Pages the thread, newest first, in every tier.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of messages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChatMessagePage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: sendChatMessage
+      summary: Stores a message together with its reply. Repeating an id answers the same pair.
+      description: |
+        It needs the `concierge` feature.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChatMessageInput' }
+      responses:
+        '200':
+          description: The message and its reply.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChatExchange' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: clearChatMessages
+      summary: Deletes the whole thread and withdraws an open escalation, in every tier.
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /concierge/escalations:
+    post:
+      operationId: askCoach
+      summary: Shares a message, a note or both with the coach. Repeating an id changes nothing.
+      description: |
+        It needs the `concierge` feature. A member has one open escalation, and a further call adds to it.
+        Without a coach, it waits until one is assigned.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EscalationInput' }
+      responses:
+        '200':
+          description: The state of the thread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Concierge' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/members:
+    get:
+      operationId: getCoachDashboard
+      summary: All of the coach's members, and the size of each queue.
+      description: |
+        Every `/coach/` operation answers `roleRequired` to anyone but a coach, and 404 for the records of a
+        member who is not assigned to the caller.
+      responses:
+        '200':
+          description: The dashboard.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CoachDashboard' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/members/{id}:
+    get:
+      operationId: getCoachedMember
+      summary: What the coach may see of one member.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CoachedMemberDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/members/{id}/workouts:
+    get:
+      operationId: listCoachedWorkouts
+      summary: Pages the member's finished workouts, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of workouts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WorkoutPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/members/{id}/workouts/{workoutId}:
+    get:
+      operationId: getCoachedWorkout
+      summary: One of the member's workouts with all of its sets.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: workoutId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The workout.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CoachedWorkout' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/members/{id}/routines:
+    post:
+      operationId: assignRoutine
+      summary: Copies one of the coach's synced routines, with its custom exercises, to the member.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoutineAssignment' }
+      responses:
+        '200':
+          description: The member's copy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Routine' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/form-videos:
+    get:
+      operationId: listPendingFormVideos
+      summary: The 100 oldest videos that await feedback, oldest first.
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideos' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/form-videos/{id}:
+    get:
+      operationId: getCoachedFormVideo
+      summary: A member's video with a fresh URL, pending or reviewed.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The video.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/form-videos/{id}/feedback:
+    put:
+      operationId: saveFormFeedback
+      summary: Reviews a video and notifies the member. Saving again edits the text without a second push.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FormFeedback' }
+      responses:
+        '200':
+          description: The reviewed video.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FormVideo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/escalations:
+    get:
+      operationId: listEscalations
+      summary: The open escalations, `safety` first and then oldest first.
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Escalations' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/escalations/{id}:
+    get:
+      operationId: getEscalation
+      summary: An open escalation. A resolved one answers 404.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The escalation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Escalation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/escalations/{id}/replies:
+    post:
+      operationId: replyToEscalation
+      summary: Adds the coach's message to the member's thread. Repeating an id changes nothing.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChatMessageInput' }
+      responses:
+        '200':
+          description: The escalation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Escalation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/escalations/{id}/resolution:
+    put:
+      operationId: resolveEscalation
+      summary: Ends the coach's access to the shared messages. Resolving again succeeds.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The escalation is resolved. }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/reports:
+    get:
+      operationId: listReportedContent
+      summary: The 100 oldest reported items that await a decision, oldest first.
+      description: |
+        Every coach but its author sees a post or comment. Only the member's coach sees a concierge reply.
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportedContents' }
+        default: { $ref: '#/components/responses/Problem' }
+  /coach/reports/decisions:
+    post:
+      operationId: moderateContent
+      summary: Restores or removes a reported item. One that has left the queue answers 404.
+      description: |
+        A restored post or comment stays hidden from those who reported it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ModerationInput' }
+      responses:
+        '204': { description: The item has left the queue. }
         default: { $ref: '#/components/responses/Problem' }
 
 components:
@@ -1770,6 +2096,11 @@ components:
       allOf:
         - $ref: '#/components/schemas/RoutineInput'
         - $ref: '#/components/schemas/VersionedRecord'
+        - type: object
+          properties:
+            coachName:
+              type: string
+              description: The coach who assigned it.
 
     ChallengeVariant:
       type: object
@@ -2290,7 +2621,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Comment' }
         nextCursor: { type: string }
-    ContentKind: { type: string, enum: [post, comment] }
+    ContentKind: { type: string, enum: [post, comment, conciergeReply] }
     ReportReason: { type: string, enum: [spam, harassment, harmfulAdvice, inappropriate, other] }
     ReportInput:
       type: object
@@ -2434,17 +2765,30 @@ components:
       type: array
       items: { $ref: '#/components/schemas/Badge' }
 
-    NotificationKind: { type: string, enum: [workoutMilestone, programWeek, personalRecord] }
+    NotificationKind:
+      type: string
+      description: Only a coach gets `escalation`.
+      enum:
+        [
+          workoutMilestone,
+          programWeek,
+          personalRecord,
+          coachFeedback,
+          coachReply,
+          routineAssigned,
+          escalation,
+        ]
     MutedNotificationKinds:
       type: array
       description: The kinds that are not pushed. They still reach the inbox.
       maxItems: 20
       uniqueItems: true
       items: { $ref: '#/components/schemas/NotificationKind' }
-    NotificationTargetType: { type: string, enum: [workout, badge] }
+    NotificationTargetType:
+      { type: string, enum: [workout, badge, formVideo, chatMessage, routine, escalation] }
     NotificationTarget:
       type: object
-      description: What a tap opens. `id` is a workout's id or a `BadgeType`.
+      description: What a tap opens. `id` is the record's id, or a `BadgeType`.
       required: [type, id]
       properties:
         type: { $ref: '#/components/schemas/NotificationTargetType' }
@@ -2499,11 +2843,347 @@ components:
       description: |
         `ready` follows authentication and any gap in delivery: refetch everything that is live.
         `notifications` covers the inbox and its count, and `badges` the badges. `team` covers the list of
-        challenges and the leaderboard of `teamId`, or without one every leaderboard.
-      enum: [ready, notifications, badges, team]
+        challenges and the leaderboard of `teamId`, or without one every leaderboard. `coaching` covers
+        `/coaching`, `/form-videos` and `/sync`, which brings an assigned routine. `concierge` covers
+        everything under `/concierge`, and `dashboard` everything under `/coach/`.
+      enum: [ready, notifications, badges, team, coaching, concierge, dashboard]
     LiveEvent:
       type: object
       required: [type]
       properties:
         type: { $ref: '#/components/schemas/LiveEventType' }
         teamId: { type: string, format: uuid }
+
+    CoachingStatus:
+      type: string
+      description: '`locked` is a tier without coaching, and `waiting` an elite member until a coach exists.'
+      enum: [locked, waiting, assigned]
+    Coaching:
+      type: object
+      required: [status]
+      properties:
+        status: { $ref: '#/components/schemas/CoachingStatus' }
+        coach: { $ref: '#/components/schemas/Author' }
+    FormVideoInput:
+      type: object
+      required: [id, exerciseId, storageKey]
+      properties:
+        id: { type: string, format: uuid }
+        exerciseId: { $ref: '#/components/schemas/ContentId' }
+        storageKey: { $ref: '#/components/schemas/StorageKey' }
+        question: { type: string, maxLength: 500 }
+    FormVideoStatus: { type: string, enum: [pending, reviewed] }
+    FormVideo:
+      type: object
+      description: '`url` works until `expiresAt`, at least 30 minutes from now.'
+      required:
+        [id, member, exerciseId, exerciseName, status, url, expiresAt, durationSec, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        member: { $ref: '#/components/schemas/Author' }
+        exerciseId: { $ref: '#/components/schemas/ContentId' }
+        exerciseName:
+          type: string
+          description: Empty for a custom exercise that has not synced yet.
+        question: { type: string }
+        status: { $ref: '#/components/schemas/FormVideoStatus' }
+        url: { $ref: '#/components/schemas/SignedUrl' }
+        expiresAt: { type: string, format: date-time }
+        durationSec: { type: integer }
+        createdAt: { type: string, format: date-time }
+        feedback: { type: string }
+        reviewedAt: { type: string, format: date-time }
+        reviewerName:
+          type: string
+          description: Absent once the reviewer's account is deleted.
+    FormVideos:
+      type: array
+      items: { $ref: '#/components/schemas/FormVideo' }
+    FormVideoPage:
+      type: object
+      required: [items]
+      properties:
+        items: { $ref: '#/components/schemas/FormVideos' }
+        nextCursor: { type: string }
+    FormFeedback:
+      type: object
+      required: [feedback]
+      properties:
+        feedback: { type: string, minLength: 1, maxLength: 2000 }
+
+    ChatRole: { type: string, enum: [user, assistant, coach] }
+    Responder:
+      type: string
+      description: What wrote an `assistant` message. `safety` is the fixed guidance for an emergency.
+      enum: [model, builtIn, safety]
+    ChatActionType:
+      type: string
+      description: |
+        `targetId` is a workout for `openWorkout`, an exercise for `openExercise`, a title for
+        `openAudioSession`, and the message to share for `askCoach`. The others have none.
+      enum:
+        [
+          openToday,
+          openPhysical,
+          openMental,
+          openSpirit,
+          openInsights,
+          openWearables,
+          openFormVideos,
+          openWorkout,
+          openExercise,
+          openAudioSession,
+          askCoach,
+        ]
+    ChatAction:
+      type: object
+      description: A button under a reply.
+      required: [type, label]
+      properties:
+        type: { $ref: '#/components/schemas/ChatActionType' }
+        label: { type: string }
+        targetId: { type: string }
+    ChatMessageInput:
+      type: object
+      required: [id, text]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string, minLength: 1, maxLength: 2000 }
+    ChatMessage:
+      type: object
+      required: [id, role, text, actions, escalated, isReported, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/ChatRole' }
+        text: { type: string }
+        responder: { $ref: '#/components/schemas/Responder' }
+        coachName:
+          type: string
+          description: The author of a `coach` message, unless that account is deleted.
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/ChatAction' }
+        escalated:
+          type: boolean
+          description: Whether the open escalation shares it with the coach.
+        isReported:
+          type: boolean
+          description: Whether the member has reported it, as a `conciergeReply`.
+        createdAt: { type: string, format: date-time }
+    ChatMessagePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ChatMessage' }
+        nextCursor: { type: string }
+    ChatExchange:
+      type: object
+      required: [message, reply]
+      properties:
+        message: { $ref: '#/components/schemas/ChatMessage' }
+        reply: { $ref: '#/components/schemas/ChatMessage' }
+    Concierge:
+      type: object
+      required: [hasModel, isEscalated, suggestedQuestions]
+      properties:
+        hasModel:
+          type: boolean
+          description: Whether the operator has configured a model. Each reply names its own `responder`.
+        isEscalated:
+          type: boolean
+          description: Whether the member has an open escalation.
+        coach: { $ref: '#/components/schemas/Author' }
+        suggestedQuestions:
+          type: array
+          items: { type: string }
+    EscalationInput:
+      type: object
+      description: One of `messageId` and `note` is required. The note joins the thread as a message with `id`.
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        messageId: { type: string, format: uuid }
+        note: { type: string, maxLength: 2000 }
+    EscalationReason:
+      type: string
+      description: The member asked, the model alerted the coach, or the safety check did.
+      enum: [memberRequest, modelAlert, safety]
+    Escalation:
+      type: object
+      required: [id, member, reason, createdAt, messages]
+      properties:
+        id: { type: string, format: uuid }
+        member: { $ref: '#/components/schemas/Author' }
+        reason: { $ref: '#/components/schemas/EscalationReason' }
+        createdAt: { type: string, format: date-time }
+        messages:
+          type: array
+          description: The shared messages and the coach's replies, oldest first.
+          items: { $ref: '#/components/schemas/ChatMessage' }
+    Escalations:
+      type: array
+      items: { $ref: '#/components/schemas/Escalation' }
+
+    MemberNeed:
+      type: string
+      description: |
+        The first that applies. `pain` is a check-in soreness of 4 or 5 today or on the 2 days before, and
+        `inactive` is 3 days or more without a pillar.
+      enum: [escalation, video, pain, inactive, none]
+    HrvReading:
+      type: object
+      required: [localDate, hrvMs]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        hrvMs: { type: number, format: double }
+        baselineHrvMs: { type: number, format: double }
+    CoachedMember:
+      type: object
+      description: While `isWearableDataShared` is false, there is no `lastHrv` and no score has a recovery bonus.
+      required:
+        [
+          id,
+          displayName,
+          need,
+          pendingVideoCount,
+          hasRecentPain,
+          inactiveDayCount,
+          isWearableDataShared,
+          today,
+          weekScore,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        need: { $ref: '#/components/schemas/MemberNeed' }
+        escalationId: { type: string, format: uuid }
+        escalationReason: { $ref: '#/components/schemas/EscalationReason' }
+        pendingVideoCount: { type: integer }
+        hasRecentPain: { type: boolean }
+        inactiveDayCount:
+          type: integer
+          description: Days since the last done pillar, or since sign-up.
+        isWearableDataShared: { type: boolean }
+        today: { $ref: '#/components/schemas/PillarDay' }
+        weekScore:
+          type: integer
+          description: The mean score of the 7 days before the member's today.
+        lastHrv: { $ref: '#/components/schemas/HrvReading' }
+    CoachDashboard:
+      type: object
+      required: [members, escalationCount, pendingVideoCount, reportCount]
+      properties:
+        members:
+          type: array
+          description: Safety escalations first, then by `need`, the longest inactive and name. Search them on the phone.
+          items: { $ref: '#/components/schemas/CoachedMember' }
+        escalationCount: { type: integer }
+        pendingVideoCount: { type: integer }
+        reportCount: { type: integer }
+    CheckInRatings:
+      type: object
+      required: [localDate, mood, energy, soreness]
+      properties:
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        mood: { $ref: '#/components/schemas/Rating' }
+        energy: { $ref: '#/components/schemas/Rating' }
+        soreness: { $ref: '#/components/schemas/Rating' }
+    CoachedMemberDetail:
+      type: object
+      description: |
+        `pillarDays`, `recoveryDays` and `checkIns` hold the stored ones of the last 28 days, and `bodyMetrics`
+        those of the last 365, all oldest first. `recoveryDays` is empty unless wearable data is shared.
+        `formVideos` holds the latest 20, newest first.
+      required:
+        [
+          member,
+          goals,
+          experience,
+          injuries,
+          equipment,
+          streaks,
+          pillarDays,
+          recoveryDays,
+          checkIns,
+          bodyMetrics,
+          personalRecords,
+          customExercises,
+          assignedRoutines,
+          formVideos,
+        ]
+      properties:
+        member: { $ref: '#/components/schemas/CoachedMember' }
+        goals: { $ref: '#/components/schemas/Goals' }
+        experience: { $ref: '#/components/schemas/Experience' }
+        injuries: { $ref: '#/components/schemas/BodyParts' }
+        equipment: { $ref: '#/components/schemas/EquipmentList' }
+        streaks:
+          type: array
+          items: { $ref: '#/components/schemas/Streak' }
+        pillarDays:
+          type: array
+          items: { $ref: '#/components/schemas/PillarDay' }
+        recoveryDays:
+          type: array
+          items: { $ref: '#/components/schemas/RecoveryDay' }
+        checkIns:
+          type: array
+          items: { $ref: '#/components/schemas/CheckInRatings' }
+        bodyMetrics:
+          type: array
+          items: { $ref: '#/components/schemas/BodyMetric' }
+        personalRecords:
+          type: array
+          items: { $ref: '#/components/schemas/PersonalRecord' }
+        customExercises:
+          type: array
+          items: { $ref: '#/components/schemas/CustomExercise' }
+        assignedRoutines:
+          type: array
+          items: { $ref: '#/components/schemas/Routine' }
+        formVideos: { $ref: '#/components/schemas/FormVideos' }
+    CoachedWorkout:
+      type: object
+      description: The workout has `heartRate` only while wearable data is shared.
+      required: [workout, customExercises]
+      properties:
+        workout: { $ref: '#/components/schemas/Workout' }
+        customExercises:
+          type: array
+          items: { $ref: '#/components/schemas/CustomExercise' }
+    RoutineAssignment:
+      type: object
+      description: "`id` becomes the id of the member's copy, and repeating it changes nothing."
+      required: [id, routineId]
+      properties:
+        id: { type: string, format: uuid }
+        routineId: { type: string, format: uuid }
+    ReportedContent:
+      type: object
+      required: [kind, contentId, member, text, reportCount, reasons, reportedAt]
+      properties:
+        kind: { $ref: '#/components/schemas/ContentKind' }
+        contentId: { type: string, format: uuid }
+        member: { $ref: '#/components/schemas/Author' }
+        text: { type: string }
+        photo: { $ref: '#/components/schemas/Image' }
+        reportCount:
+          type: integer
+          description: From 3, a post or comment is hidden from everyone.
+        reasons:
+          type: array
+          items: { $ref: '#/components/schemas/ReportReason' }
+        reportedAt: { type: string, format: date-time }
+    ReportedContents:
+      type: array
+      items: { $ref: '#/components/schemas/ReportedContent' }
+    ModerationDecision: { type: string, enum: [restore, remove] }
+    ModerationInput:
+      type: object
+      required: [kind, contentId, decision]
+      properties:
+        kind: { $ref: '#/components/schemas/ContentKind' }
+        contentId: { type: string, format: uuid }
+        decision: { $ref: '#/components/schemas/ModerationDecision' }

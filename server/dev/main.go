@@ -15,6 +15,7 @@ import (
 
 	"tercet/dev/fake"
 	"tercet/dev/seed"
+	"tercet/internal/adapter/chatmodel"
 	"tercet/internal/app"
 	"tercet/internal/audiosession"
 )
@@ -48,6 +49,10 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	chatModel, err := chatmodel.LoadFromEnvironment()
+	if err != nil {
+		return err
+	}
 	database, err := prepareDatabase(ctx, config.DatabaseURL)
 	if err != nil {
 		return err
@@ -64,6 +69,7 @@ func runServer() error {
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects, ReceiptVerifier: fake.ReceiptVerifier{},
 		WearableProviders: wearableProvider.NewAdapters(publicURL + authorizationPath),
 		PushSender:        pushSender,
+		ChatModel:         chatModel,
 	})
 	if err != nil {
 		return err

@@ -11,6 +11,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/rs/cors"
+	"golang.org/x/crypto/bcrypt"
 
 	"tercet/dev/fake"
 	"tercet/dev/seed"
@@ -18,6 +19,7 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/app"
 	"tercet/internal/auth"
+	"tercet/internal/convert"
 	"tercet/internal/record"
 )
 
@@ -93,7 +95,20 @@ func (r routes) createMember(writer http.ResponseWriter, request *http.Request) 
 		return
 	}
 	options.Profile.TimeZone = cmp.Or(options.Profile.TimeZone, new("UTC"))
-	credentials := api.Credentials{Email: uuid.NewString() + "@tercet.test", Password: rand.Text()}
+	if convert.ValueOrZero(options.Tier) == api.TierElite && options.CoachID == nil {
+		// The automatic choice would put this member on the dashboard of a parallel test's coach.
+		coach, err := seed.CreateMember(request.Context(), r.application.Store, seed.Account{
+			Credentials: generateCredentials(),
+			Access:      account.Access{Role: new(api.RoleCoach)},
+			Profile:     &api.UserPatch{DisplayName: new("Sam Carter")},
+		}, bcrypt.MinCost)
+		if err != nil {
+			http.Error(writer, err.Error(), http.StatusInternalServerError)
+			return
+		}
+		options.CoachID = &coach.ID
+	}
+	credentials := generateCredentials()
 	definition := seed.Account{Credentials: credentials, Access: options.Access, Profile: &options.Profile}
 	createdAt := r.application.Store.Now().UTC().AddDate(0, 0, -options.AgeDays)
 	backdatedStore := &record.Store{Database: r.application.Store.Database, Now: func() time.Time { return createdAt }}
@@ -107,6 +122,10 @@ func (r routes) createMember(writer http.ResponseWriter, request *http.Request) 
 		return
 	}
 	writeJSON(writer, memberResponse{AuthSession: session, Password: credentials.Password})
+}
+
+func generateCredentials() api.Credentials {
+	return api.Credentials{Email: uuid.NewString() + "@tercet.test", Password: rand.Text()}
 }
 
 // reportError answers 400 with the text of handle's error.

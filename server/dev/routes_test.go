@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tercet/internal/account"
 	"tercet/internal/api"
 	"tercet/internal/apitest"
 )
@@ -87,4 +88,15 @@ func TestWearableRoutesDriveALinkFromApprovalToError(t *testing.T) {
 
 	assert.Equal(t, api.EnergyStateRecover, owner.GetToday().RecoveryDay.Energy.State)
 	assert.Equal(t, api.WearableLinkStatusError, *link.Status)
+}
+
+func TestCreatedMemberGetsTheRequestedCoach(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	_, coach := server.CreateCoachedMember()
+	server.CreateCoach()
+
+	response := server.Send(http.MethodPost, "/dev/members", account.Access{Tier: new(api.TierElite), CoachID: &coach.User.ID})
+
+	assert.Equal(t, &coach.User.ID, apitest.Decode[memberResponse](response).User.CoachID)
 }

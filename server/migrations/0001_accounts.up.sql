@@ -20,6 +20,7 @@ CREATE TABLE users (
     is_wearable_data_shared boolean NOT NULL DEFAULT true,
     has_accepted_guidelines boolean NOT NULL DEFAULT false,
     muted_notification_kinds text[] NOT NULL DEFAULT '{}',
+    -- Set only while this member is elite and that user is a coach.
     coach_id uuid REFERENCES users ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
     -- The sync cursor. Every write increments it, which also locks this row until the commit.
@@ -27,6 +28,8 @@ CREATE TABLE users (
     CHECK ((next_time_zone IS NULL) = (next_time_zone_at IS NULL))
 );
 CREATE INDEX users_by_coach ON users (coach_id) WHERE coach_id IS NOT NULL;
+CREATE INDEX coaches ON users (id) WHERE role = 'coach';
+CREATE INDEX waiting_members ON users (created_at) WHERE tier = 'elite' AND coach_id IS NULL;
 
 CREATE TABLE auth_sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -63,6 +63,7 @@ CREATE TABLE routines (
     muscles text[] NOT NULL,
     modes text[] NOT NULL,
     prescriptions jsonb NOT NULL,
+    coach_name text,
     revision bigint NOT NULL
 );
 CREATE INDEX routines_by_revision ON routines (user_id, revision);

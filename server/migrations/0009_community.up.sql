@@ -12,6 +12,7 @@ CREATE TABLE posts (
 );
 CREATE INDEX posts_by_time ON posts (created_at, id) WHERE NOT is_deleted;
 CREATE INDEX posts_by_user ON posts (user_id);
+CREATE INDEX reported_posts ON posts (id) WHERE report_count > 0;
 
 CREATE TABLE comments (
     id uuid PRIMARY KEY,
@@ -24,6 +25,7 @@ CREATE TABLE comments (
 );
 CREATE INDEX comments_by_post ON comments (post_id, created_at, id);
 CREATE INDEX comments_by_user ON comments (user_id);
+CREATE INDEX reported_comments ON comments (id) WHERE report_count > 0;
 
 CREATE TABLE likes (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
@@ -34,12 +36,13 @@ CREATE INDEX likes_by_user ON likes (user_id);
 
 CREATE TABLE reports (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    kind text NOT NULL CHECK (kind IN ('post', 'comment')),
+    kind text NOT NULL CHECK (kind IN ('post', 'comment', 'conciergeReply')),
     content_id uuid NOT NULL,
     reason text NOT NULL,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, kind, content_id)
 );
+CREATE INDEX reports_by_content ON reports (content_id);
 
 CREATE TABLE blocks (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

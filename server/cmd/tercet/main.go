@@ -37,6 +37,7 @@ func newCommand() *cli.Command {
 			{Name: "user", Usage: "Manage accounts", Commands: []*cli.Command{
 				{Name: "set-tier", Usage: "Set an account's tier", ArgsUsage: "EMAIL free|aligned|elite", Before: checkArgumentCount, Action: setUserTier},
 				{Name: "set-role", Usage: "Set an account's role", ArgsUsage: "EMAIL member|coach|admin", Before: checkArgumentCount, Action: setUserRole},
+				{Name: "set-coach", Usage: "Move an elite member to another coach", ArgsUsage: "EMAIL COACH_EMAIL", Before: checkArgumentCount, Action: setUserCoach},
 			}},
 		},
 	}

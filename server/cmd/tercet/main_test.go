@@ -20,12 +20,12 @@ func runCommand(t *testing.T, arguments ...string) error {
 	return command.Run(t.Context(), append([]string{"tercet"}, arguments...))
 }
 
-// createMember signs up on a test server whose database the commands then use.
-func createMember(t *testing.T) *apitest.Member {
+// startServer starts a test server whose database the commands then use.
+func startServer(t *testing.T) *apitest.Server {
 	t.Helper()
 	server := apitest.NewServer(t)
 	t.Setenv("DATABASE_URL", server.Database.Pool.Config().ConnString())
-	return server.CreateMember()
+	return server
 }
 
 func TestServeRefusesToStartWithoutTokenSecrets(t *testing.T) {
@@ -48,7 +48,7 @@ func TestMigrateCreatesTheSchema(t *testing.T) {
 }
 
 func TestSetTierAppliesToAnOpenSession(t *testing.T) {
-	member := createMember(t)
+	member := startServer(t).CreateMember()
 
 	require.NoError(t, runCommand(t, "user", "set-tier", strings.ToUpper(member.User.Email), "elite"))
 
@@ -56,7 +56,7 @@ func TestSetTierAppliesToAnOpenSession(t *testing.T) {
 }
 
 func TestSetRoleAppliesToAnOpenSession(t *testing.T) {
-	member := createMember(t)
+	member := startServer(t).CreateMember()
 
 	require.NoError(t, runCommand(t, "user", "set-role", member.User.Email, "coach"))
 
@@ -64,9 +64,26 @@ func TestSetRoleAppliesToAnOpenSession(t *testing.T) {
 }
 
 func TestSetTierNamesTheInvalidArgument(t *testing.T) {
-	email := createMember(t).User.Email
+	email := startServer(t).CreateMember().User.Email
 
 	require.EqualError(t, runCommand(t, "user", "set-tier", email, "gold"), `tier must be free, aligned or elite, got "gold"`)
 	require.EqualError(t, runCommand(t, "user", "set-tier", "nobody@example.com", "free"), "no account has the email nobody@example.com")
 	require.EqualError(t, runCommand(t, "user", "set-tier", email), "usage: tercet user set-tier EMAIL free|aligned|elite")
+}
+
+func TestSetCoachMovesAnEliteMember(t *testing.T) {
+	server := startServer(t)
+	owner, _ := server.CreateCoachedMember()
+	expected := server.CreateCoach().User
+
+	require.NoError(t, runCommand(t, "user", "set-coach", owner.User.Email, expected.Email))
+
+	assert.Equal(t, &expected.ID, owner.GetUser().CoachID)
+}
+
+func TestSetCoachRefusesAnAccountThatIsNoCoach(t *testing.T) {
+	server := startServer(t)
+	owner, _ := server.CreateCoachedMember()
+
+	require.ErrorContains(t, runCommand(t, "user", "set-coach", owner.User.Email, server.CreateMember().User.Email), "must be coach, got member")
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
 
+	"tercet/internal/adapter/chatmodel"
 	"tercet/internal/adapter/gorush"
 	"tercet/internal/adapter/oauthprovider"
 	"tercet/internal/adapter/s3"
@@ -40,6 +41,10 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	chatModel, err := chatmodel.LoadFromEnvironment()
+	if err != nil {
+		return err
+	}
 	database, err := postgres.Open(ctx, config.App.DatabaseURL)
 	if err != nil {
 		return err
@@ -51,6 +56,7 @@ func serveAPI(ctx context.Context, _ *cli.Command) error {
 		Logger: logger, Now: time.Now, Database: database, Mailer: mailer, Objects: objects,
 		WearableProviders: wearableProviders,
 		PushSender:        gorush.NewPushSender(config.Gorush),
+		ChatModel:         chatModel,
 	})
 	if err != nil {
 		return err

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/urfave/cli/v3"
 
@@ -19,18 +20,28 @@ import (
 )
 
 func setUserTier(ctx context.Context, command *cli.Command) error {
-	return updateUserAccess(ctx, command, account.Access{Tier: new(api.Tier(command.Args().Get(1)))})
+	return runWithStore(ctx, func(store *record.Store) error {
+		return updateUserAccess(ctx, command, store, account.Access{Tier: new(api.Tier(command.Args().Get(1)))})
+	})
 }
 
 func setUserRole(ctx context.Context, command *cli.Command) error {
-	return updateUserAccess(ctx, command, account.Access{Role: new(api.Role(command.Args().Get(1)))})
+	return runWithStore(ctx, func(store *record.Store) error {
+		return updateUserAccess(ctx, command, store, account.Access{Role: new(api.Role(command.Args().Get(1)))})
+	})
 }
 
-func updateUserAccess(ctx context.Context, command *cli.Command, access account.Access) error {
-	email, err := auth.NormalizeEmail(command.Args().First())
-	if err != nil {
-		return err
-	}
+func setUserCoach(ctx context.Context, command *cli.Command) error {
+	return runWithStore(ctx, func(store *record.Store) error {
+		coachID, err := findUserID(ctx, store, command.Args().Get(1))
+		if err != nil {
+			return err
+		}
+		return updateUserAccess(ctx, command, store, account.Access{CoachID: &coachID})
+	})
+}
+
+func runWithStore(ctx context.Context, run func(store *record.Store) error) error {
 	config, err := env.ParseAs[app.DatabaseConfig]()
 	if err != nil {
 		return err
@@ -40,18 +51,38 @@ func updateUserAccess(ctx context.Context, command *cli.Command, access account.
 		return err
 	}
 	defer database.Close()
+	return run(&record.Store{Database: database, Now: time.Now})
+}
 
-	row, err := database.GetUserByEmail(ctx, email)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return fmt.Errorf("no account has the email %s", email)
-	}
+func findUserID(ctx context.Context, store *record.Store, typedEmail string) (uuid.UUID, error) {
+	email, err := auth.NormalizeEmail(typedEmail)
 	if err != nil {
-		return fmt.Errorf("get user by email: %w", err)
+		return uuid.Nil, err
 	}
-	user, err := account.UpdateAccess(ctx, &record.Store{Database: database, Now: time.Now}, row.ID, access)
+	row, err := store.GetUserByEmail(ctx, email)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return uuid.Nil, fmt.Errorf("no account has the email %s", email)
+	}
+	return row.ID, err
+}
+
+func updateUserAccess(ctx context.Context, command *cli.Command, store *record.Store, access account.Access) error {
+	userID, err := findUserID(ctx, store, command.Args().First())
 	if err != nil {
 		return err
 	}
-	_, err = fmt.Fprintf(command.Root().Writer, "%s: role %s, tier %s\n", user.Email, user.Role, user.Tier)
+	user, err := account.UpdateAccess(ctx, store, userID, access)
+	if err != nil {
+		return err
+	}
+	summary := fmt.Sprintf("%s: role %s, tier %s", user.Email, user.Role, user.Tier)
+	if user.CoachID != nil {
+		coach, err := store.GetUser(ctx, *user.CoachID)
+		if err != nil {
+			return fmt.Errorf("get coach %s: %w", user.CoachID, err)
+		}
+		summary += ", coach " + coach.Email
+	}
+	_, err = fmt.Fprintln(command.Root().Writer, summary)
 	return err
 }

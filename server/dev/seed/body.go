@@ -6,6 +6,7 @@ import (
 	"errors"
 	"image"
 	"image/jpeg"
+	"io"
 	"math"
 
 	"github.com/google/uuid"
@@ -45,13 +46,17 @@ func (h *history) savePhotos(ctx context.Context) error {
 	return nil
 }
 
-// uploadImage returns a nil key while the object store is down, so that the server starts without photos.
 func (h *history) uploadImage(ctx context.Context, purpose api.MediaPurpose, pixels image.Image) (storageKey *string, err error) {
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, pixels, &jpeg.Options{Quality: 95}); err != nil {
 		return nil, err
 	}
-	stored, err := h.media.SaveUpload(ctx, h.owner, media.Upload{Purpose: purpose, Content: &encoded})
+	return h.uploadFile(ctx, purpose, &encoded)
+}
+
+// uploadFile returns a nil key while the object store is down, so that the server starts without media.
+func (h *history) uploadFile(ctx context.Context, purpose api.MediaPurpose, content io.Reader) (storageKey *string, err error) {
+	stored, err := h.media.SaveUpload(ctx, h.owner, media.Upload{Purpose: purpose, Content: content})
 	if errors.Is(err, media.ErrStoreUnavailable) {
 		return nil, nil
 	}

@@ -12,10 +12,12 @@ import (
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/sync/errgroup"
 
+	"tercet/internal/account"
 	"tercet/internal/api"
 	"tercet/internal/app"
 	"tercet/internal/calendar"
 	"tercet/internal/community"
+	"tercet/internal/convert"
 	"tercet/internal/keyset"
 	"tercet/internal/member"
 	"tercet/internal/pillarday"
@@ -30,43 +32,53 @@ const (
 	colleagueDayCount = 24
 )
 
-// seedCommunity adds colleagues who react to the accounts' posts and join their team challenges.
+// seedCommunity adds colleagues who react to the accounts' posts, join their team challenges and
+// fill the coach's dashboard.
 func seedCommunity(ctx context.Context, application *app.App, texts sampleTexts, accounts []Account) error {
 	store := application.Store
 	// An interrupted run can have left some of them.
 	if _, err := store.Pool.Exec(ctx, "DELETE FROM teams; DELETE FROM users WHERE email LIKE '%"+colleagueDomain+"'"); err != nil {
 		return fmt.Errorf("delete incomplete community: %w", err)
 	}
-	members := make([]member.Member, len(texts.ColleagueNames))
+	colleagues := make([]*history, len(texts.ColleagueNames))
 	var group errgroup.Group
 	for index, name := range texts.ColleagueNames {
-		group.Go(func() error {
-			colleagueHistory := newHistory(application, nil, texts, len(accounts)+index)
-			err := colleagueHistory.seedColleague(ctx, name)
-			members[index] = colleagueHistory.owner
-			return err
-		})
+		colleagues[index] = newHistory(application, nil, texts, len(accounts)+index)
+		inactiveDayCount := 0
+		if index < len(coachedStates) {
+			inactiveDayCount = coachedStates[index].inactiveDayCount
+		}
+		group.Go(func() error { return colleagues[index].seedColleague(ctx, name, inactiveDayCount) })
 	}
 	if err := group.Wait(); err != nil {
 		return fmt.Errorf("seed colleagues: %w", err)
 	}
-	for _, definition := range accounts {
+	var onboarded []*history
+	for index, definition := range accounts {
 		row, err := store.GetUserByEmail(ctx, definition.Email)
 		if err != nil {
 			return fmt.Errorf("get account %s: %w", definition.Key, err)
 		}
 		if row.IsOnboarded {
-			members = append(members, member.Member{ID: row.ID, Role: api.Role(row.Role), Zones: calendar.ZoneSchedule{Zone: time.UTC}})
+			h := newHistory(application, nil, texts, index)
+			if h.owner, err = account.ToMember(row); err != nil {
+				return err
+			}
+			onboarded = append(onboarded, h)
 		}
 	}
+	members := convert.Slice(slices.Concat(colleagues, onboarded), func(h *history) member.Member { return h.owner })
 	if err := seedTeams(ctx, store, members); err != nil {
 		return fmt.Errorf("seed teams: %w", err)
+	}
+	if err := seedCoaching(ctx, store.Now(), colleagues, onboarded); err != nil {
+		return fmt.Errorf("seed coaching: %w", err)
 	}
 	_, err := store.Pool.Exec(ctx, "INSERT INTO "+markerTable+" VALUES ($1)", colleagueDomain)
 	return err
 }
 
-func (h *history) seedColleague(ctx context.Context, name string) error {
+func (h *history) seedColleague(ctx context.Context, name string, inactiveDayCount int) error {
 	user, err := CreateMember(ctx, h.store, Account{
 		Credentials: api.Credentials{Email: strconv.Itoa(h.accountIndex) + colleagueDomain, Password: uuid.NewString()},
 		Profile:     &api.UserPatch{DisplayName: &name},
@@ -78,8 +90,8 @@ func (h *history) seedColleague(ctx context.Context, name string) error {
 		return err
 	}
 	probability := 0.3 + 0.4*h.random.Float64()
-	for h.dayIndex = historyDayCount - colleagueDayCount; h.dayIndex < historyDayCount; h.dayIndex++ {
-		if h.random.Float64() > probability {
+	for h.dayIndex = historyDayCount - colleagueDayCount; h.dayIndex < historyDayCount-inactiveDayCount; h.dayIndex++ {
+		if isLastDay := h.dayIndex == historyDayCount-inactiveDayCount-1; h.random.Float64() > probability && !isLastDay {
 			continue
 		}
 		h.now = user.CreatedAt.AddDate(0, 0, h.dayIndex)
@@ -93,11 +105,7 @@ func (h *history) seedColleague(ctx context.Context, name string) error {
 }
 
 func (h *history) saveReactions(ctx context.Context) error {
-	page, err := keyset.ParsePage(nil, nil)
-	if err != nil {
-		return err
-	}
-	feed, err := community.ListPosts(ctx, h.media, h.owner, page)
+	feed, err := community.ListPosts(ctx, h.media, h.owner, keyset.NewFirstPage(keyset.DefaultLimit))
 	for index, post := range feed.Items {
 		h.now = post.CreatedAt.Add(time.Duration(5+h.random.IntN(150)) * time.Minute)
 		if err == nil && h.random.IntN(2) == 0 {

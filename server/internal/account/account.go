@@ -67,6 +67,9 @@ func UpdateUser(
 		if err != nil {
 			return api.User{}, fmt.Errorf("update user %s: %w", owner.ID, err)
 		}
+		if row.CoachID != nil {
+			tx.AddSignal(record.SignalDashboardChanged, *row.CoachID)
+		}
 		return toUser(row, tx.Now)
 	})
 }

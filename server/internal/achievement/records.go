@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -26,7 +25,7 @@ func AnnounceRecords(ctx context.Context, tx *record.Tx, content *catalog.Catalo
 	batch.Queue(db.SetWorkoutRecordCount, row.ID, len(records))
 	if len(records) > 0 {
 		notification.QueueUpsert(tx, &batch, describeRecords(content, row.ID, records))
-	} else if err := notification.DeleteForTarget(ctx, tx, row.ID.String()); err != nil {
+	} else if err := notification.DeleteForTarget(ctx, tx, row.UserID, row.ID.String()); err != nil {
 		return err
 	}
 	return tx.SendBatch(ctx, &batch)
@@ -40,11 +39,10 @@ func describeRecords(content *catalog.Catalog, workoutID uuid.UUID, records []db
 		Kind:   api.NotificationKindPersonalRecord,
 		Target: api.NotificationTarget{Type: api.NotificationTargetTypeWorkout, ID: workoutID.String()},
 		Title:  "New personal record",
-		Body:   names[0],
+		Body:   convert.JoinWithAnd(names),
 	}
-	if lastIndex := len(names) - 1; lastIndex > 0 {
+	if len(names) > 1 {
 		message.Title = fmt.Sprintf("%d new personal records", len(names))
-		message.Body = strings.Join(names[:lastIndex], ", ") + " and " + names[lastIndex]
 	}
 	return message
 }

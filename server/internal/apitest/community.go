@@ -4,7 +4,6 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"tercet/internal/account"
 	"tercet/internal/api"
@@ -14,8 +13,7 @@ import (
 func (s *Server) CreateAdmin() *Member {
 	s.t.Helper()
 	admin := s.CreateMember()
-	_, err := account.UpdateAccess(s.t.Context(), s.Store, admin.User.ID, account.Access{Role: new(api.RoleAdmin)})
-	require.NoError(s.t, err)
+	admin.SetAccess(account.Access{Role: new(api.RoleAdmin)})
 	return admin
 }
 

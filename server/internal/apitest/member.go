@@ -104,3 +104,9 @@ func (m *Member) getAccessToken() string {
 	}
 	return m.AccessToken
 }
+
+// Get returns the body that path answers to caller.
+func Get[Body any](caller *Member, path string) Body {
+	caller.server.t.Helper()
+	return Decode[Body](caller.Send(http.MethodGet, path, nil))
+}

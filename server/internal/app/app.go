@@ -11,8 +11,10 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
 
+	"tercet/internal/assistant"
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
+	"tercet/internal/formvideo"
 	"tercet/internal/httpapi"
 	"tercet/internal/jobs"
 	"tercet/internal/live"
@@ -38,6 +40,8 @@ type Dependencies struct {
 	WearableProviders map[string]wearable.Provider
 	// PushSender is nil on a server that sends no pushes.
 	PushSender notification.PushSender
+	// ChatModel is nil when only the built-in responder answers in the concierge.
+	ChatModel assistant.Model
 }
 
 // App is the API's handler and the services behind it.
@@ -48,6 +52,7 @@ type App struct {
 	Auth      *auth.Service
 	Media     *media.Service
 	Wearables *wearable.Service
+	Assistant *assistant.Assistant
 	Jobs      []jobs.Job
 
 	logger      *slog.Logger
@@ -90,6 +95,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		Wearables: &wearable.Service{
 			Store: store, Providers: dependencies.WearableProviders, Cipher: tokenCipher, Logger: dependencies.Logger,
 		},
+		Assistant:   &assistant.Assistant{Store: store, Catalog: content, Model: dependencies.ChatModel, Logger: dependencies.Logger},
 		logger:      dependencies.Logger,
 		redisClient: redisClient,
 		queue:       jobs.NewQueue(redisClient, dependencies.Logger),
@@ -105,6 +111,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		Media:             application.Media,
 		Wearables:         application.Wearables,
 		Live:              application.hub,
+		FormVideos:        formvideo.Service{Store: store, Catalog: content, Media: application.Media},
+		Assistant:         application.Assistant,
 		ReceiptVerifier:   dependencies.ReceiptVerifier,
 	})
 	return application, err

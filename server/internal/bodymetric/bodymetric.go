@@ -43,7 +43,7 @@ func Save(
 	if err != nil {
 		return api.BodyMetric{}, fmt.Errorf("save body metric %s: %w", input.ID, err)
 	}
-	return toBodyMetric(row), nil
+	return ToBodyMetric(row), nil
 }
 
 // Delete removes a measurement.
@@ -56,10 +56,11 @@ func Delete(ctx context.Context, store *record.Store, owner member.Member, metri
 // ListChanged returns the measurements of one sync page.
 func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.BodyMetric, error) {
 	rows, err := queries.ListChangedBodyMetrics(ctx, db.ListChangedBodyMetricsParams(revisions))
-	return convert.Slice(rows, toBodyMetric), err
+	return convert.Slice(rows, ToBodyMetric), err
 }
 
-func toBodyMetric(row db.BodyMetric) api.BodyMetric {
+// ToBodyMetric converts a row.
+func ToBodyMetric(row db.BodyMetric) api.BodyMetric {
 	return api.BodyMetric{
 		ID: row.ID, Date: row.Date, WeightKg: row.WeightKg, BodyFatPct: row.BodyFatPct, WaistCm: row.WaistCm, Revision: row.Revision,
 	}

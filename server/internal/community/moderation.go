@@ -17,12 +17,13 @@ import (
 
 var reportLimit = ratelimit.Limit{Name: "reports per member", MaxAttemptCount: 20, Window: time.Hour}
 
-// ReportContent counts reporter's report of another member's post or comment, once.
+// ReportContent counts reporter's report of another member's post or comment, or of a
+// concierge reply in reporter's own thread, once.
 func ReportContent(ctx context.Context, store *record.Store, reporter member.Member, input api.ReportInput) error {
 	if err := reportLimit.CountAttempt(ctx, store, reporter.ID.String()); err != nil {
 		return err
 	}
-	return store.RunTransaction(ctx, func(queries *db.Queries) error {
+	err := store.RunTransaction(ctx, func(queries *db.Queries) error {
 		rowCount, err := queries.CreateReport(ctx, db.CreateReportParams{
 			UserID: reporter.ID, Kind: string(input.Kind), ContentID: input.ContentID, Reason: string(input.Reason), CreatedAt: store.Now(),
 		})
@@ -31,10 +32,16 @@ func ReportContent(ctx context.Context, store *record.Store, reporter member.Mem
 			return err
 		case input.Kind == api.ContentKindPost:
 			return problem.RequireRows(queries.CountPostReport(ctx, db.CountPostReportParams{ID: input.ContentID, ReporterID: reporter.ID}))
+		case input.Kind == api.ContentKindConciergeReply:
+			return problem.RequireRows(queries.CountReplyReport(ctx, db.CountReplyReportParams{ID: input.ContentID, ReporterID: reporter.ID}))
 		default:
 			return problem.RequireRows(queries.CountCommentReport(ctx, db.CountCommentReportParams{ID: input.ContentID, ReporterID: reporter.ID}))
 		}
 	})
+	if err == nil {
+		store.Signals.Add(record.Signal{Kind: record.SignalReportsChanged})
+	}
+	return err
 }
 
 // BlockMember hides owner and another member from each other. Blocking again succeeds.

@@ -1,7 +1,10 @@
 // Package convert maps between database rows and API models.
 package convert
 
-import "math"
+import (
+	"math"
+	"strings"
+)
 
 // Slice applies convertItem to every item. The result is never nil, so it encodes as a JSON array.
 func Slice[From, To any](items []From, convertItem func(From) To) []To {
@@ -60,4 +63,16 @@ func RoundWithin(value *float64, minimum, maximum float64) *int {
 		return nil
 	}
 	return new(int(math.Round(*value)))
+}
+
+// KilogramsPerPound is exact by definition.
+const KilogramsPerPound = 0.45359237
+
+// JoinWithAnd returns items as an English list, such as "a, b and c".
+func JoinWithAnd(items []string) string {
+	lastIndex := len(items) - 1
+	if lastIndex < 1 {
+		return strings.Join(items, "")
+	}
+	return strings.Join(items[:lastIndex], ", ") + " and " + items[lastIndex]
 }

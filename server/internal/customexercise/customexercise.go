@@ -51,16 +51,17 @@ func Save(
 	if err != nil {
 		return api.CustomExercise{}, fmt.Errorf("save custom exercise %s: %w", input.ID, err)
 	}
-	return toExercise(row), nil
+	return ToExercise(row), nil
 }
 
 // ListChanged returns the exercises of one sync page.
 func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.CustomExercise, error) {
 	rows, err := queries.ListChangedCustomExercises(ctx, db.ListChangedCustomExercisesParams(revisions))
-	return convert.Slice(rows, toExercise), err
+	return convert.Slice(rows, ToExercise), err
 }
 
-func toExercise(row db.CustomExercise) api.CustomExercise {
+// ToExercise converts a row.
+func ToExercise(row db.CustomExercise) api.CustomExercise {
 	return api.CustomExercise{
 		ID:              row.ID,
 		Name:            row.Name,

@@ -10,8 +10,10 @@ import (
 
 	"tercet"
 	"tercet/internal/api"
+	"tercet/internal/assistant"
 	"tercet/internal/auth"
 	"tercet/internal/catalog"
+	"tercet/internal/formvideo"
 	"tercet/internal/live"
 	"tercet/internal/media"
 	"tercet/internal/purchase"
@@ -25,12 +27,14 @@ type Server struct {
 	// TrustedProxyCount is the number of reverse proxies that append to X-Forwarded-For.
 	TrustedProxyCount int
 
-	Store     *record.Store
-	Catalog   *catalog.Catalog
-	Auth      *auth.Service
-	Media     *media.Service
-	Wearables *wearable.Service
-	Live      *live.Hub
+	Store      *record.Store
+	Catalog    *catalog.Catalog
+	Auth       *auth.Service
+	Media      *media.Service
+	Wearables  *wearable.Service
+	Live       *live.Hub
+	FormVideos formvideo.Service
+	Assistant  *assistant.Assistant
 	// ReceiptVerifier is nil while purchases are closed.
 	ReceiptVerifier purchase.ReceiptVerifier
 }

@@ -23,3 +23,12 @@ func (s *Server) BlockMember(ctx context.Context, request api.BlockMemberRequest
 func (s *Server) UnblockMember(ctx context.Context, request api.UnblockMemberRequestObject) (api.UnblockMemberResponseObject, error) {
 	return api.UnblockMember204Response{}, community.UnblockMember(ctx, s.Store, getMember(ctx), request.ID)
 }
+
+func (s *Server) ListReportedContent(ctx context.Context, _ api.ListReportedContentRequestObject) (api.ListReportedContentResponseObject, error) {
+	items, err := community.ListReportedContent(ctx, s.Media, getMember(ctx))
+	return api.ListReportedContent200JSONResponse(items), err
+}
+
+func (s *Server) ModerateContent(ctx context.Context, request api.ModerateContentRequestObject) (api.ModerateContentResponseObject, error) {
+	return api.ModerateContent204Response{}, community.ModerateContent(ctx, s.Store, getMember(ctx), *request.Body)
+}

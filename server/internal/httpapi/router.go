@@ -17,6 +17,7 @@ const (
 	maxBodyBytes    = 1 << 20
 	requestTimeout  = 30 * time.Second
 	fallbackPattern = "/"
+	coachPathPrefix = "/coach/"
 )
 
 var apiMethods = []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete}
@@ -52,6 +53,9 @@ func (r *router) HandleFunc(pattern string, handle func(http.ResponseWriter, *ht
 		request.Body = http.MaxBytesReader(writer, request.Body, bodyLimitBytes)
 
 		ctx, err := r.server.identifyCaller(ctx, request, isPublic)
+		if err == nil && strings.HasPrefix(path, coachPathPrefix) && getMember(ctx).Role != api.RoleCoach {
+			err = problem.New(api.ProblemCodeRoleRequired, "the role must be coach")
+		}
 		if err != nil {
 			r.server.writeError(writer, request, err)
 			return

@@ -28,12 +28,14 @@ type Page struct {
 	RowLimit int
 }
 
+// NewFirstPage requests the newest rows, at most limit of them.
+func NewFirstPage(limit int) Page {
+	return Page{Before: Position{Time: time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)}, RowLimit: limit + 1}
+}
+
 // ParsePage reads the optional cursor and limit parameters.
 func ParsePage(cursor *string, limit *int) (Page, error) {
-	page := Page{
-		Before:   Position{Time: time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)},
-		RowLimit: DefaultLimit + 1,
-	}
+	page := NewFirstPage(DefaultLimit)
 	if limit != nil {
 		page.RowLimit = *limit + 1
 	}

@@ -100,3 +100,15 @@ func TestSigningOutClosesTheSocket(t *testing.T) {
 
 	requireUnauthenticatedClose(t, socket)
 }
+
+func TestFormVideoSendsADashboardEventToTheCoach(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner, coach := server.CreateCoachedMember()
+	server.Store.Signals.Drain()
+	socket := openSubscribedSocket(t, server, coach)
+
+	owner.SendFormVideo()
+
+	assert.Equal(t, api.LiveEventTypeDashboard, readEvent(t, socket).Type)
+}

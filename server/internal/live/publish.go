@@ -20,6 +20,9 @@ var eventTypeByMemberSignal = map[record.SignalKind]api.LiveEventType{
 	record.SignalNotificationsChanged: api.LiveEventTypeNotifications,
 	record.SignalBadgeEarned:          api.LiveEventTypeBadges,
 	record.SignalMembershipEnded:      api.LiveEventTypeTeam,
+	record.SignalCoachingChanged:      api.LiveEventTypeCoaching,
+	record.SignalThreadChanged:        api.LiveEventTypeConcierge,
+	record.SignalDashboardChanged:     api.LiveEventTypeDashboard,
 }
 
 // addressedEvent is the message between replicas.
@@ -30,6 +33,13 @@ type addressedEvent struct {
 
 // PublishSignals sends the events that follow from drained signals to every replica.
 func (h *Hub) PublishSignals(ctx context.Context, idsByKind map[record.SignalKind]uuid.UUIDs) error {
+	if len(idsByKind[record.SignalReportsChanged]) > 0 {
+		coachIDs, err := h.Store.ListCoachIDs(ctx)
+		if err != nil {
+			return fmt.Errorf("list coaches: %w", err)
+		}
+		idsByKind[record.SignalDashboardChanged] = coachIDs
+	}
 	for kind, eventType := range eventTypeByMemberSignal {
 		if err := h.publishEvent(ctx, idsByKind[kind], api.LiveEvent{Type: eventType}); err != nil {
 			return err

@@ -8,7 +8,6 @@ import (
 	"image/color"
 	"io"
 	"path"
-	"time"
 
 	"github.com/disintegration/imaging"
 	"golang.org/x/sync/semaphore"
@@ -23,8 +22,6 @@ const (
 	maxThumbnailSidePixels   = 480
 	jpegQuality              = 85
 	maxConcurrentDecodeCount = 2
-	// imageURLPeriod is how long an image keeps the same URLs, and also their shortest lifetime.
-	imageURLPeriod = 30 * time.Minute
 )
 
 // decodeSemaphore bounds the memory that decoded images take in this process.
@@ -32,7 +29,7 @@ var decodeSemaphore = semaphore.NewWeighted(maxConcurrentDecodeCount)
 
 // SignImage returns the signed URLs of the photo at storageKey and of its thumbnail.
 func (s *Service) SignImage(storageKey string, width, height int) (api.Image, error) {
-	expiresAt := s.Store.Now().UTC().Truncate(imageURLPeriod).Add(2 * imageURLPeriod)
+	expiresAt := s.ComputeURLExpiry()
 	imageURL, err := s.SignURL(storageKey, expiresAt)
 	if err != nil {
 		return api.Image{}, err

@@ -16,7 +16,11 @@ import (
 	"tercet/internal/token"
 )
 
-const objectAudience = "object"
+const (
+	objectAudience = "object"
+	// uploadURLPeriod is how long an upload keeps the same URL, and also its shortest lifetime.
+	uploadURLPeriod = 30 * time.Minute
+)
 
 // ErrStoreUnavailable answers a request that the object store failed.
 var ErrStoreUnavailable = problem.New(api.ProblemCodeUnavailable, "the object store is unreachable")
@@ -42,6 +46,11 @@ type Service struct {
 	Store   *record.Store
 	Objects ObjectStore
 	Signer  *token.Signer
+}
+
+// ComputeURLExpiry returns the expiry for the URL of an upload, which changes only once per period.
+func (s *Service) ComputeURLExpiry() time.Time {
+	return s.Store.Now().UTC().Truncate(uploadURLPeriod).Add(2 * uploadURLPeriod)
 }
 
 // SignURL returns the path that serves the object at key until expiresAt.

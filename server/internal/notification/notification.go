@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
@@ -26,9 +27,20 @@ type Message struct {
 // QueueUpsert adds to batch the query that notifies tx's member. A notification with the same kind
 // and target only takes the new text, and is not pushed again.
 func QueueUpsert(tx *record.Tx, batch *pgx.Batch, message Message) {
-	tx.AddSignal(record.SignalNotificationsChanged, tx.Member.ID)
+	queueUpsertFor(tx, batch, tx.Member.ID, message)
+}
+
+// NotifyUser is QueueUpsert for any user, in a round trip of its own.
+func NotifyUser(ctx context.Context, tx *record.Tx, userID uuid.UUID, message Message) error {
+	var batch pgx.Batch
+	queueUpsertFor(tx, &batch, userID, message)
+	return tx.SendBatch(ctx, &batch)
+}
+
+func queueUpsertFor(tx *record.Tx, batch *pgx.Batch, userID uuid.UUID, message Message) {
+	tx.AddSignal(record.SignalNotificationsChanged, userID)
 	batch.Queue(db.UpsertNotification,
-		tx.Member.ID, string(message.Kind), string(message.Target.Type), message.Target.ID, message.Title, message.Body, tx.Now,
+		userID, string(message.Kind), string(message.Target.Type), message.Target.ID, message.Title, message.Body, tx.Now,
 	).QueryRow(func(row pgx.Row) error {
 		var stored db.UpsertNotificationRow
 		err := row.Scan(&stored.ID, &stored.IsPushPending)
@@ -39,11 +51,11 @@ func QueueUpsert(tx *record.Tx, batch *pgx.Batch, message Message) {
 	})
 }
 
-// DeleteForTarget removes the notifications of tx's member that open targetID.
-func DeleteForTarget(ctx context.Context, tx *record.Tx, targetID string) error {
-	rowCount, err := tx.DeleteTargetNotifications(ctx, db.DeleteTargetNotificationsParams{UserID: tx.Member.ID, TargetID: targetID})
+// DeleteForTarget removes the notifications of userID that open targetID.
+func DeleteForTarget(ctx context.Context, tx *record.Tx, userID uuid.UUID, targetID string) error {
+	rowCount, err := tx.DeleteTargetNotifications(ctx, db.DeleteTargetNotificationsParams{UserID: userID, TargetID: targetID})
 	if rowCount > 0 {
-		tx.AddSignal(record.SignalNotificationsChanged, tx.Member.ID)
+		tx.AddSignal(record.SignalNotificationsChanged, userID)
 	}
 	return err
 }

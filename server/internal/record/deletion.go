@@ -41,10 +41,7 @@ func Delete(
 	ctx context.Context, store *Store, owner member.Member, collection api.Collection, recordID uuid.UUID,
 	deleteRow func(tx *Tx) (int64, error),
 ) error {
-	_, err := Write(ctx, store, owner, nil, func(tx *Tx) (struct{}, error) {
-		return struct{}{}, tx.deleteRecord(ctx, collection, recordID, deleteRow)
-	})
-	return err
+	return WriteWithoutResult(ctx, store, owner, nil, func(tx *Tx) error { return tx.deleteRecord(ctx, collection, recordID, deleteRow) })
 }
 
 func (tx *Tx) deleteRecord(

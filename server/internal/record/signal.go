@@ -22,6 +22,14 @@ const (
 	SignalTeamChanged
 	// SignalMembershipEnded names a member who is no longer in one of their teams.
 	SignalMembershipEnded
+	// SignalCoachingChanged names a member whose coach, form videos or assigned routines changed.
+	SignalCoachingChanged
+	// SignalThreadChanged names the member whose concierge thread changed.
+	SignalThreadChanged
+	// SignalDashboardChanged names a coach.
+	SignalDashboardChanged
+	// SignalReportsChanged names nothing, since every coach shares the moderation queue.
+	SignalReportsChanged
 )
 
 // Signal tells the background workers about a committed write.

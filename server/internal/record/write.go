@@ -79,3 +79,9 @@ func Write[T any](
 	store.Signals.Add(tx.signals...)
 	return result, nil
 }
+
+// WriteWithoutResult is Write for an apply that returns only an error.
+func WriteWithoutResult(ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, apply func(tx *Tx) error) error {
+	_, err := Write(ctx, store, owner, idempotencyKey, func(tx *Tx) (struct{}, error) { return struct{}{}, apply(tx) })
+	return err
+}

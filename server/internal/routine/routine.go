@@ -44,7 +44,7 @@ func Save(
 	if err != nil {
 		return api.Routine{}, fmt.Errorf("save routine %s: %w", input.ID, err)
 	}
-	return toRoutine(row), nil
+	return ToRoutine(row), nil
 }
 
 // Delete removes a routine.
@@ -57,7 +57,7 @@ func Delete(ctx context.Context, store *record.Store, owner member.Member, routi
 // ListChanged returns the routines of one sync page.
 func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.Routine, error) {
 	rows, err := queries.ListChangedRoutines(ctx, db.ListChangedRoutinesParams(revisions))
-	return convert.Slice(rows, toRoutine), err
+	return convert.Slice(rows, ToRoutine), err
 }
 
 func validateInput(content *catalog.Catalog, input api.RoutineInput) error {
@@ -69,13 +69,15 @@ func validateInput(content *catalog.Catalog, input api.RoutineInput) error {
 	return problem.CheckNotBlank("name", input.Name)
 }
 
-func toRoutine(row db.Routine) api.Routine {
+// ToRoutine converts a row.
+func ToRoutine(row db.Routine) api.Routine {
 	return api.Routine{
 		ID:            row.ID,
 		Name:          row.Name,
 		Muscles:       convert.Strings[api.MuscleGroup](row.Muscles),
 		Modes:         convert.Strings[api.Mode](row.Modes),
 		Prescriptions: row.Prescriptions,
+		CoachName:     row.CoachName,
 		Revision:      row.Revision,
 	}
 }

@@ -52,7 +52,7 @@ func ListFinished(ctx context.Context, store *record.Store, owner member.Member,
 // Delete removes a workout with its sets and the records that it held. Its day stays done.
 func Delete(ctx context.Context, store *record.Store, owner member.Member, workoutID uuid.UUID) error {
 	return record.Delete(ctx, store, owner, api.CollectionWorkouts, workoutID, func(tx *record.Tx) (int64, error) {
-		if err := notification.DeleteForTarget(ctx, tx, workoutID.String()); err != nil {
+		if err := notification.DeleteForTarget(ctx, tx, owner.ID, workoutID.String()); err != nil {
 			return 0, err
 		}
 		tx.AddSignal(record.SignalActivityChanged, owner.ID)

@@ -493,6 +493,135 @@ const injectedRtkApi = api.injectEndpoints({
     openLiveConnection: build.query<OpenLiveConnectionApiResponse, OpenLiveConnectionApiArg>({
       query: () => ({ url: `/live` }),
     }),
+    getCoaching: build.query<GetCoachingApiResponse, GetCoachingApiArg>({
+      query: () => ({ url: `/coaching` }),
+    }),
+    listFormVideos: build.query<ListFormVideosApiResponse, ListFormVideosApiArg>({
+      query: (queryArg) => ({
+        url: `/form-videos`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createFormVideo: build.mutation<CreateFormVideoApiResponse, CreateFormVideoApiArg>({
+      query: (queryArg) => ({
+        url: `/form-videos`,
+        method: 'POST',
+        body: queryArg.formVideoInput,
+      }),
+    }),
+    getFormVideo: build.query<GetFormVideoApiResponse, GetFormVideoApiArg>({
+      query: (queryArg) => ({ url: `/form-videos/${queryArg.id}` }),
+    }),
+    deleteFormVideo: build.mutation<DeleteFormVideoApiResponse, DeleteFormVideoApiArg>({
+      query: (queryArg) => ({
+        url: `/form-videos/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getConcierge: build.query<GetConciergeApiResponse, GetConciergeApiArg>({
+      query: () => ({ url: `/concierge` }),
+    }),
+    listChatMessages: build.query<ListChatMessagesApiResponse, ListChatMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/concierge/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendChatMessage: build.mutation<SendChatMessageApiResponse, SendChatMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/concierge/messages`,
+        method: 'POST',
+        body: queryArg.chatMessageInput,
+      }),
+    }),
+    clearChatMessages: build.mutation<ClearChatMessagesApiResponse, ClearChatMessagesApiArg>({
+      query: () => ({ url: `/concierge/messages`, method: 'DELETE' }),
+    }),
+    askCoach: build.mutation<AskCoachApiResponse, AskCoachApiArg>({
+      query: (queryArg) => ({
+        url: `/concierge/escalations`,
+        method: 'POST',
+        body: queryArg.escalationInput,
+      }),
+    }),
+    getCoachDashboard: build.query<GetCoachDashboardApiResponse, GetCoachDashboardApiArg>({
+      query: () => ({ url: `/coach/members` }),
+    }),
+    getCoachedMember: build.query<GetCoachedMemberApiResponse, GetCoachedMemberApiArg>({
+      query: (queryArg) => ({ url: `/coach/members/${queryArg.id}` }),
+    }),
+    listCoachedWorkouts: build.query<ListCoachedWorkoutsApiResponse, ListCoachedWorkoutsApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/members/${queryArg.id}/workouts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getCoachedWorkout: build.query<GetCoachedWorkoutApiResponse, GetCoachedWorkoutApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/members/${queryArg.id}/workouts/${queryArg.workoutId}`,
+      }),
+    }),
+    assignRoutine: build.mutation<AssignRoutineApiResponse, AssignRoutineApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/members/${queryArg.id}/routines`,
+        method: 'POST',
+        body: queryArg.routineAssignment,
+      }),
+    }),
+    listPendingFormVideos: build.query<
+      ListPendingFormVideosApiResponse,
+      ListPendingFormVideosApiArg
+    >({
+      query: () => ({ url: `/coach/form-videos` }),
+    }),
+    getCoachedFormVideo: build.query<GetCoachedFormVideoApiResponse, GetCoachedFormVideoApiArg>({
+      query: (queryArg) => ({ url: `/coach/form-videos/${queryArg.id}` }),
+    }),
+    saveFormFeedback: build.mutation<SaveFormFeedbackApiResponse, SaveFormFeedbackApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/form-videos/${queryArg.id}/feedback`,
+        method: 'PUT',
+        body: queryArg.formFeedback,
+      }),
+    }),
+    listEscalations: build.query<ListEscalationsApiResponse, ListEscalationsApiArg>({
+      query: () => ({ url: `/coach/escalations` }),
+    }),
+    getEscalation: build.query<GetEscalationApiResponse, GetEscalationApiArg>({
+      query: (queryArg) => ({ url: `/coach/escalations/${queryArg.id}` }),
+    }),
+    replyToEscalation: build.mutation<ReplyToEscalationApiResponse, ReplyToEscalationApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/escalations/${queryArg.id}/replies`,
+        method: 'POST',
+        body: queryArg.chatMessageInput,
+      }),
+    }),
+    resolveEscalation: build.mutation<ResolveEscalationApiResponse, ResolveEscalationApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/escalations/${queryArg.id}/resolution`,
+        method: 'PUT',
+      }),
+    }),
+    listReportedContent: build.query<ListReportedContentApiResponse, ListReportedContentApiArg>({
+      query: () => ({ url: `/coach/reports` }),
+    }),
+    moderateContent: build.mutation<ModerateContentApiResponse, ModerateContentApiArg>({
+      query: (queryArg) => ({
+        url: `/coach/reports/decisions`,
+        method: 'POST',
+        body: queryArg.moderationInput,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -833,6 +962,99 @@ export type DeleteDeviceTokenApiResponse = unknown;
 export type DeleteDeviceTokenApiArg = void;
 export type OpenLiveConnectionApiResponse = unknown;
 export type OpenLiveConnectionApiArg = void;
+export type GetCoachingApiResponse = /** status 200 The state of the assignment. */ Coaching;
+export type GetCoachingApiArg = void;
+export type ListFormVideosApiResponse = /** status 200 One page of videos. */ FormVideoPage;
+export type ListFormVideosApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateFormVideoApiResponse = /** status 200 The stored video. */ FormVideo;
+export type CreateFormVideoApiArg = {
+  formVideoInput: FormVideoInput;
+};
+export type GetFormVideoApiResponse = /** status 200 The video. */ FormVideo;
+export type GetFormVideoApiArg = {
+  id: string;
+};
+export type DeleteFormVideoApiResponse = unknown;
+export type DeleteFormVideoApiArg = {
+  id: string;
+};
+export type GetConciergeApiResponse = /** status 200 The state of the thread. */ Concierge;
+export type GetConciergeApiArg = void;
+export type ListChatMessagesApiResponse = /** status 200 One page of messages. */ ChatMessagePage;
+export type ListChatMessagesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type SendChatMessageApiResponse = /** status 200 The message and its reply. */ ChatExchange;
+export type SendChatMessageApiArg = {
+  chatMessageInput: ChatMessageInput;
+};
+export type ClearChatMessagesApiResponse = unknown;
+export type ClearChatMessagesApiArg = void;
+export type AskCoachApiResponse = /** status 200 The state of the thread. */ Concierge;
+export type AskCoachApiArg = {
+  escalationInput: EscalationInput;
+};
+export type GetCoachDashboardApiResponse = /** status 200 The dashboard. */ CoachDashboard;
+export type GetCoachDashboardApiArg = void;
+export type GetCoachedMemberApiResponse = /** status 200 The member. */ CoachedMemberDetail;
+export type GetCoachedMemberApiArg = {
+  id: string;
+};
+export type ListCoachedWorkoutsApiResponse = /** status 200 One page of workouts. */ WorkoutPage;
+export type ListCoachedWorkoutsApiArg = {
+  id: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetCoachedWorkoutApiResponse = /** status 200 The workout. */ CoachedWorkout;
+export type GetCoachedWorkoutApiArg = {
+  id: string;
+  workoutId: string;
+};
+export type AssignRoutineApiResponse = /** status 200 The member's copy. */ Routine;
+export type AssignRoutineApiArg = {
+  id: string;
+  routineAssignment: RoutineAssignment;
+};
+export type ListPendingFormVideosApiResponse = /** status 200 The queue. */ FormVideos;
+export type ListPendingFormVideosApiArg = void;
+export type GetCoachedFormVideoApiResponse = /** status 200 The video. */ FormVideo;
+export type GetCoachedFormVideoApiArg = {
+  id: string;
+};
+export type SaveFormFeedbackApiResponse = /** status 200 The reviewed video. */ FormVideo;
+export type SaveFormFeedbackApiArg = {
+  id: string;
+  formFeedback: FormFeedback;
+};
+export type ListEscalationsApiResponse = /** status 200 The queue. */ Escalations;
+export type ListEscalationsApiArg = void;
+export type GetEscalationApiResponse = /** status 200 The escalation. */ Escalation;
+export type GetEscalationApiArg = {
+  id: string;
+};
+export type ReplyToEscalationApiResponse = /** status 200 The escalation. */ Escalation;
+export type ReplyToEscalationApiArg = {
+  id: string;
+  chatMessageInput: ChatMessageInput;
+};
+export type ResolveEscalationApiResponse = unknown;
+export type ResolveEscalationApiArg = {
+  id: string;
+};
+export type ListReportedContentApiResponse = /** status 200 The queue. */ ReportedContents;
+export type ListReportedContentApiArg = void;
+export type ModerateContentApiResponse = unknown;
+export type ModerateContentApiArg = {
+  moderationInput: ModerationInput;
+};
 export type ProblemCode =
   | 'invalidRequest'
   | 'invalidCredentials'
@@ -932,7 +1154,14 @@ export type WeightUnit = 'kg' | 'lb';
 export type Voice = 'coach' | 'guide';
 export type Revision = number;
 export type MaxHeartRate = number;
-export type NotificationKind = 'workoutMilestone' | 'programWeek' | 'personalRecord';
+export type NotificationKind =
+  | 'workoutMilestone'
+  | 'programWeek'
+  | 'personalRecord'
+  | 'coachFeedback'
+  | 'coachReply'
+  | 'routineAssigned'
+  | 'escalation';
 export type MutedNotificationKinds = NotificationKind[];
 export type User = {
   id: string;
@@ -1159,7 +1388,11 @@ export type RoutineInput = {
 export type VersionedRecord = {
   revision: Revision;
 };
-export type Routine = RoutineInput & VersionedRecord;
+export type Routine = RoutineInput &
+  VersionedRecord & {
+    /** The coach who assigned it. */
+    coachName?: string;
+  };
 export type Muscle =
   | 'chest'
   | 'lats'
@@ -1632,7 +1865,7 @@ export type CommentInput = {
   id: string;
   body: string;
 };
-export type ContentKind = 'post' | 'comment';
+export type ContentKind = 'post' | 'comment' | 'conciergeReply';
 export type ReportReason = 'spam' | 'harassment' | 'harmfulAdvice' | 'inappropriate' | 'other';
 export type ReportInput = {
   kind: ContentKind;
@@ -1684,7 +1917,8 @@ export type Badge = BadgeDefinition & {
   workoutId?: string;
 };
 export type Badges = Badge[];
-export type NotificationTargetType = 'workout' | 'badge';
+export type NotificationTargetType =
+  'workout' | 'badge' | 'formVideo' | 'chatMessage' | 'routine' | 'escalation';
 export type NotificationTarget = {
   type: NotificationTargetType;
   id: string;
@@ -1713,8 +1947,191 @@ export type DeviceToken = {
   token: string;
   platform: DevicePlatform;
 };
-export type LiveEventType = 'ready' | 'notifications' | 'badges' | 'team';
+export type LiveEventType =
+  'ready' | 'notifications' | 'badges' | 'team' | 'coaching' | 'concierge' | 'dashboard';
 export type LiveEvent = {
   type: LiveEventType;
   teamId?: string;
+};
+export type CoachingStatus = 'locked' | 'waiting' | 'assigned';
+export type Coaching = {
+  status: CoachingStatus;
+  coach?: Author;
+};
+export type FormVideoStatus = 'pending' | 'reviewed';
+export type FormVideo = {
+  id: string;
+  member: Author;
+  exerciseId: ContentId;
+  /** Empty for a custom exercise that has not synced yet. */
+  exerciseName: string;
+  question?: string;
+  status: FormVideoStatus;
+  url: SignedUrl;
+  expiresAt: string;
+  durationSec: number;
+  createdAt: string;
+  feedback?: string;
+  reviewedAt?: string;
+  /** Absent once the reviewer's account is deleted. */
+  reviewerName?: string;
+};
+export type FormVideos = FormVideo[];
+export type FormVideoPage = {
+  items: FormVideos;
+  nextCursor?: string;
+};
+export type FormVideoInput = {
+  id: string;
+  exerciseId: ContentId;
+  storageKey: StorageKey;
+  question?: string;
+};
+export type Concierge = {
+  /** Whether the operator has configured a model. Each reply names its own `responder`. */
+  hasModel: boolean;
+  /** Whether the member has an open escalation. */
+  isEscalated: boolean;
+  coach?: Author;
+  suggestedQuestions: string[];
+};
+export type ChatRole = 'user' | 'assistant' | 'coach';
+export type Responder = 'model' | 'builtIn' | 'safety';
+export type ChatActionType =
+  | 'openToday'
+  | 'openPhysical'
+  | 'openMental'
+  | 'openSpirit'
+  | 'openInsights'
+  | 'openWearables'
+  | 'openFormVideos'
+  | 'openWorkout'
+  | 'openExercise'
+  | 'openAudioSession'
+  | 'askCoach';
+export type ChatAction = {
+  type: ChatActionType;
+  label: string;
+  targetId?: string;
+};
+export type ChatMessage = {
+  id: string;
+  role: ChatRole;
+  text: string;
+  responder?: Responder;
+  /** The author of a `coach` message, unless that account is deleted. */
+  coachName?: string;
+  actions: ChatAction[];
+  /** Whether the open escalation shares it with the coach. */
+  escalated: boolean;
+  /** Whether the member has reported it, as a `conciergeReply`. */
+  isReported: boolean;
+  createdAt: string;
+};
+export type ChatMessagePage = {
+  items: ChatMessage[];
+  nextCursor?: string;
+};
+export type ChatExchange = {
+  message: ChatMessage;
+  reply: ChatMessage;
+};
+export type ChatMessageInput = {
+  id: string;
+  text: string;
+};
+export type EscalationInput = {
+  id: string;
+  messageId?: string;
+  note?: string;
+};
+export type MemberNeed = 'escalation' | 'video' | 'pain' | 'inactive' | 'none';
+export type EscalationReason = 'memberRequest' | 'modelAlert' | 'safety';
+export type HrvReading = {
+  localDate: LocalDate;
+  hrvMs: number;
+  baselineHrvMs?: number;
+};
+export type CoachedMember = {
+  id: string;
+  displayName: string;
+  need: MemberNeed;
+  escalationId?: string;
+  escalationReason?: EscalationReason;
+  pendingVideoCount: number;
+  hasRecentPain: boolean;
+  /** Days since the last done pillar, or since sign-up. */
+  inactiveDayCount: number;
+  isWearableDataShared: boolean;
+  today: PillarDay;
+  /** The mean score of the 7 days before the member's today. */
+  weekScore: number;
+  lastHrv?: HrvReading;
+};
+export type CoachDashboard = {
+  /** Safety escalations first, then by `need`, the longest inactive and name. Search them on the phone. */
+  members: CoachedMember[];
+  escalationCount: number;
+  pendingVideoCount: number;
+  reportCount: number;
+};
+export type CheckInRatings = {
+  localDate: LocalDate;
+  mood: Rating;
+  energy: Rating;
+  soreness: Rating;
+};
+export type CoachedMemberDetail = {
+  member: CoachedMember;
+  goals: Goals;
+  experience: Experience;
+  injuries: BodyParts;
+  equipment: EquipmentList;
+  streaks: Streak[];
+  pillarDays: PillarDay[];
+  recoveryDays: RecoveryDay[];
+  checkIns: CheckInRatings[];
+  bodyMetrics: BodyMetric[];
+  personalRecords: PersonalRecord[];
+  customExercises: CustomExercise[];
+  assignedRoutines: Routine[];
+  formVideos: FormVideos;
+};
+export type CoachedWorkout = {
+  workout: Workout;
+  customExercises: CustomExercise[];
+};
+export type RoutineAssignment = {
+  id: string;
+  routineId: string;
+};
+export type FormFeedback = {
+  feedback: string;
+};
+export type Escalation = {
+  id: string;
+  member: Author;
+  reason: EscalationReason;
+  createdAt: string;
+  /** The shared messages and the coach's replies, oldest first. */
+  messages: ChatMessage[];
+};
+export type Escalations = Escalation[];
+export type ReportedContent = {
+  kind: ContentKind;
+  contentId: string;
+  member: Author;
+  text: string;
+  photo?: Image;
+  /** From 3, a post or comment is hidden from everyone. */
+  reportCount: number;
+  reasons: ReportReason[];
+  reportedAt: string;
+};
+export type ReportedContents = ReportedContent[];
+export type ModerationDecision = 'restore' | 'remove';
+export type ModerationInput = {
+  kind: ContentKind;
+  contentId: string;
+  decision: ModerationDecision;
 };

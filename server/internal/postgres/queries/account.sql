@@ -29,10 +29,10 @@ RETURNING *;
 -- name: UpdateUserTimeZone :exec
 UPDATE users SET time_zone = $2, next_time_zone = $3, next_time_zone_at = $4 WHERE id = $1;
 
--- name: UpdateUserAccess :one
+-- name: UpdateUserAccess :exec
 UPDATE users SET
     role = coalesce(sqlc.narg(role), role),
     tier = coalesce(sqlc.narg(tier), tier),
+    coach_id = coalesce(sqlc.narg(coach_id), coach_id),
     revision = revision + 1
-WHERE id = @id
-RETURNING *;
+WHERE id = @id;

@@ -19,3 +19,6 @@ DELETE FROM body_metrics WHERE id = $1 AND user_id = $2;
 -- name: ListChangedBodyMetrics :many
 SELECT * FROM body_metrics
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: ListBodyMetrics :many
+SELECT * FROM body_metrics WHERE user_id = $1 AND date >= $2 ORDER BY date, revision;

@@ -27,3 +27,13 @@ WHERE user_id = @user_id AND id::text = ANY(@exercise_ids::text[]);
 -- name: ListChangedCustomExercises :many
 SELECT * FROM custom_exercises
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: ListCustomExercises :many
+SELECT * FROM custom_exercises WHERE user_id = $1 ORDER BY is_archived, revision;
+
+-- name: CopyCustomExercise :exec
+INSERT INTO custom_exercises
+    (id, user_id, name, muscles, mode, equipment, loads_parts, movement_pattern, load_type, is_archived, revision)
+SELECT @copy_id, @user_id, name, muscles, mode, equipment, loads_parts, movement_pattern, load_type, false, @revision
+FROM custom_exercises AS original WHERE original.id = @original_id
+ON CONFLICT (id) DO NOTHING;

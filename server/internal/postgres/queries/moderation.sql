@@ -20,3 +20,30 @@ DELETE FROM blocks WHERE user_id = $1 AND blocked_id = $2;
 SELECT display_name, id FROM blocks JOIN users ON users.id = blocked_id
 WHERE user_id = $1
 ORDER BY display_name, id;
+
+-- name: CountReplyReport :execrows
+UPDATE chat_messages SET report_count = report_count + 1 WHERE id = @id AND user_id = @reporter_id AND role = 'assistant';
+
+-- name: ListReportedContents :many
+SELECT reported_contents.*, display_name, width, height,
+    ARRAY(SELECT DISTINCT reason FROM reports WHERE content_id = reported_contents.id ORDER BY reason)::text[] AS reasons,
+    coalesce((SELECT min(created_at) FROM reports WHERE content_id = reported_contents.id), sqlc.arg(now)::timestamptz)::timestamptz AS reported_at
+FROM reported_contents
+JOIN users ON users.id = reported_contents.user_id
+LEFT JOIN uploads ON uploads.storage_key = photo_key
+WHERE users.id <> sqlc.arg(coach_id) AND (kind <> 'conciergeReply' OR users.coach_id = sqlc.arg(coach_id))
+    AND reported_contents.id = coalesce(sqlc.narg(content_id), reported_contents.id)
+ORDER BY reported_at, reported_contents.id
+LIMIT 100;
+
+-- name: RestorePost :exec
+UPDATE posts SET report_count = 0 WHERE id = $1;
+
+-- name: RestoreComment :exec
+UPDATE comments SET report_count = 0 WHERE id = $1;
+
+-- name: RestoreReply :exec
+UPDATE chat_messages SET report_count = 0 WHERE id = $1;
+
+-- name: DeleteReply :exec
+DELETE FROM chat_messages WHERE id = $1;

@@ -26,7 +26,7 @@ SELECT * FROM recovery_readings WHERE user_id = $1 AND local_date >= $2
 ORDER BY array_position(ARRAY['provider', 'healthKit', 'healthConnect'], source), local_date;
 
 -- name: ListRecoveryDays :many
-SELECT * FROM recovery_days WHERE user_id = $1 AND local_date >= $2;
+SELECT * FROM recovery_days WHERE user_id = $1 AND local_date >= $2 ORDER BY local_date;
 
 -- name: GetRecoveryDay :one
 SELECT * FROM recovery_days WHERE user_id = $1 AND local_date = $2;

@@ -19,3 +19,12 @@ DELETE FROM routines WHERE id = $1 AND user_id = $2;
 -- name: ListChangedRoutines :many
 SELECT * FROM routines
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: CreateAssignedRoutine :one
+INSERT INTO routines (id, user_id, name, muscles, modes, prescriptions, coach_name, revision)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+ON CONFLICT (id) DO NOTHING
+RETURNING *;
+
+-- name: ListAssignedRoutines :many
+SELECT * FROM routines WHERE user_id = $1 AND coach_name IS NOT NULL ORDER BY revision DESC;

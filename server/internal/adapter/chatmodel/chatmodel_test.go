@@ -1,0 +1,123 @@
+package chatmodel_test
+
+import (
+	"fmt"
+	"io"
+	"net/http"
+	"net/http/httptest"
+	"slices"
+	"strings"
+	"sync/atomic"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercet/internal/adapter/chatmodel"
+	"tercet/internal/api"
+	"tercet/internal/apitest"
+	"tercet/internal/app"
+)
+
+const textCompletion = `{"choices":[{"message":{"role":"assistant","content":"Here you are."}}]}`
+
+type fixture struct {
+	owner, coach  *apitest.Member
+	requestBodies chan string
+}
+
+func formatToolCompletion(name, arguments string) string {
+	return fmt.Sprintf(`{"choices":[{"message":{"role":"assistant","content":null,
+		"tool_calls":[{"id":"call-1","type":"function","function":{"name":%q,"arguments":%q}}]}}]}`, name, arguments)
+}
+
+// newFixture starts a model server that answers completions in order, and after them 503.
+func newFixture(t *testing.T, completions ...string) fixture {
+	t.Helper()
+	f := fixture{requestBodies: make(chan string, 100)}
+	var requestCount atomic.Int64
+	mux := http.NewServeMux()
+	mux.HandleFunc("POST /v1/chat/completions", func(writer http.ResponseWriter, request *http.Request) {
+		body, err := io.ReadAll(request.Body)
+		assert.NoError(t, err)
+		f.requestBodies <- string(body)
+		if index := int(requestCount.Add(1)) - 1; index < len(completions) {
+			fmt.Fprint(writer, completions[index])
+			return
+		}
+		http.Error(writer, `{"error":{"message":"Loading model","type":"unavailable_error","code":503}}`, http.StatusServiceUnavailable)
+	})
+	modelServer := httptest.NewServer(mux)
+	t.Cleanup(modelServer.Close)
+	t.Setenv("CHAT_MODEL_URL", modelServer.URL+"/v1/")
+	t.Setenv("CHAT_MODEL_NAME", "local")
+	model, err := chatmodel.LoadFromEnvironment()
+	require.NoError(t, err)
+	f.owner, f.coach = apitest.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.ChatModel = model }).CreateCoachedMember()
+	return f
+}
+
+func (f fixture) getLastRequestBody() (body string) {
+	for len(f.requestBodies) > 0 {
+		body = <-f.requestBodies
+	}
+	return body
+}
+
+func TestModelAnswersFromAToolResult(t *testing.T) {
+	f := newFixture(t, formatToolCompletion("getLiftHistory", `{"exercise":"bench"}`), textCompletion)
+	f.owner.FinishWorkouts(1, apitest.StartTime)
+
+	reply := f.owner.SendChatMessage("How strong am I?").Reply
+
+	assert.Regexp(t, `"role":"tool","content":"Bench press, last done today: 60 kg × 8[^"]*","tool_call_id":"call-1"`, f.getLastRequestBody())
+	assert.Equal(t, "Here you are.", reply.Text)
+	assert.Equal(t, new(api.ResponderModel), reply.Responder)
+	assert.Equal(t, api.ChatActionTypeOpenWorkout, reply.Actions[0].Type)
+}
+
+func TestAlertReachesTheCoachEvenWhenTheModelThenFails(t *testing.T) {
+	f := newFixture(t, formatToolCompletion("alertCoach", ""))
+
+	f.owner.SendChatMessage("I feel stuck")
+
+	assert.Equal(t, api.EscalationReasonModelAlert, f.coach.ListEscalations()[0].Reason)
+}
+
+func TestBuiltInResponderAnswersWhenTheModelFails(t *testing.T) {
+	for name, completions := range map[string][]string{
+		"status 503":         nil,
+		"error under 200":    {`{"error":{"message":"failed","code":null}}`},
+		"empty content":      {`{"choices":[{"message":{"content":null}}]}`},
+		"endless tool calls": slices.Repeat([]string{formatToolCompletion("getLiftHistory", "{")}, 10),
+	} {
+		t.Run(name, func(t *testing.T) {
+			reply := newFixture(t, completions...).owner.SendChatMessage("How are my streaks?").Reply
+
+			assert.Equal(t, new(api.ResponderBuiltIn), reply.Responder)
+			assert.Contains(t, reply.Text, "Your streaks")
+		})
+	}
+}
+
+func TestEmergencyNeverReachesTheModel(t *testing.T) {
+	f := newFixture(t, textCompletion)
+
+	f.owner.SendChatMessage("I have chest pain")
+
+	assert.Empty(t, f.requestBodies)
+}
+
+func TestPromptStaysBoundedAndHoldsAnOldStatement(t *testing.T) {
+	f := newFixture(t, slices.Repeat([]string{textCompletion}, 30)...)
+	f.owner.SendChatMessage("my half marathon is on 3 May")
+	for range 20 {
+		f.owner.SendChatMessage(strings.Repeat("word ", 400))
+	}
+
+	f.owner.SendChatMessage("when is my marathon?")
+
+	body := f.getLastRequestBody()
+	assert.Contains(t, body, "3 May")
+	assert.Less(t, len(body), 8000)
+}
