@@ -65,6 +65,9 @@ export class FakeFiles implements Files {
     await Promise.all(paths.map((path) => this.deleteFile(path)));
   }
 
+  /** A picked file is a data URI, so there is no copy to delete. */
+  async deletePickedFiles() {}
+
   readFile(uri: string): Buffer {
     const base64 = /^data:.*?;base64,(.*)$/.exec(uri)?.[1];
     const content =

@@ -11,8 +11,12 @@ interface Connection {
 export class FakeSqlite implements Sqlite {
   /** Runs before each statement. */
   onStatement: (() => void) | null = null;
-  private readonly filesByName = new Map<string, Database>();
+  readonly filesByName = new Map<string, Database>();
   private readonly connections: Connection[] = [];
+
+  async deleteFile(fileName: string) {
+    this.filesByName.delete(fileName);
+  }
 
   async openConnection(fileName: string) {
     const file = this.filesByName.get(fileName) ?? new (await initSqlJs()).Database();

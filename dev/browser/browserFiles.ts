@@ -40,6 +40,7 @@ export const browserFiles: Files = {
   async deleteFile(path) {
     await (await openCache()).delete(`/${path}`);
   },
+  deletePickedFiles: async () => undefined,
   async deleteDirectory(path) {
     const cache = await openCache();
     for (const request of await cache.keys()) {

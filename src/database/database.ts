@@ -14,8 +14,15 @@ export interface Database {
   close(): Promise<void>;
 }
 
+const getFileName = (userId: string) => `tercet-${userId}.db`;
+
+/** The database of `userId` must be closed. */
+export function deleteDatabase(sqlite: Sqlite, userId: string): Promise<void> {
+  return sqlite.deleteFile(getFileName(userId));
+}
+
 export async function openDatabase(sqlite: Sqlite, userId: string): Promise<Database> {
-  const connection = await sqlite.openConnection(`tercet-${userId}.db`);
+  const connection = await sqlite.openConnection(getFileName(userId));
   try {
     await connection.execAsync(
       'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',

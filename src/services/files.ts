@@ -36,7 +36,11 @@ export interface Files {
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory is missing. */
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes the copies that the pickers leave in the cache. */
+  deletePickedFiles(): Promise<void>;
 }
+
+const PICKER_CACHE_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const deviceFiles: Files = {
   async downloadFile(url, path, signal, headers = {}) {
@@ -65,6 +69,11 @@ export const deviceFiles: Files = {
   },
   deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+  async deletePickedFiles() {
+    for (const name of PICKER_CACHE_DIRECTORIES) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
+  },
 };
 
 function prepareDestination(path: string): File {

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 export type SqlValue = string | number | null;
 
@@ -12,6 +12,11 @@ export interface SqlConnection {
 
 export interface Sqlite {
   openConnection(fileName: string): Promise<SqlConnection & { closeAsync(): Promise<void> }>;
+  /** Rejects while a connection to the file is open. */
+  deleteFile(fileName: string): Promise<void>;
 }
 
-export const deviceSqlite: Sqlite = { openConnection: openDatabaseAsync };
+export const deviceSqlite: Sqlite = {
+  openConnection: openDatabaseAsync,
+  deleteFile: deleteDatabaseAsync,
+};

@@ -10,15 +10,21 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { useSessionState } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
+import type { SignOutReason } from '@/store/session/sessionManager';
 import { GUTTER } from '@/theme/metrics';
 import { ACCENT_SCENES } from '@/theme/scenes';
 import { ThemeScope } from '@/theme/ThemeScope';
+
+const REASON_MESSAGES: Record<SignOutReason, string> = {
+  expired: 'Your session ended. Sign in to carry on.',
+  accountDeleted: 'Your account and its data have been deleted.',
+};
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const session = useSessionState();
-  const hasExpired = session.status === 'signedOut' && session.hasExpired;
+  const reason = session.status === 'signedOut' && session.reason;
 
   return (
     <ThemeScope scheme="light">
@@ -41,9 +47,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('SignIn')}
           />
           <Text variant="caption" color="surface" isCentered>
-            {hasExpired
-              ? 'Your session ended. Sign in to carry on.'
-              : 'New here? The same button gets you started.'}
+            {reason ? REASON_MESSAGES[reason] : 'New here? The same button gets you started.'}
           </Text>
         </Column>
       </ScreenFrame>

@@ -2,6 +2,7 @@ import { writeStoredValue, type StoredValueKey } from '@/database/storedValues';
 import type { PickedPhoto } from '@/services/mediaPicker';
 
 import type { BadgeDefinition } from '../api/generated';
+import { getMemberDirectory } from '../member/directories';
 import type { AppThunk } from '../store';
 import { invalidateStoredValue, saveStoredValue } from '../storedValues';
 
@@ -50,7 +51,7 @@ export const addDraftPhoto =
     const photo = {
       ...details,
       id,
-      path: `members/${httpClient.credentials.userId}/drafts/${id}.jpg`,
+      path: `${getMemberDirectory(httpClient.credentials.userId)}/drafts/${id}.jpg`,
     };
     await services.files.copyFile(uri, photo.path);
     await dispatch(saveStoredValue(getPostDraftKey(subject), { body, photo }));

@@ -8,6 +8,7 @@ import {
 import type { LocalFile } from '@/services/files';
 
 import type { Problem } from '../api/generated';
+import { getMemberDirectory } from '../member/directories';
 import type { AppThunk } from '../store';
 import type { QueuedPurpose, UploadDetails } from './definitions';
 import { uploadsChanged } from './uploadsSlice';
@@ -21,7 +22,7 @@ export const enqueueUpload =
   ): AppThunk =>
   async (dispatch, _getState, { database, httpClient, services }) => {
     const id = services.createUuid();
-    const path = `members/${httpClient.credentials.userId}/uploads/${id}.${mimeType.split('/')[1]}`;
+    const path = `${getMemberDirectory(httpClient.credentials.userId)}/uploads/${id}.${mimeType.split('/')[1]}`;
     const upload = { id, purpose, details, path, mimeType, rejection: null };
     try {
       await services.files.copyFile(uri, path);

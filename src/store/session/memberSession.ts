@@ -94,6 +94,7 @@ export async function openMemberSession(
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
         services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
+        services.files.deletePickedFiles(),
         services.imageCache.clearImages(),
         database.runTransaction(deleteAllDownloads),
         database.runTransaction(deleteSyncedData),

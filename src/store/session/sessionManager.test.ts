@@ -65,7 +65,7 @@ test('a refused refresh signs the member out', async () => {
 
   await phone.runSync();
 
-  expect(phone.sessionManager.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
+  expect(phone.sessionManager.getState()).toMatchObject({ status: 'signedOut', reason: 'expired' });
 });
 
 test('the app starts offline with the stored profile and catalog', async () => {

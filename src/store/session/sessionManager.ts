@@ -10,11 +10,14 @@ import { localApi } from '../api/localApi';
 import { createGuestStore, type GuestStore } from '../store';
 import { openMemberSession, type MemberSession } from './memberSession';
 
+/** Why a session ended, other than by the member signing out. */
+export type SignOutReason = 'expired' | 'accountDeleted';
+
 export type SessionState =
   | { status: 'restoring' }
   /** The keychain or the database could not be opened. Nobody was signed out. */
   | { status: 'failed' }
-  | { status: 'signedOut'; store: GuestStore; hasExpired: boolean }
+  | { status: 'signedOut'; store: GuestStore; reason?: SignOutReason }
   | ({ status: 'signedIn' } & MemberSession);
 
 /** Tracks who is signed in, and with that which Redux store the app renders. */
@@ -37,7 +40,7 @@ export class SessionManager {
     return this.transitionMutex.runExclusive(async () => {
       try {
         const credentials = await this.services.credentialStore.loadCredentials();
-        await (credentials ? this.openSession(credentials) : this.showSignIn(false));
+        await (credentials ? this.openSession(credentials) : this.showSignIn());
       } catch (error) {
         console.error('restoreSession failed', error);
         this.setState({ status: 'failed' });
@@ -53,11 +56,11 @@ export class SessionManager {
     });
   }
 
-  signOut({ hasExpired = false } = {}): Promise<void> {
+  signOut(reason?: SignOutReason): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       const session = this.state;
       if (session.status === 'signedIn') {
-        this.showSignIn(hasExpired);
+        this.showSignIn(reason);
         await session.signOut();
       }
     });
@@ -78,13 +81,13 @@ export class SessionManager {
   }
 
   private async openSession(credentials: StoredCredentials): Promise<void> {
-    const handleExpiry = () => void this.signOut({ hasExpired: true });
+    const handleExpiry = () => void this.signOut('expired');
     const session = await openMemberSession(this.services, credentials, handleExpiry);
     this.setState({ status: 'signedIn', ...session });
   }
 
-  private showSignIn(hasExpired: boolean): void {
-    this.setState({ status: 'signedOut', store: createGuestStore(this.services), hasExpired });
+  private showSignIn(reason?: SignOutReason): void {
+    this.setState({ status: 'signedOut', store: createGuestStore(this.services), reason });
   }
 
   private setState(state: SessionState): void {

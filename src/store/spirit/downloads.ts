@@ -8,6 +8,7 @@ import {
 } from '@/database/spirit/audioDownloads';
 
 import { createLocalQuery, localApi } from '../api/localApi';
+import { getMemberDirectory } from '../member/directories';
 import { rootReducer, type RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
 import { fetchRemoteAudio } from './audioSources';
@@ -42,7 +43,7 @@ export const selectIsDownloading = (
   audioSessionId: string,
 ) => activeDownloadsSlice.selectSlice(state).includes(audioSessionId);
 
-export const getDownloadsDirectory = (userId: string) => `members/${userId}/audio`;
+export const getDownloadsDirectory = (userId: string) => `${getMemberDirectory(userId)}/audio`;
 
 const getTitleDirectory = (userId: string, audioSessionId: string) =>
   `${getDownloadsDirectory(userId)}/${audioSessionId}`;

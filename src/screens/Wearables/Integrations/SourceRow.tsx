@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { RequestState } from '@/hooks/useRequest';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatDate, formatTime } from '@/rules/format';
 import { toLocalDate } from '@/rules/localDate';
@@ -18,7 +19,6 @@ import { selectNowMs } from '@/store/member/deviceSlice';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { RowAction } from '../RowAction';
-import type { RequestState } from './useRequest';
 
 type Source = Omit<WearableLink, 'provider'>;
 

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import type { HealthAccess } from '@/services/wearables';
@@ -23,7 +24,6 @@ import {
 import { useRecoveryDays } from '../Energy/useRecoveryDays';
 import { HEALTH_STORE_NAMES } from './healthStoreNames';
 import { SourceRow } from './SourceRow';
-import { useRequest } from './useRequest';
 
 /** The phone's health store, and each provider that the server offers. */
 export function SourcesGroup() {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/useStore';
 import { describeError } from '@/store/api/problems';
 import type { AppThunk } from '@/store/store';
+
+import { useAppDispatch } from './useStore';
 
 export type RequestState = ReturnType<typeof useRequest>;
 
