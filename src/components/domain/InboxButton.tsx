@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetUnreadCountQuery } from '@/store/notifications/inbox';
-import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 const MAX_SHOWN_COUNT = 9;
 
@@ -17,14 +15,14 @@ export function InboxButton() {
   const { colors } = useTheme();
   const unreadCount = useGetUnreadCountQuery().data?.unreadCount ?? 0;
   return (
-    <Touchable
-      aria-label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
-      onPress={() => navigation.navigate('Inbox')}
-      style={styles.button}
-    >
-      <Icon name="notifications-outline" size={24} />
+    <View>
+      <IconButton
+        icon="notifications-outline"
+        label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
+        onPress={() => navigation.navigate('Inbox')}
+      />
       {unreadCount > 0 && (
-        <View style={[styles.counter, { backgroundColor: colors.physical }]}>
+        <View aria-hidden style={[styles.counter, { backgroundColor: colors.physical }]}>
           <Text
             variant="captionStrong"
             color="onAccent"
@@ -35,19 +33,14 @@ export function InboxButton() {
           </Text>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   counter: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: 4,
     left: 23,
     minWidth: 17,

@@ -14,7 +14,7 @@ import { BadgeEmblem } from './BadgeEmblem';
 import { describeBadgeProgress } from './labels';
 
 const GRID_PADDING = 8;
-const MIN_TILE_WIDTH = 76;
+const MIN_TILE_WIDTH = 77;
 
 /** One category's badges on a card. */
 export function BadgeGrid({ label, badges }: { label: string; badges: Badge[] }) {
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     rowGap: 16,
     paddingHorizontal: GRID_PADDING,
   },
-  tile: { alignItems: 'center', gap: 3 },
+  tile: { alignItems: 'center', gap: 3, paddingHorizontal: 2 },
   progress: { width: 52 },
 });

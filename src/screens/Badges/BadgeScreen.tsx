@@ -32,7 +32,8 @@ export function BadgeScreen({ route }: ScreenProps<'Badge'>) {
 function BadgeDetail({ badge }: { badge: Badge }) {
   const navigation = useNavigation();
   const { timeZone } = useAppSelector(selectUser);
-  const haloStyle = [styles.halo, { backgroundColor: toTint(useTheme().colors.achievement, 0.07) }];
+  const { colors } = useTheme();
+  const emblemSize = useWindowDimensions().height / 5;
   const footer = (
     <>
       <Button
@@ -52,13 +53,9 @@ function BadgeDetail({ badge }: { badge: Badge }) {
   return (
     <Screen header={<OnlineTopBar />} footer={footer}>
       <Entrance style={styles.content}>
-        <View style={haloStyle}>
-          <View style={haloStyle}>
-            <BadgeEmblem
-              badge={badge}
-              size={useWindowDimensions().height / 5}
-              isLocked={!isEarned(badge)}
-            />
+        <View style={[styles.halo, { backgroundColor: toTint(colors.achievement, 0.1) }]}>
+          <View style={[styles.halo, { backgroundColor: colors.surface }]}>
+            <BadgeEmblem badge={badge} size={emblemSize} isLocked={!isEarned(badge)} />
           </View>
         </View>
         <Column gap={4}>

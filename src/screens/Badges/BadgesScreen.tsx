@@ -52,11 +52,7 @@ function NextBadgeCard({ badge }: { badge: Badge }) {
   return (
     <Card>
       <Column gap={12}>
-        <BadgeSummary
-          badge={badge}
-          overline="Closest next"
-          caption={describeBadgeProgress(badge)}
-        />
+        <BadgeSummary badge={badge} overline="Next up" caption={describeBadgeProgress(badge)} />
         <ProgressBar
           label="Progress to the next badge"
           fraction={getProgressFraction(badge)}

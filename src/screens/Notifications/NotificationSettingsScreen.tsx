@@ -34,7 +34,7 @@ export function NotificationSettingsScreen() {
           </ThemeScope>
         ))}
       </RowGroup>
-      <Text variant="caption">A reminder stays quiet once that pillar is done for the day.</Text>
+      <Text variant="caption">A reminder stays quiet once its pillar is done.</Text>
       <RowGroup label="Updates">
         {NOTIFICATION_KINDS.map(({ kind, ...description }) => (
           <SwitchRow

@@ -47,7 +47,7 @@ export function TeamPreviewSheet({ team, code, onJoined, onClose }: TeamPreviewS
         <ListRow
           leading={<IconTile icon={icon} />}
           title={formatDateRange(team)}
-          subtitle={`${explanation} Joining late loses no days.`}
+          subtitle={explanation}
         />
         <ListRow
           leading={<IconTile icon="eye-outline" />}

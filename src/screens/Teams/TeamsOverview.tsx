@@ -53,7 +53,7 @@ export function TeamsOverview({ title }: { title: ReactNode }) {
       {teams?.length === 0 && (
         <EmptyView
           title="Practise together"
-          message="Join your team’s challenge with its six-character code."
+          message="Join a challenge with the code from your team admin."
         />
       )}
       {featuredTeam && <FeaturedChallenge teamId={featuredTeam.id} />}

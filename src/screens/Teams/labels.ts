@@ -11,7 +11,7 @@ export const TEAM_METRICS: Record<
     label: 'Workouts',
     unit: 'workout',
     icon: 'barbell-outline',
-    explanation: 'Each finished workout counts once.',
+    explanation: 'Every finished workout counts.',
   },
   alignment: {
     label: 'Alignment',
