@@ -1315,6 +1315,100 @@ paths:
         '204': { description: The item has left the queue. }
         default: { $ref: '#/components/responses/Problem' }
 
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Sets a new password and revokes every other session.
+      description: |
+        A wrong `currentPassword` answers `incorrectPassword`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Deletes the account with all of its records and files, and ends every session.
+      description: |
+        A wrong `password` answers `incorrectPassword`. The web page `/delete-account` does the same.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordConfirmation' }
+      responses:
+        '204': { description: The account no longer exists. }
+        default: { $ref: '#/components/responses/Problem' }
+  /recovery-data:
+    delete:
+      operationId: deleteRecoveryData
+      summary: Deletes every HRV, sleep, resting heart rate and recovery reading, in every tier.
+      description: |
+        It revokes the provider links too, so that no sync brings the readings back. Workouts stay.
+        `GET /sync` then brings the emptied days, and the scores without their bonus.
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+  /export:
+    get:
+      operationId: exportRecords
+      summary: Streams all of the member's records as one JSON file, in every tier.
+      responses:
+        '200':
+          description: The file. Download it to disk, since it can be large.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Export' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports:
+    get:
+      operationId: listImports
+      summary: The member's imports that can be undone, newest first.
+      responses:
+        '200':
+          description: The imports.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Imports' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: importWorkouts
+      summary: Adds the workouts of a Strong, Hevy or FitNotes CSV file that no earlier import added.
+      description: |
+        `dryRun=true` stores nothing and answers the preview. `weightUnit` applies only to weights whose unit
+        the file does not state. Problems: `fileTooLarge` (over 50 MiB or 1,000,000 lines), `unrecognizedFile`,
+        `unsupportedEncoding` (save it as CSV UTF-8), `ambiguousDates` (send `dateOrder`), and without
+        `dryRun` also `weightUnitRequired`.
+      parameters:
+        - { name: dryRun, in: query, schema: { type: boolean } }
+        - { name: weightUnit, in: query, schema: { $ref: '#/components/schemas/WeightUnit' } }
+        - { name: dateOrder, in: query, schema: { $ref: '#/components/schemas/DateOrder' } }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+      responses:
+        '200':
+          description: What is new. `GET /sync` brings the workouts and custom exercises.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports/{id}:
+    delete:
+      operationId: undoImport
+      summary: Deletes what the import added, later edits included. Undoing it again answers 404.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1409,6 +1503,11 @@ components:
         - teamCodeNotFound
         - challengeEnded
         - endBeforeStart
+        - incorrectPassword
+        - unrecognizedFile
+        - unsupportedEncoding
+        - ambiguousDates
+        - weightUnitRequired
         - rateLimited
         - unavailable
         - internal
@@ -1797,6 +1896,10 @@ components:
         deletions:
           type: array
           items: { $ref: '#/components/schemas/Deletion' }
+        epoch:
+          type: string
+          format: uuid
+          description: Changes when the database is restored from a backup, which invalidates every cursor.
 
     MuscleGroup: { type: string, enum: [chest, back, shoulders, arms, legs, glutes, core] }
     Muscle:
@@ -1986,7 +2089,7 @@ components:
       maxProperties: 100
       additionalProperties: { type: string, maxLength: 500 }
     WorkoutStatus: { type: string, enum: [planned, active, done] }
-    WorkoutSource: { type: string, enum: [app, watch] }
+    WorkoutSource: { type: string, enum: [app, watch, import] }
     WorkoutInput:
       type: object
       required: [id, startedAt, status, muscles, modes]
@@ -2311,6 +2414,9 @@ components:
         entitlements:
           type: array
           items: { $ref: '#/components/schemas/Entitlement' }
+        contactEmail:
+          type: string
+          description: Where members reach the operator. Absent until the operator sets it.
 
     Author:
       type: object
@@ -3187,3 +3293,114 @@ components:
         kind: { $ref: '#/components/schemas/ContentKind' }
         contentId: { type: string, format: uuid }
         decision: { $ref: '#/components/schemas/ModerationDecision' }
+
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/Password' }
+        newPassword: { $ref: '#/components/schemas/Password' }
+    PasswordConfirmation:
+      type: object
+      required: [password]
+      properties:
+        password: { $ref: '#/components/schemas/Password' }
+    Export:
+      type: object
+      description: docs/export.md describes the lists that follow these properties.
+      required: [formatVersion, exportedAt]
+      properties:
+        formatVersion: { type: integer }
+        exportedAt: { type: string, format: date-time }
+
+    ImportUpload:
+      type: object
+      required: [file]
+      properties:
+        file: { type: string, format: binary }
+    ImportFormat: { type: string, enum: [strong, hevy, fitNotes] }
+    DateOrder:
+      type: string
+      description: How to read a date such as 01/02/2024.
+      enum: [dayFirst, monthFirst]
+    SkipReason:
+      type: string
+      description: |
+        `invalidWeight`, `invalidReps` and `invalidDuration` include values over 500 kg, 100 reps and 24 hours.
+        `ambiguousNumber` is one such as 1,050 in a file that does not show its decimal mark. `tooManySets` is
+        a set after a workout's 500th, and `malformedRow` has a stray quote or the wrong number of cells.
+      enum:
+        [
+          malformedRow,
+          invalidDate,
+          futureDate,
+          missingExercise,
+          unknownSetType,
+          invalidWeight,
+          invalidReps,
+          invalidDuration,
+          ambiguousNumber,
+          noRepsOrDuration,
+          tooManySets,
+        ]
+    SkippedRow:
+      type: object
+      required: [lineNumber, reason]
+      properties:
+        lineNumber:
+          type: integer
+          description: The line of the file on which the row starts, counted from 1.
+        reason: { $ref: '#/components/schemas/SkipReason' }
+        value:
+          type: string
+          description: The start of the cell at fault.
+    ImportResult:
+      type: object
+      description: The counts, dates and exercises cover only what is new.
+      required:
+        [
+          format,
+          workoutCount,
+          setCount,
+          duplicateWorkoutCount,
+          needsWeightUnit,
+          unmatchedExercises,
+          skippedRows,
+        ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The import to undo. Absent in a dry run, and when nothing is new.
+        format: { $ref: '#/components/schemas/ImportFormat' }
+        workoutCount: { type: integer }
+        setCount: { type: integer }
+        duplicateWorkoutCount:
+          type: integer
+          description: The workouts that an earlier import added.
+        firstDate: { $ref: '#/components/schemas/LocalDate' }
+        lastDate: { $ref: '#/components/schemas/LocalDate' }
+        needsWeightUnit:
+          type: boolean
+          description: Whether the file has weights without a unit, whatever `weightUnit` was sent.
+        unmatchedExercises:
+          type: array
+          description: The names that become new custom exercises, in alphabetical order.
+          items: { type: string }
+        skippedRows:
+          type: array
+          items: { $ref: '#/components/schemas/SkippedRow' }
+    Import:
+      type: object
+      required: [id, format, workoutCount, setCount, firstDate, lastDate, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        format: { $ref: '#/components/schemas/ImportFormat' }
+        workoutCount: { type: integer }
+        setCount: { type: integer }
+        firstDate: { $ref: '#/components/schemas/LocalDate' }
+        lastDate: { $ref: '#/components/schemas/LocalDate' }
+        createdAt: { type: string, format: date-time }
+    Imports:
+      type: array
+      items: { $ref: '#/components/schemas/Import' }

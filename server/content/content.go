@@ -3,7 +3,7 @@ package content
 
 import "embed"
 
-// Files holds the lists in this directory, the exercise files and the audio timelines.
+// Files holds the JSON files in this directory, the exercise files and the audio timelines.
 //
 //go:embed *.json exercises/*.json audio/*/timeline.json
 var Files embed.FS

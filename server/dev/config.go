@@ -25,6 +25,7 @@ func readConfig(redisURL string) (app.Config, error) {
 	environment["REDIS_URL"] = redisURL
 	environment["TOKEN_SECRETS"] = cmp.Or(environment["TOKEN_SECRETS"], defaultTokenSecret)
 	environment["WEARABLE_TOKEN_KEYS"] = cmp.Or(environment["WEARABLE_TOKEN_KEYS"], defaultTokenSecret)
+	environment["CONTACT_EMAIL"] = cmp.Or(environment["CONTACT_EMAIL"], "support@tercet.test")
 	return env.ParseAsWithOptions[app.Config](env.Options{Environment: environment})
 }
 

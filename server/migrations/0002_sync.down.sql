@@ -1,1 +1,1 @@
-DROP TABLE deletions, idempotency_keys;
+DROP TABLE database_epoch, deletions, idempotency_keys;

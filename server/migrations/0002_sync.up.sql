@@ -16,3 +16,7 @@ CREATE TABLE deletions (
     PRIMARY KEY (user_id, record_id, collection)
 );
 CREATE INDEX deletions_by_revision ON deletions (user_id, revision);
+
+-- One row. The operator replaces its id after a restore, which tells the phones to sync from the start.
+CREATE TABLE database_epoch (id uuid PRIMARY KEY);
+INSERT INTO database_epoch VALUES (gen_random_uuid());

@@ -5,7 +5,7 @@ CREATE TABLE workouts (
     started_at timestamptz NOT NULL,
     ended_at timestamptz CHECK (ended_at >= started_at),
     time_zone text NOT NULL,
-    source text NOT NULL CHECK (source IN ('app', 'watch')),
+    source text NOT NULL CHECK (source IN ('app', 'watch', 'import')),
     status text NOT NULL CHECK (status IN ('planned', 'active', 'done')),
     muscles text[] NOT NULL,
     modes text[] NOT NULL,

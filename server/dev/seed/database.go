@@ -17,7 +17,7 @@ const markerTable = "dev_seeded_accounts"
 // that holds any row, since the dev entry would add public logins and free purchases to it.
 func ClaimDatabase(ctx context.Context, database *postgres.Database) error {
 	tableNames, err := queryStrings(ctx, database,
-		"SELECT tablename FROM pg_tables WHERE schemaname = current_schema() AND tablename <> 'schema_migrations'")
+		"SELECT tablename FROM pg_tables WHERE schemaname = current_schema() AND tablename NOT IN ('schema_migrations', 'database_epoch')")
 	if err != nil || slices.Contains(tableNames, markerTable) {
 		return err
 	}

@@ -45,3 +45,17 @@ func (m *Member) UploadPhoto(purpose api.MediaPurpose, headers ...Header) string
 	m.server.t.Helper()
 	return Decode[api.Media](m.SendUpload(purpose, "image/jpeg", EncodeImage(m.server.t, imaging.JPEG, 30, 40), headers...)).StorageKey
 }
+
+// MultipartHeader declares a body of EncodeFilePart.
+var MultipartHeader = Header{"Content-Type", "multipart/form-data; boundary=test-boundary"}
+
+// EncodeFilePart returns a multipart body whose only part is the file.
+func EncodeFilePart(content string) []byte {
+	return []byte("--test-boundary\r\nContent-Disposition: form-data; name=file\r\n\r\n" + content + "\r\n--test-boundary--\r\n")
+}
+
+// SendImport posts content to /imports with a query string.
+func (m *Member) SendImport(query, content string) Response {
+	m.server.t.Helper()
+	return m.Send(http.MethodPost, "/imports?"+query, EncodeFilePart(content), MultipartHeader)
+}

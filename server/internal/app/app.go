@@ -71,6 +71,9 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	content, err := catalog.Load()
+	if err == nil {
+		err = content.SetContactEmail(config.ContactEmail)
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -19,4 +19,6 @@ type Config struct {
 	BcryptCost        int      `env:"BCRYPT_COST" envDefault:"12"`
 	// WearableTokenKeys encrypt provider tokens. The first encrypts; all of them decrypt.
 	WearableTokenKeys []string `env:"WEARABLE_TOKEN_KEYS"`
+	// ContactEmail is where members reach the operator.
+	ContactEmail string `env:"CONTACT_EMAIL"`
 }

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"tercet/internal/api"
+	"tercet/internal/words"
 )
 
 const (
@@ -36,7 +37,7 @@ var wordStemByAudioKind = map[api.AudioKind]string{
 }
 
 func (q inquiry) suggestAudioSession(_ context.Context, need string) (Reply, error) {
-	session := q.selectAudioSession(normalizeText(need))
+	session := q.selectAudioSession(words.Normalize(need))
 	return newReply(
 		fmt.Sprintf("Try %s, %s of %s. %s", session.Title, formatCount(session.Minutes, "minute"), session.Kind, session.Description),
 		api.ChatAction{Type: api.ChatActionTypeOpenAudioSession, Label: "Play " + session.Title, TargetID: &session.ID},

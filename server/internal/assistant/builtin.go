@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"tercet/internal/api"
+	"tercet/internal/words"
 )
 
 const (
@@ -66,7 +67,7 @@ var intents = []struct {
 }
 
 func (q inquiry) askBuiltInResponder(ctx context.Context) (Reply, error) {
-	normalizedText := normalizeText(q.message.Text)
+	normalizedText := words.Normalize(q.message.Text)
 	for _, intent := range intents {
 		if !intent.pattern.MatchString(normalizedText) {
 			continue

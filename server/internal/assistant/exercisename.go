@@ -3,11 +3,11 @@ package assistant
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"tercet/internal/api"
 	"tercet/internal/convert"
 	"tercet/internal/postgres/db"
+	"tercet/internal/words"
 )
 
 // expansionByShortName lists the short forms by which lifters name an exercise.
@@ -36,8 +36,8 @@ func findExercise(text string, exercises []namedExercise, records []api.Personal
 	// A typed word outweighs one that a short form implies, so "front squat" is not the back squat.
 	const typedWeight, impliedWeight = 3, 2
 	weightByWord := map[string]int{}
-	for _, word := range splitSingularWords(text) {
-		for _, impliedWord := range splitSingularWords(expansionByShortName[word]) {
+	for _, word := range words.SplitSingular(text) {
+		for _, impliedWord := range words.SplitSingular(expansionByShortName[word]) {
 			weightByWord[impliedWord] = max(weightByWord[impliedWord], impliedWeight)
 		}
 		weightByWord[word] = typedWeight
@@ -54,7 +54,7 @@ func findExercise(text string, exercises []namedExercise, records []api.Personal
 	}
 	for _, best := range records {
 		exercise := getExercise(exercises, best.ExerciseID)
-		if words := splitSingularWords(exercise.name); len(words) > 0 && weightByWord[words[len(words)-1]] > 0 {
+		if nameWords := words.SplitSingular(exercise.name); len(nameWords) > 0 && weightByWord[nameWords[len(nameWords)-1]] > 0 {
 			return exercise, true
 		}
 	}
@@ -63,7 +63,7 @@ func findExercise(text string, exercises []namedExercise, records []api.Personal
 
 // scoreName sums the weights of name's words, and is 0 when any of them has none.
 func scoreName(name string, weightByWord map[string]int) (score int) {
-	for _, word := range splitSingularWords(name) {
+	for _, word := range words.SplitSingular(name) {
 		if weightByWord[word] == 0 {
 			return 0
 		}
@@ -79,8 +79,4 @@ func getExercise(exercises []namedExercise, exerciseID string) namedExercise {
 		}
 	}
 	return namedExercise{id: exerciseID}
-}
-
-func splitSingularWords(text string) []string {
-	return convert.Slice(splitWords(text), func(word string) string { return strings.TrimSuffix(word, "s") })
 }

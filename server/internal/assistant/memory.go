@@ -6,6 +6,7 @@ import (
 
 	"tercet/internal/api"
 	"tercet/internal/postgres/db"
+	"tercet/internal/words"
 )
 
 // recallWordPattern matches the words that ask for a memory, which say nothing about its content.
@@ -14,7 +15,7 @@ var recallWordPattern = compilePhrases(`remind`, `remember`, `recall`, `say`, `s
 // searchMessages returns the earlier statements of the member and their coach that best match text.
 func (q inquiry) searchMessages(ctx context.Context, text string) ([]db.SearchChatMessagesRow, error) {
 	rows, err := q.Store.SearchChatMessages(ctx, db.SearchChatMessagesParams{
-		UserID: q.owner.ID, Query: recallWordPattern.ReplaceAllString(normalizeText(text), ""), ExcludedPattern: questionExpression,
+		UserID: q.owner.ID, Query: recallWordPattern.ReplaceAllString(words.Normalize(text), ""), ExcludedPattern: questionExpression,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("search chat messages: %w", err)

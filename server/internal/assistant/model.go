@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"tercet/internal/api"
+	"tercet/internal/convert"
 	"tercet/internal/keyset"
 	"tercet/internal/postgres/db"
 )
@@ -59,7 +60,7 @@ func (q inquiry) askModel(ctx context.Context) (Reply, error) {
 	}
 	for range maxRoundCount {
 		turn, err := q.Model.CompleteChat(ctx, turns, tools)
-		reply.Text = truncateText(strings.TrimSpace(strings.ReplaceAll(turn.Content, "\x00", "")), maxReplyLength)
+		reply.Text = convert.Truncate(strings.TrimSpace(strings.ReplaceAll(turn.Content, "\x00", "")), maxReplyLength)
 		switch callCount := len(turn.ToolCalls); {
 		case err != nil:
 			return reply, err
@@ -77,7 +78,7 @@ func (q inquiry) askModel(ctx context.Context) (Reply, error) {
 				return reply, err
 			}
 			reply.mergeToolResult(result)
-			turns = append(turns, Turn{Role: "tool", Content: truncateText(result.Text, maxQuoteLength), ToolCallID: call.ID})
+			turns = append(turns, Turn{Role: "tool", Content: convert.Truncate(result.Text, maxQuoteLength), ToolCallID: call.ID})
 		}
 	}
 	return reply, fmt.Errorf("the model wrote no reply in %d rounds", maxRoundCount)
@@ -109,10 +110,10 @@ func (q inquiry) buildPrompt(ctx context.Context) ([]Turn, error) {
 	turns := []Turn{{Role: "system", Content: fmt.Sprintf(instructions, q.getLocalDate().Time().Format("Monday 2 January 2006"))}}
 	for _, row := range memories {
 		turns = appendTurn(turns, "user", fmt.Sprintf("(An earlier message by the %s, from %s: %q)",
-			row.Role, q.owner.Zones.DateAt(row.CreatedAt), truncateText(row.Text, maxQuoteLength)))
+			row.Role, q.owner.Zones.DateAt(row.CreatedAt), convert.Truncate(row.Text, maxQuoteLength)))
 	}
 	for _, row := range slices.Backward(recentRows) {
-		if text := truncateText(row.Text, maxQuoteLength); api.ChatRole(row.Role) == api.ChatRoleCoach {
+		if text := convert.Truncate(row.Text, maxQuoteLength); api.ChatRole(row.Role) == api.ChatRoleCoach {
 			turns = appendTurn(turns, "user", fmt.Sprintf("(A message by the coach: %q)", text))
 		} else {
 			turns = appendTurn(turns, row.Role, text)
@@ -132,8 +133,4 @@ func appendTurn(turns []Turn, role, content string) []Turn {
 	default:
 		return append(turns, Turn{Role: role, Content: content})
 	}
-}
-
-func truncateText(text string, maxLength int) string {
-	return fmt.Sprintf("%.*s", maxLength, text)
 }

@@ -6,6 +6,7 @@ import (
 
 	"tercet/internal/api"
 	"tercet/internal/convert"
+	"tercet/internal/words"
 )
 
 const (
@@ -85,8 +86,8 @@ var emergencies = []struct {
 func CheckSafety(text string) (reply Reply, isEmergency bool) {
 	// Harmless phrases are removed per clause, so that "no, chest pain" is not read as a denial.
 	clauses := strings.FieldsFunc(text, func(character rune) bool { return strings.ContainsRune(".,;:!?\n", character) })
-	remainingText := normalizeText(strings.Join(convert.Slice(clauses, func(clause string) string {
-		return harmlessPattern.ReplaceAllString(normalizeText(clause), "omitted")
+	remainingText := words.Normalize(strings.Join(convert.Slice(clauses, func(clause string) string {
+		return harmlessPattern.ReplaceAllString(words.Normalize(clause), "omitted")
 	}), " "))
 	for _, emergency := range emergencies {
 		if emergency.pattern.MatchString(remainingText) {

@@ -4,26 +4,11 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
-	"unicode"
 
 	"tercet/internal/calendar"
 )
 
-var apostropheRemover = strings.NewReplacer("'", "", "’", "", "‘", "")
-
-// splitWords returns the lowercase words of text, with "can't" as "cant".
-func splitWords(text string) []string {
-	return strings.FieldsFunc(apostropheRemover.Replace(strings.ToLower(text)), func(character rune) bool {
-		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
-	})
-}
-
-// normalizeText returns the form of text that compilePhrases matches.
-func normalizeText(text string) string {
-	return strings.Join(splitWords(text), " ")
-}
-
-// compilePhrases returns a pattern that matches any of the expressions as whole words.
+// compilePhrases returns a pattern that matches any of the expressions as whole words of normalized text.
 func compilePhrases(expressions ...string) *regexp.Regexp {
 	return regexp.MustCompile(`\b(?:` + strings.Join(expressions, "|") + `)\b`)
 }

@@ -48,7 +48,7 @@ func (s *Service) redeemCode(
 	if err != nil {
 		return api.AuthSession{}, err
 	}
-	if err := checkPasswordLength(request.Password); err != nil {
+	if err := checkPasswordLength("password", request.Password); err != nil {
 		return api.AuthSession{}, err
 	}
 	codeHash := s.Signer.HashCode(request.Code)

@@ -23,9 +23,9 @@ func NormalizeEmail(email string) (string, error) {
 	return normalized, nil
 }
 
-func checkPasswordLength(password string) error {
+func checkPasswordLength(field, password string) error {
 	if len(password) > maxPasswordBytes {
-		return problem.NewInvalidField("password", "must have at most %d bytes, got %d", maxPasswordBytes, len(password))
+		return problem.NewInvalidField(field, "must have at most %d bytes, got %d", maxPasswordBytes, len(password))
 	}
 	return nil
 }

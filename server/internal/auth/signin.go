@@ -29,12 +29,21 @@ var errInvalidCredentials = problem.New(api.ProblemCodeInvalidCredentials, "emai
 
 // SignIn verifies credentials and starts a session.
 func (s *Service) SignIn(ctx context.Context, credentials api.Credentials, clientAddress string) (api.AuthSession, error) {
-	email, err := NormalizeEmail(credentials.Email)
+	user, err := s.VerifyCredentials(ctx, credentials, clientAddress)
 	if err != nil {
 		return api.AuthSession{}, err
 	}
-	if err := checkPasswordLength(credentials.Password); err != nil {
-		return api.AuthSession{}, err
+	return s.startSession(ctx, s.Store.Queries, user)
+}
+
+// VerifyCredentials returns the account of credentials, within the limits on failed sign-ins.
+func (s *Service) VerifyCredentials(ctx context.Context, credentials api.Credentials, clientAddress string) (db.User, error) {
+	email, err := NormalizeEmail(credentials.Email)
+	if err != nil {
+		return db.User{}, err
+	}
+	if err := checkPasswordLength("password", credentials.Password); err != nil {
+		return db.User{}, err
 	}
 	counters := []struct {
 		limit   ratelimit.Limit
@@ -47,19 +56,19 @@ func (s *Service) SignIn(ctx context.Context, credentials api.Credentials, clien
 	// Attempts are counted before the comparison, so parallel guesses cannot exceed a limit.
 	for _, counter := range counters {
 		if err := counter.limit.CountAttempt(ctx, s.Store, counter.subject); err != nil {
-			return api.AuthSession{}, err
+			return db.User{}, err
 		}
 	}
 	user, err := s.verifyPassword(ctx, email, credentials.Password)
 	if err != nil {
-		return api.AuthSession{}, err
+		return db.User{}, err
 	}
 	for _, counter := range counters {
 		if err := counter.limit.RefundAttempt(ctx, s.Store, counter.subject); err != nil {
-			return api.AuthSession{}, err
+			return db.User{}, err
 		}
 	}
-	return s.startSession(ctx, s.Store.Queries, user)
+	return user, nil
 }
 
 func (s *Service) verifyPassword(ctx context.Context, email, password string) (db.User, error) {

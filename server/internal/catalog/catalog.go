@@ -12,6 +12,7 @@ import (
 
 	"tercet/content"
 	"tercet/internal/api"
+	"tercet/internal/convert"
 	"tercet/internal/tier"
 )
 
@@ -19,6 +20,8 @@ import (
 type Catalog struct {
 	api.Catalog
 	ETag string
+	// AliasesByExerciseID holds the names that other apps give the exercises.
+	AliasesByExerciseID map[string][]string
 
 	loadTypeByExerciseID     map[string]api.LoadType
 	timelineByAudioSessionID map[string]api.AudioTimeline
@@ -37,6 +40,7 @@ func Load() (*Catalog, error) {
 		readLists("quotes.json", &catalog.Quotes),
 		readLists("journal-prompts.json", &catalog.JournalPrompts),
 		readLists("mindset-exercises.json", &catalog.MindsetExercises),
+		readJSON("exercise-aliases.json", &catalog.AliasesByExerciseID),
 		catalog.readAudioSessions(),
 	)
 	if err != nil {
@@ -45,12 +49,22 @@ func Load() (*Catalog, error) {
 	for _, exercise := range catalog.Exercises {
 		catalog.loadTypeByExerciseID[exercise.ID] = exercise.LoadType
 	}
-	encoded, err := json.Marshal(catalog.Catalog)
+	return catalog, catalog.updateETag()
+}
+
+// SetContactEmail adds the operator's address, which may be empty. Call it before serving.
+func (c *Catalog) SetContactEmail(email string) error {
+	c.ContactEmail = convert.OmitZero(email)
+	return c.updateETag()
+}
+
+func (c *Catalog) updateETag() error {
+	encoded, err := json.Marshal(c.Catalog)
 	if err != nil {
-		return nil, fmt.Errorf("encode catalog: %w", err)
+		return fmt.Errorf("encode catalog: %w", err)
 	}
-	catalog.ETag = fmt.Sprintf(`"%x"`, sha256.Sum256(encoded))
-	return catalog, nil
+	c.ETag = fmt.Sprintf(`"%x"`, sha256.Sum256(encoded))
+	return nil
 }
 
 // readAudioSessions reads the titles and takes each one's length from its timeline.

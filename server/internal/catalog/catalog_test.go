@@ -11,6 +11,7 @@ import (
 	"tercet"
 	"tercet/internal/api"
 	"tercet/internal/apitest"
+	"tercet/internal/app"
 	"tercet/internal/calendar"
 	"tercet/internal/catalog"
 	"tercet/internal/tier"
@@ -52,4 +53,14 @@ func TestCatalogListsTheEnforcedEntitlements(t *testing.T) {
 	member := apitest.NewServer(t).CreateMember()
 
 	assert.Equal(t, tier.Entitlements, apitest.Decode[api.Catalog](member.Send(http.MethodGet, "/catalog", nil)).Entitlements)
+}
+
+func TestContactEmailChangesTheCatalogAndItsETag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	replica := server.StartReplica(func(config *app.Config, _ *app.Dependencies) { config.ContactEmail = "help@example.com" })
+
+	assert.Equal(t, new("help@example.com"), apitest.Get[api.Catalog](replica.CreateMember(), "/catalog").ContactEmail)
+	assert.NotEqual(t, server.Catalog.ETag, replica.Catalog.ETag)
 }

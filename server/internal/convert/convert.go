@@ -2,6 +2,7 @@
 package convert
 
 import (
+	"fmt"
 	"math"
 	"strings"
 )
@@ -75,4 +76,9 @@ func JoinWithAnd(items []string) string {
 		return strings.Join(items, "")
 	}
 	return strings.Join(items[:lastIndex], ", ") + " and " + items[lastIndex]
+}
+
+// Truncate keeps the first maxLength code points of text.
+func Truncate(text string, maxLength int) string {
+	return fmt.Sprintf("%.*s", maxLength, text)
 }

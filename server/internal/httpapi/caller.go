@@ -14,11 +14,11 @@ type (
 	requestKey struct{}
 )
 
-// identifyCaller adds the request itself to ctx for a public operation, and the authenticated
-// member for any other.
+// identifyCaller adds the request itself to ctx and, unless the operation is public, the authenticated member.
 func (s *Server) identifyCaller(ctx context.Context, request *http.Request, isPublic bool) (context.Context, error) {
+	ctx = context.WithValue(ctx, requestKey{}, request)
 	if isPublic {
-		return context.WithValue(ctx, requestKey{}, request), nil
+		return ctx, nil
 	}
 	scheme, accessToken, _ := strings.Cut(request.Header.Get("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {

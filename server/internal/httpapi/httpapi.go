@@ -47,7 +47,7 @@ func NewHandler(server *Server) (http.Handler, error) {
 	}
 	strictHandler := api.NewStrictHandlerWithOptions(server, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  server.writeDecodingError,
-		ResponseErrorHandlerFunc: server.writeError,
+		ResponseErrorHandlerFunc: server.writeResponseError,
 	})
 	handler := api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
 		BaseRouter:       newRouter(server, document),

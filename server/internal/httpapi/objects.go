@@ -27,13 +27,18 @@ type objectResponse struct {
 }
 
 func (r objectResponse) VisitGetObjectResponse(writer http.ResponseWriter) error {
-	defer r.object.Close()
+	writer.Header().Set("Cache-Control", "private")
+	return serveObject(writer, r.request, r.object)
+}
+
+// serveObject sends object and closes it.
+func serveObject(writer http.ResponseWriter, request *http.Request, object media.Object) error {
+	defer object.Close()
 	if err := http.NewResponseController(writer).SetWriteDeadline(time.Now().Add(objectWriteTimeout)); err != nil {
 		return fmt.Errorf("extend write deadline: %w", err)
 	}
-	writer.Header().Set("Content-Type", r.object.ContentType)
+	writer.Header().Set("Content-Type", object.ContentType)
 	writer.Header().Set("X-Content-Type-Options", "nosniff")
-	writer.Header().Set("Cache-Control", "private")
-	http.ServeContent(writer, r.request, "", r.object.ModifiedAt, r.object)
+	http.ServeContent(writer, request, "", object.ModifiedAt, object)
 	return nil
 }

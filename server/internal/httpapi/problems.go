@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"math"
+	"net"
 	"net/http"
 	"strconv"
 
@@ -41,6 +42,11 @@ var statusByProblemCode = map[api.ProblemCode]int{
 	api.ProblemCodeTeamCodeNotFound:      http.StatusNotFound,
 	api.ProblemCodeChallengeEnded:        http.StatusConflict,
 	api.ProblemCodeEndBeforeStart:        http.StatusUnprocessableEntity,
+	api.ProblemCodeIncorrectPassword:     http.StatusForbidden,
+	api.ProblemCodeUnrecognizedFile:      http.StatusUnprocessableEntity,
+	api.ProblemCodeUnsupportedEncoding:   http.StatusUnprocessableEntity,
+	api.ProblemCodeAmbiguousDates:        http.StatusUnprocessableEntity,
+	api.ProblemCodeWeightUnitRequired:    http.StatusUnprocessableEntity,
 	api.ProblemCodeRateLimited:           http.StatusTooManyRequests,
 	api.ProblemCodeInternal:              http.StatusInternalServerError,
 	api.ProblemCodeUnavailable:           http.StatusServiceUnavailable,
@@ -64,6 +70,14 @@ func (s *Server) writeError(writer http.ResponseWriter, request *http.Request, e
 	writer.WriteHeader(status)
 	// Encoding fails only when the client has disconnected.
 	_ = json.NewEncoder(writer).Encode(body)
+}
+
+// writeResponseError is writeError, except when the client's own connection failed in mid-response.
+func (s *Server) writeResponseError(writer http.ResponseWriter, request *http.Request, err error) {
+	if cause, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError && cause.Op == "write" && errors.Is(request.Context().Err(), context.Canceled) {
+		return
+	}
+	s.writeError(writer, request, err)
 }
 
 // writeDecodingError answers a request that passed validation but does not fit the Go types,

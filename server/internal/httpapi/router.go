@@ -32,6 +32,8 @@ type router struct {
 func newRouter(server *Server, document *openapi3.T) *router {
 	r := &router{ServeMux: http.NewServeMux(), server: server, document: document}
 	r.ServeMux.HandleFunc(fallbackPattern, r.handleUnmatchedRequest)
+	r.ServeMux.HandleFunc("GET /delete-account", server.showDeletionPage)
+	r.ServeMux.HandleFunc("POST /delete-account", server.submitDeletionPage)
 	return r
 }
 

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"os"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -14,7 +13,7 @@ import (
 	"tercet/internal/member"
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
-	"tercet/internal/problem"
+	"tercet/internal/spool"
 	"tercet/internal/tier"
 )
 
@@ -57,11 +56,10 @@ func (s *Service) SaveUpload(ctx context.Context, owner member.Member, upload Up
 			return api.Media{}, err
 		}
 	}
-	file, err := os.CreateTemp("", "tercet-upload-*")
+	file, err := spool.Create()
 	if err != nil {
-		return api.Media{}, fmt.Errorf("create spool file: %w", err)
+		return api.Media{}, err
 	}
-	defer os.Remove(file.Name())
 	defer file.Close()
 
 	sanitized, err := sanitizeUpload(ctx, file, upload)
@@ -71,25 +69,22 @@ func (s *Service) SaveUpload(ctx context.Context, owner member.Member, upload Up
 	return s.storeFile(ctx, owner, upload, sanitized)
 }
 
-func sanitizeUpload(ctx context.Context, spoolFile *os.File, upload Upload) (sanitizedFile, error) {
+func sanitizeUpload(ctx context.Context, spoolFile spool.File, upload Upload) (sanitizedFile, error) {
 	isVideo := upload.Purpose == api.MediaPurposeFormVideo
 	maxBytes := int64(maxPhotoBytes)
 	if isVideo {
 		maxBytes = MaxVideoBytes
 	}
-	sizeBytes, err := io.Copy(spoolFile, io.LimitReader(upload.Content, maxBytes+1))
+	sizeBytes, err := spoolFile.ReceiveUpload(upload.Content, maxBytes)
 	if err != nil {
-		return sanitizedFile{}, fmt.Errorf("spool upload: %w: %w", problem.ErrIncompleteBody, err)
-	}
-	if sizeBytes > maxBytes {
-		return sanitizedFile{}, problem.New(api.ProblemCodeFileTooLarge, "a %s must have at most %d bytes", upload.Purpose, maxBytes)
+		return sanitizedFile{}, err
 	}
 	format, err := checkFormat(spoolFile, upload.DeclaredType, isVideo)
 	if err != nil {
 		return sanitizedFile{}, err
 	}
 	if isVideo {
-		return sanitizeVideo(spoolFile, sizeBytes, format)
+		return sanitizeVideo(spoolFile.File, sizeBytes, format)
 	}
 	return sanitizeImage(ctx, spoolFile, sizeBytes)
 }

@@ -57,6 +57,13 @@ func RecomputeExercise(ctx context.Context, tx *record.Tx, exerciseID string, lo
 	return tx.SendBatch(ctx, &batch)
 }
 
+// AddWorkouts stores the best sets of new finished workouts. loadTypes is keyed by exercise id.
+func AddWorkouts(ctx context.Context, tx *record.Tx, sets []db.WorkoutSet, loadTypes map[string]api.LoadType) error {
+	var batch pgx.Batch
+	queueBestSets(&batch, tx.Member.ID, selectBestSets(sets, loadTypes))
+	return tx.SendBatch(ctx, &batch)
+}
+
 // resolveLoadTypes maps exercise ids to load types. It omits custom exercises that have not arrived.
 func resolveLoadTypes(
 	ctx context.Context, tx *record.Tx, content *catalog.Catalog, sets []db.WorkoutSet,

@@ -18,6 +18,9 @@ import (
 
 const connectTimeout = 5 * time.Second
 
+// SnapshotOptions start a read-only transaction whose queries all see the same committed state.
+var SnapshotOptions = pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+
 // Database runs the generated queries on a connection pool.
 type Database struct {
 	*db.Queries
@@ -65,8 +68,7 @@ func (d *Database) RunTransaction(ctx context.Context, run func(queries *db.Quer
 
 // ReadSnapshot runs read-only queries that all see the same committed state.
 func (d *Database) ReadSnapshot(ctx context.Context, read func(queries *db.Queries) error) error {
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	return pgx.BeginTxFunc(ctx, d.Pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
+	return pgx.BeginTxFunc(ctx, d.Pool, SnapshotOptions, func(tx pgx.Tx) error { return read(db.New(tx)) })
 }
 
 // IsUniqueViolation reports whether a unique index refused the statement that returned err.

@@ -41,6 +41,16 @@ func (tx *Tx) SendBatch(ctx context.Context, batch *pgx.Batch) error {
 	return tx.transaction.SendBatch(ctx, batch).Close()
 }
 
+// ReserveRevisions takes count further revisions and returns the first. A large write spreads its rows
+// over them, since a sync page never splits a revision.
+func (tx *Tx) ReserveRevisions(ctx context.Context, count int) (int64, error) {
+	lastRevision, err := tx.AdvanceRevision(ctx, db.AdvanceRevisionParams{UserID: tx.Member.ID, Count: int64(count)})
+	if err != nil {
+		return 0, fmt.Errorf("reserve %d revisions: %w", count, err)
+	}
+	return lastRevision - int64(count) + 1, nil
+}
+
 // RevisionRange selects the rows of one sync page. It converts to the parameters of each
 // ListChanged query.
 type RevisionRange struct {

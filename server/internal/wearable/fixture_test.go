@@ -5,8 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/stretchr/testify/require"
-
 	"tercet/dev/fake"
 	"tercet/internal/adapter/oauthprovider"
 	"tercet/internal/api"
@@ -35,15 +33,8 @@ func newConnectedFixture(t *testing.T) fixture {
 	return f
 }
 
-func (f fixture) approveAuthorization() api.WearableAuthorizationResult {
-	authorization := apitest.Decode[api.WearableAuthorization](f.owner.Send(http.MethodPost, linkPath+"/authorization", nil))
-	result, err := f.WearableProvider.ApproveAuthorization(f.owner.User.ID, authorization.AuthorizationURL)
-	require.NoError(f.t, err)
-	return result
-}
-
 func (f fixture) connectLink() api.WearableLink {
-	return apitest.Decode[api.WearableLink](f.owner.Send(http.MethodPut, linkPath, f.approveAuthorization()))
+	return apitest.Decode[api.WearableLink](f.owner.Send(http.MethodPut, linkPath, f.owner.ApproveWearable()))
 }
 
 func (f fixture) getLink() api.WearableLink {

@@ -33,7 +33,7 @@ func TestFreeTierCannotConnect(t *testing.T) {
 func TestAuthorizationCompletesOnceAndOnlyForItsMember(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	result := f.approveAuthorization()
+	result := f.owner.ApproveWearable()
 
 	f.CreateMemberInTier(api.TierAligned).Send(http.MethodPut, linkPath, result).RequireProblem(http.StatusBadRequest, api.ProblemCodeAuthorizationFailed)
 	f.owner.Send(http.MethodPut, linkPath, result).RequireStatus(http.StatusOK)
@@ -43,7 +43,7 @@ func TestAuthorizationCompletesOnceAndOnlyForItsMember(t *testing.T) {
 func TestAuthorizationExpires(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	result := f.approveAuthorization()
+	result := f.owner.ApproveWearable()
 
 	f.Clock.Advance(10 * time.Minute)
 
@@ -53,7 +53,7 @@ func TestAuthorizationExpires(t *testing.T) {
 func TestCodeOfAnotherAuthorizationFailsPKCE(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	result := api.WearableAuthorizationResult{Code: f.approveAuthorization().Code, State: f.approveAuthorization().State}
+	result := api.WearableAuthorizationResult{Code: f.owner.ApproveWearable().Code, State: f.owner.ApproveWearable().State}
 
 	f.owner.Send(http.MethodPut, linkPath, result).RequireProblem(http.StatusBadRequest, api.ProblemCodeAuthorizationFailed)
 }

@@ -60,6 +60,21 @@ func SaveSets(
 	})
 }
 
+// AmendSets adds sets to a stored workout and removes others, within a larger write.
+func AmendSets(
+	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workoutID uuid.UUID, addedSets []db.WorkoutSet, removedSetIDs []uuid.UUID,
+) error {
+	workout, err := loadDraft(ctx, tx, workoutID)
+	if err != nil {
+		return err
+	}
+	if err := workout.addRemovedSetIDs(removedSetIDs); err != nil {
+		return err
+	}
+	_, err = writeDraft(ctx, tx, content, workout, convert.Slice(addedSets, toSet))
+	return err
+}
+
 // loadDraft reads the workout, its sets and its tombstone in one round trip.
 func loadDraft(ctx context.Context, tx *record.Tx, workoutID uuid.UUID) (draft, error) {
 	var (

@@ -21,7 +21,7 @@ import (
 
 // A stored workout stays within the limits of one request, so a client can always send it back.
 const (
-	maxSetCount        = 500
+	MaxSetCount        = 500
 	maxRemovedSetCount = 5000
 )
 
@@ -62,8 +62,8 @@ func (d *draft) mergeSets(inputSets []api.WorkoutSet) ([]db.WorkoutSet, error) {
 	for _, setID := range d.RemovedSetIds {
 		delete(mergedSets, setID)
 	}
-	if len(mergedSets) > maxSetCount {
-		return nil, problem.NewInvalidField("sets", "must total at most %d per workout, got %d", maxSetCount, len(mergedSets))
+	if len(mergedSets) > MaxSetCount {
+		return nil, problem.NewInvalidField("sets", "must total at most %d per workout, got %d", MaxSetCount, len(mergedSets))
 	}
 	d.sets = slices.SortedFunc(maps.Values(mergedSets), func(left, right db.WorkoutSet) int {
 		return cmp.Or(cmp.Compare(left.SetOrder, right.SetOrder), compareIDs(left.ID, right.ID))

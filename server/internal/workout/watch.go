@@ -84,7 +84,7 @@ func toWatchRow(tx *record.Tx, input api.WatchWorkout) db.UpsertWorkoutParams {
 		Status:        string(api.WorkoutStatusDone),
 		Muscles:       []string{},
 		Modes:         modes,
-		Title:         convert.OmitZero(fmt.Sprintf("%.*s", maxTitleLength, convert.ValueOrZero(input.Title))),
+		Title:         convert.OmitZero(convert.Truncate(convert.ValueOrZero(input.Title), maxTitleLength)),
 		ExerciseNotes: api.ExerciseNotes{},
 		RemovedSetIds: []uuid.UUID{},
 		HeartRate:     toHeartRate(input),

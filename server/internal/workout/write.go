@@ -19,7 +19,7 @@ import (
 )
 
 // writeDraft merges inputSets into workout and stores it. A finished one also updates the day,
-// the records and the badges.
+// the records and the badges, and an imported one only the records.
 func writeDraft(
 	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, inputSets []api.WorkoutSet,
 ) (api.Workout, error) {
@@ -34,7 +34,7 @@ func writeDraft(
 	if err != nil {
 		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
 	}
-	if !workout.isFinished() {
+	if !workout.isFinished() || workout.Source == string(api.WorkoutSourceImport) {
 		return toWorkout(row, workout.sets), nil
 	}
 	if err := achievement.AnnounceRecords(ctx, tx, content, row, records); err != nil {

@@ -622,6 +622,47 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.moderationInput,
       }),
     }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/me/password`,
+        method: 'PUT',
+        body: queryArg.passwordChange,
+      }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/me/deletion`,
+        method: 'POST',
+        body: queryArg.passwordConfirmation,
+      }),
+    }),
+    deleteRecoveryData: build.mutation<DeleteRecoveryDataApiResponse, DeleteRecoveryDataApiArg>({
+      query: () => ({ url: `/recovery-data`, method: 'DELETE' }),
+    }),
+    exportRecords: build.query<ExportRecordsApiResponse, ExportRecordsApiArg>({
+      query: () => ({ url: `/export` }),
+    }),
+    listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+      query: () => ({ url: `/imports` }),
+    }),
+    importWorkouts: build.mutation<ImportWorkoutsApiResponse, ImportWorkoutsApiArg>({
+      query: (queryArg) => ({
+        url: `/imports`,
+        method: 'POST',
+        body: queryArg.importUpload,
+        params: {
+          dryRun: queryArg.dryRun,
+          weightUnit: queryArg.weightUnit,
+          dateOrder: queryArg.dateOrder,
+        },
+      }),
+    }),
+    undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+      query: (queryArg) => ({
+        url: `/imports/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -1055,6 +1096,33 @@ export type ModerateContentApiResponse = unknown;
 export type ModerateContentApiArg = {
   moderationInput: ModerationInput;
 };
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type DeleteRecoveryDataApiResponse = unknown;
+export type DeleteRecoveryDataApiArg = void;
+export type ExportRecordsApiResponse =
+  /** status 200 The file. Download it to disk, since it can be large. */ Export;
+export type ExportRecordsApiArg = void;
+export type ListImportsApiResponse = /** status 200 The imports. */ Imports;
+export type ListImportsApiArg = void;
+export type ImportWorkoutsApiResponse =
+  /** status 200 What is new. `GET /sync` brings the workouts and custom exercises. */ ImportResult;
+export type ImportWorkoutsApiArg = {
+  dryRun?: boolean;
+  weightUnit?: WeightUnit;
+  dateOrder?: DateOrder;
+  importUpload: ImportUpload;
+};
+export type UndoImportApiResponse = unknown;
+export type UndoImportApiArg = {
+  id: string;
+};
 export type ProblemCode =
   | 'invalidRequest'
   | 'invalidCredentials'
@@ -1080,6 +1148,11 @@ export type ProblemCode =
   | 'teamCodeNotFound'
   | 'challengeEnded'
   | 'endBeforeStart'
+  | 'incorrectPassword'
+  | 'unrecognizedFile'
+  | 'unsupportedEncoding'
+  | 'ambiguousDates'
+  | 'weightUnitRequired'
   | 'rateLimited'
   | 'unavailable'
   | 'internal';
@@ -1317,7 +1390,7 @@ export type PillarDayFlags = {
   spiritDone?: boolean;
   celebrated?: boolean;
 };
-export type WorkoutSource = 'app' | 'watch';
+export type WorkoutSource = 'app' | 'watch' | 'import';
 export type WorkoutStatus = 'planned' | 'active' | 'done';
 export type MuscleGroup = 'chest' | 'back' | 'shoulders' | 'arms' | 'legs' | 'glutes' | 'core';
 export type MuscleGroups = MuscleGroup[];
@@ -1539,6 +1612,8 @@ export type ChangePage = {
   user: User;
   records: ChangedRecords;
   deletions: Deletion[];
+  /** Changes when the database is restored from a backup, which invalidates every cursor. */
+  epoch?: string;
 };
 export type Exercise = {
   id: ContentId;
@@ -1618,6 +1693,8 @@ export type Catalog = {
   mindsetExercises: MindsetExercise[];
   audioSessions: AudioSession[];
   entitlements: Entitlement[];
+  /** Where members reach the operator. Absent until the operator sets it. */
+  contactEmail?: string;
 };
 export type WorkoutSummary = {
   id: string;
@@ -2134,4 +2211,65 @@ export type ModerationInput = {
   kind: ContentKind;
   contentId: string;
   decision: ModerationDecision;
+};
+export type PasswordChange = {
+  currentPassword: Password;
+  newPassword: Password;
+};
+export type PasswordConfirmation = {
+  password: Password;
+};
+export type Export = {
+  formatVersion: number;
+  exportedAt: string;
+};
+export type ImportFormat = 'strong' | 'hevy' | 'fitNotes';
+export type Import = {
+  id: string;
+  format: ImportFormat;
+  workoutCount: number;
+  setCount: number;
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+  createdAt: string;
+};
+export type Imports = Import[];
+export type SkipReason =
+  | 'malformedRow'
+  | 'invalidDate'
+  | 'futureDate'
+  | 'missingExercise'
+  | 'unknownSetType'
+  | 'invalidWeight'
+  | 'invalidReps'
+  | 'invalidDuration'
+  | 'ambiguousNumber'
+  | 'noRepsOrDuration'
+  | 'tooManySets';
+export type SkippedRow = {
+  /** The line of the file on which the row starts, counted from 1. */
+  lineNumber: number;
+  reason: SkipReason;
+  /** The start of the cell at fault. */
+  value?: string;
+};
+export type ImportResult = {
+  /** The import to undo. Absent in a dry run, and when nothing is new. */
+  id?: string;
+  format: ImportFormat;
+  workoutCount: number;
+  setCount: number;
+  /** The workouts that an earlier import added. */
+  duplicateWorkoutCount: number;
+  firstDate?: LocalDate;
+  lastDate?: LocalDate;
+  /** Whether the file has weights without a unit, whatever `weightUnit` was sent. */
+  needsWeightUnit: boolean;
+  /** The names that become new custom exercises, in alphabetical order. */
+  unmatchedExercises: string[];
+  skippedRows: SkippedRow[];
+};
+export type DateOrder = 'dayFirst' | 'monthFirst';
+export type ImportUpload = {
+  file: Blob;
 };

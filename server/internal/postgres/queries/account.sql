@@ -36,3 +36,9 @@ UPDATE users SET
     coach_id = coalesce(sqlc.narg(coach_id), coach_id),
     revision = revision + 1
 WHERE id = @id;
+
+-- name: DeleteUser :exec
+WITH deleted AS (
+    DELETE FROM users WHERE id = $1 RETURNING email
+)
+DELETE FROM verification_codes WHERE email IN (SELECT email FROM deleted);

@@ -42,3 +42,9 @@ DELETE FROM verification_codes WHERE email = $1 AND purpose = $2 AND code_hash =
 -- name: ListRevokedSessionIDs :many
 SELECT unnest(sqlc.arg(ids)::uuid[])::uuid AS id
 EXCEPT SELECT auth_sessions.id FROM auth_sessions WHERE auth_sessions.id = ANY(sqlc.arg(ids)::uuid[]);
+
+-- name: ReplaceUserPassword :execrows
+UPDATE users SET password_hash = @new_hash WHERE id = @id AND password_hash = @current_hash;
+
+-- name: DeleteOtherAuthSessions :exec
+DELETE FROM auth_sessions WHERE user_id = @user_id AND id <> @kept_id;

@@ -19,3 +19,6 @@ LIMIT 1 OFFSET sqlc.arg(page_size)::integer - 1;
 -- name: ListDeletions :many
 SELECT * FROM deletions
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: GetDatabaseEpoch :one
+SELECT id FROM database_epoch;

@@ -19,3 +19,6 @@ SELECT EXISTS (SELECT FROM deletions WHERE user_id = $1 AND record_id = $2 AND c
 
 -- name: CreateDeletion :exec
 INSERT INTO deletions (user_id, record_id, collection, revision) VALUES ($1, $2, $3, $4);
+
+-- name: AdvanceRevision :one
+UPDATE users SET revision = revision + sqlc.arg(count)::bigint WHERE id = @user_id RETURNING revision;

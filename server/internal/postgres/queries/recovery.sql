@@ -48,3 +48,16 @@ ON CONFLICT (user_id, local_date) DO UPDATE SET
 -- name: ListChangedRecoveryDays :many
 SELECT * FROM recovery_days
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
+
+-- name: DeleteRecoveryData :exec
+-- The emptied days stay, since they carry the deletion to the member's devices.
+WITH deleted_samples AS (
+    DELETE FROM health_samples WHERE health_samples.user_id = $1
+), deleted_readings AS (
+    DELETE FROM recovery_readings WHERE recovery_readings.user_id = $1
+), rescored_days AS (
+    UPDATE pillar_days SET recovery_pct = NULL, revision = $2 WHERE pillar_days.user_id = $1 AND pillar_days.recovery_pct IS NOT NULL
+)
+UPDATE recovery_days SET
+    source = NULL, hrv_ms = NULL, hrv_method = NULL, resting_hr = NULL, sleep_min = NULL, recovery_pct = NULL, energy = NULL, revision = $2
+WHERE recovery_days.user_id = $1 AND recovery_days.source IS NOT NULL;

@@ -1,0 +1,41 @@
+// Package spool keeps large request and response bodies on disk instead of in memory.
+package spool
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"os"
+
+	"tercet/internal/api"
+	"tercet/internal/problem"
+)
+
+// File is a temporary file that Close removes.
+type File struct{ *os.File }
+
+// Create returns an empty file.
+func Create() (File, error) {
+	file, err := os.CreateTemp("", "tercet-spool-*")
+	if err != nil {
+		return File{}, fmt.Errorf("create spool file: %w", err)
+	}
+	return File{file}, nil
+}
+
+// ReceiveUpload copies upload to the file, and answers fileTooLarge past maxBytes.
+func (f File) ReceiveUpload(upload io.Reader, maxBytes int64) (sizeBytes int64, err error) {
+	sizeBytes, err = io.Copy(f.File, io.LimitReader(upload, maxBytes+1))
+	if err != nil {
+		return 0, fmt.Errorf("spool upload: %w: %w", problem.ErrIncompleteBody, err)
+	}
+	if sizeBytes > maxBytes {
+		return 0, problem.New(api.ProblemCodeFileTooLarge, "file must have at most %d bytes", maxBytes)
+	}
+	return sizeBytes, nil
+}
+
+// Close closes and removes the file.
+func (f File) Close() error {
+	return errors.Join(f.File.Close(), os.Remove(f.Name()))
+}
