@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createProblemResponse } from '../responses';
 import type { SeededRandom } from './SeededRandom';
 
-const FAULT_PCT = 15;
+const READ_FAULT_PCT = 8;
+const WRITE_FAULT_PCT = 40;
 
 type Fault = (forward: () => Promise<Response>, request: Request) => Promise<Response>;
 
@@ -57,7 +58,8 @@ export class FaultyNetwork {
 
   readonly intercept = (request: Request, forward: () => Promise<Response>) => {
     this.invalidateExpiredToken(request);
-    if (!this.isEnabled || !this.random.drawBoolean(FAULT_PCT)) {
+    const faultPct = request.method === 'GET' ? READ_FAULT_PCT : WRITE_FAULT_PCT;
+    if (!this.isEnabled || !this.random.drawBoolean(faultPct)) {
       return forward();
     }
     const [name, applyFault] = this.random.drawItem(Object.entries(this.faults));

@@ -62,14 +62,22 @@ export class Model {
     return writeCount > Number(this.listReplacements(cell).some(({ isSaved }) => isSaved));
   }
 
-  /** A text may move to another entry only when both devices changed its own. */
   private isConflictCopy(cell: Cell): boolean {
     const origin = this.writes.find(({ key, value }) => value === cell.value && key !== cell.key);
+    return isJournal(cell) && this.hasConflict(origin);
+  }
+
+  /** Reports whether both devices replaced the text that `write`, or an edit before it, started from. */
+  private hasConflict(write: RecordedWrite | undefined): boolean {
+    if (write?.replacedValue === undefined) {
+      return false;
+    }
+    const entryWrites = this.writes.filter(({ key }) => key === write.key);
     return (
-      isJournal(cell) &&
-      this.writes.some(
-        ({ key, deviceIndex }) => key === origin?.key && deviceIndex !== origin.deviceIndex,
-      )
+      entryWrites.some(
+        ({ replacedValue, deviceIndex }) =>
+          replacedValue === write.replacedValue && deviceIndex !== write.deviceIndex,
+      ) || this.hasConflict(entryWrites.find(({ value }) => value === write.replacedValue))
     );
   }
 
