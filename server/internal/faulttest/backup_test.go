@@ -16,7 +16,7 @@ func TestRestoredBackupServesTheSameData(t *testing.T) {
 	t.Parallel()
 	database := startCluster(t)
 	original := database.startServer("postgres")
-	seedAccounts(t, original)
+	seedAccount(t, original)
 	member := original.CreateMember()
 
 	database.runTool("pg_dump", "--format=custom", "--file=tercet.dump", "postgres")

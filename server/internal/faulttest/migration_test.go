@@ -17,7 +17,7 @@ import (
 func TestEachMigrationKeepsTheExistingRows(t *testing.T) {
 	t.Parallel()
 	source := apitest.NewServer(t)
-	seedAccounts(t, source)
+	seedAccount(t, source)
 	var sourceSchema string
 	require.NoError(t, source.Database.Pool.QueryRow(t.Context(), "SELECT current_schema()").Scan(&sourceSchema))
 	database, err := postgres.Open(t.Context(), apitest.CreateDatabaseURL(t))

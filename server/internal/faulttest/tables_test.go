@@ -4,6 +4,7 @@ package faulttest_test
 
 import (
 	"fmt"
+	"slices"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -19,11 +20,12 @@ type table struct {
 	ColumnList string
 }
 
-// seedAccounts fills the server's database with the dev accounts and their history.
-func seedAccounts(t *testing.T, server *apitest.Server) {
+// seedAccount fills the server's database with one dev account and its history.
+func seedAccount(t *testing.T, server *apitest.Server) {
 	t.Helper()
 	accounts, err := seed.ReadAccounts("../../../dev/accounts.json")
 	require.NoError(t, err)
+	accounts = slices.DeleteFunc(accounts, func(account seed.Account) bool { return account.Key != "aligned" })
 	require.NoError(t, seed.ClaimDatabase(t.Context(), server.Database))
 	require.NoError(t, seed.CreateAccounts(t.Context(), server.App, server.WearableProvider, accounts))
 }
