@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { REPORT_REASON_LABELS } from '@/components/domain/reportLabels';
 import { useRequestToast } from '@/components/domain/useRequestToast';
 import { listOptions } from '@/components/ui/Chips';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -18,14 +19,6 @@ import {
   type Content,
 } from '@/store/community/moderation';
 import { selectUser } from '@/store/member/selectors';
-
-const REPORT_REASONS: Record<ReportReason, string> = {
-  spam: 'Spam or advertising',
-  harassment: 'Harassment or hate',
-  harmfulAdvice: 'Harmful advice',
-  inappropriate: 'Explicit or inappropriate',
-  other: 'Something else',
-};
 
 interface ContentMenuProps {
   content: Content;
@@ -87,8 +80,12 @@ function ModerationSheets({ content, onClose }: ContentMenuProps) {
     <Sheet key={step} title={`Report this ${kind}`} onClose={onClose}>
       <Text color="foregroundMuted">Choose a reason. The author isn’t told who reported it.</Text>
       <RowGroup>
-        {listOptions(REPORT_REASONS).map((reason) => (
-          <ListRow key={reason} title={REPORT_REASONS[reason]} onPress={() => sendReport(reason)} />
+        {listOptions(REPORT_REASON_LABELS).map((reason) => (
+          <ListRow
+            key={reason}
+            title={REPORT_REASON_LABELS[reason]}
+            onPress={() => sendReport(reason)}
+          />
         ))}
       </RowGroup>
     </Sheet>

@@ -1,3 +1,4 @@
+import { ENTRY_TEXT_STYLES } from '@/components/ui/BorderlessInput';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount, formatDate, formatTime } from '@/rules/format';
@@ -5,7 +6,6 @@ import { countWords, findPrompt, getEntryTitle, listGratitudeItems } from '@/rul
 import type { JournalEntry } from '@/store/api/generated';
 import { selectCatalog } from '@/store/member/selectors';
 
-import { ENTRY_TEXT_STYLES } from './BorderlessInput';
 import { GratitudeLine } from './GratitudeLine';
 import { PromptQuote } from './PromptQuote';
 

@@ -2,13 +2,13 @@ import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { BorderlessInput, ENTRY_TEXT_STYLES } from '@/components/ui/BorderlessInput';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAppSelector } from '@/hooks/useStore';
 import { findPrompt, getEntryTitle, type EntryText, type EntryTopic } from '@/rules/journal';
 import { selectCatalog } from '@/store/member/selectors';
 
-import { BorderlessInput, ENTRY_TEXT_STYLES } from './BorderlessInput';
 import { PromptQuote } from './PromptQuote';
 
 /** The page of a journal entry or of a mindset response, whose title is that of its exercise. */

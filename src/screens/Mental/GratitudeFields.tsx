@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { BorderlessInput } from '@/components/ui/BorderlessInput';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import {
   DEFAULT_TITLES,
@@ -10,7 +11,6 @@ import {
   type EntryText,
 } from '@/rules/journal';
 
-import { BorderlessInput } from './BorderlessInput';
 import { GratitudeLine } from './GratitudeLine';
 
 const PLACEHOLDERS = ['Something small', 'Someone who helped', 'Something you did'];

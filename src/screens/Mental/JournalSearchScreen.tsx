@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BorderlessInput } from '@/components/ui/BorderlessInput';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +11,6 @@ import { parseSearchTerms } from '@/rules/journalSearch';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { BorderlessInput } from './BorderlessInput';
 import { EntryListScreen } from './EntryListScreen';
 
 const MAX_QUERY_LENGTH = 200;
