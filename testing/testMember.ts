@@ -5,6 +5,8 @@ import accounts from '../dev/accounts.json';
 export interface MemberOptions {
   tier?: Tier;
   role?: Role;
+  /** The coach of an elite member, who otherwise gets a new coach of their own. */
+  coachId?: string;
   /** Days since sign-up. */
   ageDays?: number;
   profile?: UserPatch;

@@ -18,7 +18,10 @@ export const baseApi = createApi({
   tagTypes: [
     'badges',
     'blockedMembers',
+    'coaching',
     'comments',
+    'concierge',
+    'dashboard',
     'feed',
     'leaderboard',
     'notifications',

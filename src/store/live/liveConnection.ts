@@ -24,7 +24,7 @@ export function watchLiveEvents(store: MemberStore, sessionSignal: AbortSignal):
 
 const maintainConnection =
   (signal: AbortSignal): AppThunk =>
-  async (dispatch, _getState, { httpClient, services }) => {
+  async (dispatch, _getState, { httpClient, services, syncTask }) => {
     let failureCount = 0;
     while (!signal.aborted) {
       const closeCode = await services.webSockets.receiveMessages({
@@ -32,7 +32,12 @@ const maintainConnection =
         firstMessage: JSON.stringify({ accessToken: httpClient.credentials.accessToken }),
         onMessage(message) {
           failureCount = 0;
-          dispatch(refetchStaleData(JSON.parse(message) as LiveEvent));
+          const event = JSON.parse(message) as LiveEvent;
+          dispatch(refetchStaleData(event));
+          if (event.type === 'coaching') {
+            // An assigned routine and a changed tier are synced records.
+            void syncTask.requestRun();
+          }
         },
         signal,
       });

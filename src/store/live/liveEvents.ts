@@ -8,6 +8,9 @@ const STALE_TAGS: Partial<Record<LiveEventType, (event: LiveEvent) => Tags>> = {
   notifications: () => ['notifications'],
   badges: () => ['badges'],
   team: ({ teamId }) => ['teams', { type: 'leaderboard', id: teamId }],
+  coaching: () => ['coaching'],
+  concierge: () => ['concierge'],
+  dashboard: () => ['dashboard'],
 };
 
 /** `ready` follows a gap in delivery, so it refetches everything. An unknown type is ignored. */
