@@ -35,8 +35,9 @@ func listTables(t *testing.T, database *postgres.Database) []table {
 	t.Helper()
 	rows, err := database.Pool.Query(t.Context(), `
 		SELECT table_name::text, string_agg(quote_ident(column_name), ', ' ORDER BY ordinal_position)
-		FROM information_schema.columns
-		WHERE table_schema = current_schema() AND table_name <> 'schema_migrations' AND is_generated = 'NEVER'
+		FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+		WHERE table_schema = current_schema() AND table_type = 'BASE TABLE'
+			AND table_name <> 'schema_migrations' AND is_generated = 'NEVER'
 		GROUP BY table_name ORDER BY table_name::text::regclass`)
 	require.NoError(t, err)
 	tables, err := pgx.CollectRows(rows, pgx.RowToStructByPos[table])
