@@ -5,6 +5,8 @@ import (
 	"strings"
 	"unicode"
 
+	"golang.org/x/text/unicode/norm"
+
 	"tercet/internal/convert"
 )
 
@@ -21,7 +23,7 @@ func SplitSingular(text string) []string {
 }
 
 func splitText(text string) []string {
-	return strings.FieldsFunc(apostropheRemover.Replace(strings.ToLower(text)), func(character rune) bool {
+	return strings.FieldsFunc(apostropheRemover.Replace(strings.ToLower(norm.NFKC.String(text))), func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
 	})
 }

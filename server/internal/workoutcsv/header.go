@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"tercet/internal/api"
 	"tercet/internal/convert"
 	"tercet/internal/words"
@@ -106,7 +108,7 @@ func (r row) getCell(selected column) string {
 }
 
 func (r row) getName(selected column) string {
-	return strings.Join(strings.Fields(r.getCell(selected)), " ")
+	return strings.Join(strings.Fields(norm.NFC.String(r.getCell(selected))), " ")
 }
 
 func (r row) getNote(selected column) string {

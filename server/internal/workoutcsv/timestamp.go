@@ -19,6 +19,10 @@ const (
 )
 
 var (
+	// serialPattern matches the days since serialEpoch, which a spreadsheet saves for an unformatted date.
+	serialPattern = regexp.MustCompile(`^\d{5}([.,]\d+)?$`)
+	serialEpoch   = time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
+
 	clockPattern = regexp.MustCompile(`[t ](\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)?$`)
 	// fillerPattern matches weekdays, ordinal suffixes and the Spanish and Portuguese "de".
 	fillerPattern = regexp.MustCompile(`^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bde\b|(\d)(?:st|nd|rd|th)\b`)
@@ -45,7 +49,7 @@ var (
 type timestamp struct{ dayFirst, monthFirst time.Time }
 
 func parseTimestamp(cell string) timestamp {
-	date, clock := splitClock(strings.Join(strings.Fields(strings.ToLower(cell)), " "))
+	date, clock := splitClock(strings.Join(strings.Fields(strings.ToLower(expandSerial(cell))), " "))
 	parts := strings.Fields(words.Normalize(fillerPattern.ReplaceAllString(date, "$1")))
 	if len(parts) != 3 {
 		return timestamp{}
@@ -63,6 +67,20 @@ func parseTimestamp(cell string) timestamp {
 		return timestamp{dayFirst: buildTime(third, second, first, clock), monthFirst: buildTime(third, first, second, clock)}
 	}
 	return timestamp{wallClock, wallClock}
+}
+
+// expandSerial spells out a serial date, and returns any other cell as it is.
+func expandSerial(cell string) string {
+	match := serialPattern.FindStringSubmatch(cell)
+	if match == nil {
+		return cell
+	}
+	dayCount, _ := strconv.ParseFloat(strings.Replace(cell, ",", ".", 1), 64)
+	wallClock := serialEpoch.Add(time.Duration(dayCount * float64(24*time.Hour))).Round(time.Second)
+	if hasFraction := match[1] != ""; hasFraction {
+		return wallClock.Format(time.DateTime)
+	}
+	return wallClock.Format(time.DateOnly)
 }
 
 // splitClock separates a final time of day, and returns it on the 24-hour clock.

@@ -13,6 +13,7 @@ import (
 	"tercet/internal/calendar"
 	"tercet/internal/convert"
 	"tercet/internal/problem"
+	"tercet/internal/words"
 )
 
 const (
@@ -125,10 +126,10 @@ func (p *parser) addRow(current row) *api.SkippedRow {
 		return skipped
 	}
 
-	identity := workoutIdentity{start, current.getName(titleColumn)}
+	identity := workoutIdentity{start, words.Normalize(current.getCell(titleColumn))}
 	parent := p.workoutByIdentity[identity]
 	if parent == nil {
-		parent = &Workout{Start: start, Title: identity.title, Duration: p.parseWorkoutDuration(current, start)}
+		parent = &Workout{Start: start, Title: current.getName(titleColumn), Duration: p.parseWorkoutDuration(current, start)}
 		p.workoutByIdentity[identity], p.file.Workouts = parent, append(p.file.Workouts, parent)
 	}
 	if len(parent.Sets) == p.MaxSetCount {

@@ -72,6 +72,7 @@ func TestFileSavedByASpreadsheetGivesTheSameResult(t *testing.T) {
 		"semicolons and decimal commas": strings.NewReplacer(",", ";", ".", ",").Replace(original),
 		"tabs":                          strings.ReplaceAll(original, ",", "\t"),
 		"byte order mark and CRLF":      "\ufeff" + strings.ReplaceAll(original, "\n", "\r\n"),
+		"a title in another case":       strings.Replace(original, "Push,1h 5m,Plank", "PUSH,1h 5m,Plank", 1),
 		"uppercase header":              strings.ToUpper(header) + "\n" + body,
 		"title and empty rows":          "My training\n\n" + strings.ReplaceAll(original, "\n", "\n,,,,,,,,,,,\n\n"),
 		"grouped thousands":             strings.ReplaceAll(original, "1200", `"1,200"`),
@@ -87,7 +88,7 @@ func TestFileSavedByASpreadsheetGivesTheSameResult(t *testing.T) {
 func TestDocumentedDateLayoutsAreRead(t *testing.T) {
 	t.Parallel()
 	for _, date := range []string{
-		"2025-07-03T18:00:00", "2025/7/3 18:00", "03.07.2025 18:00", "3 Jul 2025, 18:00", "Jul 3, 2025, 6:00\u202fPM", "3-Jul-25 18:00",
+		"2025-07-03T18:00:00", "2025/7/3 18:00", "03.07.2025 18:00", "3 Jul 2025, 18:00", "Jul 3, 2025, 6:00\u202fPM", "3-Jul-25 18:00", "45841.75",
 		"3. Juli 2025, 18:00", "3 juil. 2025, 18:00", "3 lug 2025, 18:00", "3 de jul. de 2025, 18:00", "Thursday, July 3rd, 2025 6:00 p.m.",
 	} {
 		actual := parseText(t, fitNotesHeader+`"`+date+`",Deadlift,100,5,`)
