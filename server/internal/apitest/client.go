@@ -30,6 +30,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// IsConnectionClosed is true when the server left much of the request unread.
+	IsConnectionClosed bool
 
 	t testing.TB
 }
@@ -54,7 +56,7 @@ func (s *Server) Send(method, path string, body any, headers ...Header) Response
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
 	require.NoError(s.t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: s.t}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, IsConnectionClosed: response.Close, t: s.t}
 }
 
 // RequireStatus fails the test unless the response has the expected status.

@@ -1,6 +1,7 @@
 package auth_test
 
 import (
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -11,6 +12,7 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/apitest"
 	"tercet/internal/app"
+	"tercet/internal/auth"
 )
 
 func signIn(server *apitest.Server, email, password string, headers ...apitest.Header) apitest.Response {
@@ -108,4 +110,43 @@ func TestFailuresOfAnotherClientDoNotLockTheOwnerOut(t *testing.T) {
 	exhaustSignInAttempts(server, email, withForwardedFor("192.0.2.2, 192.0.2.1"))
 
 	signIn(server, email, apitest.Password, withForwardedFor("192.0.2.2")).RequireStatus(http.StatusOK)
+}
+
+func TestSignInThrottleHoldsAcrossReplicas(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.CreateMember().User.Email
+
+	exhaustSignInAttempts(server, email)
+
+	signIn(server.StartReplica(), email, apitest.Password).RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestForgedForwardedForDoesNotEvadeTheThrottleBehindAProxy(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, func(config *app.Config, _ *app.Dependencies) { config.TrustedProxyCount = 1 })
+	email := server.CreateMember().User.Email
+
+	exhaustSignInAttempts(server, email, withForwardedFor("192.0.2.1"))
+
+	signIn(server, email, apitest.Password, withForwardedFor("192.0.2.9, 192.0.2.1")).RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestFailuresOfColleaguesDoNotLockAnOfficeOut(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for index := range 10 {
+		exhaustSignInAttempts(server, fmt.Sprintf("colleague%d@example.com", index))
+	}
+
+	signIn(server, server.CreateMember().User.Email, apitest.Password).RequireStatus(http.StatusOK)
+}
+
+func FuzzNormalizedEmailCannotBreakAMailHeader(f *testing.F) {
+	f.Add(" Maya@Example.com\r\n")
+	f.Fuzz(func(t *testing.T, typed string) {
+		email, _ := auth.NormalizeEmail(typed)
+		assert.False(t, strings.ContainsAny(email, "\r\n\x00"))
+	})
 }

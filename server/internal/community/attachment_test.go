@@ -71,3 +71,17 @@ func TestAnotherMembersPhotoWorkoutOrBadgeCannotBeShared(t *testing.T) {
 	}
 	assert.Empty(t, listPosts(author, "").Items)
 }
+
+func TestUnknownOrAttachedPhotoKeyIsNotFound(t *testing.T) {
+	t.Parallel()
+	author := apitest.NewServer(t).CreateMember()
+	author.UpdateProfile(api.UserPatch{HasAcceptedGuidelines: new(true)})
+	sendWithPhoto := func(photoKey string) apitest.Response {
+		return author.Send(http.MethodPost, "/community/posts", api.PostInput{ID: uuid.New(), Body: "Hello", PhotoKey: &photoKey})
+	}
+	attachedKey := author.UploadPhoto(api.MediaPurposePostPhoto)
+	sendWithPhoto(attachedKey).RequireStatus(http.StatusOK)
+
+	sendWithPhoto(attachedKey).RequireStatus(http.StatusNotFound)
+	sendWithPhoto("unknown").RequireStatus(http.StatusNotFound)
+}

@@ -14,6 +14,7 @@ import (
 	"tercet/internal/convert"
 	"tercet/internal/media"
 	"tercet/internal/member"
+	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/problem"
 	"tercet/internal/ratelimit"
@@ -91,6 +92,9 @@ func insertPost(ctx context.Context, store *record.Store, author member.Member, 
 		}
 		return media.AttachUpload(ctx, queries, author.ID, api.MediaPurposePostPhoto, *input.PhotoKey)
 	})
+	if isPhotoInUse := postgres.IsUniqueViolation(err); isPhotoInUse {
+		return db.Post{}, problem.ErrNotFound
+	}
 	if err != nil {
 		return db.Post{}, err
 	}

@@ -97,6 +97,8 @@ func classifyError(err error) *problem.Error {
 		switch cause.Code {
 		case pgerrcode.CharacterNotInRepertoire, pgerrcode.UntranslatableCharacter:
 			return problem.New(api.ProblemCodeInvalidRequest, "text must be valid UTF-8 without U+0000")
+		case pgerrcode.ForeignKeyViolation:
+			return problem.ErrNotFound
 		case pgerrcode.CheckViolation:
 			return problem.New(api.ProblemCodeInvalidRequest, "a value is outside its allowed range")
 		}

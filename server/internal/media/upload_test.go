@@ -176,3 +176,19 @@ func TestUploadCanBeRetriedWhileTheStoreIsDown(t *testing.T) {
 
 	response.RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeUnavailable)
 }
+
+func TestUploadThatIsAnsweredEarlyIsReadToItsEnd(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).CreateMember()
+	key, content := apitest.WithIdempotencyKey("first"), make([]byte, 8<<20)
+	owner.UploadPhoto(api.MediaPurposePostPhoto, key)
+
+	for purpose, expectedStatus := range map[api.MediaPurpose]int{
+		api.MediaPurposePostPhoto: http.StatusOK, api.MediaPurposeFormVideo: http.StatusForbidden,
+	} {
+		response := owner.SendUpload(purpose, "", content, key)
+
+		response.RequireStatus(expectedStatus)
+		assert.False(t, response.IsConnectionClosed, purpose)
+	}
+}

@@ -12,3 +12,12 @@ func TestCodeOmitsAmbiguousCharacters(t *testing.T) {
 		assert.Regexp(t, `^[2-9A-HJKMNP-Z]{6}$`, generateCode())
 	}
 }
+
+func FuzzNormalizingACodeAgainChangesNothing(f *testing.F) {
+	f.Add(" ab3-k7q\x00")
+	f.Fuzz(func(t *testing.T, typed string) {
+		expected := normalizeCode(typed)
+		assert.Equal(t, expected, normalizeCode(expected))
+		assert.NotContains(t, expected, "\x00")
+	})
+}
