@@ -10,6 +10,8 @@ export class FakeOperatingSystem implements OperatingSystem {
     this.hasOpenedAppSettings = true;
   };
 
+  readonly openUrl = async () => undefined;
+
   subscribeToAppState(listener: (appState: AppStateStatus) => void) {
     this.appStateListeners.add(listener);
     return () => void this.appStateListeners.delete(listener);

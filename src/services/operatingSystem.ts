@@ -6,6 +6,8 @@ export interface OperatingSystem {
   /** While subscribed, Android's back button calls `listener` and does not navigate. */
   subscribeToBackButton(listener: () => void): () => void;
   openAppSettings(): Promise<void>;
+  /** Rejects when no app handles `url`. */
+  openUrl(url: string): Promise<unknown>;
 }
 
 export const deviceOperatingSystem: OperatingSystem = {
@@ -21,4 +23,5 @@ export const deviceOperatingSystem: OperatingSystem = {
     return () => subscription.remove();
   },
   openAppSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
 };

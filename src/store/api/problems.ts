@@ -28,6 +28,9 @@ const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
   teamCodeNotFound: 'No challenge has that code. Check it with your team admin.',
   challengeEnded: 'That challenge has ended. Ask your team admin about the next one.',
   endBeforeStart: 'The end date can’t be before the start date.',
+  incorrectPassword: 'That password isn’t right.',
+  unrecognizedFile: 'It isn’t a CSV export from Strong, Hevy or FitNotes.',
+  unsupportedEncoding: 'Its text isn’t in UTF-8. Save it as CSV UTF-8, or use the original export.',
   rateLimited: 'That was a lot of attempts. Wait a while and try again.',
   unavailable: 'Tercet is unavailable just now. Try again in a moment.',
 };

@@ -4,6 +4,7 @@ import { deleteSyncedData } from '@/database/sync/changePages';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
+import { getExportDirectory } from '../account/recordExport';
 import { generatedApi } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
 import { watchLiveEvents } from '../live/liveConnection';
@@ -21,6 +22,7 @@ import { watchDevice } from './watchDevice';
 
 /** One member's store, database and background work. */
 export interface MemberSession {
+  userId: string;
   store: MemberStore;
   /** Stops the background work and closes the database, as ending the process would. */
   close(): Promise<void>;
@@ -58,6 +60,7 @@ export async function openMemberSession(
     sessionSignal,
   });
 
+  await services.files.deleteDirectory(getExportDirectory(credentials.userId));
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
   store.dispatch(watchDevice());
@@ -73,6 +76,7 @@ export async function openMemberSession(
     .then(() => (sessionSignal.aborted ? undefined : store.dispatch(checkDeviceTimeZone())));
 
   return {
+    userId: credentials.userId,
     store,
     close() {
       controller.abort();
@@ -90,10 +94,11 @@ export async function openMemberSession(
       services.push
         .unregister()
         .catch((error: unknown) => console.error('push.unregister failed', error));
-      await Promise.all([
+      const results = await Promise.allSettled([
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
         services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
+        services.files.deleteDirectory(getExportDirectory(credentials.userId)),
         services.files.deletePickedFiles(),
         services.imageCache.clearImages(),
         database.runTransaction(deleteAllDownloads),
@@ -101,6 +106,10 @@ export async function openMemberSession(
         // Queued directly behind the deletion, so that no late response is stored after it.
         database.close(),
       ]);
+      // A failed step must not stop an account deletion, which removes the closed database next.
+      for (const result of results.filter((settled) => settled.status === 'rejected')) {
+        console.error('sign-out cleanup failed', result.reason);
+      }
     },
   };
 }

@@ -1,12 +1,15 @@
 import { Mutex } from 'async-mutex';
 
+import { deleteDatabase } from '@/database/database';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
+import { sendAccountDeletion } from '../account/account';
 import { baseApi } from '../api/baseApi';
-import type { AuthSession } from '../api/generated';
+import type { AuthSession, PasswordConfirmation } from '../api/generated';
 import { toCredentials } from '../api/httpClient';
 import { localApi } from '../api/localApi';
+import { getMemberDirectory } from '../member/directories';
 import { createGuestStore, type GuestStore } from '../store';
 import { openMemberSession, type MemberSession } from './memberSession';
 
@@ -62,6 +65,23 @@ export class SessionManager {
       if (session.status === 'signedIn') {
         this.showSignIn(reason);
         await session.signOut();
+      }
+    });
+  }
+
+  /**
+   * Deletes the account, and then all that signing out would keep. The mutex is held throughout, so
+   * the session's expiry on the server does not end it as an ordinary sign-out first.
+   */
+  deleteAccount(confirmation: PasswordConfirmation): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.state;
+      if (session.status === 'signedIn') {
+        await session.store.dispatch(sendAccountDeletion(confirmation));
+        this.showSignIn('accountDeleted');
+        await session.signOut();
+        await deleteDatabase(this.services.sqlite, session.userId);
+        await this.services.files.deleteDirectory(getMemberDirectory(session.userId));
       }
     });
   }
