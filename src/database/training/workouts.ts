@@ -51,9 +51,11 @@ export function listWorkoutsInRange(sql: SqlConnection, range: DateRange): Promi
   ]);
 }
 
+/** Imported workouts do not count. */
 export async function countFinishedWorkouts(sql: SqlConnection): Promise<number> {
   const row = await sql.getFirstAsync<{ workoutCount: number }>(
-    `SELECT count(*) AS workoutCount FROM workouts WHERE status = 'done'`,
+    `SELECT count(*) AS workoutCount FROM workouts
+     WHERE status = 'done' AND data ->> 'source' <> 'import'`,
     [],
   );
   return row?.workoutCount ?? 0;

@@ -32,7 +32,9 @@ export function PhysicalTask(props: PillarTaskProps) {
         onPress: () => navigation.navigate('WorkoutPreview', { source: focus }),
       };
     }
-    const workout = recentWorkouts?.find((recent) => recent.localDate === localDate);
+    const workout = recentWorkouts?.find(
+      (recent) => recent.localDate === localDate && recent.source !== 'import',
+    );
     return {
       title: workout ? getWorkoutTitle(workout) : 'Movement',
       subtitle: workout ? describeWorkout(workout, context) : 'Today’s physical practice',

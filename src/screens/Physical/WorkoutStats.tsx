@@ -10,7 +10,7 @@ export function WorkoutStats({ workout, context }: WorkoutProps) {
   return (
     <StatRow
       stats={[
-        { label: 'Time', value: duration },
+        ...(duration ? [{ label: 'Time', value: duration }] : []),
         ...(volume ? [{ label: 'Lifted', value: volume }] : []),
         ...(isFromWatch ? [] : [{ label: 'Sets', value: String(setCount) }]),
         ...(averageBpm ? [{ label: 'Avg bpm', value: String(averageBpm) }] : []),

@@ -84,16 +84,20 @@ export function describeRecord(record: ScoredSet, context: TrainingContext): str
     : setText;
 }
 
-/** The figures of a finished workout. `volume` is absent when no weight was lifted. */
+/**
+ * The figures of a finished workout. `volume` is absent when no weight was lifted, and `duration`
+ * when an imported file had none.
+ */
 export function describeTotals(
-  { startedAt, endedAt = startedAt, sets }: Workout,
+  { source, startedAt, endedAt = startedAt, sets }: Workout,
   context: TrainingContext,
 ) {
   const durationMin = (Date.parse(endedAt) - Date.parse(startedAt)) / 60_000;
   const exercises = sets.map(({ exerciseId }) => context.getExercise(exerciseId));
   const volumeKg = computeVolumeKg(sets, exercises);
+  const hasDuration = durationMin > 0 || source !== 'import';
   return {
-    duration: formatMinutes(Math.max(durationMin, 1)),
+    duration: hasDuration ? formatMinutes(Math.max(durationMin, 1)) : undefined,
     volume: volumeKg > 0 ? formatRoundedWeight(volumeKg, context.unit) : undefined,
     setCount: sets.filter(isWorkingSet).length,
   };
@@ -103,7 +107,7 @@ export function describeTotals(
 export function describeWorkout(workout: Workout, context: TrainingContext): string {
   const { duration, volume, setCount } = describeTotals(workout, context);
   const detail = workout.source === 'watch' ? 'Watch' : (volume ?? formatCount(setCount, 'set'));
-  return `${duration} · ${detail}`;
+  return duration ? `${duration} · ${detail}` : detail;
 }
 
 export function describeSetProgress({ sets }: Workout): string {

@@ -39,6 +39,9 @@ export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutD
 
   const { muscles, modes } = workout;
   const title = getWorkoutTitle(workout);
+  // Some apps export a date without a time.
+  const origin =
+    workout.source === 'import' ? 'Imported' : formatTime(workout.startedAt, workout.timeZone);
   const plan = { muscles, modes, prescriptions: derivePrescriptions(workout.sets, context) };
   const isRepeatable = plan.prescriptions.length > 0;
   const actions = (
@@ -71,7 +74,7 @@ export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutD
       footer={isRepeatable && !isCorrecting && <Button label="Repeat" onPress={repeatWorkout} />}
     >
       <ScreenTitle
-        overline={`${formatDate(workout.localDate, 'medium')} · ${formatTime(workout.startedAt, workout.timeZone)}`}
+        overline={`${formatDate(workout.localDate, 'medium')} · ${origin}`}
         title={title}
       />
       <SyncMarker collection="workouts" recordId={workoutId} />
