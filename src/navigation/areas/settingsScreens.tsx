@@ -2,6 +2,9 @@ import type { ProfileField } from '@/rules/profile';
 import { DataUseScreen } from '@/screens/Settings/About/DataUseScreen';
 import { HelpScreen } from '@/screens/Settings/About/HelpScreen';
 import { LicensesScreen } from '@/screens/Settings/About/LicensesScreen';
+import { AccountScreen } from '@/screens/Settings/Account/AccountScreen';
+import { ChangePasswordScreen } from '@/screens/Settings/Account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/screens/Settings/Account/DeleteAccountScreen';
 import { EditProfileScreen } from '@/screens/Settings/EditProfileScreen';
 import { PracticeSettingsScreen } from '@/screens/Settings/PracticeSettingsScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
@@ -9,11 +12,15 @@ import { SyncScreen } from '@/screens/Settings/SyncScreen';
 import { ThemeScreen } from '@/screens/Settings/ThemeScreen';
 
 import { Stack } from '../Stack';
+import { importScreens, type ImportRoutes } from './importScreens';
 
-export type SettingsRoutes = {
+export type SettingsRoutes = ImportRoutes & {
   Settings: undefined;
   EditProfile: { field: ProfileField };
   Sync: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   PracticeSettings: undefined;
   Theme: undefined;
   DataUse: undefined;
@@ -31,5 +38,9 @@ export const settingsScreens = (
     <Stack.Screen name="DataUse" component={DataUseScreen} />
     <Stack.Screen name="Help" component={HelpScreen} />
     <Stack.Screen name="Licenses" component={LicensesScreen} />
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    {importScreens}
   </Stack.Group>
 );

@@ -23,17 +23,25 @@ export function useJournalAccess(): 'loading' | 'locked' | 'open' {
   return !isLockEnabled || (isUnlocked && isInForeground) ? 'open' : 'locked';
 }
 
-/** Returns a function that runs a lock thunk, with a toast when the phone cannot authenticate. */
-export function useRunLockAction() {
-  const { runSave } = useSave();
+/** Returns a function that shows a toast when the phone could not authenticate. */
+export function useReportLockResult() {
   const showToast = useShowToast();
   return useCallback(
-    (action: AppThunk<Promise<AuthenticationResult>>) =>
-      runSave(action, (result) => {
-        if (result === 'unavailable') {
-          showToast({ message: 'Set a passcode in your phone’s settings first.' });
-        }
-      }),
-    [runSave, showToast],
+    (result: AuthenticationResult) => {
+      if (result === 'unavailable') {
+        showToast({ message: 'Set a passcode in your phone’s settings first.' });
+      }
+    },
+    [showToast],
+  );
+}
+
+/** Returns a function that runs a lock thunk and reports its result. */
+export function useRunLockAction() {
+  const { runSave } = useSave();
+  const reportLockResult = useReportLockResult();
+  return useCallback(
+    (action: AppThunk<Promise<AuthenticationResult>>) => runSave(action, reportLockResult),
+    [runSave, reportLockResult],
   );
 }

@@ -56,6 +56,18 @@ export function SettingsScreen() {
           subtitle="Sessions kept on this phone"
           route="Downloads"
         />
+        <SettingRow
+          icon="enter-outline"
+          title="Import workouts"
+          subtitle="From Strong, Hevy or FitNotes"
+          route="Import"
+        />
+        <SettingRow
+          icon="person-circle-outline"
+          title="Account"
+          subtitle="Password, export and deletion"
+          route="Account"
+        />
       </RowGroup>
       <PrivacyGroup />
       <RowGroup label="About">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/PendingScreen';
+import { RowListScreen } from '@/components/domain/RowListScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { getMonthRange, MonthCalendar } from '@/components/ui/MonthCalendar';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
+import { ImportButton } from '@/screens/Import/ImportButton';
 import type { LocalDate } from '@/store/api/generated';
 import { selectLocalDate } from '@/store/member/selectors';
 import { requestSync } from '@/store/sync/synchronize';
@@ -16,7 +18,6 @@ import {
   useListWorkoutsInRangeQuery,
 } from '@/store/training/queries';
 
-import { RowListScreen } from '@/components/domain/RowListScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { CalendarDay } from './CalendarDay';
 import { WorkoutRow } from './WorkoutRow';
@@ -55,6 +56,7 @@ export function WorkoutHistoryScreen() {
         <EmptyView
           title="No workouts here"
           message="Finished workouts are marked on the calendar."
+          action={<ImportButton />}
         />
       }
     >

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { ImportButton } from '@/screens/Import/ImportButton';
 import { useListRecentWorkoutsQuery } from '@/store/training/queries';
 
 import { WorkoutRow } from '../History/WorkoutRow';
@@ -24,7 +25,8 @@ export function RecentWorkouts() {
     return (
       <EmptyView
         title="No workouts yet"
-        message="Generate one above. Every set you log is kept here."
+        message="Generate one above, or bring your history from Strong, Hevy or FitNotes."
+        action={<ImportButton />}
       />
     );
   }

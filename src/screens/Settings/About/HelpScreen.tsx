@@ -12,6 +12,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { CARD_PADDING } from '@/theme/metrics';
 
+import { ContactGroup } from './ContactGroup';
 import { HELP_SECTIONS } from './helpTopics';
 
 export function HelpScreen() {
@@ -29,6 +30,7 @@ export function HelpScreen() {
           ))}
         </RowGroup>
       ))}
+      <ContactGroup />
     </Screen>
   );
 }

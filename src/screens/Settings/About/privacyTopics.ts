@@ -11,7 +11,7 @@ export const PRIVACY_SECTIONS: Record<string, PrivacyTopic[]> = {
     {
       icon: 'lock-closed-outline',
       title: 'Only you',
-      text: 'Your journal, check-in notes, progress photos and the concierge messages that were not passed to your coach. The concierge never reads your journal.',
+      text: 'Your journal, check-in notes, progress photos and the concierge messages that were not passed to your coach. The concierge never reads your journal. If the server’s operator runs a language model for it, that model receives your messages and the records that it looks up.',
     },
     {
       icon: 'person-outline',
