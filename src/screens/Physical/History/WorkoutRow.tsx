@@ -11,8 +11,7 @@ import { describeWorkout, getWorkoutTitle } from '../descriptions';
 import { MODE_ICONS } from '../modeIcons';
 import type { WorkoutProps } from '../workoutProps';
 
-/** Without `onPress`, it opens the member's own workout. */
-export function WorkoutRow({ workout, context, onPress }: WorkoutProps & { onPress?: () => void }) {
+export function WorkoutRow({ workout, context }: WorkoutProps) {
   const navigation = useNavigation();
   const today = useAppSelector(selectLocalDate);
   const isThisYear = workout.localDate.startsWith(today.slice(0, 4));
@@ -24,7 +23,7 @@ export function WorkoutRow({ workout, context, onPress }: WorkoutProps & { onPre
       leading={<IconTile icon={icon} />}
       title={getWorkoutTitle(workout)}
       subtitle={`${date} · ${describeWorkout(workout, context)}`}
-      onPress={onPress ?? (() => navigation.navigate('WorkoutDetail', { workoutId: workout.id }))}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
     >
       <SyncMarker collection="workouts" recordId={workout.id} />
     </ListRow>
