@@ -7,6 +7,7 @@ import type { RootState } from '@/store/rootReducer';
 
 import { authScreens } from './areas/authScreens';
 import { bodyScreens } from './areas/bodyScreens';
+import { coachingScreens } from './areas/coachingScreens';
 import { communityScreens } from './areas/communityScreens';
 import { mentalScreens } from './areas/mentalScreens';
 import { physicalScreens } from './areas/physicalScreens';
@@ -29,6 +30,7 @@ const SCREENS_BY_STAGE = {
       {mentalScreens}
       {spiritScreens}
       {communityScreens}
+      {coachingScreens}
       {settingsScreens}
     </>
   ),

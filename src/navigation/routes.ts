@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthRoutes } from './areas/authScreens';
 import type { BodyRoutes } from './areas/bodyScreens';
+import type { CoachingRoutes } from './areas/coachingScreens';
 import type { CommunityRoutes } from './areas/communityScreens';
 import type { MentalRoutes } from './areas/mentalScreens';
 import type { PhysicalRoutes } from './areas/physicalScreens';
@@ -21,6 +22,7 @@ export type TabRoutes = {
 /** Every screen is on one stack above the tabs, so any screen can open any other. */
 export type RootRoutes = AuthRoutes &
   BodyRoutes &
+  CoachingRoutes &
   CommunityRoutes &
   MentalRoutes &
   PhysicalRoutes &

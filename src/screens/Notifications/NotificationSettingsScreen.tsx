@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { PermissionNotice } from '@/components/domain/PermissionNotice';
 import { useSave } from '@/components/domain/useSave';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,13 +15,14 @@ import { selectNotificationPermission } from '@/store/notifications/permission';
 import { setKindEnabled } from '@/store/notifications/preferences';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-import { NOTIFICATION_KINDS } from './notificationKinds';
+import { selectReceivedKinds } from './notificationKinds';
 import { ReminderRow } from './ReminderRow';
 
 export function NotificationSettingsScreen() {
   const { runSave } = useSave();
   const permission = useAppSelector(selectNotificationPermission);
   const { mutedNotificationKinds = [] } = useAppSelector(selectUser);
+  const kinds = useAppSelector(selectReceivedKinds, shallowEqual);
   const isPermitted = permission === 'granted';
   return (
     <Screen header={<TopBar />}>
@@ -36,10 +39,12 @@ export function NotificationSettingsScreen() {
       </RowGroup>
       <Text variant="caption">A reminder stays quiet once its pillar is done.</Text>
       <RowGroup label="Updates">
-        {NOTIFICATION_KINDS.map(({ kind, ...description }) => (
+        {kinds.map(({ kind, icon, title, subtitle }) => (
           <SwitchRow
             key={kind}
-            {...description}
+            icon={icon}
+            title={title}
+            subtitle={subtitle}
             isOn={isPermitted && !mutedNotificationKinds.includes(kind)}
             onChange={(isOn) => runSave(setKindEnabled(kind, isOn))}
           />

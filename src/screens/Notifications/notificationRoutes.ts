@@ -14,6 +14,10 @@ const PILLAR_TABS = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' }
 const ROUTES: Partial<Record<TargetType, (navigation: Navigation, targetId: string) => void>> = {
   badge: (navigation, badgeType) => navigation.navigate('Badge', { badgeType }),
   workout: (navigation, workoutId) => navigation.navigate('WorkoutDetail', { workoutId }),
+  formVideo: (navigation, videoId) => navigation.navigate('FormVideo', { videoId }),
+  chatMessage: (navigation) => navigation.navigate('Concierge'),
+  routine: (navigation) => navigation.navigate('Tabs', { screen: 'Physical' }, { pop: true }),
+  escalation: (navigation, escalationId) => navigation.navigate('Escalation', { escalationId }),
   pillar: (navigation, pillar) =>
     navigation.navigate('Tabs', { screen: PILLAR_TABS[pillar as Pillar] }, { pop: true }),
 };

@@ -6,6 +6,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { requestSync } from '@/store/sync/synchronize';
 
 import { ChallengeCard } from './Challenge/ChallengeCard';
+import { AssignedRoutines } from './Home/AssignedRoutines';
 import { EmptyWorkoutButton } from './Home/EmptyWorkoutButton';
 import { FocusCard } from './Home/FocusCard';
 import { RecentWorkouts } from './Home/RecentWorkouts';
@@ -18,6 +19,7 @@ export function PhysicalScreen() {
     <Screen header={<TabHeader />} onRefresh={() => dispatch(requestSync())}>
       <ScreenTitle title="Physical" action={<EmptyWorkoutButton />} />
       <TemporaryInjuryNotice />
+      <AssignedRoutines />
       <Entrance>
         <FocusCard />
       </Entrance>

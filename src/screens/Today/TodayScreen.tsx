@@ -12,6 +12,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
 import { getDailyItem } from '@/rules/localDate';
 import { isPillarDone, PILLARS } from '@/rules/pillarDay';
+import { DashboardCard } from '@/screens/CoachDashboard/DashboardCard';
+import { CoachingCard } from '@/screens/Coaching/CoachingCard';
 import { MentalTask } from '@/screens/Mental/MentalTask';
 import { PhysicalTask } from '@/screens/Physical/PhysicalTask';
 import { SpiritTask } from '@/screens/Spirit/SpiritTask';
@@ -41,6 +43,7 @@ export function TodayScreen() {
         <ScreenTitle overline={formatDate(today.localDate, 'long')} title={`Good ${timeOfDay}`} />
         <Text variant="quote">{getDailyItem(quotes, today.localDate)?.text}</Text>
       </Entrance>
+      <DashboardCard />
       <IntentionCard />
       <Entrance index={1}>
         {isLoading ? (
@@ -53,6 +56,9 @@ export function TodayScreen() {
       <Entrance index={3} style={styles.cards}>
         <EnergyCard />
         <CheckInCard localDate={today.localDate} />
+      </Entrance>
+      <Entrance index={4}>
+        <CoachingCard />
       </Entrance>
     </Screen>
   );

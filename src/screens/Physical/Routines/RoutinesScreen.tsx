@@ -5,6 +5,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { StatusLabel } from '@/components/ui/StatusLabel';
 import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Routine } from '@/store/api/generated';
@@ -27,7 +28,11 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
     return (
       <Row gap={0}>
         <Column isFlexible>
-          <RoutineRow routine={routine} trailing={null} />
+          <RoutineRow routine={routine} trailing={null}>
+            {routine.coachName !== undefined && (
+              <StatusLabel icon="person" label={`From ${routine.coachName}`} color="accent" />
+            )}
+          </RoutineRow>
         </Column>
         <IconButton
           icon="create-outline"

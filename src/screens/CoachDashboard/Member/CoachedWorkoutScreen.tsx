@@ -1,0 +1,40 @@
+import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { RemoteRecordScreen } from '@/components/domain/RemoteRecordScreen';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatDate } from '@/rules/format';
+import { getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { SetCards } from '@/screens/Physical/History/SetCards';
+import { WorkoutStats } from '@/screens/Physical/WorkoutStats';
+import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
+import { REFETCH_ON_MOUNT, useGetCoachedWorkoutQuery } from '@/store/coaching/dashboardApi';
+
+import { useMemberTrainingContext } from './useMemberTrainingContext';
+
+const MISSING = {
+  title: 'This workout is gone',
+  message: 'The member deleted it, or you no longer coach them.',
+};
+
+export function CoachedWorkoutScreen({ route }: ScreenProps<'CoachedWorkout'>) {
+  const { member, workoutId } = route.params;
+  const query = useGetCoachedWorkoutQuery({ id: member.id, workoutId }, REFETCH_ON_MOUNT);
+  const context = useMemberTrainingContext(query.currentData?.customExercises);
+
+  return (
+    <RemoteRecordScreen query={query} missing={MISSING}>
+      {({ workout }) => (
+        <Screen header={<OnlineTopBar />}>
+          <ScreenTitle
+            overline={`${member.displayName} · ${formatDate(workout.localDate, 'medium')}`}
+            title={getWorkoutTitle(workout)}
+          />
+          <WorkoutStats workout={workout} context={context} />
+          <SetCards workout={workout} context={context} />
+          <ZoneTimesCard heartRate={workout.heartRate} />
+        </Screen>
+      )}
+    </RemoteRecordScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AgeText } from '@/components/domain/AgeText';
+import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeEscalation } from '@/rules/coaching/roster';
+import type { Escalation } from '@/store/api/generated';
+import { useListEscalationsQuery } from '@/store/coaching/dashboardApi';
+
+import { NeedLabel } from '../NeedLabel';
+import { QueueScreen } from './QueueScreen';
+
+export function EscalationsScreen() {
+  const query = useListEscalationsQuery();
+  return (
+    <QueueScreen<Escalation>
+      query={query}
+      title="Escalations"
+      overline="Safety first, then oldest"
+      emptyMessage="Questions and alerts from the concierge arrive here."
+      getKey={({ id }) => id}
+      renderRow={(escalation) => <EscalationRow {...escalation} />}
+    />
+  );
+}
+
+function EscalationRow({ id, member, reason, messages, createdAt }: Escalation) {
+  const navigation = useNavigation();
+  const lastMessage = messages.at(-1);
+  return (
+    <ListRow
+      leading={<MemberAvatar member={member} size={40} />}
+      title={member.displayName}
+      subtitle={lastMessage?.role === 'coach' ? `Replied: ${lastMessage.text}` : lastMessage?.text}
+      maxLineCount={2}
+      onPress={() => navigation.navigate('Escalation', { escalationId: id })}
+    >
+      <Row gap={8} style={styles.details}>
+        <NeedLabel {...describeEscalation(reason)} />
+        <AgeText instant={createdAt} />
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ details: { flexWrap: 'wrap', rowGap: 0 } });

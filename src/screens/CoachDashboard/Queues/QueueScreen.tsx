@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { QueryStatus } from '@/components/domain/QueryStatus';
+import { RowListScreen } from '@/components/domain/RowListScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+
+interface QueueScreenProps<Item> {
+  query: { data?: Item[]; error?: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
+  title: string;
+  /** Names the order of the queue. */
+  overline: string;
+  emptyMessage: string;
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+}
+
+export function QueueScreen<Item>({
+  query,
+  title,
+  overline,
+  emptyMessage,
+  getKey,
+  renderRow,
+}: QueueScreenProps<Item>) {
+  const navigation = useNavigation();
+  return (
+    <RowListScreen
+      header={<OnlineTopBar />}
+      data={query.data?.map((item) => ({ id: getKey(item), item })) ?? []}
+      renderRow={({ item }) => renderRow(item)}
+      onRefresh={query.refetch}
+    >
+      <ScreenTitle overline={overline} title={title} />
+      <QueryStatus query={query} hasContent={query.data !== undefined} />
+      {query.data?.length === 0 && (
+        <EmptyView
+          title="All caught up"
+          message={emptyMessage}
+          action={<Button label="Back to dashboard" onPress={navigation.goBack} />}
+        />
+      )}
+    </RowListScreen>
+  );
+}

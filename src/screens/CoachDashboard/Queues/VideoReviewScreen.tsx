@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { DiscardGuard } from '@/components/domain/DiscardGuard';
+import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { RemoteRecordScreen } from '@/components/domain/RemoteRecordScreen';
+import { FormVideoDetails } from '@/components/domain/video/FormVideoDetails';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { useShowToast } from '@/components/ui/ToastHost';
+import { useServerSubmit } from '@/hooks/useServerSubmit';
+import type { ScreenProps } from '@/navigation/routes';
+import { feedbackSchema, MAX_FEEDBACK_LENGTH } from '@/rules/coaching/formVideo';
+import type { FormVideo } from '@/store/api/generated';
+import {
+  useGetCoachedFormVideoQuery,
+  useSaveFormFeedbackMutation,
+} from '@/store/coaching/dashboardApi';
+
+const MISSING = {
+  title: 'This video is gone',
+  message: 'The member deleted it, or you no longer coach them.',
+};
+
+export function VideoReviewScreen({ route }: ScreenProps<'VideoReview'>) {
+  const query = useGetCoachedFormVideoQuery({ id: route.params.videoId });
+  return (
+    <RemoteRecordScreen query={query} missing={MISSING}>
+      {(video) => <ReviewForm video={video} onReload={query.refetch} />}
+    </RemoteRecordScreen>
+  );
+}
+
+function ReviewForm({ video, onReload }: { video: FormVideo; onReload: () => Promise<unknown> }) {
+  const showToast = useShowToast();
+  const [saveFeedback, { isSuccess }] = useSaveFormFeedbackMutation();
+  const form = useForm({
+    resolver: zodResolver(feedbackSchema),
+    defaultValues: { feedback: video.feedback ?? '' },
+  });
+  const { displayName } = video.member;
+  const isReviewed = video.status === 'reviewed';
+  const { submitForm, isSubmitting, formError } = useServerSubmit(form, async (formFeedback) => {
+    await saveFeedback({ id: video.id, formFeedback }).unwrap();
+    showToast({ message: isReviewed ? 'Feedback updated' : `Feedback sent to ${displayName}` });
+  });
+
+  return (
+    <Screen
+      header={<OnlineTopBar />}
+      footer={
+        <>
+          <ErrorText message={formError} />
+          <Button
+            label={isReviewed ? 'Update feedback' : 'Send feedback'}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormVideoDetails video={video} overline={displayName} onReload={onReload} />
+      <FormTextField
+        control={form.control}
+        name="feedback"
+        label="Feedback"
+        placeholder="What works, and one thing to change"
+        maxCharacterCount={MAX_FEEDBACK_LENGTH}
+        multiline
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Landscape } from '@/components/ui/Landscape';
+import { Column } from '@/components/ui/Layout';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useCachedResponse } from '@/hooks/useCachedResponse';
+import { COACHING_KEY, useGetCoachingQuery } from '@/store/coaching/coachingApi';
+import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
+import { ACCENT_SCENES } from '@/theme/scenes';
+import { useTheme } from '@/theme/ThemeScope';
+
+const AVATAR_SIZE = 64;
+
+/** The member's coach, or why there is none. */
+export function CoachCard() {
+  const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('coaching');
+  const query = useGetCoachingQuery();
+  const coaching = useCachedResponse(COACHING_KEY, query.data);
+
+  function renderContent() {
+    if (!hasFeature) {
+      return (
+        <Cover
+          avatar={<Icon name="lock-closed" color="accent" />}
+          overline="Part of Elite"
+          title="A coach of your own"
+          message="Someone who follows your training, checks your form and answers your questions."
+        >
+          <Button
+            label="See Elite"
+            onPress={() => runWithFeature(query.refetch)}
+            style={styles.action}
+          />
+        </Cover>
+      );
+    }
+    if (!coaching) {
+      return query.isError ? null : <SkeletonBlock height={212} borderRadius={CARD_RADIUS} />;
+    }
+    return coaching.coach ? (
+      <Cover
+        avatar={<MemberAvatar member={coaching.coach} size={AVATAR_SIZE - 8} />}
+        overline="Your coach"
+        title={coaching.coach.displayName}
+        message="Sees your training, measurements, check-in ratings and shared wearable data. Never your journal or photos."
+      />
+    ) : (
+      <Cover
+        avatar={<Icon name="hourglass-outline" color="accent" />}
+        overline="Your coach"
+        title="Waiting for a coach"
+        message="You are matched as soon as one is available. Anything you send now waits for them."
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderContent()}
+      {upgradeSheet}
+    </>
+  );
+}
+
+interface CoverProps {
+  avatar: ReactNode;
+  overline: string;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+function Cover({ avatar, overline, title, message, children }: CoverProps) {
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.art}>
+        <Landscape scene={ACCENT_SCENES.brand} aspectRatio={3.6} />
+      </View>
+      <Column gap={2} style={styles.body}>
+        <View style={[styles.avatar, { backgroundColor: colors.surface }]}>{avatar}</View>
+        <Text variant="overline" color="accent">
+          {overline}
+        </Text>
+        <Text variant="cardTitle" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption">{message}</Text>
+        {children}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  art: { height: 96 },
+  body: { padding: CARD_PADDING, paddingTop: 0 },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderRadius: AVATAR_SIZE / 2,
+    marginTop: -AVATAR_SIZE / 2 - 4,
+    marginLeft: -4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  action: { marginTop: 12 },
+});

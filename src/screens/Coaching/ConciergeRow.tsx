@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppSelector } from '@/hooks/useStore';
+import { useChatHistory } from '@/screens/Concierge/useChatHistory';
+import { selectOutbox } from '@/store/concierge/outboxSlice';
+
+/** A member without the feature can still open a thread that they have. */
+export function ConciergeRow() {
+  const navigation = useNavigation();
+  const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('concierge');
+  const { messages = [] } = useChatHistory();
+  const lastMessage = useAppSelector(selectOutbox).at(-1) ?? messages[0];
+  const isLocked = !hasFeature && !lastMessage;
+  const openConcierge = () => navigation.navigate('Concierge');
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="chatbubbles" />}
+          title="Concierge"
+          subtitle={lastMessage?.text ?? 'Ask about your practice'}
+          maxLineCount={2}
+          trailing={
+            isLocked ? <Icon name="lock-closed" size={18} color="foregroundSubtle" /> : undefined
+          }
+          onPress={isLocked ? () => runWithFeature(openConcierge) : openConcierge}
+        />
+      </RowGroup>
+      {upgradeSheet}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ScreenProps } from '@/navigation/routes';
+import { ExerciseBrowser } from '@/screens/Physical/Library/ExerciseBrowser';
+import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+
+export function FormVideoExerciseScreen({ navigation, route }: ScreenProps<'FormVideoExercise'>) {
+  const { exercises } = useTrainingContext();
+  return (
+    <ExerciseBrowser
+      title="Which exercise?"
+      exercises={exercises}
+      onSelect={({ id }) => navigation.popTo('NewFormVideo', { ...route.params, exerciseId: id })}
+    />
+  );
+}
