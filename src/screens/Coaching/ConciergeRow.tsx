@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppSelector } from '@/hooks/useStore';
+import { buildThread } from '@/rules/concierge/thread';
 import { useChatHistory } from '@/screens/Concierge/useChatHistory';
 import { selectOutbox } from '@/store/concierge/outboxSlice';
 
@@ -14,7 +15,7 @@ export function ConciergeRow() {
   const navigation = useNavigation();
   const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('concierge');
   const { messages = [] } = useChatHistory();
-  const lastMessage = useAppSelector(selectOutbox).at(-1) ?? messages[0];
+  const lastMessage = buildThread(messages, useAppSelector(selectOutbox))[0]?.message;
   const isLocked = !hasFeature && !lastMessage;
   const openConcierge = () => navigation.navigate('Concierge');
 

@@ -25,8 +25,8 @@ export function PillarsCard({ detail }: { detail: CoachedMemberDetail }) {
 
   return (
     <Card style={styles.card}>
-      <Row gap={16} style={styles.wrapping}>
-        <AlignmentRing size={104} score={today.score} donePillars={listDonePillars(today)} />
+      <Row gap={14} style={styles.wrapping}>
+        <AlignmentRing size={92} score={today.score} donePillars={listDonePillars(today)} />
         <Column gap={6} style={styles.streaks}>
           <Text variant="overline">Streaks</Text>
           {detail.streaks.map(({ pillar, current }) => (
