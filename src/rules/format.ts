@@ -1,25 +1,30 @@
-import { parseISO } from 'date-fns';
-
 import type { LocalDate } from '@/store/api/generated';
+
+/** A format keeps the zone in which it was made, and the device's changes when the member travels. */
+const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+
+/** On Hermes, `toLocaleString` builds a native formatter for every call. */
+const COUNT_FORMAT = new Intl.NumberFormat();
 
 const DATE_FORMATS = {
   /** Friday 8 January */
-  long: new Intl.DateTimeFormat(undefined, { weekday: 'long', day: 'numeric', month: 'long' }),
+  long: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
   /** 8 Jan 2027 */
-  medium: new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' }),
+  medium: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
   /** 8 Jan */
-  short: new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' }),
+  short: createDateFormat({ day: 'numeric', month: 'short' }),
   /** January 2027 */
-  month: new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' }),
+  month: createDateFormat({ month: 'long', year: 'numeric' }),
   /** Fri */
-  weekday: new Intl.DateTimeFormat(undefined, { weekday: 'short' }),
+  weekday: createDateFormat({ weekday: 'short' }),
   /** F */
-  weekdayInitial: new Intl.DateTimeFormat(undefined, { weekday: 'narrow' }),
+  weekdayInitial: createDateFormat({ weekday: 'narrow' }),
 };
 
 /** Formats in the device's locale. The examples above are en-GB. */
 export function formatDate(localDate: LocalDate, style: keyof typeof DATE_FORMATS): string {
-  return DATE_FORMATS[style].format(parseISO(localDate));
+  return DATE_FORMATS[style].format(new Date(localDate));
 }
 
 /** Formats the time of day of an ISO `instant` in `timeZone`, by default the device's. */
@@ -54,7 +59,7 @@ export function formatMinutes(durationMin: number): string {
 
 /** Formats a count with its noun: 1 set, 3 sets, 1,200 entries. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins words as a sentence does: "chest, back and arms". */

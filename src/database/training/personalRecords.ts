@@ -38,7 +38,7 @@ export async function listPersonalRecords(
       }
     }
   }
-  return records.sort((left, right) => right.localDate.localeCompare(left.localDate));
+  return records.sort((left, right) => Date.parse(right.localDate) - Date.parse(left.localDate));
 }
 
 /** Lists the sets of `workout` that beat every earlier workout, at most one per exercise. */
