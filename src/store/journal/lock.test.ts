@@ -51,3 +51,22 @@ test.each([
 
   expect(selectIsJournalUnlocked(phone.store.getState())).toBe(expected);
 });
+
+describe('after the passcode is removed from the phone', () => {
+  beforeEach(async () => {
+    await phone.store.dispatch(setJournalLock(true));
+    phone.services.biometrics.isEnrolled = false;
+  });
+
+  test('the journal unlocks', async () => {
+    await phone.store.dispatch(unlockJournal());
+
+    expect(selectIsJournalUnlocked(phone.store.getState())).toBe(true);
+  });
+
+  test('the lock can be turned off', async () => {
+    await phone.store.dispatch(setJournalLock(false));
+
+    expect(await readLockSetting()).toBe(false);
+  });
+});

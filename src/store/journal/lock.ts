@@ -35,9 +35,17 @@ const authenticateOwner =
     return (await biometrics.authenticateOwner(promptMessage)) ? 'confirmed' : 'failed';
   };
 
+/** Removing the phone's passcode takes that passcode, so its absence must not keep the journal shut. */
+const authenticateIfAvailable =
+  (promptMessage: string): AppThunk<Promise<AuthenticationResult>> =>
+  async (dispatch) => {
+    const result = await dispatch(authenticateOwner(promptMessage));
+    return result === 'unavailable' ? 'confirmed' : result;
+  };
+
 /** Unlocks the journal until the app next goes to the background. */
 export const unlockJournal = (): AppThunk<Promise<AuthenticationResult>> => async (dispatch) => {
-  const result = await dispatch(authenticateOwner('Unlock your journal'));
+  const result = await dispatch(authenticateIfAvailable('Unlock your journal'));
   if (result === 'confirmed') {
     dispatch(unlockUntilBackground());
   }
@@ -71,7 +79,9 @@ export const setJournalLock =
   (isEnabled: boolean): AppThunk<Promise<AuthenticationResult>> =>
   async (dispatch) => {
     const result = await dispatch(
-      authenticateOwner(isEnabled ? 'Lock your journal' : 'Turn off the journal lock'),
+      isEnabled
+        ? authenticateOwner('Lock your journal')
+        : authenticateIfAvailable('Turn off the journal lock'),
     );
     if (result === 'confirmed') {
       await dispatch(saveStoredValue(JOURNAL_LOCK_KEY, isEnabled));
