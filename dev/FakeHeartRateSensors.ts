@@ -20,6 +20,10 @@ export class FakeHeartRateSensors implements HeartRateSensors {
     return this.access;
   }
 
+  async hasPermission() {
+    return this.access !== 'denied';
+  }
+
   async scanForSensors(onFound: (sensor: HeartRateSensor) => void, signal: AbortSignal) {
     this.nearbySensors.forEach((sensor) => onFound(sensor));
     await waitForAbort(signal);

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import BleManager, { BleState, type Peripheral } from 'react-native-ble-manager';
 
 import { parseHeartRateMeasurement } from '@/rules/wearables/heartRateMeasurement';
@@ -17,12 +17,14 @@ const ACCESS_BY_STATE: Partial<Record<BleState, BluetoothAccess>> = {
 };
 
 /** Before Android 12, scanning needs the location permission. */
+function listAndroidPermissions(apiLevel: number): Permission[] {
+  return apiLevel >= ANDROID_12_API_LEVEL
+    ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
+    : ['android.permission.ACCESS_FINE_LOCATION'];
+}
+
 async function requestAndroidPermissions(apiLevel: number): Promise<boolean> {
-  const results = await PermissionsAndroid.requestMultiple(
-    apiLevel >= ANDROID_12_API_LEVEL
-      ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
-      : ['android.permission.ACCESS_FINE_LOCATION'],
-  );
+  const results = await PermissionsAndroid.requestMultiple(listAndroidPermissions(apiLevel));
   return Object.values(results).every((result) => result === 'granted');
 }
 
@@ -55,6 +57,16 @@ export const bluetoothSensors: HeartRateSensors = {
       await BleManager.start({ showAlert: false });
     }
     return ACCESS_BY_STATE[await waitForKnownState()] ?? 'off';
+  },
+
+  async hasPermission() {
+    if (Platform.OS === 'android') {
+      const checks = listAndroidPermissions(Platform.Version).map((name) =>
+        PermissionsAndroid.check(name),
+      );
+      return (await Promise.all(checks)).every(Boolean);
+    }
+    return (await BleManager.checkState()) !== BleState.Unauthorized;
   },
 
   async scanForSensors(onFound, signal) {

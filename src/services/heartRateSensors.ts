@@ -9,6 +9,8 @@ export interface HeartRateSensor {
 export interface HeartRateSensors {
   /** Shows the system prompt on first use. The other methods need `granted`. */
   requestAccess(): Promise<BluetoothAccess>;
+  /** Checks, without a prompt, whether a denied permission has been granted since. */
+  hasPermission(): Promise<boolean>;
   /** Reports nearby sensors, possibly more than once, until `signal` aborts. */
   scanForSensors(onFound: (sensor: HeartRateSensor) => void, signal: AbortSignal): Promise<void>;
   /**

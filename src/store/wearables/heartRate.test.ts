@@ -82,3 +82,14 @@ test('a refused permission is not requested again', async () => {
 
   expect(requestAccess).toHaveBeenCalledTimes(1);
 });
+
+test('readings start once a refused permission is granted in the system settings', async () => {
+  sensors.access = 'denied';
+  startMonitor();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  sensors.access = 'granted';
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(getLiveBpm()).toBe(142);
+});

@@ -1,7 +1,7 @@
 import type { StoredValueKey } from '@/database/storedValues';
 import { addHeartRateTime } from '@/database/wearables/heartRateHistograms';
 import { waitForAbort } from '@/services/abortSignal';
-import type { HeartRateSensor } from '@/services/heartRateSensors';
+import type { HeartRateSensor, HeartRateSensors } from '@/services/heartRateSensors';
 
 import type { AppThunk } from '../store';
 import { bluetoothAccessChanged, liveBpmChanged } from './heartRateSlice';
@@ -15,6 +15,13 @@ export const PAIRED_SENSOR_KEY: StoredValueKey<HeartRateSensor> = {
 const READING_TIMEOUT_MS = 5_000;
 const RETRY_DELAY_MS = 3_000;
 
+/** Polls, because requesting access again would repeat the system prompt. */
+async function waitForPermission(sensors: HeartRateSensors, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted && !(await sensors.hasPermission())) {
+    await waitForAbort(signal, RETRY_DELAY_MS);
+  }
+}
+
 /** Runs `operation` whenever Bluetooth is on, again after it ends or fails, until `signal` aborts. */
 const repeatWithBluetooth =
   (operation: () => Promise<void>, signal: AbortSignal): AppThunk =>
@@ -24,13 +31,14 @@ const repeatWithBluetooth =
         .requestAccess()
         .catch(() => 'unavailable' as const);
       dispatch(bluetoothAccessChanged(access));
-      // Asking again after a refusal would repeat the system prompt.
-      if (access === 'denied' || access === 'unavailable' || signal.aborted) {
+      if (access === 'unavailable' || signal.aborted) {
         return;
       }
       if (access === 'granted') {
         // A sensor that is out of range or switched off rejects every attempt.
         await operation().catch(() => undefined);
+      } else if (access === 'denied') {
+        await waitForPermission(services.heartRateSensors, signal);
       }
       await waitForAbort(signal, RETRY_DELAY_MS);
     }
