@@ -16,7 +16,7 @@ export const updateTimerNotification =
     try {
       if (!timer || timer.deadlineMs <= Date.now()) {
         await localNotifications.cancelNotification(NOTIFICATION_ID);
-      } else if (await localNotifications.requestPermission()) {
+      } else if ((await localNotifications.getPermission()) === 'granted') {
         await localNotifications.scheduleNotification({
           ...MESSAGES[timer.kind],
           id: NOTIFICATION_ID,

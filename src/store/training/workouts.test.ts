@@ -109,3 +109,11 @@ describe('rest notification', () => {
     expect(listNotifications()).toEqual([]);
   });
 });
+
+test('a rest does not show the notification prompt again', async () => {
+  const requestPermission = jest.spyOn(device.services.localNotifications, 'requestPermission');
+
+  await logSet(0);
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});

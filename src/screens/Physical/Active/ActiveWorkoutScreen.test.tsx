@@ -35,6 +35,7 @@ async function renderWorkout({ profile = {}, isPermissionGranted = true } = {}) 
   await renderScreen('ActiveWorkout', ScreenWithDispatch, { device });
   await screen.findByText('Choose a starting weight');
   return {
+    services: device.services,
     async syncWorkout() {
       await act(() => {
         device.services.connectivity.setOffline(false);
@@ -134,4 +135,16 @@ test('refused notifications link to the system settings', async () => {
   await renderWorkout({ isPermissionGranted: false });
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+});
+
+test('the link to the system settings goes once notifications are allowed there', async () => {
+  const { services } = await renderWorkout({ isPermissionGranted: false });
+
+  services.localNotifications.isPermissionGranted = true;
+  await act(async () => {
+    services.operatingSystem.setAppState('background');
+    services.operatingSystem.setAppState('active');
+  });
+
+  expect(screen.queryByRole('button', { name: 'Open system settings' })).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { RejectionNotice } from '@/components/domain/RejectionNotice';
 import { useSave } from '@/components/domain/useSave';
@@ -8,6 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useAppDispatch } from '@/hooks/useStore';
+import { requestNotificationPermission } from '@/store/notifications/permission';
 import type { ScreenProps } from '@/navigation/routes';
 import { isWorkingSet } from '@/rules/training/records';
 import { hasOpenSets } from '@/rules/training/workoutExercises';
@@ -28,6 +30,7 @@ import { TimerPanel } from './TimerPanel';
 import { WarmUpPanel } from './WarmUpPanel';
 
 export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>) {
+  const dispatch = useAppDispatch();
   const context = useTrainingContext();
   const query = useFindActiveSessionQuery();
   const { runSave, isSaving } = useSave();
@@ -35,6 +38,8 @@ export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>
   // Keeps the content on screen while the finished or discarded workout animates out.
   const [endedSession, setEndedSession] = useState<WorkoutSession | null>(null);
   useKeepAwake();
+  // The prompt comes before the first rest, so that it never interrupts a set.
+  useEffect(() => void dispatch(requestNotificationPermission()), [dispatch]);
 
   const session = query.data ?? endedSession;
   if (!session) {
