@@ -12,6 +12,7 @@ import { UploadQueue } from '../media/uploadQueue';
 import { loadCachedResponses } from '../member/cache';
 import { checkDeviceTimeZone } from '../member/profile';
 import { watchPush } from '../notifications/watchPush';
+import { restoreOpenPlayback } from '../spirit/checkpoints';
 import { getDownloadsDirectory } from '../spirit/downloads';
 import { createMemberStore, type MemberStore } from '../store';
 import { publishChanges } from '../sync/publishChanges';
@@ -63,6 +64,7 @@ export async function openMemberSession(
   await services.files.deleteDirectory(getExportDirectory(credentials.userId));
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
+  await store.dispatch(restoreOpenPlayback());
   store.dispatch(watchDevice());
   watchWearables(store, sessionSignal);
   watchLiveEvents(store, sessionSignal);

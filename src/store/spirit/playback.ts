@@ -5,6 +5,7 @@ import type { Voice } from '../api/generated';
 import { updateProfile } from '../member/profile';
 import { selectUser } from '../member/selectors';
 import type { AppThunk } from '../store';
+import { findClosedPlayback, storeClosedPlayback } from './checkpoints';
 import { playbackChanged, playbackClosed, playbackStarted, selectPlayback } from './playbackSlice';
 import { saveCurrentPractice } from './practices';
 import { loadTrack, loadVoice } from './trackLoading';
@@ -12,7 +13,7 @@ import { loadTrack, loadVoice } from './trackLoading';
 /** A seek stops this far before the end, so that the track still ends by playing. */
 const SEEK_END_MARGIN_SEC = 1;
 
-/** Plays `track`, or resumes it if it is the current one. Resolves before the audio has loaded. */
+/** Plays `track`, from where it was left earlier today. Resolves before the audio has loaded. */
 export const startPlayback =
   (track: Track): AppThunk =>
   async (dispatch, getState, { services }) => {
@@ -24,7 +25,14 @@ export const startPlayback =
     await dispatch(closePlayback());
     const user = selectUser(getState());
     const startedAt = createLocalTimestamp(user, new Date());
-    const start = { practiceId: services.createUuid(), startedAt, track, voice: user.voice };
+    const checkpoint = await dispatch(findClosedPlayback(track.id, startedAt.localDate));
+    const start = {
+      practiceId: services.createUuid(),
+      startedAt,
+      ...checkpoint,
+      track,
+      voice: user.voice,
+    };
     dispatch(playbackStarted(start));
     void dispatch(loadTrack(start));
   };
@@ -33,7 +41,7 @@ export const resumePlayback =
   (): AppThunk<void> =>
   (dispatch, getState, { services }) => {
     const playback = selectPlayback(getState());
-    if (playback?.state === 'failed') {
+    if (playback?.state === 'failed' || (playback?.state === 'paused' && !playback.isLoaded)) {
       dispatch(playbackChanged({ state: 'loading' }));
       void dispatch(loadTrack(playback));
     } else if (playback?.state === 'paused') {
@@ -91,7 +99,11 @@ export const endPlayback =
   };
 
 /** Ends and dismisses the playback. If the save fails, it stays so that it can be saved again. */
-export const closePlayback = (): AppThunk => async (dispatch) => {
+export const closePlayback = (): AppThunk => async (dispatch, getState) => {
+  const playback = selectPlayback(getState());
   await dispatch(endPlayback());
+  if (playback) {
+    await dispatch(storeClosedPlayback(playback));
+  }
   dispatch(playbackClosed());
 };

@@ -16,6 +16,8 @@ export interface Playback {
   state: PlayerState;
   positionSec: number;
   playedSec: number;
+  /** False until the audio player has the track, as after a restart. */
+  isLoaded: boolean;
   timeline?: AudioTimeline;
   lastSample?: PlayerSample;
   /** `playedSec` at the last automatic reload after a failure. */
@@ -26,14 +28,27 @@ export interface Playback {
 
 export type PlaybackStart = Pick<Playback, 'practiceId' | 'startedAt' | 'track' | 'voice'>;
 
+/** What it takes to continue a playback later. */
+export type PlaybackCheckpoint = PlaybackStart &
+  Pick<Playback, 'positionSec' | 'playedSec' | 'lastSample'>;
+
 const initialState: { current: Playback | null } = { current: null };
 
 const playbackSlice = createSlice({
   name: 'playback',
   initialState,
   reducers: {
-    playbackStarted(state, action: PayloadAction<PlaybackStart>) {
-      state.current = { ...action.payload, state: 'loading', positionSec: 0, playedSec: 0 };
+    playbackStarted(state, action: PayloadAction<PlaybackStart | PlaybackCheckpoint>) {
+      state.current = {
+        positionSec: 0,
+        playedSec: 0,
+        ...action.payload,
+        state: 'loading',
+        isLoaded: false,
+      };
+    },
+    playbackRestored(state, action: PayloadAction<PlaybackCheckpoint>) {
+      state.current = { ...action.payload, state: 'paused', isLoaded: false };
     },
     playbackChanged({ current }, action: PayloadAction<Partial<Playback>>) {
       if (current) {
@@ -55,8 +70,13 @@ const playbackSlice = createSlice({
   },
 }).injectInto(rootReducer);
 
-export const { playbackStarted, playbackChanged, sampleReceived, playbackClosed } =
-  playbackSlice.actions;
+export const {
+  playbackStarted,
+  playbackRestored,
+  playbackChanged,
+  sampleReceived,
+  playbackClosed,
+} = playbackSlice.actions;
 
 export const selectPlayback = (state: RootState & Partial<WithSlice<typeof playbackSlice>>) =>
   playbackSlice.selectSlice(state).current;

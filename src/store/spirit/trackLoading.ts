@@ -7,6 +7,7 @@ import { describeError } from '../api/problems';
 import { selectUser } from '../member/selectors';
 import type { AppThunk } from '../store';
 import { resolveAudioSource } from './audioSources';
+import { storeOpenPlayback } from './checkpoints';
 import {
   playbackChanged,
   sampleReceived,
@@ -21,6 +22,12 @@ const MIN_RELOAD_INTERVAL_SEC = 5;
 
 /** An incomplete practice that resumes after a longer pause belongs to the day it resumes on. */
 const MAX_PAUSE_MS = 60 * 60_000;
+
+/** Termination loses at most this much of a practice. */
+const CHECKPOINT_INTERVAL_SEC = 5;
+
+const getCheckpointIndex = ({ playedSec }: Playback) =>
+  Math.floor(playedSec / CHECKPOINT_INTERVAL_SEC);
 
 const isComplete = ({ playedSec, track }: Playback) =>
   isPracticeComplete(playedSec, track.durationSec);
@@ -43,7 +50,9 @@ export const loadVoice =
       const playback = findWaitingPlayback();
       if (playback) {
         const shouldPlay = playback.state !== 'paused';
-        dispatch(playbackChanged({ timeline, state: shouldPlay ? 'loading' : 'paused' }));
+        dispatch(
+          playbackChanged({ timeline, isLoaded: true, state: shouldPlay ? 'loading' : 'paused' }),
+        );
         services.audioPlayer.loadTrack({
           source,
           title: track.title,
@@ -78,7 +87,15 @@ const handleStatus =
       return;
     }
     if (isPauseExpired(previous, now) && !isComplete(previous)) {
-      dispatch(playbackChanged({ startedAt: createLocalTimestamp(selectUser(getState()), now) }));
+      dispatch(movePracticeToToday(previous, now));
+    }
+    if (
+      status.state !== previous.lastSample?.state ||
+      getCheckpointIndex(playback) !== getCheckpointIndex(previous)
+    ) {
+      dispatch(storeOpenPlayback(playback)).catch((error: unknown) =>
+        console.error('storeOpenPlayback failed', error),
+      );
     }
     if (status.state === 'ended' || (isComplete(playback) && !isComplete(previous))) {
       // Closing the player saves again, and tells the member if that fails too.
@@ -100,6 +117,16 @@ function isPauseExpired({ lastSample }: Playback, now: Date): boolean {
     now.getTime() - lastSample.receivedAtMs > MAX_PAUSE_MS
   );
 }
+
+/** The practice may be saved already, and a saved practice keeps its date, so it gets a new id. */
+const movePracticeToToday =
+  (playback: Playback, now: Date): AppThunk<void> =>
+  (dispatch, getState, { services }) => {
+    const startedAt = createLocalTimestamp(selectUser(getState()), now);
+    if (startedAt.localDate !== playback.startedAt.localDate) {
+      dispatch(playbackChanged({ startedAt, practiceId: services.createUuid() }));
+    }
+  };
 
 /** The usual cause of a failure is an expired URL, which a reload replaces. */
 const recoverPlayback =

@@ -1,0 +1,63 @@
+import { readStoredValue, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+import { isPracticeComplete } from '@/rules/spirit/practice';
+
+import type { LocalDate } from '../api/generated';
+import type { AppThunk } from '../store';
+import { playbackRestored, type Playback, type PlaybackCheckpoint } from './playbackSlice';
+
+const OPEN_PLAYBACK_KEY: StoredValueKey<PlaybackCheckpoint> = {
+  scope: 'draft',
+  name: 'openPlayback',
+};
+
+const getClosedPlaybackKey = (trackId: string): StoredValueKey<PlaybackCheckpoint> => ({
+  scope: 'cache',
+  name: `closedPlayback/${trackId}`,
+});
+
+function createCheckpoint(playback: Playback): PlaybackCheckpoint | null {
+  const { state, practiceId, startedAt, track, voice, positionSec, playedSec } = playback;
+  const lastSample = playback.lastSample && { ...playback.lastSample, state: 'paused' as const };
+  return state === 'ended'
+    ? null
+    : { practiceId, startedAt, track, voice, positionSec, playedSec, lastSample };
+}
+
+export const storeOpenPlayback =
+  (playback: Playback): AppThunk =>
+  (_dispatch, _getState, { database }) =>
+    database.runTransaction((sql) =>
+      writeStoredValue(sql, OPEN_PLAYBACK_KEY, createCheckpoint(playback)),
+    );
+
+/** Brings back, paused, the playback that was open when the app was terminated. */
+export const restoreOpenPlayback =
+  (): AppThunk =>
+  async (dispatch, _getState, { database }) => {
+    const checkpoint = await database.runQuery((sql) => readStoredValue(sql, OPEN_PLAYBACK_KEY));
+    if (checkpoint) {
+      dispatch(playbackRestored(checkpoint));
+    }
+  };
+
+/** Only an incomplete guided title continues later. A timer has no scrubber to go back with. */
+export const storeClosedPlayback =
+  (playback: Playback): AppThunk =>
+  (_dispatch, _getState, { database }) =>
+    database.runTransaction(async (sql) => {
+      const { track, playedSec } = playback;
+      const isResumable =
+        track.kind !== 'timer' && !isPracticeComplete(playedSec, track.durationSec);
+      const checkpoint = isResumable ? createCheckpoint(playback) : null;
+      await writeStoredValue(sql, getClosedPlaybackKey(track.id), checkpoint);
+      await writeStoredValue(sql, OPEN_PLAYBACK_KEY, null);
+    });
+
+/** Resolves to the checkpoint of `trackId`, if it was started on `localDate` and left incomplete. */
+export const findClosedPlayback =
+  (trackId: string, localDate: LocalDate): AppThunk<Promise<PlaybackCheckpoint | null>> =>
+  async (_dispatch, _getState, { database }) => {
+    const key = getClosedPlaybackKey(trackId);
+    const checkpoint = await database.runQuery((sql) => readStoredValue(sql, key));
+    return checkpoint?.startedAt.localDate === localDate ? checkpoint : null;
+  };
