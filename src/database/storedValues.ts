@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/services/sqlite';
 
-import { queryRecord } from './table';
+import { queryRecord, queryRecords } from './table';
 
 /** Names a value that stays on this phone. Signing out deletes the `cache` scope only. */
 export interface StoredValueKey<Value = unknown> {
@@ -18,6 +18,15 @@ export function readStoredValue<Value>(
     scope,
     name,
   ]);
+}
+
+/** Lists the drafts whose names start with `namePrefix/`, the most recently changed first. */
+export function listDrafts<Draft>(sql: SqlConnection, namePrefix: string): Promise<Draft[]> {
+  return queryRecords(
+    sql,
+    `SELECT data FROM stored_values WHERE scope = 'draft' AND name GLOB ? ORDER BY rowid DESC`,
+    [`${namePrefix}/*`],
+  );
 }
 
 /** Stores `value` as JSON, or deletes the key when `value` is null. */

@@ -2,14 +2,15 @@ import type { EntryText, EntryTopic } from '@/rules/journal';
 import type { SqlConnection } from '@/services/sqlite';
 import type { JournalEntry } from '@/store/api/generated';
 
-import type { StoredValueKey } from '../storedValues';
-import { queryRecords } from '../table';
+import { listDrafts, type StoredValueKey } from '../storedValues';
 
 /** What the editor writes: a new entry on `topic`, or an edit of `original`. */
 export interface DraftTarget {
   topic: EntryTopic;
   /** The entry as it was when the edit began. */
   original?: JournalEntry;
+  /** Keeps this draft apart from others on the same topic. */
+  draftId?: string;
 }
 
 export interface JournalDraft extends DraftTarget {
@@ -17,16 +18,16 @@ export interface JournalDraft extends DraftTarget {
 }
 
 /** Each entry and each topic has a draft of its own, so starting one never replaces another. */
-export function getDraftKey({ topic, original }: DraftTarget): StoredValueKey<JournalDraft> {
-  const path = original ? [original.id] : [topic.kind, topic.promptId ?? topic.title];
+export function getDraftKey({
+  topic,
+  original,
+  draftId,
+}: DraftTarget): StoredValueKey<JournalDraft> {
+  const path = original ? [original.id] : [topic.kind, draftId ?? topic.promptId ?? topic.title];
   return { scope: 'draft', name: ['journal', ...path].join('/') };
 }
 
 /** Returns the most recently changed draft first. */
 export function listJournalDrafts(sql: SqlConnection): Promise<JournalDraft[]> {
-  return queryRecords(
-    sql,
-    `SELECT data FROM stored_values
-     WHERE scope = 'draft' AND name GLOB 'journal/*' ORDER BY rowid DESC`,
-  );
+  return listDrafts(sql, 'journal');
 }

@@ -14,14 +14,13 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedPages } from '@/hooks/useCachedResponse';
-import { useStoredValue } from '@/hooks/useStoredValue';
 import { FIRST_FEED_PAGE_KEY, useListFeedPagesInfiniteQuery } from '@/store/community/communityApi';
 import type { Content } from '@/store/community/moderation';
-import { getPostDraftKey } from '@/store/community/postDrafts';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { ContentMenu } from './ContentMenu';
 import { PostCard } from './PostCard';
+import { PostDrafts } from './PostDrafts';
 
 /** `title` scrolls with the posts. */
 export function Feed({ title }: { title: ReactNode }) {
@@ -51,6 +50,7 @@ export function Feed({ title }: { title: ReactNode }) {
       >
         {title}
         <ComposerPrompt onPress={openComposer} />
+        <PostDrafts />
         <QueryStatus query={query} hasContent={posts !== undefined} skeleton={<FeedSkeleton />} />
         {posts?.length === 0 && (
           <EmptyView
@@ -67,19 +67,10 @@ export function Feed({ title }: { title: ReactNode }) {
 
 function ComposerPrompt({ onPress }: { onPress: () => void }) {
   const { colors } = useTheme();
-  const draft = useStoredValue(getPostDraftKey({}));
-  const draftSummary = draft?.body.trim() || (draft?.photo && 'A photo');
   return (
     <Card onPress={onPress} style={styles.prompt}>
       <Column isFlexible>
-        {draftSummary && (
-          <Text variant="overline" color="accent">
-            Your draft
-          </Text>
-        )}
-        <Text color="foregroundMuted" numberOfLines={1}>
-          {draftSummary ?? 'Share how today went'}
-        </Text>
+        <Text color="foregroundMuted">Share how today went</Text>
       </Column>
       <View style={[styles.promptIcon, { backgroundColor: colors.accent }]}>
         <Icon name="create-outline" size={20} color="onAccent" />

@@ -1,8 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,22 +11,21 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { isPracticeComplete, MIN_RECORDED_SEC, reflectionSchema } from '@/rules/spirit/practice';
-import { createJournalEntry } from '@/store/journal/entries';
+import { isPracticeComplete, MIN_RECORDED_SEC } from '@/rules/spirit/practice';
 import { startPlayback } from '@/store/spirit/playback';
 
 import { PracticeFigures, WeekProgress } from './PracticeFigures';
+import { DraftStatus } from '../Mental/DraftStatus';
+import { useReflectionAnswer } from './useReflectionAnswer';
 
 export function PracticeResultScreen({ navigation, route }: ScreenProps<'PracticeResult'>) {
   const { track, playedSec } = route.params;
   const { haptics } = useServices();
-  const { runSave, isSaving } = useSave();
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reflectionSchema),
-    defaultValues: { answer: '' },
-  });
-  const hasAnswer = useWatch({ control, name: 'answer' }).trim() !== '';
+  const { runSave } = useSave();
+  const { control, hasAnswer, autosaveStatus, isBusy, saveAnswer } = useReflectionAnswer(
+    track.title,
+    navigation.goBack,
+  );
   const isComplete = isPracticeComplete(playedSec, track.durationSec);
   const isRecorded = playedSec >= MIN_RECORDED_SEC;
   const question = track.kind === 'reflection' ? track.closingQuestion : undefined;
@@ -40,11 +36,6 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
     }
   }, [isComplete, haptics]);
 
-  const saveAnswer = handleSubmit(({ answer }) =>
-    runSave(createJournalEntry({ kind: 'journal', title: track.title, body: answer }), () =>
-      setIsSaved(true),
-    ),
-  );
   const restartTrack = () => runSave(startPlayback(track), () => navigation.replace('Player'));
 
   return (
@@ -52,7 +43,7 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
       footer={
         <Button
           label={hasAnswer ? 'Save to journal' : 'Done'}
-          isBusy={isSaving}
+          isBusy={isBusy}
           onPress={hasAnswer ? saveAnswer : navigation.goBack}
         />
       }
@@ -91,11 +82,11 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
             hint="Optional. Only you can read it."
             multiline
           />
+          {hasAnswer && <DraftStatus status={autosaveStatus} />}
         </Card>
       ) : (
         isRecorded && <WeekProgress />
       )}
-      <DiscardGuard hasChanges={hasAnswer} isSaved={isSaved} />
     </Screen>
   );
 }

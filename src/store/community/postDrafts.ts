@@ -1,7 +1,9 @@
-import { writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+import { listDrafts, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+
 import type { PickedPhoto } from '@/services/mediaPicker';
 
 import type { BadgeDefinition } from '../api/generated';
+import { createLocalQuery, localApi } from '../api/localApi';
 import { getMemberDirectory } from '../member/directories';
 import type { AppThunk } from '../store';
 import { invalidateStoredValue, saveStoredValue } from '../storedValues';
@@ -23,21 +25,46 @@ export interface PostDraft {
   photo?: DraftPhoto;
 }
 
+interface StoredPostDraft extends PostDraft {
+  subject: PostSubject;
+}
+
 /** The last request that sent a draft, whose response can have been lost. */
 interface PostAttempt {
   postId: string;
   draft: PostDraft;
 }
 
-export const getPostDraftKey = ({ workoutId, badge }: PostSubject): StoredValueKey<PostDraft> => ({
+export const getPostDraftKey = ({
+  workoutId,
+  badge,
+}: PostSubject): StoredValueKey<StoredPostDraft> => ({
   scope: 'draft',
   name: `post/${workoutId ?? badge?.type ?? 'text'}`,
 });
 
 export const getPostAttemptKey = (subject: PostSubject): StoredValueKey<PostAttempt> => ({
   scope: 'draft',
-  name: `${getPostDraftKey(subject).name}/attempt`,
+  name: `attempt/${getPostDraftKey(subject).name}`,
 });
+
+const postDraftsApi = localApi.enhanceEndpoints({ addTagTypes: ['postDrafts'] }).injectEndpoints({
+  endpoints: (build) => ({
+    listPostDrafts: build.query<StoredPostDraft[], void>({
+      queryFn: createLocalQuery((sql) => listDrafts<StoredPostDraft>(sql, 'post')),
+      providesTags: ['postDrafts'],
+    }),
+  }),
+});
+
+export const { useListPostDraftsQuery } = postDraftsApi;
+
+export const savePostDraft =
+  (subject: PostSubject, draft: PostDraft): AppThunk =>
+  async (dispatch) => {
+    await dispatch(saveStoredValue(getPostDraftKey(subject), { ...draft, subject }));
+    dispatch(postDraftsApi.util.invalidateTags(['postDrafts']));
+  };
 
 /** Resolves to the draft's photo once that is on disk. */
 export const addDraftPhoto =
@@ -54,14 +81,14 @@ export const addDraftPhoto =
       path: `${getMemberDirectory(httpClient.credentials.userId)}/drafts/${id}.jpg`,
     };
     await services.files.copyFile(uri, photo.path);
-    await dispatch(saveStoredValue(getPostDraftKey(subject), { body, photo }));
+    await dispatch(savePostDraft(subject, { body, photo }));
     return photo;
   };
 
 export const removeDraftPhoto =
   (subject: PostSubject, body: string, photo: DraftPhoto): AppThunk =>
   async (dispatch, _getState, { services }) => {
-    await dispatch(saveStoredValue(getPostDraftKey(subject), { body }));
+    await dispatch(savePostDraft(subject, { body }));
     await services.files.deleteFile(photo.path);
   };
 
@@ -73,6 +100,7 @@ export const deletePostDraft =
       await writeStoredValue(sql, getPostAttemptKey(subject), null);
     });
     dispatch(invalidateStoredValue(getPostDraftKey(subject)));
+    dispatch(postDraftsApi.util.invalidateTags(['postDrafts']));
     if (photo) {
       await services.files.deleteFile(photo.path);
     }

@@ -29,11 +29,11 @@ import {
   deletePostDraft,
   getPostDraftKey,
   removeDraftPhoto,
+  savePostDraft,
   type PostDraft,
   type PostSubject,
 } from '@/store/community/postDrafts';
 import { publishPost } from '@/store/community/publishing';
-import { saveStoredValue } from '@/store/storedValues';
 
 import { SharedBadgeCard } from '../SharedCards';
 import { DraftPhotoPreview } from './DraftPhotoPreview';
@@ -73,10 +73,15 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
   });
   const autosaveStatus = useAutosave({
     subscribe: form.subscribe,
-    saveDraft: ({ body }) => saveStoredValue(getPostDraftKey(subject), { body, photo }),
+    saveDraft: ({ body }) => savePostDraft(subject, { body, photo }),
     isEnabled: !isSubmitting,
   });
   const closeSheet = () => setSheet(null);
+
+  // A suggested text has no draft until it is edited, and a post that is not sent needs one.
+  const submitPost = form.handleSubmit(({ body }) =>
+    runSave(savePostDraft(subject, { body, photo }), submitForm),
+  );
 
   function togglePhoto() {
     if (photo) {
@@ -109,7 +114,7 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
           label="Post"
           isBusy={isSubmitting}
           isDisabled={isSaving}
-          onPress={submitForm}
+          onPress={submitPost}
           style={styles.submit}
         />
       </Row>
