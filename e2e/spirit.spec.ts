@@ -231,3 +231,11 @@ for (const [screenName, emptyTitle] of Object.entries({
     await expect(phone.getByRole('radio', 'Meditation')).toBeVisible();
   });
 }
+
+test('offline without a download, Today suggests the timer', async ({ phone }) => {
+  await phone.launchAsNewMember();
+
+  await phone.setOffline(true);
+
+  await expect(phone.getByRole('button', /^Spirit, not done: Quiet sitting/)).toBeVisible();
+});

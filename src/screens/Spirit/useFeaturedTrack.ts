@@ -6,10 +6,17 @@ import {
   selectLocalDate,
   selectTimeOfDay,
 } from '@/store/member/selectors';
+import { useListDownloadsQuery } from '@/store/spirit/downloads';
+import { selectIsOffline } from '@/store/sync/syncSlice';
 
-/** The title that Spirit and Today suggest now. */
+/** The title that Spirit and Today suggest now. Offline, it is a download or the timer. */
 export function useFeaturedTrack(): Track {
-  const session = getFeaturedSession(useAppSelector(selectCatalog).audioSessions, {
+  const isOffline = useAppSelector(selectIsOffline);
+  const { data: downloads = [] } = useListDownloadsQuery();
+  const playableSessions = useAppSelector(selectCatalog).audioSessions.filter(
+    ({ id }) => !isOffline || downloads.some(({ audioSessionId }) => audioSessionId === id),
+  );
+  const session = getFeaturedSession(playableSessions, {
     hasFullLibrary: useAppSelector((state) => selectHasFeature(state, 'fullLibrary')),
     timeOfDay: useAppSelector(selectTimeOfDay),
     localDate: useAppSelector(selectLocalDate),
