@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -44,11 +45,15 @@ const config: ExpoConfig = {
       'android.permission.health.READ_RESTING_HEART_RATE',
       'android.permission.health.READ_SLEEP',
     ],
-    // Libraries declare these, but the system's pickers grant access to the chosen file.
-    // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
     blockedPermissions: [
+      // Libraries declare these, but the system's pickers grant access to the chosen file.
+      // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      // The camera app records a form video's sound.
+      'android.permission.RECORD_AUDIO',
+      // Expo's project template declares this.
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
@@ -102,4 +107,18 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The Bluetooth library declares location for every version. Scanning needs it up to Android 11. */
+const withLocationLimit: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    for (const name of ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']) {
+      const attributes = {
+        'android:name': `android.permission.${name}`,
+        'android:maxSdkVersion': '30',
+        'tools:node': 'replace',
+      };
+      manifestConfig.modResults.manifest['uses-permission']?.push({ $: attributes });
+    }
+    return manifestConfig;
+  });
+
+export default withLocationLimit(config);
