@@ -2,9 +2,10 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,8 @@ import { ThemeScope, useTheme } from '@/theme/ThemeScope';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+type SheetMethods = ReturnType<typeof useBottomSheet>;
 
 interface SheetProps {
   title: string;
@@ -29,6 +32,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { operatingSystem } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const sheetRef = useRef<SheetMethods>(null);
   const dismissSheet = () => modalRef.current?.dismiss();
 
   useEffect(() => {
@@ -42,6 +46,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       ref={modalRef}
       // The library also reports the closing animation that follows an unmount.
       onDismiss={() => modalRef.current && onClose()}
+      // A modal that unmounts before its first layout still opens its sheet, which nothing would close.
+      onChange={(index) => index === 0 && !modalRef.current && sheetRef.current?.forceClose()}
       stackBehavior="push"
       accessible={false}
       topInset={insets.top + SECTION_GAP}
@@ -49,6 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: CARD_RADIUS }}
       handleIndicatorStyle={{ backgroundColor: colors.foregroundSubtle, opacity: 0.4, width: 40 }}
     >
+      <SheetMethodsHandle ref={sheetRef} />
       <BottomSheetScrollView>
         {/* The library renders this at the root, outside the screen's theme. */}
         <ThemeScope scheme={scheme} accent={accent}>
@@ -77,6 +84,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Renders in the library's portal, so `ref` stays set after the modal has unmounted. */
+function SheetMethodsHandle({ ref }: { ref: Ref<SheetMethods> }) {
+  const methods = useBottomSheet();
+  useImperativeHandle(ref, () => methods, [methods]);
+  return null;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
