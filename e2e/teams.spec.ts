@@ -182,3 +182,21 @@ test('a member leaves a challenge', async ({ phone }) => {
   await expect(phone.getByText('Practise together')).toBeVisible();
   expect(await member.sendRequest('GET', '/teams')).toEqual([]);
 });
+
+test('an admin who left their own challenge joins it again from its menu', async ({ phone }) => {
+  await phone.launchAsNewMember({ role: 'admin' });
+  await phone.openTab('Community');
+  await phone.getByRole('radio', 'Teams').click();
+  await phone.pressButton('Create a challenge');
+  await phone.fillField('Name', 'Office');
+  await phone.pressButton('Create challenge');
+  await phone.pressButton('Challenge options');
+  await phone.pressButton('Leave challenge');
+  await phone.pressButton('Leave');
+  await expect(phone.getByRole('group', 'Your rank')).toBeHidden();
+
+  await phone.pressButton('Challenge options');
+  await phone.pressButton('Join challenge');
+
+  await expect(phone.getByRole('group', 'Your rank')).toBeVisible();
+});

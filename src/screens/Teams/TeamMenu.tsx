@@ -10,15 +10,26 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Team } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';
-import { useRemoveTeamMemberMutation, useReplaceTeamCodeMutation } from '@/store/teams/teamsApi';
+import {
+  useJoinTeamMutation,
+  useRemoveTeamMemberMutation,
+  useReplaceTeamCodeMutation,
+} from '@/store/teams/teamsApi';
 
 export function TeamMenu({ team, onClose }: { team: Team; onClose: () => void }) {
   const navigation = useNavigation();
   const runRequest = useRequestToast();
   const userId = useAppSelector(selectUser).id;
+  const [joinTeam] = useJoinTeamMutation();
   const [replaceCode] = useReplaceTeamCodeMutation();
   const [removeMember] = useRemoveTeamMemberMutation();
   const [step, setStep] = useState<'menu' | 'replaceCode' | 'leave'>('menu');
+  const rejoinCode = team.isMember || team.status === 'finished' ? undefined : team.code;
+
+  function rejoinTeam(code: string) {
+    onClose();
+    runRequest(() => joinTeam({ teamCodeInput: { code } }).unwrap(), `You joined ${team.name}`);
+  }
 
   async function leaveTeam() {
     await removeMember({ id: team.id, userId }).unwrap();
@@ -75,6 +86,15 @@ export function TeamMenu({ team, onClose }: { team: Team; onClose: () => void })
             leading={<IconTile icon="key-outline" />}
             title="Replace invite code"
             onPress={() => setStep('replaceCode')}
+          />
+        </RowGroup>
+      )}
+      {rejoinCode !== undefined && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="enter-outline" />}
+            title="Join challenge"
+            onPress={() => rejoinTeam(rejoinCode)}
           />
         </RowGroup>
       )}
