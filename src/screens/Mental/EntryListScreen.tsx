@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ErrorView } from '@/components/domain/ErrorView';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -50,6 +51,7 @@ export function EntryListScreen({
     <ListScreen
       header={header}
       onRefresh={() => dispatch(requestSync())}
+      renderScrollComponent={KeyboardAwareScrollView}
       data={entries}
       keyExtractor={(entry) => entry.id}
       onEndReached={hasNextPage ? fetchNextPage : undefined}

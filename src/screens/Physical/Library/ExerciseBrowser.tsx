@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { RowListScreen } from '@/components/domain/RowListScreen';
 import { MODE_LABELS, MUSCLE_GROUP_LABELS } from '@/components/domain/trainingLabels';
@@ -72,6 +73,7 @@ export function ExerciseBrowser({
           }
         />
       }
+      renderScrollComponent={KeyboardAwareScrollView}
       data={matches}
       renderRow={(exercise) => (
         <ExerciseRow
