@@ -24,19 +24,26 @@ export function SkeletonBlock({ width = '100%', height, borderRadius = 8 }: Skel
   return <Animated.View style={[{ width, height, borderRadius, backgroundColor }, PULSE]} />;
 }
 
+/** Stands in for a `ListRow` while it loads. */
+export function SkeletonRow() {
+  return (
+    <Row style={{ paddingVertical: 12 }}>
+      <SkeletonBlock width={44} height={44} borderRadius={14} />
+      <Column isFlexible gap={8}>
+        <SkeletonBlock width="55%" height={14} />
+        <SkeletonBlock width="80%" height={12} />
+      </Column>
+    </Row>
+  );
+}
+
 /** Stands in for a `RowGroup` while it loads. */
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }) {
   return (
     <View accessible role="progressbar" aria-label="Loading">
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <Row key={index} style={{ paddingVertical: 12 }}>
-            <SkeletonBlock width={44} height={44} borderRadius={14} />
-            <Column isFlexible gap={8}>
-              <SkeletonBlock width="55%" height={14} />
-              <SkeletonBlock width="80%" height={12} />
-            </Column>
-          </Row>
+          <SkeletonRow key={index} />
         ))}
       </RowGroup>
     </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/PillarTaskRow';
+import { SkeletonRow } from '@/components/ui/Skeleton';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useFindActiveSessionQuery, useListRecentWorkoutsQuery } from '@/store/training/queries';
@@ -16,6 +17,10 @@ export function PhysicalTask(props: PillarTaskProps) {
   const focus = useSuggestedFocus()?.focus;
   const { data: session } = useFindActiveSessionQuery();
   const { data: recentWorkouts } = useListRecentWorkoutsQuery();
+
+  if (!focus) {
+    return <SkeletonRow />;
+  }
 
   function describeTask() {
     if (session) {
