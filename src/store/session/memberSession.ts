@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { getExportDirectory } from '../account/recordExport';
 import { generatedApi } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
+import { startChatOutbox } from '../concierge/outbox';
 import { watchLiveEvents } from '../live/liveConnection';
 import { UploadQueue } from '../media/uploadQueue';
 import { loadCachedResponses } from '../member/cache';
@@ -70,6 +71,7 @@ export async function openMemberSession(
   watchLiveEvents(store, sessionSignal);
   watchPush(store, sessionSignal);
   await new UploadQueue(store, sessionSignal).start();
+  await startChatOutbox(store, sessionSignal);
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
   // After a new sign-in, the profile to compare with arrives with the first sync.
