@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"os"
 	"testing"
 	"time"
 
@@ -37,12 +36,4 @@ func (s *Server) RunPendingJobs() {
 func WaitUntil(t testing.TB, condition func() bool) {
 	t.Helper()
 	require.Eventually(t, condition, waitTimeout, pollInterval)
-}
-
-// RequireEnvironment returns the value of a variable that an integration test needs.
-func RequireEnvironment(t testing.TB, name string) string {
-	t.Helper()
-	value := os.Getenv(name)
-	require.NotEmpty(t, value, "the integration tests need %s", name)
-	return value
 }

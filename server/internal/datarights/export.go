@@ -11,6 +11,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/media"
@@ -46,7 +47,7 @@ func (e Exporter) WriteExport(ctx context.Context, destination io.Writer, owner 
 	err := pgx.BeginTxFunc(ctx, store.Pool, postgres.SnapshotOptions, func(transaction pgx.Tx) error {
 		for _, section := range sections {
 			fmt.Fprintf(writer, ",\n%q:[", toCamelCase(section.table))
-			rows, err := transaction.Query(ctx, "SELECT to_json(exported) FROM ("+section.query+") AS exported", owner.ID)
+			rows, err := queryAsJSON(ctx, transaction, section.query, owner.ID)
 			if err == nil {
 				err = e.writeRows(writer, rows, section.table)
 			}
@@ -61,29 +62,47 @@ func (e Exporter) WriteExport(ctx context.Context, destination io.Writer, owner 
 	return errors.Join(err, writer.Flush())
 }
 
+// queryAsJSON makes PostgreSQL encode each row of query, with its exported columns in camel case.
+func queryAsJSON(ctx context.Context, transaction pgx.Tx, query string, userID uuid.UUID) (pgx.Rows, error) {
+	statement, err := transaction.Prepare(ctx, "", query)
+	if err != nil {
+		return nil, err
+	}
+	var columns []string
+	for _, field := range statement.Fields {
+		if !slices.Contains(omittedColumns, field.Name) {
+			columns = append(columns, pgx.Identifier{field.Name}.Sanitize()+" AS "+pgx.Identifier{toCamelCase(field.Name)}.Sanitize())
+		}
+	}
+	return transaction.Query(ctx, fmt.Sprintf(
+		"SELECT json_strip_nulls(to_json(exported)) FROM (SELECT %s FROM (%s) AS selected) AS exported", strings.Join(columns, ", "), query), userID)
+}
+
 func (e Exporter) writeRows(writer io.Writer, rows pgx.Rows, table string) error {
-	var valueByColumn map[string]any
+	var encoded []byte
 	separator := "\n"
-	_, err := pgx.ForEachRow(rows, []any{&valueByColumn}, func() error {
-		fields := make(map[string]any, len(valueByColumn))
-		for column, value := range valueByColumn {
-			if value != nil && !slices.Contains(omittedColumns, column) {
-				fields[toCamelCase(column)] = value
-			}
+	_, err := pgx.ForEachRow(rows, []any{&encoded}, func() (err error) {
+		if table == uploadsTable {
+			encoded, err = e.addURL(encoded)
 		}
-		if storageKey, hasFile := fields["storageKey"].(string); hasFile && table == uploadsTable {
-			signedPath, err := e.Media.SignURL(storageKey, e.Media.Store.Now().Add(mediaURLLifetime))
-			if err != nil {
-				return err
-			}
-			fields["url"] = e.Origin + signedPath
-		}
-		encoded, err := json.Marshal(fields)
 		fmt.Fprintf(writer, "%s%s", separator, encoded)
 		separator = ",\n"
 		return err
 	})
 	return err
+}
+
+func (e Exporter) addURL(encodedUpload []byte) ([]byte, error) {
+	var fields map[string]any
+	if err := json.Unmarshal(encodedUpload, &fields); err != nil {
+		return nil, err
+	}
+	signedPath, err := e.Media.SignURL(fields["storageKey"].(string), e.Media.Store.Now().Add(mediaURLLifetime))
+	if err != nil {
+		return nil, err
+	}
+	fields["url"] = e.Origin + signedPath
+	return json.Marshal(fields)
 }
 
 func toCamelCase(snakeCase string) string {

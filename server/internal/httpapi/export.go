@@ -4,12 +4,16 @@ import (
 	"context"
 	"errors"
 	"net/http"
+	"time"
 
 	"tercet/internal/api"
 	"tercet/internal/datarights"
 	"tercet/internal/media"
 	"tercet/internal/spool"
 )
+
+// exportTimeout replaces requestTimeout, which a long history can exceed on a busy server.
+const exportTimeout = 5 * time.Minute
 
 // ExportRecords spools the export to disk, so that a slow download holds no database connection and a
 // failure is a problem instead of a truncated file.
@@ -20,7 +24,9 @@ func (s *Server) ExportRecords(ctx context.Context, _ api.ExportRecordsRequestOb
 	}
 	response := exportResponse{request: getRequest(ctx), file: file}
 	exporter := datarights.Exporter{Media: s.Media, Origin: s.resolveOrigin(response.request)}
-	if err := exporter.WriteExport(ctx, file, getMember(ctx)); err != nil {
+	exportContext, cancel := context.WithTimeout(response.request.Context(), exportTimeout)
+	defer cancel()
+	if err := exporter.WriteExport(exportContext, file, getMember(ctx)); err != nil {
 		return nil, errors.Join(err, file.Close())
 	}
 	return response, nil
