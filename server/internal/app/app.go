@@ -19,6 +19,7 @@ import (
 	"tercet/internal/jobs"
 	"tercet/internal/live"
 	"tercet/internal/media"
+	"tercet/internal/metrics"
 	"tercet/internal/notification"
 	"tercet/internal/postgres"
 	"tercet/internal/purchase"
@@ -54,11 +55,13 @@ type App struct {
 	Wearables *wearable.Service
 	Assistant *assistant.Assistant
 	Jobs      []jobs.Job
+	Metrics   *metrics.Recorder
 
-	logger      *slog.Logger
-	redisClient *redis.Client
-	queue       *jobs.Queue
-	hub         *live.Hub
+	logger         *slog.Logger
+	redisClient    *redis.Client
+	queue          *jobs.Queue
+	hub            *live.Hub
+	metricsAddress string
 }
 
 // New builds the API from config and dependencies. It connects to neither Redis nor the object store.
@@ -98,15 +101,18 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		Wearables: &wearable.Service{
 			Store: store, Providers: dependencies.WearableProviders, Cipher: tokenCipher, Logger: dependencies.Logger,
 		},
-		Assistant:   &assistant.Assistant{Store: store, Catalog: content, Model: dependencies.ChatModel, Logger: dependencies.Logger},
-		logger:      dependencies.Logger,
-		redisClient: redisClient,
-		queue:       jobs.NewQueue(redisClient, dependencies.Logger),
+		Assistant:      &assistant.Assistant{Store: store, Catalog: content, Model: dependencies.ChatModel, Logger: dependencies.Logger},
+		logger:         dependencies.Logger,
+		redisClient:    redisClient,
+		metricsAddress: config.MetricsAddress,
+		queue:          jobs.NewQueue(redisClient, dependencies.Logger),
 	}
 	application.hub = &live.Hub{Store: store, Redis: redisClient, Authenticate: application.Auth.Authenticate, Logger: dependencies.Logger}
+	application.Metrics = metrics.NewRecorder(store.Pool, application.hub.CountConnections)
 	application.Jobs = application.listJobs(notification.Pusher{Store: store, Sender: dependencies.PushSender})
 	application.Handler, err = httpapi.NewHandler(&httpapi.Server{
 		Logger:            dependencies.Logger,
+		Metrics:           application.Metrics,
 		TrustedProxyCount: config.TrustedProxyCount,
 		Store:             store,
 		Catalog:           content,

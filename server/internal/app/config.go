@@ -19,6 +19,8 @@ type Config struct {
 	BcryptCost        int      `env:"BCRYPT_COST" envDefault:"12"`
 	// WearableTokenKeys encrypt provider tokens. The first encrypts; all of them decrypt.
 	WearableTokenKeys []string `env:"WEARABLE_TOKEN_KEYS"`
+	// MetricsAddress is the private address of GET /metrics. Nothing listens when it is empty.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
 	// ContactEmail is where members reach the operator.
 	ContactEmail string `env:"CONTACT_EMAIL"`
 }

@@ -35,3 +35,11 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler, log
 		return server.Shutdown(shutdownContext)
 	}
 }
+
+func (a *App) serveMetrics(ctx context.Context) error {
+	listener, err := net.Listen("tcp", a.metricsAddress)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	return Serve(ctx, listener, a.Metrics.Handler, a.logger.With("server", "metrics"))
+}

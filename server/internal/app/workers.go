@@ -25,6 +25,9 @@ func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handl
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return Serve(ctx, listener, handler, a.logger) })
 	group.Go(func() error { return a.RunWorkers(ctx) })
+	if a.metricsAddress != "" {
+		group.Go(func() error { return a.serveMetrics(ctx) })
+	}
 	return group.Wait()
 }
 
@@ -62,9 +65,15 @@ func (a *App) relaySignals(ctx context.Context) {
 func (a *App) listJobs(pusher notification.Pusher) []jobs.Job {
 	const everyMinute = "* * * * *"
 	return []jobs.Job{
-		{Name: "removeUpload", Schedule: everyMinute, ListPendingIDs: a.Media.ListRemovableUploads, Run: a.Media.RemoveUpload},
-		{Name: "syncWearables", Schedule: everyMinute, ListPendingIDs: a.Wearables.ListDueUserIDs, Run: a.Wearables.SyncUser},
-		{Name: pushJobName, Schedule: everyMinute, ListPendingIDs: pusher.ListPendingIDs, Run: pusher.SendPushes},
+		a.Metrics.InstrumentJob(jobs.Job{
+			Name: "removeUpload", Schedule: everyMinute, ListPendingIDs: a.Media.ListRemovableUploads, Run: a.Media.RemoveUpload,
+		}),
+		a.Metrics.InstrumentJob(jobs.Job{
+			Name: "syncWearables", Schedule: everyMinute, ListPendingIDs: a.Wearables.ListDueUserIDs, Run: a.Wearables.SyncUser,
+		}),
+		a.Metrics.InstrumentJob(jobs.Job{
+			Name: pushJobName, Schedule: everyMinute, ListPendingIDs: pusher.ListPendingIDs, Run: pusher.SendPushes,
+		}),
 		{
 			Name:           "deleteExpiredRows",
 			Schedule:       "@hourly",

@@ -56,7 +56,7 @@ type deployment struct {
 	accessToken string
 }
 
-func deployRelease(t *testing.T) *deployment {
+func deployRelease(t *testing.T, extraEnvironment ...string) *deployment {
 	t.Helper()
 	directory := t.TempDir()
 	runCommand(t, exec.Command("go", "build", "-o", directory, "tercet/cmd/tercet"))
@@ -70,6 +70,7 @@ func deployRelease(t *testing.T) *deployment {
 		"TOKEN_SECRETS=" + rand.Text() + rand.Text(),
 		"SMTP_HOST=127.0.0.1", "SMTP_PORT=" + startMailRelay(t, deployed.mailBodies), "SMTP_TLS=none", "MAIL_FROM=hello@tercet.test",
 	}
+	environment = append(environment, extraEnvironment...)
 	_, objectStoreSettings := startMinio(t)
 	for name, value := range objectStoreSettings {
 		environment = append(environment, name+"="+value)

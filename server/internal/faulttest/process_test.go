@@ -63,8 +63,13 @@ func (s *service) startProcess() {
 	s.command = s.newCommand()
 	s.command.Stderr = s.t.Output()
 	require.NoError(s.t, s.command.Start())
-	apitest.WaitUntil(s.t, func() bool {
-		connection, err := net.Dial("tcp", s.address)
+	waitForListener(s.t, s.address)
+}
+
+func waitForListener(t *testing.T, address string) {
+	t.Helper()
+	apitest.WaitUntil(t, func() bool {
+		connection, err := net.Dial("tcp", address)
 		return err == nil && connection.Close() == nil
 	})
 }

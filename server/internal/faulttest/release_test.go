@@ -52,3 +52,13 @@ func TestReleaseBinaryServesAFullDayOutsideTheCheckout(t *testing.T) {
 	require.Len(t, days, 1)
 	assert.Equal(t, 90, days[0].Score)
 }
+
+func TestReleaseBinaryServesMetricsOnTheirOwnAddress(t *testing.T) {
+	t.Parallel()
+	metrics := deployment{t: t, address: "127.0.0.1:" + allocatePort(t)}
+
+	deployRelease(t, "METRICS_ADDRESS="+metrics.address)
+
+	waitForListener(t, metrics.address)
+	assert.Contains(t, string(metrics.sendRequest(http.MethodGet, "/metrics", nil)), "tercet_live_connections 0")
+}

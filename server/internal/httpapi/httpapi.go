@@ -16,6 +16,7 @@ import (
 	"tercet/internal/formvideo"
 	"tercet/internal/live"
 	"tercet/internal/media"
+	"tercet/internal/metrics"
 	"tercet/internal/purchase"
 	"tercet/internal/record"
 	"tercet/internal/wearable"
@@ -23,7 +24,8 @@ import (
 
 // Server implements the generated handler interface by calling the features.
 type Server struct {
-	Logger *slog.Logger
+	Logger  *slog.Logger
+	Metrics *metrics.Recorder
 	// TrustedProxyCount is the number of reverse proxies that append to X-Forwarded-For.
 	TrustedProxyCount int
 

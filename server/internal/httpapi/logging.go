@@ -7,18 +7,19 @@ import (
 	"github.com/felixge/httpsnoop"
 )
 
-// logRequests logs the route pattern and never the URL, which can hold a signed token.
+// logRequests logs and counts each request by its route pattern, never by its URL, which can hold a signed token.
 func (s *Server) logRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		metrics := httpsnoop.CaptureMetrics(next, writer, request)
+		response := httpsnoop.CaptureMetrics(next, writer, request)
+		s.Metrics.ObserveRequest(request.Pattern, response.Code, response.Duration)
 		level := slog.LevelDebug
-		if metrics.Code >= http.StatusBadRequest {
+		if response.Code >= http.StatusBadRequest {
 			level = slog.LevelInfo
 		}
 		s.Logger.LogAttrs(request.Context(), level, "request",
 			slog.String("route", request.Pattern),
-			slog.Int("status", metrics.Code),
-			slog.Duration("duration", metrics.Duration),
+			slog.Int("status", response.Code),
+			slog.Duration("duration", response.Duration),
 		)
 	})
 }

@@ -105,6 +105,11 @@ func (h *Hub) closeRevokedConnections(ctx context.Context) error {
 	return err
 }
 
+// CountConnections returns the number of authenticated connections.
+func (h *Hub) CountConnections() int {
+	return len(h.listAllConnections())
+}
+
 func (h *Hub) listAllConnections() []*connection {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()

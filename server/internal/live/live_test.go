@@ -2,9 +2,7 @@ package live_test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
-	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
@@ -13,17 +11,6 @@ import (
 	"tercet/internal/api"
 	"tercet/internal/apitest"
 )
-
-func openSocket(t *testing.T, server *apitest.Server, accessToken string) *websocket.Conn {
-	t.Helper()
-	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), "ws"+strings.TrimPrefix(server.URL, "http")+"/live", nil)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	t.Cleanup(func() { socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(time.Minute)))
-	require.NoError(t, socket.WriteJSON(api.LiveAuthentication{AccessToken: accessToken}))
-	return socket
-}
 
 func readEvent(t *testing.T, socket *websocket.Conn) (event api.LiveEvent) {
 	t.Helper()
@@ -34,7 +21,7 @@ func readEvent(t *testing.T, socket *websocket.Conn) (event api.LiveEvent) {
 // openSubscribedSocket starts server's workers, and reads the events for authentication and for the subscription.
 func openSubscribedSocket(t *testing.T, server *apitest.Server, owner *apitest.Member) *websocket.Conn {
 	t.Helper()
-	socket := openSocket(t, server, owner.AccessToken)
+	socket := server.OpenSocket(owner.AccessToken)
 	require.Equal(t, api.LiveEventTypeReady, readEvent(t, socket).Type)
 	server.StartWorkers()
 	require.Equal(t, api.LiveEventTypeReady, readEvent(t, socket).Type)
@@ -87,7 +74,7 @@ func TestMilestoneSendsInboxAndBadgeEvents(t *testing.T) {
 func TestInvalidTokenClosesTheSocket(t *testing.T) {
 	t.Parallel()
 
-	requireUnauthenticatedClose(t, openSocket(t, apitest.NewServer(t), "invalid"))
+	requireUnauthenticatedClose(t, apitest.NewServer(t).OpenSocket("invalid"))
 }
 
 func TestSigningOutClosesTheSocket(t *testing.T) {
