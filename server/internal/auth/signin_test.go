@@ -132,6 +132,16 @@ func TestForgedForwardedForDoesNotEvadeTheThrottleBehindAProxy(t *testing.T) {
 	signIn(server, email, apitest.Password, withForwardedFor("192.0.2.9, 192.0.2.1")).RequireStatus(http.StatusTooManyRequests)
 }
 
+func TestAddressesOfOneIPv6NetworkShareAThrottle(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, func(config *app.Config, _ *app.Dependencies) { config.TrustedProxyCount = 1 })
+	email := server.CreateMember().User.Email
+
+	exhaustSignInAttempts(server, email, withForwardedFor("2001:db8::1"))
+
+	signIn(server, email, apitest.Password, withForwardedFor("[2001:db8::2]:5000")).RequireStatus(http.StatusTooManyRequests)
+}
+
 func TestFailuresOfColleaguesDoNotLockAnOfficeOut(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -4,6 +4,7 @@ import (
 	"context"
 	"net"
 	"net/http"
+	"net/netip"
 	"strings"
 
 	"tercet/internal/member"
@@ -35,10 +36,20 @@ func (s *Server) resolveClientAddress(ctx context.Context) string {
 	forwardedAddresses := strings.FieldsFunc(strings.Join(request.Header.Values("X-Forwarded-For"), ","),
 		func(character rune) bool { return character == ',' || character == ' ' })
 	if s.TrustedProxyCount > 0 && len(forwardedAddresses) >= s.TrustedProxyCount {
-		return forwardedAddresses[len(forwardedAddresses)-s.TrustedProxyCount]
+		return normalizeClientAddress(forwardedAddresses[len(forwardedAddresses)-s.TrustedProxyCount])
 	}
-	host, _, _ := net.SplitHostPort(request.RemoteAddr)
-	return host
+	return normalizeClientAddress(request.RemoteAddr)
+}
+
+// normalizeClientAddress drops what a client can vary at will: the port, and the last 64 bits of an IPv6 address.
+func normalizeClientAddress(address string) string {
+	if host, _, err := net.SplitHostPort(address); err == nil {
+		address = host
+	}
+	if parsed, err := netip.ParseAddr(address); err == nil && parsed.Unmap().Is6() {
+		return netip.PrefixFrom(parsed, 64).Masked().String()
+	}
+	return address
 }
 
 func getMember(ctx context.Context) member.Member {

@@ -47,7 +47,6 @@ type exportResponse struct {
 
 func (r exportResponse) VisitExportRecordsResponse(writer http.ResponseWriter) error {
 	writer.Header().Set("Content-Disposition", `attachment; filename="tercet-export.json"`)
-	writer.Header().Set("Cache-Control", "no-store")
 	// Every request makes a new file, so a range of it would not continue an earlier download.
 	r.request.Header.Del("Range")
 	return serveObject(writer, r.request, media.Object{ReadSeekCloser: r.file, ContentType: jsonMediaType})

@@ -53,6 +53,8 @@ func (r *router) HandleFunc(pattern string, handle func(http.ResponseWriter, *ht
 		ctx, cancel := context.WithTimeout(request.Context(), timeout)
 		defer cancel()
 		request.Body = http.MaxBytesReader(writer, request.Body, bodyLimitBytes)
+		// A phone's HTTP cache would keep a member's records on disk after sign-out.
+		writer.Header().Set("Cache-Control", "no-store")
 
 		ctx, err := r.server.identifyCaller(ctx, request, isPublic)
 		if err == nil && strings.HasPrefix(path, coachPathPrefix) && getMember(ctx).Role != api.RoleCoach {

@@ -37,3 +37,11 @@ func TestOnlyReadinessDependsOnTheDatabase(t *testing.T) {
 	server.Send(http.MethodGet, "/readyz", nil).RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeUnavailable)
 	server.Send(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusOK)
 }
+
+func TestRecordsStayOutOfHTTPCaches(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.NewServer(t).CreateMember().Send(http.MethodGet, "/sync", nil)
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
