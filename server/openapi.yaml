@@ -1483,6 +1483,7 @@ components:
         - invalidCredentials
         - invalidCode
         - unauthenticated
+        - accountDeleted
         - forbidden
         - tierRequired
         - purchasesClosed
@@ -1887,7 +1888,7 @@ components:
           items: { $ref: '#/components/schemas/RecoveryDay' }
     ChangePage:
       type: object
-      required: [cursor, hasMore, user, records, deletions]
+      required: [cursor, hasMore, user, records, deletions, epoch]
       properties:
         cursor: { $ref: '#/components/schemas/Revision' }
         hasMore: { type: boolean }
@@ -2080,7 +2081,7 @@ components:
         sets: { $ref: '#/components/schemas/WorkoutSets' }
     RemovedSetIds:
       type: array
-      description: Sets removed from the workout. No later write restores them.
+      description: Sets removed from the workout. Only a write that logs one in `editedSetIds` restores it.
       maxItems: 5000
       items: { type: string, format: uuid }
     ExerciseNotes:
@@ -2105,6 +2106,13 @@ components:
         exerciseNotes: { $ref: '#/components/schemas/ExerciseNotes' }
         sets: { $ref: '#/components/schemas/WorkoutSets' }
         removedSetIds: { $ref: '#/components/schemas/RemovedSetIds' }
+        editedSetIds:
+          type: array
+          description: >-
+            The sets that the member logged, and the done sets that they corrected, reopened or removed.
+            When present, every other done set keeps its stored result, and is not removed.
+          maxItems: 5500
+          items: { type: string, format: uuid }
         heartRate: { $ref: '#/components/schemas/HeartRateSummary' }
     Workout:
       type: object

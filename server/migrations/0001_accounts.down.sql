@@ -1,1 +1,1 @@
-DROP TABLE rate_limit_windows, verification_codes, auth_sessions, users;
+DROP TABLE rate_limit_windows, verification_codes, deleted_account_sessions, auth_sessions, users;

@@ -40,6 +40,9 @@ CREATE TABLE auth_sessions (
 );
 CREATE INDEX auth_sessions_by_user ON auth_sessions (user_id);
 
+-- The sessions of deleted accounts. They tell the member's other phones to erase their copy.
+CREATE TABLE deleted_account_sessions (id uuid PRIMARY KEY, expires_at timestamptz NOT NULL);
+
 CREATE TABLE verification_codes (
     email text NOT NULL,
     purpose text NOT NULL,

@@ -31,6 +31,7 @@ func newCommand() *cli.Command {
 		Commands: []*cli.Command{
 			{Name: "serve", Usage: "Answer API requests and run background jobs until interrupted", Action: serveAPI},
 			{Name: "migrate", Usage: "Apply the pending database migrations", Action: migrateDatabase},
+			{Name: "finish-restore", Usage: "Make every phone sign in again and resend what a restored database lacks", Action: finishRestore},
 			{Name: "content", Usage: "Manage the content in the object store", Commands: []*cli.Command{
 				{Name: "load", Usage: "Upload the audio tracks that are new or changed", ArgsUsage: "DIRECTORY", Before: checkArgumentCount, Action: loadContent},
 			}},

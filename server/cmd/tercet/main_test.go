@@ -1,6 +1,7 @@
 package main
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -45,6 +46,23 @@ func TestMigrateCreatesTheSchema(t *testing.T) {
 	defer database.Close()
 	_, err = database.ListStreaks(t.Context(), uuid.New())
 	require.NoError(t, err)
+}
+
+func TestFinishRestoreReplacesTheEpoch(t *testing.T) {
+	server := startServer(t)
+	previousEpoch := server.CreateMember().ListChanges(0).Epoch
+
+	require.NoError(t, runCommand(t, "finish-restore"))
+
+	assert.NotEqual(t, previousEpoch, server.CreateMember().ListChanges(0).Epoch)
+}
+
+func TestFinishRestoreRevokesEverySession(t *testing.T) {
+	member := startServer(t).CreateMember()
+
+	require.NoError(t, runCommand(t, "finish-restore"))
+
+	member.Send(http.MethodGet, "/me", nil).RequireStatus(http.StatusUnauthorized)
 }
 
 func TestSetTierAppliesToAnOpenSession(t *testing.T) {

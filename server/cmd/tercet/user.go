@@ -4,18 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/urfave/cli/v3"
 
 	"tercet/internal/account"
 	"tercet/internal/api"
-	"tercet/internal/app"
 	"tercet/internal/auth"
-	"tercet/internal/postgres"
 	"tercet/internal/record"
 )
 
@@ -39,19 +35,6 @@ func setUserCoach(ctx context.Context, command *cli.Command) error {
 		}
 		return updateUserAccess(ctx, command, store, account.Access{CoachID: &coachID})
 	})
-}
-
-func runWithStore(ctx context.Context, run func(store *record.Store) error) error {
-	config, err := env.ParseAs[app.DatabaseConfig]()
-	if err != nil {
-		return err
-	}
-	database, err := postgres.Open(ctx, config.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer database.Close()
-	return run(&record.Store{Database: database, Now: time.Now})
 }
 
 func findUserID(ctx context.Context, store *record.Store, typedEmail string) (uuid.UUID, error) {

@@ -26,11 +26,9 @@ func ListChanges(ctx context.Context, store *record.Store, userID uuid.UUID, cur
 		if page.User, err = account.GetUser(ctx, queries, userID, store.Now()); err != nil {
 			return err
 		}
-		epoch, err := queries.GetDatabaseEpoch(ctx)
-		if err != nil {
+		if page.Epoch, err = queries.GetDatabaseEpoch(ctx); err != nil {
 			return err
 		}
-		page.Epoch = &epoch
 		page.Cursor, err = queries.GetChangePageEnd(ctx, db.GetChangePageEndParams{
 			UserID: userID, AfterRevision: cursor, PageSize: pageSize,
 		})

@@ -5,9 +5,7 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"tercet/internal/api"
 	"tercet/internal/apitest"
@@ -54,15 +52,4 @@ func TestNewSetDeliversItsWholeWorkoutAgain(t *testing.T) {
 	expected := apitest.Decode[api.Workout](member.Send(http.MethodPost, "/workouts/"+workout.ID.String()+"/sets", input))
 
 	assert.Equal(t, []api.Workout{expected}, member.ListChanges(workout.Revision).Records.Workouts)
-}
-
-func TestPageCarriesTheEpochThatARestoreReplaces(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	expected := uuid.New()
-
-	_, err := server.Database.Pool.Exec(t.Context(), "UPDATE database_epoch SET id = $1", expected)
-
-	require.NoError(t, err)
-	assert.Equal(t, &expected, server.CreateMember().ListChanges(0).Epoch)
 }

@@ -20,16 +20,17 @@ import (
 
 // reasonByUnexportedTable must explain every table that the export lacks.
 var reasonByUnexportedTable = map[string]string{
-	"auth_sessions":           "credentials",
-	"device_tokens":           "credentials",
-	"verification_codes":      "credentials",
-	"wearable_authorizations": "credentials",
-	"deletions":               "ids that carry deletions to the phones",
-	"idempotency_keys":        "ids that detect retries",
-	"imported_workouts":       "ids that detect duplicates",
-	"rate_limit_windows":      "counters under hashed keys",
-	"database_epoch":          "no member data",
-	"schema_migrations":       "no member data",
+	"auth_sessions":            "credentials",
+	"device_tokens":            "credentials",
+	"verification_codes":       "credentials",
+	"wearable_authorizations":  "credentials",
+	"deletions":                "ids that carry deletions to the phones",
+	"idempotency_keys":         "ids that detect retries",
+	"imported_workouts":        "ids that detect duplicates",
+	"rate_limit_windows":       "counters under hashed keys",
+	"deleted_account_sessions": "no member data",
+	"database_epoch":           "no member data",
+	"schema_migrations":        "no member data",
 }
 
 func listTables(t *testing.T, server *apitest.Server) []string {
@@ -91,7 +92,8 @@ func TestDeletionEmptiesEveryTableInTheSchemaAndTheObjectStore(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	records := server.CreateRecords()
-	sharedTables := []string{"teams", "rate_limit_windows", "database_epoch", "schema_migrations"}
+	deleteAccount(server.CreateMember())
+	sharedTables := []string{"teams", "rate_limit_windows", "deleted_account_sessions", "database_epoch", "schema_migrations"}
 	for _, table := range listTables(t, server) {
 		require.NotZero(t, server.CountRows(table), "CreateRecords must fill table %s", table)
 	}
@@ -117,6 +119,17 @@ func TestDeletionRevokesTheAccessAndProviderTokens(t *testing.T) {
 
 	owner.Send(http.MethodGet, "/me", nil).RequireStatus(http.StatusUnauthorized)
 	server.WearableProvider.AccessAccount(owner.User.ID, func(state *fake.WearableAccount) { assert.True(t, state.IsRevoked) })
+}
+
+func TestRefreshAfterDeletionNamesTheCause(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner := server.CreateMember()
+
+	deleteAccount(owner)
+
+	server.Send(http.MethodPost, "/auth/refresh", api.RefreshTokenRequest{RefreshToken: owner.RefreshToken}).
+		RequireProblem(http.StatusUnauthorized, api.ProblemCodeAccountDeleted)
 }
 
 func TestMembersOfADeletedCoachAreReassigned(t *testing.T) {

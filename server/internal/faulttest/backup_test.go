@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/internal/api"
 	"tercet/internal/apitest"
@@ -26,6 +27,9 @@ func TestRestoredBackupServesTheSameData(t *testing.T) {
 	restored := database.startServer("restored")
 	tables := listTables(t, original.Database)
 	assert.Equal(t, hashTables(t, original.Database, tables), hashTables(t, restored.Database, tables))
-	response := restored.Send(http.MethodPost, "/journal", newJournalEntry(restored.Clock.Now()), apitest.WithAccessToken(member.AccessToken))
+	require.NoError(t, restored.Database.FinishRestore(t.Context()))
+	credentials := api.Credentials{Email: member.User.Email, Password: apitest.Password}
+	session := apitest.Decode[api.AuthSession](restored.Send(http.MethodPost, "/auth/session", credentials))
+	response := restored.Send(http.MethodPost, "/journal", newJournalEntry(restored.Clock.Now()), apitest.WithAccessToken(session.AccessToken))
 	assert.Equal(t, member.User.Revision+1, apitest.Decode[api.JournalEntry](response).Revision)
 }

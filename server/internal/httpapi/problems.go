@@ -22,6 +22,7 @@ var statusByProblemCode = map[api.ProblemCode]int{
 	api.ProblemCodeInvalidCode:           http.StatusBadRequest,
 	api.ProblemCodeInvalidCredentials:    http.StatusUnauthorized,
 	api.ProblemCodeUnauthenticated:       http.StatusUnauthorized,
+	api.ProblemCodeAccountDeleted:        http.StatusUnauthorized,
 	api.ProblemCodeForbidden:             http.StatusForbidden,
 	api.ProblemCodeTierRequired:          http.StatusForbidden,
 	api.ProblemCodePurchasesClosed:       http.StatusForbidden,

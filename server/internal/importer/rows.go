@@ -12,14 +12,12 @@ import (
 	"tercet/internal/calendar"
 	"tercet/internal/convert"
 	"tercet/internal/postgres/db"
+	"tercet/internal/workout"
 	"tercet/internal/workoutcsv"
 )
 
-// These are the limits of ExerciseNotes in openapi.yaml.
-const (
-	maxNoteLength = 500
-	maxNoteCount  = 100
-)
+// maxNoteLength is the limit of ExerciseNotes in openapi.yaml.
+const maxNoteLength = 500
 
 var musclesByGroup = map[api.MuscleGroup]api.Muscles{
 	api.MuscleGroupChest:     {api.MuscleChest},
@@ -97,7 +95,7 @@ func generateID() uuid.UUID {
 }
 
 func appendNote(notes api.ExerciseNotes, exerciseID, note string) {
-	if stored, isListed := notes[exerciseID]; !strings.Contains(stored, note) && (isListed || len(notes) < maxNoteCount) {
+	if stored, isListed := notes[exerciseID]; !strings.Contains(stored, note) && (isListed || len(notes) < workout.MaxNoteCount) {
 		notes[exerciseID] = convert.Truncate(strings.TrimSpace(stored+"\n"+note), maxNoteLength)
 	}
 }

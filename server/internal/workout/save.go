@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,6 +25,8 @@ type draft struct {
 	db.Workout
 	sets  []db.WorkoutSet
 	isNew bool
+	// editedSetIDs is nil for a write whose every set and removal is deliberate.
+	editedSetIDs *[]uuid.UUID
 }
 
 // Save creates or edits a workout, and merges the sets that input lists into the stored ones.
@@ -126,11 +129,15 @@ func (d *draft) applyInput(tx *record.Tx, input api.WorkoutInput) error {
 	if !d.isFinished() || (input.Status == api.WorkoutStatusDone && input.EndedAt != nil) {
 		d.Status, d.StartedAt, d.EndedAt = string(input.Status), input.StartedAt, input.EndedAt
 	}
-	d.Muscles, d.Modes, d.Title = convert.Strings[string](input.Muscles), convert.Strings[string](input.Modes), input.Title
-	d.HeartRate = cmp.Or(input.HeartRate, d.HeartRate)
-	if input.ExerciseNotes != nil {
-		d.ExerciseNotes = *input.ExerciseNotes
+	if !d.isFinished() || input.Status == api.WorkoutStatusDone {
+		d.Muscles, d.Modes, d.Title = convert.Strings[string](input.Muscles), convert.Strings[string](input.Modes), input.Title
 	}
+	d.HeartRate = cmp.Or(input.HeartRate, d.HeartRate)
+	maps.Copy(d.ExerciseNotes, convert.ValueOrZero(input.ExerciseNotes))
+	if len(d.ExerciseNotes) > MaxNoteCount {
+		return problem.NewInvalidField("exerciseNotes", "must total at most %d per workout, got %d", MaxNoteCount, len(d.ExerciseNotes))
+	}
+	d.editedSetIDs = input.EditedSetIds
 	return d.addRemovedSetIDs(convert.ValueOrZero(input.RemovedSetIds))
 }
 

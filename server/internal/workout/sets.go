@@ -1,12 +1,7 @@
 package workout
 
 import (
-	"bytes"
-	"cmp"
 	"fmt"
-	"maps"
-	"reflect"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -22,6 +17,7 @@ import (
 // A stored workout stays within the limits of one request, so a client can always send it back.
 const (
 	MaxSetCount        = 500
+	MaxNoteCount       = 100
 	maxRemovedSetCount = 5000
 )
 
@@ -37,43 +33,6 @@ func validateSets(content *catalog.Catalog, sets []api.WorkoutSet) error {
 		}
 	}
 	return nil
-}
-
-func (d *draft) addRemovedSetIDs(setIDs []uuid.UUID) error {
-	d.RemovedSetIds = append(d.RemovedSetIds, setIDs...)
-	slices.SortFunc(d.RemovedSetIds, compareIDs)
-	d.RemovedSetIds = slices.Compact(d.RemovedSetIds)
-	if len(d.RemovedSetIds) > maxRemovedSetCount {
-		return problem.NewInvalidField("removedSetIds", "must total at most %d per workout, got %d", maxRemovedSetCount, len(d.RemovedSetIds))
-	}
-	return nil
-}
-
-// mergeSets applies inputSets by id, drops the removed sets, and returns the sets to write.
-func (d *draft) mergeSets(inputSets []api.WorkoutSet) ([]db.WorkoutSet, error) {
-	storedSets := make(map[uuid.UUID]db.WorkoutSet, len(d.sets))
-	for _, set := range d.sets {
-		storedSets[set.ID] = set
-	}
-	mergedSets := maps.Clone(storedSets)
-	for _, set := range inputSets {
-		mergedSets[set.ID] = toSetRow(d.ID, set)
-	}
-	for _, setID := range d.RemovedSetIds {
-		delete(mergedSets, setID)
-	}
-	if len(mergedSets) > MaxSetCount {
-		return nil, problem.NewInvalidField("sets", "must total at most %d per workout, got %d", MaxSetCount, len(mergedSets))
-	}
-	d.sets = slices.SortedFunc(maps.Values(mergedSets), func(left, right db.WorkoutSet) int {
-		return cmp.Or(cmp.Compare(left.SetOrder, right.SetOrder), compareIDs(left.ID, right.ID))
-	})
-	isUnchanged := func(set db.WorkoutSet) bool { return reflect.DeepEqual(set, storedSets[set.ID]) }
-	return slices.DeleteFunc(slices.Clone(d.sets), isUnchanged), nil
-}
-
-func compareIDs(left, right uuid.UUID) int {
-	return bytes.Compare(left[:], right[:])
 }
 
 // queueSetUpsert makes batch fail with problem.ErrNotFound when a set belongs to another workout.

@@ -16,6 +16,9 @@ UPDATE auth_sessions SET used_generation = @generation, expires_at = @expires_at
 WHERE id = @id AND used_generation <= @generation
 RETURNING user_id;
 
+-- name: IsSessionOfDeletedAccount :one
+SELECT EXISTS (SELECT FROM deleted_account_sessions WHERE id = $1);
+
 -- name: DeleteAuthSession :exec
 DELETE FROM auth_sessions WHERE id = $1;
 

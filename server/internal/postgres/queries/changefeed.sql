@@ -22,3 +22,11 @@ WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through
 
 -- name: GetDatabaseEpoch :one
 SELECT id FROM database_epoch;
+
+-- name: FinishRestore :exec
+-- A backup holds sessions that were revoked later. Signing in again also makes each phone read the
+-- new epoch before it sends anything.
+WITH revoked_sessions AS (
+    DELETE FROM auth_sessions
+)
+UPDATE database_epoch SET id = gen_random_uuid();
