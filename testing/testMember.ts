@@ -38,6 +38,11 @@ export async function createTestMember(options: MemberOptions = {}): Promise<Tes
   };
 }
 
+/** Signs `member` in again, as on another device. */
+export function createSession({ user, password }: TestMember): Promise<AuthSession> {
+  return sendJson('POST', '/auth/session', { email: user.email, password });
+}
+
 export async function readMailedCode(email: string): Promise<string> {
   const mail = await sendJson<{ body: string }>('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
   return /\d{6}/.exec(mail.body)?.[0] ?? '';

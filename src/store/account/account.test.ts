@@ -1,6 +1,7 @@
 import { createDataFile } from '@testing/FakeFiles';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { waitUntil } from '@testing/waitUntil';
 
 import { getMemberDirectory } from '../member/directories';
 import { connectHealthStore } from '../wearables/healthStore';
@@ -45,6 +46,15 @@ test('deleting the account keeps the database of another member', async () => {
   await deleteAccount(otherMember.password);
 
   expect([...phone.services.sqlite.filesByName.keys()]).toEqual([`tercet-${member.user.id}.db`]);
+});
+
+test('a deletion on another device clears the phone', async () => {
+  await member.sendRequest('POST', '/me/deletion', { password: member.password });
+
+  await phone.runSync();
+
+  await waitUntil(() => phone.services.sqlite.filesByName.size === 0);
+  expect(phone.sessionManager.getState().reason).toBe('accountDeleted');
 });
 
 test('a wrong password leaves the member signed in', async () => {

@@ -8,20 +8,19 @@ import { refreshProviderLinks } from '../wearables/providerLinks';
 
 export const { useChangePasswordMutation } = generatedApi;
 
-const isUnauthenticated = (error: unknown) => getProblem(error)?.code === 'unauthenticated';
+const isAccountDeleted = (error: unknown) => getProblem(error)?.code === 'accountDeleted';
 
 /** Resolves once the server has deleted the account. `SessionManager.deleteAccount` calls it. */
 export const sendAccountDeletion =
   (body: PasswordConfirmation): AppThunk =>
   async (dispatch) => {
     const checkSession = () => dispatch(sendRequest({ url: '/me' }));
-    await checkSession();
     try {
       await dispatch(sendRequest({ method: 'POST', url: '/me/deletion', body }));
     } catch (error) {
-      // The session was valid before the request. If it has ended, only the response was lost.
+      // The deletion can have succeeded with only its response lost.
       const isDeleted =
-        !getProblem(error) && (await checkSession().then(() => false, isUnauthenticated));
+        !getProblem(error) && (await checkSession().then(() => false, isAccountDeleted));
       if (!isDeleted) {
         throw error;
       }

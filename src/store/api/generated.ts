@@ -1128,6 +1128,7 @@ export type ProblemCode =
   | 'invalidCredentials'
   | 'invalidCode'
   | 'unauthenticated'
+  | 'accountDeleted'
   | 'forbidden'
   | 'tierRequired'
   | 'purchasesClosed'
@@ -1613,7 +1614,7 @@ export type ChangePage = {
   records: ChangedRecords;
   deletions: Deletion[];
   /** Changes when the database is restored from a backup, which invalidates every cursor. */
-  epoch?: string;
+  epoch: string;
 };
 export type Exercise = {
   id: ContentId;
@@ -1722,6 +1723,8 @@ export type WorkoutInput = {
   exerciseNotes?: ExerciseNotes;
   sets?: WorkoutSets;
   removedSetIds?: RemovedSetIds;
+  /** The sets that the member logged, and the done sets that they corrected, reopened or removed. When present, every other done set keeps its stored result, and is not removed. */
+  editedSetIds?: string[];
   heartRate?: HeartRateSummary;
 };
 export type WorkoutSetsInput = {

@@ -10,7 +10,7 @@ import {
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
-import type { AuthSession } from './generated';
+import type { AuthSession, Problem } from './generated';
 import { getProblem } from './problems';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -43,7 +43,7 @@ export function toCredentials({ user, accessToken, refreshToken }: AuthSession):
 
 interface SessionCallbacks {
   onRefreshed(credentials: StoredCredentials): Promise<void>;
-  onRefreshRejected(): void;
+  onRefreshRejected(problem: Problem): void;
 }
 
 /** Sends one member's requests, and answers a 401 with one refresh that all requests share. */
@@ -84,11 +84,12 @@ export class HttpClient {
       { ...api, signal: new AbortController().signal },
       {},
     );
+    const problem = getProblem(error);
     if (!error) {
       this.credentials = toCredentials(data as AuthSession);
       await this.callbacks.onRefreshed(this.credentials);
-    } else if (getProblem(error)?.code === 'unauthenticated') {
-      this.callbacks.onRefreshRejected();
+    } else if (problem?.code === 'unauthenticated' || problem?.code === 'accountDeleted') {
+      this.callbacks.onRefreshRejected(problem);
     }
     return error;
   }

@@ -5,7 +5,7 @@ import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
 import { getExportDirectory } from '../account/recordExport';
-import { generatedApi } from '../api/generated';
+import { generatedApi, type Problem } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
 import { startChatOutbox } from '../concierge/outbox';
 import { watchLiveEvents } from '../live/liveConnection';
@@ -28,14 +28,17 @@ export interface MemberSession {
   store: MemberStore;
   /** Stops the background work and closes the database, as ending the process would. */
   close(): Promise<void>;
-  /** Closes the session, revokes it and removes synced data and downloads from the phone. */
-  signOut(): Promise<void>;
+  /**
+   * Closes the session, revokes it and clears the caches that members share. Unless `keepsSyncedData`,
+   * it also removes the member's synced data and downloads.
+   */
+  signOut(options: { keepsSyncedData: boolean }): Promise<void>;
 }
 
 export async function openMemberSession(
   services: Services,
   credentials: StoredCredentials,
-  onExpired: () => void,
+  onExpired: (problem: Problem) => void,
 ): Promise<MemberSession> {
   const controller = new AbortController();
   const sessionSignal = controller.signal;
@@ -47,9 +50,9 @@ export async function openMemberSession(
         await services.credentialStore.saveCredentials(refreshedCredentials);
       }
     },
-    onRefreshRejected() {
+    onRefreshRejected(problem) {
       if (!sessionSignal.aborted) {
-        onExpired();
+        onExpired(problem);
       }
     },
   });
@@ -86,7 +89,7 @@ export async function openMemberSession(
       controller.abort();
       return database.close();
     },
-    async signOut() {
+    async signOut({ keepsSyncedData }) {
       controller.abort();
       const { refreshToken } = httpClient.credentials;
       void store.dispatch(
@@ -101,12 +104,16 @@ export async function openMemberSession(
       const results = await Promise.allSettled([
         services.credentialStore.deleteCredentials(),
         services.localNotifications.cancelAllNotifications(),
-        services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
         services.files.deleteDirectory(getExportDirectory(credentials.userId)),
         services.files.deletePickedFiles(),
         services.imageCache.clearImages(),
-        database.runTransaction(deleteAllDownloads),
-        database.runTransaction(deleteSyncedData),
+        ...(keepsSyncedData
+          ? []
+          : [
+              services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
+              database.runTransaction(deleteAllDownloads),
+              database.runTransaction(deleteSyncedData),
+            ]),
         // Queued directly behind the deletion, so that no late response is stored after it.
         database.close(),
       ]);

@@ -1,6 +1,6 @@
 import { createProblemResponse } from '@testing/responses';
 import { TestDevice } from '@testing/TestDevice';
-import { createTestMember } from '@testing/testMember';
+import { createSession, createTestMember } from '@testing/testMember';
 
 import { sendRequest } from '../api/sendRequest';
 import { createJournalEntry } from '../journal/entries';
@@ -33,9 +33,13 @@ async function signOutWithPendingEntry() {
   phone.services.connectivity.setOffline(false);
 }
 
-async function signInAgain() {
-  const credentials = { email: member.user.email, password: member.password };
-  await phone.signIn(await member.sendRequest('POST', '/auth/session', credentials));
+const signInAgain = async () => phone.signIn(await createSession(member));
+
+async function expireSessionWithSyncedEntry() {
+  await createEntry('synced');
+  await phone.runSync();
+  await member.sendRequest('POST', '/auth/sign-out', { refreshToken: member.refreshToken });
+  await phone.runSync();
 }
 
 test('concurrent requests share one refresh', async () => {
@@ -61,11 +65,27 @@ test.each([
 });
 
 test('a refused refresh signs the member out', async () => {
-  await member.sendRequest('POST', '/auth/sign-out', { refreshToken: member.refreshToken });
-
-  await phone.runSync();
+  await expireSessionWithSyncedEntry();
 
   expect(phone.sessionManager.getState()).toMatchObject({ status: 'signedOut', reason: 'expired' });
+});
+
+test('a refused refresh keeps the synced records for their member', async () => {
+  await expireSessionWithSyncedEntry();
+  phone.services.connectivity.setOffline(true);
+
+  await signInAgain();
+
+  expect(await phone.listRecords('journalEntries')).toMatchObject([{ body: 'synced' }]);
+});
+
+test('the next member sees no record of an expired session', async () => {
+  await expireSessionWithSyncedEntry();
+
+  await phone.signIn(await createTestMember());
+
+  expect(await phone.listRecords('journalEntries')).toEqual([]);
+  expect(JSON.stringify(phone.store.getState())).not.toContain(member.user.id);
 });
 
 test('the app starts offline with the stored profile and catalog', async () => {

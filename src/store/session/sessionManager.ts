@@ -6,7 +6,7 @@ import type { Services } from '@/services/services';
 
 import { sendAccountDeletion } from '../account/account';
 import { baseApi } from '../api/baseApi';
-import type { AuthSession, PasswordConfirmation } from '../api/generated';
+import type { AuthSession, PasswordConfirmation, Problem } from '../api/generated';
 import { toCredentials } from '../api/httpClient';
 import { localApi } from '../api/localApi';
 import { getMemberDirectory } from '../member/directories';
@@ -63,25 +63,17 @@ export class SessionManager {
     return this.transitionMutex.runExclusive(async () => {
       const session = this.state;
       if (session.status === 'signedIn') {
-        this.showSignIn(reason);
-        await session.signOut();
+        await this.endSession(session, reason);
       }
     });
   }
 
-  /**
-   * Deletes the account, and then all that signing out would keep. The mutex is held throughout, so
-   * the session's expiry on the server does not end it as an ordinary sign-out first.
-   */
   deleteAccount(confirmation: PasswordConfirmation): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       const session = this.state;
       if (session.status === 'signedIn') {
         await session.store.dispatch(sendAccountDeletion(confirmation));
-        this.showSignIn('accountDeleted');
-        await session.signOut();
-        await deleteDatabase(this.services.sqlite, session.userId);
-        await this.services.files.deleteDirectory(getMemberDirectory(session.userId));
+        await this.endSession(session, 'accountDeleted');
       }
     });
   }
@@ -101,9 +93,20 @@ export class SessionManager {
   }
 
   private async openSession(credentials: StoredCredentials): Promise<void> {
-    const handleExpiry = () => void this.signOut('expired');
+    const handleExpiry = ({ code }: Problem) =>
+      void this.signOut(code === 'accountDeleted' ? code : 'expired');
     const session = await openMemberSession(this.services, credentials, handleExpiry);
     this.setState({ status: 'signedIn', ...session });
+  }
+
+  /** An expired session keeps its records, because a restored server may have lost them. */
+  private async endSession(session: MemberSession, reason?: SignOutReason): Promise<void> {
+    this.showSignIn(reason);
+    await session.signOut({ keepsSyncedData: reason === 'expired' });
+    if (reason === 'accountDeleted') {
+      await deleteDatabase(this.services.sqlite, session.userId);
+      await this.services.files.deleteDirectory(getMemberDirectory(session.userId));
+    }
   }
 
   private showSignIn(reason?: SignOutReason): void {
