@@ -18,6 +18,9 @@ interface RecordedWrite extends Write {
   isSaved: boolean;
 }
 
+export const OPEN_SET_VALUE = 'open';
+
+const isSet = ({ key }: Write) => key.includes('/set/');
 const isJournal = ({ key }: Write) => key.startsWith('journal/');
 const formatWrite = ({ key, value }: Write) => `${key} = ${value}`;
 
@@ -47,7 +50,7 @@ export class Model {
     return Object.entries({
       lost: savedWrites.filter((write) => !isAccountedFor(write)),
       duplicated: cells.filter((cell) => cellsByIdentity.get(getIdentity(cell)) !== cell),
-      undeleted: cells.filter((cell) => this.listDeletions(cell).some(({ isSaved }) => isSaved)),
+      undeleted: cells.filter((cell) => this.isDeleted(cell)),
       outdated: cells.filter(
         (cell) =>
           !this.isCurrent(cell, initialValues.has(formatWrite(cell))) && !this.isConflictCopy(cell),
@@ -55,11 +58,20 @@ export class Model {
     }).flatMap(([kind, writes]) => writes.map((write) => `${kind}: ${formatWrite(write)}`));
   }
 
-  /** A replaced value can return only by a second write, which renumbering a set is. */
   private isCurrent(cell: Cell, isInitial: boolean): boolean {
-    const writes = this.writes.filter(({ key, value }) => key === cell.key && value === cell.value);
-    const writeCount = writes.length + Number(isInitial);
-    return writeCount > Number(this.listReplacements(cell).some(({ isSaved }) => isSaved));
+    const isWritten = this.writes.some(
+      ({ key, value }) => key === cell.key && value === cell.value,
+    );
+    return (isInitial || isWritten) && !this.listReplacements(cell).some(({ isSaved }) => isSaved);
+  }
+
+  /** A set may survive its removal with a result that the removing device had not seen. */
+  private isDeleted(cell: Cell): boolean {
+    return this.listDeletions(cell).some(
+      (deletion) =>
+        deletion.isSaved &&
+        (!isSet(deletion) || [OPEN_SET_VALUE, deletion.replacedValue].includes(cell.value)),
+    );
   }
 
   private isConflictCopy(cell: Cell): boolean {
@@ -81,8 +93,15 @@ export class Model {
     );
   }
 
-  private listDeletions({ key }: Write): RecordedWrite[] {
-    return this.writes.filter((write) => write.value === null && key.startsWith(write.key));
+  /** Removing an open set, as finishing does, never deletes a result that another device logged. */
+  private listDeletions({ key, value }: Write): RecordedWrite[] {
+    const isLogged = value !== null && value !== OPEN_SET_VALUE;
+    return this.writes.filter(
+      (write) =>
+        write.value === null &&
+        key.startsWith(write.key) &&
+        !(isLogged && write.replacedValue === OPEN_SET_VALUE),
+    );
   }
 
   private listReplacements(replaced: Write): RecordedWrite[] {

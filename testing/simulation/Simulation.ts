@@ -1,10 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { AuthSession } from '@/store/api/generated';
-
 import type { ApiServer } from '../apiServer';
 import { TestDevice } from '../TestDevice';
-import { createTestMember, type TestMember } from '../testMember';
+import { createSession, createTestMember } from '../testMember';
 import { listCells } from './cells';
 import { Model } from './Model';
 import { RECORD_ACTIONS } from './recordActions';
@@ -22,9 +20,6 @@ const ACTIONS = [...RECORD_ACTIONS, ...WORKOUT_ACTIONS];
 /** A round ends with a check, before later edits can hide a loss. */
 const ROUND_OPERATION_COUNT = 50;
 const OUTAGE_OPERATION_COUNT = 3;
-
-const createSession = ({ sendRequest, user, password }: TestMember) =>
-  sendRequest<AuthSession>('POST', '/auth/session', { email: user.email, password });
 
 /** Returns a zone in which it is noon, so that a run stays within one check-in's date. */
 function getNoonTimeZone(): string {

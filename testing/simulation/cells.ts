@@ -1,12 +1,12 @@
 import type { Workout, WorkoutSet } from '@/store/api/generated';
 
-import type { Cell } from './Model';
+import { OPEN_SET_VALUE, type Cell } from './Model';
 import type { Snapshot } from './snapshots';
 
 export function toSetCell(workout: Workout, set: WorkoutSet): Cell {
   return {
     key: `workout/${workout.id}/set/${set.id}`,
-    value: set.done ? String(set.weightKg) : 'open',
+    value: set.done ? String(set.weightKg) : OPEN_SET_VALUE,
   };
 }
 

@@ -14,7 +14,7 @@ import { editWorkout } from '@/store/training/writeSession';
 
 import type { Action, ActionContext } from './action';
 import { toSetCell } from './cells';
-import type { Write } from './Model';
+import { OPEN_SET_VALUE, type Write } from './Model';
 
 const trainingContext = createContext();
 
@@ -27,15 +27,15 @@ async function findActiveWorkout({ dispatch }: ActionContext): Promise<Workout |
 
 function listSetWrites(previous: Workout, next: Workout): Write[] {
   const removedSets = previous.sets.filter(({ id }) => next.removedSetIds.includes(id));
-  const writes: Write[] = removedSets.map((set) => ({ ...toSetCell(next, set), value: null }));
+  const writes: Write[] = removedSets
+    .map((set) => toSetCell(next, set))
+    .map(({ key, value }) => ({ key, value: null, replacedValue: value }));
   for (const set of next.sets) {
     const cell = toSetCell(next, set);
     const previousSet = previous.sets.find(({ id }) => id === set.id);
     const replacedValue = previousSet && toSetCell(previous, previousSet).value;
     if (cell.value !== replacedValue) {
       writes.push({ ...cell, replacedValue });
-    } else if (set.order !== previousSet?.order) {
-      writes.push(cell);
     }
   }
   return writes;
@@ -45,7 +45,7 @@ const startBenchPlan: Action = ({ dispatch, declareWrite, predictId }) => {
   const key = `workout/${predictId(0)}`;
   declareWrite({ key, value: 'active' });
   for (const offset of [1, 2, 3]) {
-    declareWrite({ key: `${key}/set/${predictId(offset)}`, value: 'open' });
+    declareWrite({ key: `${key}/set/${predictId(offset)}`, value: OPEN_SET_VALUE });
   }
   return dispatch(startWorkout(BENCH_PLAN, trainingContext));
 };
@@ -67,10 +67,13 @@ const startOrEndWorkout: Action = async (context) => {
   return dispatch(finishWorkout(workout.id, trainingContext));
 };
 
-function drawEdit({ random, uniqueWeightKg }: ActionContext, { sets }: Workout): WorkoutEdit {
+function drawEdit(
+  { random, uniqueWeightKg: weightKg }: ActionContext,
+  { sets }: Workout,
+): WorkoutEdit {
   const set = random.drawItem(sets);
   if (random.drawBoolean(80)) {
-    return updateSet(set.id, { weightKg: uniqueWeightKg, reps: 8, done: true });
+    return updateSet(set.id, { weightKg, reps: 8, done: true }, () => ({ weightKg }));
   }
   return sets.length > 3 ? removeSet(set.id) : addSet(set.exerciseId);
 }

@@ -18,19 +18,17 @@ export interface Change extends RecordKey {
 }
 
 const CURSOR_KEY: StoredValueKey<number> = { scope: 'cache', name: 'syncCursor' };
-const KNOWN_REVISION_KEY: StoredValueKey<number> = { scope: 'cache', name: 'knownRevision' };
+/** It outlives a sign-out, as do the revisions of the unsynced records. */
+const EPOCH_KEY: StoredValueKey<string> = { scope: 'preference', name: 'serverEpoch' };
 
 export async function readSyncCursor(sql: SqlConnection): Promise<number> {
   return (await readStoredValue(sql, CURSOR_KEY)) ?? 0;
 }
 
-/** Returns the revision that the server is known to have reached, which can exceed the cursor. */
-export async function readKnownRevision(sql: SqlConnection): Promise<number> {
-  return (await readStoredValue(sql, KNOWN_REVISION_KEY)) ?? 0;
-}
-
-export async function raiseKnownRevision(sql: SqlConnection, revision: number): Promise<void> {
-  await writeStoredValue(sql, KNOWN_REVISION_KEY, Math.max(revision, await readKnownRevision(sql)));
+/** Reports whether the server was restored from a backup between the last stored page and `page`. */
+export async function isServerRestored(sql: SqlConnection, page: ChangePage): Promise<boolean> {
+  const epoch = await readStoredValue(sql, EPOCH_KEY);
+  return epoch !== null && epoch !== page.epoch;
 }
 
 /** Flattens `page`. A deletion has a null `record`. */
@@ -62,7 +60,7 @@ export async function applyChangePage(
     await applyServerChange(sql, change, change.record, change.revision);
   }
   await writeStoredValue(sql, CURSOR_KEY, page.cursor);
-  await writeStoredValue(sql, KNOWN_REVISION_KEY, page.user.revision);
+  await writeStoredValue(sql, EPOCH_KEY, page.epoch);
   return [...new Set(changes.map(({ collection }) => collection))];
 }
 

@@ -2,7 +2,7 @@ import type { SqlConnection } from '@/services/sqlite';
 import type { Problem } from '@/store/api/generated';
 
 import { getRecordKey, type CollectionName, type RecordOf } from '../records';
-import { raiseKnownRevision, readSyncCursor } from './changePages';
+import { readSyncCursor } from './changePages';
 import { deleteOperation, rebaseOperations, type Operation } from './operations';
 import { queueAllSets } from './queuedSets';
 import { applyServerChange, reconcileRecord, setRejection } from './unsyncedRecords';
@@ -34,7 +34,6 @@ export async function completeOperation(
     if (key.recordId === operation.recordId) {
       await rebaseOperations(sql, key, record.revision);
     }
-    await raiseKnownRevision(sql, record.revision);
   }
   if (operation.method !== 'PATCH') {
     await setRejection(sql, operation, null);

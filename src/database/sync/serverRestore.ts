@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/services/sqlite';
-import type { ChangePage, User, UserPatch } from '@/store/api/generated';
+import type { ChangePage, User, UserPatch, Workout } from '@/store/api/generated';
 
 import {
   COLLECTION_NAMES,
@@ -105,8 +105,23 @@ function isLost(record: RecordOf<CollectionName>, serverChange: Change | undefin
     return serverChange === undefined;
   }
   const serverRecord = serverChange.record;
-  // A higher revision can be another device's edit of the older text, so entries compare by text.
-  return 'body' in record && 'body' in serverRecord
-    ? record.body !== serverRecord.body || record.title !== serverRecord.title
-    : record.revision > serverRecord.revision;
+  // A higher revision can be another device's edit of an older version, so content is compared too.
+  if ('body' in record && 'body' in serverRecord) {
+    return record.body !== serverRecord.body || record.title !== serverRecord.title;
+  }
+  return (
+    record.revision > serverRecord.revision ||
+    ('email' in record && 'email' in serverRecord && hasLostOptOut(record, serverRecord)) ||
+    ('sets' in record && 'sets' in serverRecord && hasLostSets(record, serverRecord))
+  );
+}
+
+function hasLostOptOut(user: User, serverUser: User): boolean {
+  return user.isWearableDataShared === false && serverUser.isWearableDataShared === true;
+}
+
+function hasLostSets(workout: Workout, serverWorkout: Workout): boolean {
+  const doneIds = serverWorkout.sets.filter(({ done }) => done).map(({ id }) => id);
+  const knownIds = new Set([...doneIds, ...serverWorkout.removedSetIds]);
+  return workout.sets.some(({ id, done }) => done && !knownIds.has(id));
 }

@@ -9,7 +9,7 @@ import {
   type RecordOf,
 } from '../records';
 import { enqueueOperation, type QueuedRequest } from './operations';
-import { omitUnchangedSets } from './queuedSets';
+import { describeSetChanges } from './queuedSets';
 
 /** A record that is pending or, with `rejection`, that the server refused. */
 export interface UnsyncedRecord extends RecordKey {
@@ -24,7 +24,7 @@ export async function applyLocalChange<Name extends CollectionName>(
   request: QueuedRequest,
 ): Promise<void> {
   const previous = await readRecord(sql, key.collection, key.recordId);
-  await enqueueOperation(sql, key, await omitUnchangedSets(sql, key, request));
+  await enqueueOperation(sql, key, await describeSetChanges(sql, key, request));
   await sql.runAsync(
     `INSERT INTO unsynced_records (collection, record_id, server_data, server_revision)
      VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET rejection = NULL`,

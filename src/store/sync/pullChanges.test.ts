@@ -2,11 +2,12 @@ import { execFileSync } from 'node:child_process';
 
 import { ApiServer } from '@testing/apiServer';
 import { TestDevice } from '@testing/TestDevice';
-import { createTestMember } from '@testing/testMember';
+import { createSession, createTestMember } from '@testing/testMember';
 
 import { createContext } from '@/rules/training/testing/fixtures';
 import { updateSet } from '@/rules/training/workoutEdits';
 
+import { sendRequest } from '../api/sendRequest';
 import { saveBodyMetric } from '../body/metrics';
 import { saveCheckIn } from '../days/checkIns';
 import { createJournalEntry, editJournalEntry } from '../journal/entries';
@@ -16,6 +17,8 @@ import { startWorkout } from '../training/workouts';
 import { editWorkout } from '../training/writeSession';
 
 const PREFERRED_PORT = 18202;
+/** The set-up compiles the release binary. */
+const SETUP_TIMEOUT_MS = 300_000;
 
 describe('after the server is restored from a backup', () => {
   let server, serverPage, phoneEntries, unsyncedRecords;
@@ -33,6 +36,16 @@ describe('after the server is restored from a backup', () => {
     phone.services.connectivity.setOffline(true);
     const [{ id, sets }] = await phone.listRecords('workouts');
     await dispatch(editWorkout(id, updateSet(sets[0].id, { done: true })));
+  }
+
+  /** Raises the restored server's revision past the phone's cursor. */
+  async function writeOnAnotherDevice(member) {
+    const tablet = await TestDevice.createSignedIn(await createSession(member));
+    await tablet.store.dispatch(createJournalEntry({ kind: 'journal', body: 'other device' }));
+    await tablet.runSync();
+    for (let index = 0; index < 20; index++) {
+      await tablet.store.dispatch(sendRequest({ method: 'PATCH', url: '/me', body: {} }));
+    }
   }
 
   beforeAll(async () => {
@@ -55,19 +68,19 @@ describe('after the server is restored from a backup', () => {
       ['--clean', '--single-transaction', `--dbname=${server.databaseUrl}`],
       { input: backup },
     );
-    await server.startProcess();
-    await member.sendRequest('POST', '/journal', {
-      ...entry,
-      id: phone.services.createUuid(),
-      body: 'other device',
+    execFileSync('go', ['-C', 'server', 'run', './cmd/tercet', 'finish-restore'], {
+      env: { ...process.env, DATABASE_URL: server.databaseUrl },
     });
+    await server.startProcess();
+    await writeOnAnotherDevice(member);
     phone.services.connectivity.setOffline(false);
     await phone.runSync();
+    await phone.signIn(await createSession(member));
 
-    serverPage = await member.sendRequest('GET', '/sync?cursor=0');
+    serverPage = (await phone.store.dispatch(sendRequest({ url: '/sync' }))).body;
     phoneEntries = await phone.listRecords('journalEntries');
     ({ unsyncedRecords } = phone.store.getState().sync);
-  });
+  }, SETUP_TIMEOUT_MS);
   afterAll(() => server.close());
 
   test('the server gets back every journal text once', () => {

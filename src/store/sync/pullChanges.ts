@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES } from '@/database/records';
-import { applyChangePage, readKnownRevision, readSyncCursor } from '@/database/sync/changePages';
+import { applyChangePage, isServerRestored, readSyncCursor } from '@/database/sync/changePages';
 import { applyRestoredHistory } from '@/database/sync/serverRestore';
 
 import type { ChangePage } from '../api/generated';
@@ -18,7 +18,7 @@ export const pullChanges =
     while (hasMore) {
       const cursor = await database.runQuery(readSyncCursor);
       const { body: page } = await dispatch(fetchChangePage(cursor));
-      if (page.user.revision < (await database.runQuery(readKnownRevision))) {
+      if (await database.runQuery((sql) => isServerRestored(sql, page))) {
         return dispatch(recoverFromServerRestore());
       }
       const collections = await database.runTransaction((sql) => applyChangePage(sql, page));

@@ -1,5 +1,5 @@
 import { ApiServer } from '@testing/apiServer';
-import { Model } from '@testing/simulation/Model';
+import { Model, OPEN_SET_VALUE } from '@testing/simulation/Model';
 import { Simulation } from '@testing/simulation/Simulation';
 
 const PREFERRED_PORT = 18201;
@@ -31,5 +31,15 @@ describe('the model', () => {
     model.recordWrite({ ...write, deviceIndex: 0, isSaved: true });
 
     expect(model.listViolations(cells)).toContain(expected);
+  });
+
+  test('reports a logged set that the other device removed while it was open there', () => {
+    const key = 'workout/1/set/1';
+    const model = new Model([{ key, value: OPEN_SET_VALUE }]);
+    const write = { key, replacedValue: OPEN_SET_VALUE, isSaved: true };
+    model.recordWrite({ ...write, value: '60', deviceIndex: 0 });
+    model.recordWrite({ ...write, value: null, deviceIndex: 1 });
+
+    expect(model.listViolations([])).toEqual([`lost: ${key} = 60`]);
   });
 });

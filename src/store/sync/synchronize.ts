@@ -25,10 +25,13 @@ export const runSyncAttempt = (): AppThunk<Promise<boolean>> => async (dispatch,
 };
 
 const exchangeChanges = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
-  // Pushing first would raise the revision of a restored server, and so hide the restore.
-  await dispatch(pullChanges());
+  const hasUnsyncedRecords = () => getState().sync.unsyncedRecords.length > 0;
+  // A restore must be detected before a push. It ends every session, so only a first sync meets one.
+  if (getState().sync.lastSyncedAtMs === null || !hasUnsyncedRecords()) {
+    await dispatch(pullChanges());
+  }
   let isQueueEmpty = true;
-  if (getState().sync.unsyncedRecords.length > 0) {
+  if (hasUnsyncedRecords()) {
     isQueueEmpty = await dispatch(pushOperations());
     await dispatch(pullChanges());
   }

@@ -1,9 +1,11 @@
 import { createProblemResponse } from '@testing/responses';
 
-import { updateSet } from '@/rules/training/workoutEdits';
+import { createContext } from '@/rules/training/testing/fixtures';
+import { enterSetValue, removeSet, updateSet } from '@/rules/training/workoutEdits';
 
 import { sendRequest } from '../api/sendRequest';
 import { startBenchWorkout } from '../training/testing/benchWorkout';
+import { finishWorkout } from '../training/workouts';
 import { editWorkout } from '../training/writeSession';
 
 let device, workout, getServerWorkout, network;
@@ -13,8 +15,15 @@ beforeEach(async () => {
   network = device.services.connectivity;
 });
 
-const logSet = (index) =>
-  device.store.dispatch(editWorkout(workout.id, updateSet(workout.sets[index].id, { done: true })));
+const applyEdit = (edit) => device.store.dispatch(editWorkout(workout.id, edit));
+const logSet = (index) => applyEdit(updateSet(workout.sets[index].id, { done: true }));
+
+async function logSetOnAnotherDevice(index) {
+  const body = { sets: [{ ...workout.sets[index], weightKg: 80, done: true }] };
+  await device.store.dispatch(
+    sendRequest({ method: 'POST', url: `/workouts/${workout.id}/sets`, body }),
+  );
+}
 
 async function syncAndListDoneFlags() {
   network.setOffline(false);
@@ -35,14 +44,48 @@ function rejectNextWrite(onRequest) {
 }
 
 test('logging a set keeps one that this phone has not pulled yet', async () => {
-  const body = { sets: [{ ...workout.sets[0], done: true }] };
-  await device.store.dispatch(
-    sendRequest({ method: 'POST', url: `/workouts/${workout.id}/sets`, body }),
-  );
+  await logSetOnAnotherDevice(0);
 
   await logSet(1);
 
   expect(await syncAndListDoneFlags()).toEqual([true, true, false]);
+});
+
+test('finishing keeps a set that this phone has not pulled yet', async () => {
+  await logSetOnAnotherDevice(0);
+
+  await device.store.dispatch(finishWorkout(workout.id, createContext()));
+
+  expect(await syncAndListDoneFlags()).toEqual([true]);
+});
+
+test('renumbering keeps a set that this phone has not pulled yet', async () => {
+  await logSetOnAnotherDevice(2);
+
+  await applyEdit(removeSet(workout.sets[0].id));
+
+  expect(await syncAndListDoneFlags()).toEqual([false, true]);
+});
+
+test('a carried weight does not replace one that another device logged', async () => {
+  await logSetOnAnotherDevice(1);
+
+  await applyEdit(enterSetValue(workout.sets[0].id, 'weightKg', 50));
+  await device.runSync();
+
+  expect((await getServerWorkout()).sets.map(({ weightKg }) => weightKg)).toEqual([50, 80, 50]);
+});
+
+test.each([
+  ['reopened', (setId) => updateSet(setId, { done: false }), [false, false, false]],
+  ['removed', removeSet, [false, false]],
+])('a synced set can be %s', async (_name, createEdit, expected) => {
+  await logSet(0);
+  await device.runSync();
+
+  await applyEdit(createEdit(workout.sets[0].id));
+
+  expect(await syncAndListDoneFlags()).toEqual(expected);
 });
 
 test('a request that replaces an unsent one carries its sets', async () => {
