@@ -1,4 +1,4 @@
-import { EQUIPMENT_LABELS } from '@/components/domain/trainingLabels';
+import { EQUIPMENT_LABELS } from '@/components/domain/training/trainingLabels';
 
 import {
   describeTimeZone,

@@ -9,7 +9,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PILLAR_ICONS, PILLAR_LABELS } from './pillars';
+import { PILLAR_ICONS, PILLAR_LABELS } from './pillars/pillarLabels';
 
 export interface PillarTaskProps {
   isDone: boolean;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { DraftTarget } from '@/database/journal/journalDrafts';
-import { JournalEditorScreen } from '@/screens/Mental/JournalEditorScreen';
-import { JournalEntryScreen } from '@/screens/Mental/JournalEntryScreen';
+import { JournalEditorScreen } from '@/screens/Mental/Editor/JournalEditorScreen';
+import { EntryDetailScreen } from '@/screens/Mental/Entries/EntryDetailScreen';
 import { JournalLockGuard } from '@/screens/Mental/JournalLockGuard';
-import { JournalSearchScreen } from '@/screens/Mental/JournalSearchScreen';
-import { MentalCompleteScreen } from '@/screens/Mental/MentalCompleteScreen';
+import { JournalSearchScreen } from '@/screens/Mental/Entries/JournalSearchScreen';
+import { MentalCompleteScreen } from '@/screens/Mental/Editor/MentalCompleteScreen';
 import { MindsetScreen } from '@/screens/Mental/MindsetScreen';
-import { WeeklyCheckInScreen } from '@/screens/Mental/WeeklyCheckInScreen';
+import { WeeklyCheckInScreen } from '@/screens/Mental/WeeklyCheckIn/WeeklyCheckInScreen';
 
 import { createScreenLayout, FADE_OPTIONS, RISE_OPTIONS, Stack } from '../Stack';
 
@@ -30,7 +30,7 @@ export const mentalScreens = (
   <>
     <Stack.Group screenLayout={renderGuardedLayout}>
       <Stack.Screen name="JournalEditor" component={JournalEditorScreen} options={RISE_OPTIONS} />
-      <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
+      <Stack.Screen name="JournalEntry" component={EntryDetailScreen} />
       <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
       <Stack.Screen name="WeeklyCheckIn" component={WeeklyCheckInScreen} options={RISE_OPTIONS} />
     </Stack.Group>

@@ -5,10 +5,10 @@ import { LicensesScreen } from '@/screens/Settings/About/LicensesScreen';
 import { AccountScreen } from '@/screens/Settings/Account/AccountScreen';
 import { ChangePasswordScreen } from '@/screens/Settings/Account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/Settings/Account/DeleteAccountScreen';
-import { EditProfileScreen } from '@/screens/Settings/EditProfileScreen';
-import { PracticeSettingsScreen } from '@/screens/Settings/PracticeSettingsScreen';
+import { ProfileEditorScreen } from '@/screens/Settings/Profile/ProfileEditorScreen';
+import { PracticeSettingsScreen } from '@/screens/Settings/Profile/PracticeSettingsScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
-import { SyncScreen } from '@/screens/Settings/SyncScreen';
+import { SyncScreen } from '@/screens/Settings/Sync/SyncScreen';
 import { ThemeScreen } from '@/screens/Settings/ThemeScreen';
 
 import { Stack } from '../Stack';
@@ -31,7 +31,7 @@ export type SettingsRoutes = ImportRoutes & {
 export const settingsScreens = (
   <Stack.Group>
     <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="EditProfile" component={ProfileEditorScreen} />
     <Stack.Screen name="Sync" component={SyncScreen} />
     <Stack.Screen name="PracticeSettings" component={PracticeSettingsScreen} />
     <Stack.Screen name="Theme" component={ThemeScreen} />

@@ -1,8 +1,8 @@
 import type { Track } from '@/rules/spirit/tracks';
-import { DownloadsScreen } from '@/screens/Spirit/DownloadsScreen';
-import { PlayerScreen } from '@/screens/Spirit/player/PlayerScreen';
-import { PracticeHistoryScreen } from '@/screens/Spirit/PracticeHistoryScreen';
-import { PracticeResultScreen } from '@/screens/Spirit/PracticeResultScreen';
+import { DownloadsScreen } from '@/screens/Spirit/Library/DownloadsScreen';
+import { PlayerScreen } from '@/screens/Spirit/Player/PlayerScreen';
+import { PracticeHistoryScreen } from '@/screens/Spirit/Practices/PracticeHistoryScreen';
+import { PracticeResultScreen } from '@/screens/Spirit/Practices/PracticeResultScreen';
 import { TimerScreen } from '@/screens/Spirit/TimerScreen';
 
 import { createScreenLayout, FADE_OPTIONS, RISE_OPTIONS, Stack } from '../Stack';

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PillarRing } from '@/components/domain/PillarRing';
+import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Landscape } from '@/components/ui/Landscape';

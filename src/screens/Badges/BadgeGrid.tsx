@@ -10,7 +10,7 @@ import { getProgressFraction, isEarned } from '@/rules/badges/progress';
 import type { Badge } from '@/store/api/generated';
 import { GUTTER } from '@/theme/metrics';
 
-import { BadgeEmblem } from './BadgeEmblem';
+import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { describeBadgeProgress } from './labels';
 
 const GRID_PADDING = 8;

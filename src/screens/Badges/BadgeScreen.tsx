@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { PendingScreen } from '@/components/domain/PendingScreen';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Column } from '@/components/ui/Layout';
@@ -19,9 +19,9 @@ import { selectUser } from '@/store/member/selectors';
 import { toTint } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { BadgeEmblem } from './BadgeEmblem';
+import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { BADGE_CATEGORIES, describeBadgeProgress } from './labels';
-import { useBadges } from './useBadges';
+import { useBadges } from '@/hooks/useBadges';
 
 export function BadgeScreen({ route }: ScreenProps<'Badge'>) {
   const { badges, query } = useBadges();

@@ -1,5 +1,5 @@
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { QueryStatus } from '@/components/domain/QueryStatus';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Card } from '@/components/ui/Card';
 import { listOptions } from '@/components/ui/Chips';
 import { Entrance } from '@/components/ui/Entrance';
@@ -13,9 +13,9 @@ import type { Badge } from '@/store/api/generated';
 import { CARD_RADIUS } from '@/theme/metrics';
 
 import { BadgeGrid } from './BadgeGrid';
-import { BadgeSummary } from './BadgeSummary';
+import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
 import { BADGE_CATEGORIES, describeBadgeProgress } from './labels';
-import { useBadges } from './useBadges';
+import { useBadges } from '@/hooks/useBadges';
 
 export function BadgesScreen() {
   const { badges, query } = useBadges();

@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@/components/domain/ConnectionBanner';
+import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { TopBar } from '@/components/ui/TopBar';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { PillarRing } from '@/components/domain/PillarRing';
-import { QueryStatus } from '@/components/domain/QueryStatus';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { PillarRing } from '@/components/domain/pillars/PillarRing';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Layout';

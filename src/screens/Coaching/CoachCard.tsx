@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';

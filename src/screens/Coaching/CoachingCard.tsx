@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

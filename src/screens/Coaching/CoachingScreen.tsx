@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
-import { UploadRow } from '@/components/domain/UploadRow';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { UploadRow } from '@/components/domain/media/UploadRow';
 import { FormVideoRow } from '@/components/domain/video/FormVideoRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Layout';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppSelector } from '@/hooks/useStore';
 import { buildThread } from '@/rules/concierge/thread';
-import { useChatHistory } from '@/screens/Concierge/useChatHistory';
+import { useChatHistory } from '@/hooks/useChatHistory';
 import { selectOutbox } from '@/store/concierge/outboxSlice';
 
 /** A member without the feature can still open a thread that they have. */

@@ -1,5 +1,5 @@
 import type { ScreenProps } from '@/navigation/routes';
-import { ExerciseBrowser } from '@/screens/Physical/Library/ExerciseBrowser';
+import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
 
 export function FormVideoExerciseScreen({ navigation, route }: ScreenProps<'FormVideoExercise'>) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AgeText } from '@/components/domain/AgeText';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { RemoteRecordScreen } from '@/components/domain/RemoteRecordScreen';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { AgeText } from '@/components/domain/community/AgeText';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { RemoteRecordScreen } from '@/components/domain/layout/RemoteRecordScreen';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { FormVideoDetails } from '@/components/domain/video/FormVideoDetails';
 import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { useSave } from '@/components/domain/useSave';
 import { ClipPlayer } from '@/components/domain/video/ClipPlayer';
 import { Button } from '@/components/ui/Button';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { MediaSourceSheet } from '@/components/domain/MediaSourceSheet';
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { MediaSourceSheet } from '@/components/domain/media/MediaSourceSheet';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useServices } from '@/hooks/useServices';

@@ -1,8 +1,8 @@
-import { MemberRow } from '@/components/domain/MemberRow';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { MemberRow } from '@/components/domain/community/MemberRow';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { Author } from '@/store/api/generated';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { AgeText } from '@/components/domain/AgeText';
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { AgeText } from '@/components/domain/community/AgeText';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';

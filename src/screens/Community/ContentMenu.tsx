@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { REPORT_REASON_LABELS } from '@/components/domain/reportLabels';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { REPORT_REASON_LABELS } from '@/components/domain/community/reportLabels';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { listOptions } from '@/components/ui/Chips';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconTile } from '@/components/ui/IconTile';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { TabHeader } from '@/components/domain/TabHeader';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { TabHeader } from '@/components/domain/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';

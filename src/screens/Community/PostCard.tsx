@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { SignedImage } from '@/components/domain/SignedImage';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { SignedImage } from '@/components/domain/media/SignedImage';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';

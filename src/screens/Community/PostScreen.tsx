@@ -3,10 +3,10 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Screen } from '@/components/ui/Screen';

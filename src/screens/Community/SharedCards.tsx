@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount, formatDate, formatMinutes } from '@/rules/format';
 import { formatRoundedWeight } from '@/rules/units';
-import { BadgeSummary } from '@/screens/Badges/BadgeSummary';
+import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
 import { getWorkoutTitle } from '@/screens/Physical/descriptions';
 import type { BadgeDefinition, SharedWorkout } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';

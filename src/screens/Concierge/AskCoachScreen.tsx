@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';

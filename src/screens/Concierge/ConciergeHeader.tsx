@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Divider } from '@/components/ui/Divider';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { ChatComposer } from '@/components/domain/chat/ChatComposer';
 import { ChatScreen } from '@/components/domain/chat/ChatScreen';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { useSave } from '@/components/domain/useSave';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -24,7 +24,7 @@ import { ReportReplySheet } from './ReportReplySheet';
 import { QuestionStrip, Welcome } from './SuggestedQuestions';
 import { ThreadMessage } from './ThreadMessage';
 import { ThreadSkeleton, TypingIndicator } from './ThreadPlaceholders';
-import { useChatHistory } from './useChatHistory';
+import { useChatHistory } from '@/hooks/useChatHistory';
 
 export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
   const dispatch = useAppDispatch();

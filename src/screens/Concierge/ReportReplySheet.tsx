@@ -1,4 +1,4 @@
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { listOptions } from '@/components/ui/Chips';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

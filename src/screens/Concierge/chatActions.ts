@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/ui/Icon';
 import { useAppSelector } from '@/hooks/useStore';
 import type { TabRoutes } from '@/navigation/routes';
-import { useOpenPlayer } from '@/screens/Spirit/useOpenPlayer';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import type { ChatAction, ChatActionType } from '@/store/api/generated';
 import { selectCatalog, selectHasFeature } from '@/store/member/selectors';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
-import { ChoiceTiles, type Choice } from '@/screens/Onboarding/ChoiceTiles';
+import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import type { DateOrder } from '@/store/api/generated';
 import { describeError, getRejection } from '@/store/api/problems';
 import type { ImportOptions } from '@/store/imports/imports';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SingleChoiceChips } from '@/components/ui/Chips';
@@ -13,7 +13,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { StepList } from '@/screens/Physical/StepList';
+import { StepList } from '@/components/ui/StepList';
 import type { ImportFormat } from '@/store/api/generated';
 import { isFileTooLarge } from '@/store/imports/imports';
 import { CARD_PADDING } from '@/theme/metrics';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { QueryStatus } from '@/components/domain/QueryStatus';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ErrorText } from '@/components/ui/ErrorText';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

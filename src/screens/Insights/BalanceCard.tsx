@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PILLAR_LABELS } from '@/components/domain/pillars';
+import { PILLAR_LABELS } from '@/components/domain/pillars/pillarLabels';
 import { Card } from '@/components/ui/Card';
 import { Landscape } from '@/components/ui/Landscape';
 import { Column, Row } from '@/components/ui/Layout';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { PILLAR_ICONS } from '@/components/domain/pillars';
+import { PILLAR_ICONS } from '@/components/domain/pillars/pillarLabels';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';

@@ -1,4 +1,4 @@
-import { ErrorView } from '@/components/domain/ErrorView';
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/domain/PendingScreen';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MuscleMap } from '@/components/domain/MuscleMap';
-import { MUSCLE_LABELS } from '@/components/domain/trainingLabels';
+import { MuscleMap } from '@/components/domain/training/MuscleMap';
+import { MUSCLE_LABELS } from '@/components/domain/training/trainingLabels';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PillarRing } from '@/components/domain/PillarRing';
+import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { getMonthRange, MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

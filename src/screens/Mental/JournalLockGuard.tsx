@@ -5,8 +5,8 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { unlockJournal } from '@/store/journal/lock';
 
-import { LockedView } from './LockedViews';
-import { useJournalAccess, useRunLockAction } from './useJournalLock';
+import { LockedView } from '@/components/domain/journal/LockedViews';
+import { useJournalAccess, useRunLockAction } from '@/components/domain/journal/useJournalLock';
 
 /** Replaces a screen while the journal is locked. Once shown, the screen keeps its state. */
 export function JournalLockGuard({ children }: { children: ReactNode }) {

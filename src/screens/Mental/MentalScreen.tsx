@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { TabHeader } from '@/components/domain/TabHeader';
+import { TabHeader } from '@/components/domain/layout/TabHeader';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,12 +9,12 @@ import { Row } from '@/components/ui/Layout';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 
-import { DraftGroup } from './DraftGroup';
-import { EntryListScreen } from './EntryListScreen';
-import { PracticeCards } from './PracticeCards';
+import { DraftGroup } from './Home/DraftGroup';
+import { EntryListScreen } from './Entries/EntryListScreen';
+import { PracticeCards } from './Home/PracticeCards';
 import { PromptCard } from './PromptCard';
 import { useDailyPrompt } from './useDailyPrompt';
-import { WeeklyCheckInCard } from './WeeklyCheckInCard';
+import { WeeklyCheckInCard } from './Home/WeeklyCheckInCard';
 
 export function MentalScreen() {
   const navigation = useNavigation();

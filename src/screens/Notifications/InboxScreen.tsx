@@ -1,8 +1,8 @@
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';

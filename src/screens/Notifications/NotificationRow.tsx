@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AgeText } from '@/components/domain/AgeText';
+import { AgeText } from '@/components/domain/community/AgeText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';

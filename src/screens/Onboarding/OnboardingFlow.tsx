@@ -11,12 +11,12 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { PROFILE_FIELDS, profileSchema, type ProfileAnswers } from '@/rules/profile';
-import { SignOutSheet } from '@/screens/Settings/SignOutSheet';
+import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 import { updateProfile } from '@/store/member/profile';
 import { selectUser } from '@/store/member/selectors';
 
 import { PracticeIntroduction } from './PracticeIntroduction';
-import { ProfileQuestion } from './ProfileQuestion';
+import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
 
 /** One step per question, then the introduction. */
 const STEP_COUNT = PROFILE_FIELDS.length + 1;

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatClock } from '@/rules/format';
 import type { WorkoutSession } from '@/rules/training/workoutSession';
-import { useHeartRateMonitor } from '@/screens/Wearables/HeartRate/useHeartRateMonitor';
+import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/domain/PendingScreen';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';

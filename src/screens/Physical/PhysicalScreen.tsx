@@ -1,4 +1,4 @@
-import { TabHeader } from '@/components/domain/TabHeader';
+import { TabHeader } from '@/components/domain/layout/TabHeader';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

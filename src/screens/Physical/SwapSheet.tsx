@@ -6,7 +6,7 @@ import { rankSwaps } from '@/rules/training/swaps';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Exercise } from '@/store/api/generated';
 
-import { ExerciseRow } from './Library/ExerciseRow';
+import { ExerciseRow } from '@/components/domain/training/ExerciseRow';
 
 const MAX_SWAP_COUNT = 12;
 

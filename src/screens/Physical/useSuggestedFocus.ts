@@ -9,7 +9,7 @@ import {
   type RestedMuscle,
 } from '@/rules/training/restedMuscles';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
-import { useRecoveryDays } from '@/screens/Wearables/Energy/useRecoveryDays';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import type { LocalDate } from '@/store/api/generated';
 import { useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';

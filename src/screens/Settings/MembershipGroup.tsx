@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { TIER_LABELS } from '@/components/domain/tiers';
-import { UpgradeSheet } from '@/components/domain/UpgradeSheet';
+import { TIER_LABELS } from '@/components/domain/membership/tiers';
+import { UpgradeSheet } from '@/components/domain/membership/UpgradeSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

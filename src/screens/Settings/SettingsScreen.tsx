@@ -8,11 +8,11 @@ import { useThemePreference } from '@/theme/ThemePreferenceProvider';
 import { version } from '../../../package.json';
 import { MembershipGroup } from './MembershipGroup';
 import { PrivacyGroup } from './PrivacyGroup';
-import { ProfileCard } from './ProfileCard';
+import { ProfileCard } from './Profile/ProfileCard';
 import { SettingRow } from './SettingRow';
 import { SignOutGroup } from './SignOutGroup';
 import { THEME_CHOICES } from './ThemeScreen';
-import { useSyncStatus } from './useSyncStatus';
+import { useSyncStatus } from './Sync/useSyncStatus';
 
 export function SettingsScreen() {
   const { preference } = useThemePreference();

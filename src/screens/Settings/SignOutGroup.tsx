@@ -4,7 +4,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
-import { SignOutSheet } from './SignOutSheet';
+import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 
 export function SignOutGroup() {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { PillarRing } from '@/components/domain/PillarRing';
+import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { ChoiceTiles, type Choice } from '@/screens/Onboarding/ChoiceTiles';
+import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import type { ThemePreference } from '@/services/appearance';
 import { COLORS, type ColorScheme } from '@/theme/colors';
 import { useThemePreference } from '@/theme/ThemePreferenceProvider';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Landscape } from '@/components/ui/Landscape';
 import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
 
-import { getCoverScene } from './covers';
+import { getCoverScene } from '@/components/domain/spirit/covers';
 
 const ASPECT_RATIO = 2.1;
 

@@ -14,8 +14,8 @@ import { selectPlayback } from '@/store/spirit/playbackSlice';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { CoverTile } from './CoverTile';
-import { PlayButton } from './player/PlayButton';
+import { CoverTile } from '@/components/domain/spirit/CoverTile';
+import { PlayButton } from './Player/PlayButton';
 
 /** The current track, above the tabs. */
 export function MiniPlayer() {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { TabHeader } from '@/components/domain/TabHeader';
+import { TabHeader } from '@/components/domain/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconTile } from '@/components/ui/IconTile';
@@ -15,9 +15,9 @@ import { useListDownloadsQuery } from '@/store/spirit/downloads';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 import { requestSync } from '@/store/sync/synchronize';
 
-import { FeaturedCard } from './FeaturedCard';
-import { formatPlayedTime } from './labels';
-import { Library } from './Library';
+import { FeaturedCard } from './Library/FeaturedCard';
+import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
+import { Library } from './Library/Library';
 
 export function SpiritScreen() {
   const dispatch = useAppDispatch();

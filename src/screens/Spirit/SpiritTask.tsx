@@ -5,9 +5,9 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 
-import { describeTrack, formatPlayedTime } from './labels';
+import { describeTrack, formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { useFeaturedTrack } from './useFeaturedTrack';
-import { useOpenPlayer } from './useOpenPlayer';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 
 export function SpiritTask(props: PillarTaskProps) {
   const navigation = useNavigation();

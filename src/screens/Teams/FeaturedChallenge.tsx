@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { QueryStatus } from '@/components/domain/QueryStatus';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { Row } from '@/components/ui/Layout';
 import { Monogram } from '@/components/ui/Monogram';
 import { Text } from '@/components/ui/Text';

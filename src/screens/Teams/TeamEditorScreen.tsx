@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { ErrorText } from '@/components/ui/ErrorText';

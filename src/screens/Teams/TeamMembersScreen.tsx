@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { MemberRow } from '@/components/domain/MemberRow';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { MemberRow } from '@/components/domain/community/MemberRow';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { createPagingProps } from '@/components/domain/pagingProps';
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { createPagingProps } from '@/components/domain/layout/pagingProps';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';

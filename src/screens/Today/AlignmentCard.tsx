@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { AlignmentRing } from '@/components/domain/AlignmentRing';
-import { WeekRings } from '@/components/domain/WeekRings';
+import { AlignmentRing } from '@/components/domain/pillars/AlignmentRing';
+import { WeekRings } from '@/components/domain/pillars/WeekRings';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AlignmentRing } from '@/components/domain/AlignmentRing';
-import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars';
+import { AlignmentRing } from '@/components/domain/pillars/AlignmentRing';
+import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars/pillarLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';

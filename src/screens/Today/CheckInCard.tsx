@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { RATING_SCALES } from '@/components/domain/RatingField';
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { RATING_SCALES } from '@/components/domain/checkIn/RatingField';
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';

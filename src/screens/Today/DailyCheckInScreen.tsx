@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -17,7 +17,7 @@ import type { CheckIn } from '@/store/api/generated';
 import { saveCheckIn, useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';
 
-import { CheckInRatings } from './CheckInRatings';
+import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
 
 export function DailyCheckInScreen() {
   const query = useFindCheckInQuery({ kind: 'daily', localDate: useAppSelector(selectLocalDate) });

@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
-import { ENERGY_ACCENTS } from '@/screens/Wearables/Energy/energyAccents';
-import { useRecoveryDays } from '@/screens/Wearables/Energy/useRecoveryDays';
-import { useSourceStatus } from '@/screens/Wearables/Energy/useSourceStatus';
+import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
+import { useSourceStatus } from '@/hooks/useSourceStatus';
 import type { ColorName } from '@/theme/colors';
 
 interface CardContent {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useWeeklyCheckIn } from '@/screens/Mental/useWeeklyCheckIn';
+import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 
 export function IntentionCard() {
   const navigation = useNavigation();

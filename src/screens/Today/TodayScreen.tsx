@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { TabHeader } from '@/components/domain/TabHeader';
+import { TabHeader } from '@/components/domain/layout/TabHeader';
 import { Entrance } from '@/components/ui/Entrance';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';

@@ -10,7 +10,7 @@ import { Row } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { StatusLabel, type StatusLabelProps } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
-import { AgeText } from '../AgeText';
+import { AgeText } from '@/components/domain/community/AgeText';
 
 const STATUS_LABELS: Record<FormVideoStatus, StatusLabelProps> = {
   pending: { label: 'Pending', icon: 'time-outline', color: 'achievement' },

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { EditorScreen } from '@/components/domain/EditorScreen';
-import { MEASURE_LABELS } from '@/components/domain/measureLabels';
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
+import { MEASURE_LABELS } from '@/components/domain/charts/measureLabels';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

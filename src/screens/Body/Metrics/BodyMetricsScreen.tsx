@@ -1,6 +1,6 @@
-import { BodyMetricsChart } from '@/components/domain/BodyMetricsChart';
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { BodyMetricsChart } from '@/components/domain/charts/BodyMetricsChart';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

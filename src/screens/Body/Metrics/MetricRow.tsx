@@ -1,4 +1,4 @@
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppSelector } from '@/hooks/useStore';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';

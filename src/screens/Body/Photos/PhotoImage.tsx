@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { SignedImage } from '@/components/domain/SignedImage';
+import { SignedImage } from '@/components/domain/media/SignedImage';
 import { useAppDispatch } from '@/hooks/useStore';
 import { renewPhotoUrls } from '@/store/body/photos';
 

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { UploadRow } from '@/components/domain/UploadRow';
+import { UploadRow } from '@/components/domain/media/UploadRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatDate } from '@/rules/format';
 import type { QueuedUpload } from '@/store/media/uploadsSlice';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { AlignmentRing } from '@/components/domain/AlignmentRing';
-import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars';
-import { WeekRings } from '@/components/domain/WeekRings';
+import { AlignmentRing } from '@/components/domain/pillars/AlignmentRing';
+import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars/pillarLabels';
+import { WeekRings } from '@/components/domain/pillars/WeekRings';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Column, Row } from '@/components/ui/Layout';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { AgeText } from '@/components/domain/AgeText';
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
+import { AgeText } from '@/components/domain/community/AgeText';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeEscalation } from '@/rules/coaching/roster';

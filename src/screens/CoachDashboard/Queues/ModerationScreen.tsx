@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useRequestToast } from '@/components/domain/useRequestToast';
+import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { ModerationDecision, ReportedContent } from '@/store/api/generated';
 import {

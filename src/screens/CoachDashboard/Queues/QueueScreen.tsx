@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { QueryStatus } from '@/components/domain/QueryStatus';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

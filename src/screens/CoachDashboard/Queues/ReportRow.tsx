@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AgeText } from '@/components/domain/AgeText';
-import { MemberAvatar } from '@/components/domain/MemberAvatar';
-import { REPORT_REASON_LABELS } from '@/components/domain/reportLabels';
-import { SignedImage } from '@/components/domain/SignedImage';
+import { AgeText } from '@/components/domain/community/AgeText';
+import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
+import { REPORT_REASON_LABELS } from '@/components/domain/community/reportLabels';
+import { SignedImage } from '@/components/domain/media/SignedImage';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusLabel } from '@/components/ui/StatusLabel';

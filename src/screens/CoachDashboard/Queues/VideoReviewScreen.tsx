@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
-import { RemoteRecordScreen } from '@/components/domain/RemoteRecordScreen';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
+import { RemoteRecordScreen } from '@/components/domain/layout/RemoteRecordScreen';
 import { FormVideoDetails } from '@/components/domain/video/FormVideoDetails';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';

@@ -3,7 +3,7 @@ import { useState, type Ref } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
-import { DiscardGuard } from '@/components/domain/DiscardGuard';
+import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { MessageInput } from '@/components/ui/MessageInput';

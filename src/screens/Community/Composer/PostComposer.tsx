@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { MediaSourceSheet } from '@/components/domain/MediaSourceSheet';
+import { MediaSourceSheet } from '@/components/domain/media/MediaSourceSheet';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -22,8 +22,8 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { MAX_MESSAGE_LENGTH, messageSchema } from '@/rules/community/messageSchema';
-import { DraftStatus } from '@/screens/Mental/DraftStatus';
-import { useAutosave } from '@/screens/Mental/useAutosave';
+import { DraftStatus } from '@/components/domain/status/DraftStatus';
+import { useAutosave } from '@/hooks/useAutosave';
 import {
   addDraftPhoto,
   deletePostDraft,

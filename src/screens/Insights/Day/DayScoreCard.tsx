@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { AlignmentRing } from '@/components/domain/AlignmentRing';
-import { PILLAR_LABELS } from '@/components/domain/pillars';
+import { AlignmentRing } from '@/components/domain/pillars/AlignmentRing';
+import { PILLAR_LABELS } from '@/components/domain/pillars/pillarLabels';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';

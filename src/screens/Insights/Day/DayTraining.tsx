@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { DayRecords } from '@/database/insights/insights';
 import { useAppSelector } from '@/hooks/useStore';
-import { WorkoutRow } from '@/screens/Physical/History/WorkoutRow';
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
 import { selectCatalog } from '@/store/member/selectors';
 import { ThemeScope } from '@/theme/ThemeScope';

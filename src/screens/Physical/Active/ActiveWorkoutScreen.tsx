@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';

@@ -5,7 +5,7 @@ import { listAddableExercises } from '@/rules/training/sessionExercises';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { addExercise } from '@/store/training/workouts';
 
-import { ExerciseBrowser } from '../Library/ExerciseBrowser';
+import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
 import { useTrainingContext } from '../useTrainingContext';
 

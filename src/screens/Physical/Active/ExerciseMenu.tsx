@@ -17,7 +17,7 @@ import { editSession, editWorkout } from '@/store/training/writeSession';
 
 import { NumberChips } from '@/components/ui/NumberChips';
 import { SwapSheet } from '../SwapSheet';
-import type { ExerciseProps } from '../workoutProps';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { ReorderSheet } from './ReorderSheet';
 
 const REST_OPTIONS_SEC = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300];

@@ -8,7 +8,7 @@ import { exerciseNoteSchema, MAX_NOTE_LENGTH } from '@/rules/training/forms';
 import { setExerciseNote } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
-import { EditorScreen } from '@/components/domain/EditorScreen';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {

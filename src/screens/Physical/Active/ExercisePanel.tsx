@@ -11,7 +11,7 @@ import { getRemainingPrescription, splitWarmUp } from '@/rules/training/workoutE
 import { useFindLastPerformancesQuery } from '@/store/training/queries';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
-import type { ExerciseProps } from '../workoutProps';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { ExerciseMenu } from './ExerciseMenu';
 import { HeartRateHeader } from './HeartRateHeader';
 import { SetTable } from './SetTable';

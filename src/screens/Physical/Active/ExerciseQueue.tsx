@@ -15,7 +15,7 @@ import { formatWeight } from '@/rules/units';
 import { editSession } from '@/store/training/writeSession';
 
 import { describePrescription } from '../descriptions';
-import type { ExerciseProps } from '../workoutProps';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 
 /** The workout's other exercises. Pressing one makes it the current one. */
 export function ExerciseQueue({ workout, context, entry: current }: ExerciseProps) {

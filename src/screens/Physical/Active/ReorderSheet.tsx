@@ -10,7 +10,7 @@ import { moveExercise } from '@/rules/training/workoutEdits';
 import { splitWarmUp } from '@/rules/training/workoutExercises';
 import { editWorkout } from '@/store/training/writeSession';
 
-import type { WorkoutProps } from '../workoutProps';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const MOVES = [
   { direction: 'up', offset: -1 },

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { listOpenSets, splitWarmUp } from '@/rules/training/workoutExercises';
 import { GUTTER } from '@/theme/metrics';
 
-import type { WorkoutProps } from '../workoutProps';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const MAX_SEGMENT_COUNT = 14;
 

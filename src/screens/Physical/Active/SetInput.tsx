@@ -4,7 +4,7 @@ import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { SET_FIELDS } from '../setLabels';
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
 import { MAX_TABLE_FONT_SCALE, setColumns } from './setColumns';
 import type { SetFieldState } from './useSetFields';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { formatSetValues } from '@/rules/training/overload';
 import type { Exercise, WeightUnit, WorkoutSet } from '@/store/api/generated';
 
-import { getSetName } from '../setLabels';
+import { getSetName } from '@/components/domain/training/setLabels';
 import { COLUMN_GAP, setColumns } from './setColumns';
 import { SetControls } from './SetControls';
 import { SetInput } from './SetInput';

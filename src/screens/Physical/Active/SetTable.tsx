@@ -18,8 +18,8 @@ import { getWorkingIndex, listOpenSets } from '@/rules/training/workoutExercises
 import type { WeightUnit, WorkoutSet } from '@/store/api/generated';
 import { editWorkout } from '@/store/training/writeSession';
 
-import { SET_FIELDS } from '../setLabels';
-import type { ExerciseProps } from '../workoutProps';
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { COLUMN_GAP, MAX_TABLE_FONT_SCALE, setColumns } from './setColumns';
 import { SetRow } from './SetRow';
 

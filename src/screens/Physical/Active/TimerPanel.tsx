@@ -18,7 +18,7 @@ import {
 import { editSession } from '@/store/training/writeSession';
 
 import { useSecondsUntil } from '../useSecondsUntil';
-import type { WorkoutProps } from '../workoutProps';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const ADJUSTMENTS = [
   { offsetSec: -15, label: '−15', accessibilityLabel: '15 seconds less' },

@@ -12,8 +12,8 @@ import { skipExercises } from '@/rules/training/workoutSession';
 import { editSession } from '@/store/training/writeSession';
 
 import { describeSet } from '../descriptions';
-import { StepList } from '../StepList';
-import type { ExerciseProps } from '../workoutProps';
+import { StepList } from '@/components/ui/StepList';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { HeartRateHeader } from './HeartRateHeader';
 import { SetControls } from './SetControls';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';

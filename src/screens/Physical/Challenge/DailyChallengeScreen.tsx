@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,7 +19,7 @@ import { completeChallenge } from '@/store/training/challenges';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { ACCENT_SCENES } from '@/theme/scenes';
 
-import { StepList } from '../StepList';
+import { StepList } from '@/components/ui/StepList';
 import { Stopwatch } from './Stopwatch';
 import { useDailyChallenge } from './useDailyChallenge';
 

@@ -14,9 +14,9 @@ import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
 import { describeSet } from '../descriptions';
-import { EditorScreen } from '@/components/domain/EditorScreen';
-import { MODE_ICONS } from '../modeIcons';
-import { SET_FIELDS } from '../setLabels';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
+import { MODE_ICONS } from '@/components/domain/training/modeIcons';
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
-import { SyncMarker } from '@/components/domain/SyncMarker';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -13,7 +13,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate, formatTime } from '@/rules/format';
 import { derivePrescriptions } from '@/rules/training/routines';
-import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
+import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
 import { useFindWorkoutQuery } from '@/store/training/queries';
 import { deleteWorkout } from '@/store/training/workouts';
 
@@ -21,7 +21,7 @@ import { getWorkoutTitle } from '../descriptions';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
-import { WorkoutStats } from '../WorkoutStats';
+import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { LoggedSets } from './LoggedSets';
 import { WatchNote } from './WatchNote';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { getMonthRange, MonthCalendar } from '@/components/ui/MonthCalendar';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
-import { ImportButton } from '@/screens/Import/ImportButton';
+import { ImportButton } from '../ImportButton';
 import type { LocalDate } from '@/store/api/generated';
 import { selectLocalDate } from '@/store/member/selectors';
 import { requestSync } from '@/store/sync/synchronize';
@@ -20,7 +20,7 @@ import {
 
 import { useTrainingContext } from '../useTrainingContext';
 import { CalendarDay } from './CalendarDay';
-import { WorkoutRow } from './WorkoutRow';
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 
 export function WorkoutHistoryScreen() {
   const dispatch = useAppDispatch();

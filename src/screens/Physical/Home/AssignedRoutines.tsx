@@ -1,7 +1,7 @@
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
-import { RoutineRow } from '../Routines/RoutineRow';
+import { RoutineRow } from '@/components/domain/training/RoutineRow';
 
 /** The routines that a coach has assigned, under each coach's name. */
 export function AssignedRoutines() {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MODE_LABELS, MUSCLE_GROUP_LABELS } from '@/components/domain/trainingLabels';
+import { MODE_LABELS, MUSCLE_GROUP_LABELS } from '@/components/domain/training/trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MultipleChoiceChips } from '@/components/ui/Chips';

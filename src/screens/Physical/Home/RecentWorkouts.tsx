@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ErrorView } from '@/components/domain/ErrorView';
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { ImportButton } from '@/screens/Import/ImportButton';
+import { ImportButton } from '../ImportButton';
 import { useListRecentWorkoutsQuery } from '@/store/training/queries';
 
-import { WorkoutRow } from '../History/WorkoutRow';
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { useTrainingContext } from '../useTrainingContext';
 
 const VISIBLE_WORKOUT_COUNT = 3;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BodyFigure } from '@/components/domain/BodyFigure';
-import { BODY_PART_LABELS } from '@/components/domain/trainingLabels';
+import { BodyFigure } from '@/components/domain/training/BodyFigure';
+import { BODY_PART_LABELS } from '@/components/domain/training/trainingLabels';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BodyPart } from '@/store/api/generated';
 import { toTint } from '@/theme/colors';

@@ -6,7 +6,7 @@ import {
   BODY_PART_LABELS,
   EQUIPMENT_LABELS,
   MUSCLE_LABELS,
-} from '@/components/domain/trainingLabels';
+} from '@/components/domain/training/trainingLabels';
 import { Card } from '@/components/ui/Card';
 import { MultipleChoiceChips, SingleChoiceChips } from '@/components/ui/Chips';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -23,7 +23,7 @@ import { customExerciseSchema } from '@/rules/training/forms';
 import type { MovementPattern } from '@/store/api/generated';
 import { saveCustomExercise } from '@/store/training/library';
 
-import { EditorScreen } from '@/components/domain/EditorScreen';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { EXERCISE_MODE_LABELS, LOAD_TYPE_LABELS, MOVEMENT_LABELS } from './customExerciseLabels';
 

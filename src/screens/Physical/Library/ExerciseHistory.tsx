@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ErrorView } from '@/components/domain/ErrorView';
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

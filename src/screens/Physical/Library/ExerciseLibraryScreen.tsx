@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useTrainingContext } from '../useTrainingContext';
-import { ExerciseBrowser } from './ExerciseBrowser';
+import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 
 export function ExerciseLibraryScreen({ navigation }: ScreenProps<'ExerciseLibrary'>) {
   const { exercises } = useTrainingContext();

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { MuscleMap } from '@/components/domain/MuscleMap';
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
-import { MODE_LABELS } from '@/components/domain/trainingLabels';
+import { MuscleMap } from '@/components/domain/training/MuscleMap';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
+import { MODE_LABELS } from '@/components/domain/training/trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +17,7 @@ import { useListCustomExercisesQuery, useListExerciseRecordsQuery } from '@/stor
 
 import { describeBodyParts, describeEquipment, describeMuscles } from '../descriptions';
 import { RecordCard } from '../Records/RecordCard';
-import { StepList } from '../StepList';
+import { StepList } from '@/components/ui/StepList';
 import { useTrainingContext } from '../useTrainingContext';
 import { ExerciseHistory } from './ExerciseHistory';
 

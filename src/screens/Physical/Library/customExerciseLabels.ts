@@ -1,4 +1,4 @@
-import { MODE_LABELS } from '@/components/domain/trainingLabels';
+import { MODE_LABELS } from '@/components/domain/training/trainingLabels';
 import type { ExerciseMode, LoadType, MovementPattern } from '@/store/api/generated';
 
 const { strength, cardio, mobility, flex } = MODE_LABELS;

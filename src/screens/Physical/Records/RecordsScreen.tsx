@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/domain/PendingScreen';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,7 +11,7 @@ import { formatDate } from '@/rules/format';
 import { useListExerciseRecordsQuery } from '@/store/training/queries';
 
 import { describeRecord } from '../descriptions';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { RejectionNotice } from '@/components/domain/RejectionNotice';
+import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -14,7 +14,7 @@ import { listRoutineGroups } from '@/rules/training/routines';
 import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
-import { EditorScreen } from '@/components/domain/EditorScreen';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { PrescriptionList } from './PrescriptionList';
 

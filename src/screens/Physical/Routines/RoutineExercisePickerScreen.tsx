@@ -1,7 +1,7 @@
 import type { ScreenProps } from '@/navigation/routes';
 import { listAddableExercises } from '@/rules/training/sessionExercises';
 
-import { ExerciseBrowser } from '../Library/ExerciseBrowser';
+import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { useTrainingContext } from '../useTrainingContext';
 
 export function RoutineExercisePickerScreen({

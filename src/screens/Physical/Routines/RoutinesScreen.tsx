@@ -1,5 +1,5 @@
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RowListScreen } from '@/components/domain/RowListScreen';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { Routine } from '@/store/api/generated';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
-import { RoutineRow } from './RoutineRow';
+import { RoutineRow } from '@/components/domain/training/RoutineRow';
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
   const query = useListRoutinesQuery();

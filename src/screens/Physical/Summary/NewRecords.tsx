@@ -4,7 +4,7 @@ import { formatList } from '@/rules/format';
 import { useListWorkoutRecordsQuery } from '@/store/training/queries';
 
 import { RecordCard } from '../Records/RecordCard';
-import type { WorkoutProps } from '../workoutProps';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 /** A card for each beaten record, and one line for the exercises logged for the first time. */
 export function NewRecords({ workout, context }: WorkoutProps) {

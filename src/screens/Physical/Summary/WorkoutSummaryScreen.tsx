@@ -9,9 +9,9 @@ import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import { isPillarDone } from '@/rules/pillarDay';
 import { isResistanceMode } from '@/rules/training/prescription';
-import { ZoneTimesCard } from '@/screens/Wearables/HeartRate/ZoneTimesCard';
-import { WorkoutBadges } from '@/screens/Badges/WorkoutBadges';
-import { ShareWorkoutRow } from '@/screens/Community/ShareWorkoutRow';
+import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
+import { WorkoutBadges } from './WorkoutBadges';
+import { ShareWorkoutRow } from '../ShareWorkoutRow';
 import { useCountFinishedWorkoutsQuery, useFindWorkoutQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
@@ -19,7 +19,7 @@ import { getWorkoutTitle } from '../descriptions';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
 import { useTrainingContext } from '../useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
-import { WorkoutStats } from '../WorkoutStats';
+import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { NewRecords } from './NewRecords';
 
 const NEXT_STEPS = [

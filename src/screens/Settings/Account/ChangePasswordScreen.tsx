@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormPasswordField } from '@/components/ui/FormPasswordField';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { OnlineTopBar } from '@/components/domain/OnlineTopBar';
+import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';

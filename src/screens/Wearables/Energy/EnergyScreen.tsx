@@ -1,6 +1,6 @@
-import { ConnectionBanner } from '@/components/domain/ConnectionBanner';
-import { PendingScreen } from '@/components/domain/PendingScreen';
-import { RecoveryMetricCard } from '@/components/domain/RecoveryMetricCard';
+import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RecoveryMetricCard } from '@/components/domain/charts/RecoveryMetricCard';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Notice } from '@/components/ui/Notice';
@@ -16,10 +16,10 @@ import { useSuggestedFocus } from '@/screens/Physical/useSuggestedFocus';
 import { syncWearables } from '@/store/wearables/watchWearables';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-import { ENERGY_ACCENTS } from './energyAccents';
+import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
 import { EnergySummaryCard } from './EnergySummaryCard';
-import { useRecoveryDays } from './useRecoveryDays';
-import { useSourceStatus } from './useSourceStatus';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
+import { useSourceStatus } from '@/hooks/useSourceStatus';
 
 export function EnergyScreen({ navigation }: ScreenProps<'Energy'>) {
   const dispatch = useAppDispatch();

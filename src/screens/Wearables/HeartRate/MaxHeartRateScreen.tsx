@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { EditorScreen } from '@/components/domain/EditorScreen';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAppSelector } from '@/hooks/useStore';

@@ -11,7 +11,7 @@ import { selectLiveBpm } from '@/store/wearables/heartRateSlice';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { SensorCard } from './SensorCard';
-import { useHeartRateMonitor } from './useHeartRateMonitor';
+import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 
 export function PairedSensor({ sensor }: { sensor: HeartRateSensor }) {
   const { runSave } = useSave();

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
-import { HeartRateRing } from './HeartRateRing';
+import { HeartRateRing } from '@/components/domain/wearables/HeartRateRing';
 
 interface SensorCardProps {
   title: string;

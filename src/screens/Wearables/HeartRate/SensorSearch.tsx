@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { useSave } from '@/components/domain/useSave';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';

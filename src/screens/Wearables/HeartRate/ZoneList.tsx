@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { formatZoneRange, ZONES } from '@/rules/wearables/heartRateZones';
 
-import { ZONE_STYLES } from './zoneStyles';
+import { ZONE_STYLES } from '@/components/domain/wearables/zoneStyles';
 
 export function ZoneList({ maxHeartRate }: { maxHeartRate: number }) {
   return (

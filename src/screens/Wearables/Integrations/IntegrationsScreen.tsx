@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { ConnectionBanner } from '@/components/domain/ConnectionBanner';
+import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +12,7 @@ import { selectIsOffline } from '@/store/sync/syncSlice';
 import { refreshProviderLinks } from '@/store/wearables/providerLinks';
 import { syncWearables } from '@/store/wearables/watchWearables';
 
-import { useRecoveryDays } from '../Energy/useRecoveryDays';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { SensorGroup } from './SensorGroup';
 import { SharingGroup } from './SharingGroup';
 import { SourcesGroup } from './SourcesGroup';

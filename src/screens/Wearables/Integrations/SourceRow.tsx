@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
-import { useFeatureGate } from '@/components/domain/useFeatureGate';
+import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import type { IconName } from '@/components/ui/Icon';

@@ -21,7 +21,7 @@ import {
   revokeProvider,
 } from '@/store/wearables/providerLinks';
 
-import { useRecoveryDays } from '../Energy/useRecoveryDays';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { HEALTH_STORE_NAMES } from './healthStoreNames';
 import { SourceRow } from './SourceRow';
 

@@ -1,0 +1,15 @@
+import type { Pillar } from '@/store/api/generated';
+
+import type { IconName } from '@/components/ui/Icon';
+
+export const PILLAR_LABELS: Record<Pillar, string> = {
+  physical: 'Physical',
+  mental: 'Mental',
+  spirit: 'Spirit',
+};
+
+export const PILLAR_ICONS: Record<Pillar, IconName> = {
+  physical: 'barbell',
+  mental: 'book',
+  spirit: 'leaf',
+};

@@ -1,0 +1,20 @@
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+
+import type { AutosaveStatus } from '@/hooks/useAutosave';
+
+export function DraftStatus({ status }: { status: AutosaveStatus }) {
+  if (status === 'failed') {
+    return <ErrorText message="Draft not saved. Check your storage." />;
+  }
+  return (
+    status === 'saved' && (
+      <Row gap={4}>
+        <Icon name="checkmark" size={14} color="foregroundSubtle" />
+        <Text variant="caption">Draft saved</Text>
+      </Row>
+    )
+  );
+}

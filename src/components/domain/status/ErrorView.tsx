@@ -1,0 +1,20 @@
+import { useAppSelector } from '@/hooks/useStore';
+import { describeError } from '@/store/api/problems';
+import { selectIsOffline } from '@/store/sync/syncSlice';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
+
+/** Replaces content that failed to load. */
+export function ErrorView({ error, onRetry }: { error?: unknown; onRetry: () => void }) {
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <EmptyView
+      title={isOffline ? 'You’re offline' : 'That didn’t load'}
+      message={isOffline ? 'This loads as soon as you’re connected.' : describeError(error)}
+      action={
+        <Button label="Retry" icon="refresh" variant="outlined" isCompact onPress={onRetry} />
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsOffline } from '@/store/sync/syncSlice';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { ErrorView } from './ErrorView';
+
+interface QueryStatusProps {
+  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  /** Whether the screen shows fetched or cached content. */
+  hasContent: boolean;
+  skeleton?: ReactNode;
+}
+
+/** Without content, a skeleton or the error. With content, a notice when updating it failed. */
+export function QueryStatus({ query, hasContent, skeleton = <SkeletonRows /> }: QueryStatusProps) {
+  const isOffline = useAppSelector(selectIsOffline);
+  const hasFailed = query.error !== undefined && !query.isFetching;
+  const retryQuery = () => query.refetch();
+  if (!hasContent) {
+    return hasFailed ? <ErrorView error={query.error} onRetry={retryQuery} /> : skeleton;
+  }
+  return (
+    hasFailed &&
+    !isOffline && (
+      <Notice
+        message="This couldn’t be updated just now."
+        actions={<Button variant="text" label="Retry" onPress={retryQuery} />}
+      />
+    )
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Routine } from '@/store/api/generated';
+
+import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+
+interface RoutineRowProps {
+  routine: Routine;
+  trailing?: ReactNode;
+  /** Defaults to opening the routine's preview. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function RoutineRow({ routine, children, ...rowProps }: RoutineRowProps) {
+  const navigation = useNavigation();
+  const { getExercise } = useTrainingContext();
+  const { id, name, muscles, modes, prescriptions } = routine;
+  const source = { title: name, muscles, modes, prescriptions };
+
+  return (
+    <ListRow
+      leading={<IconTile icon="bookmark" color="physical" />}
+      title={name}
+      subtitle={prescriptions.map(({ exerciseId }) => getExercise(exerciseId).name).join(', ')}
+      maxLineCount={2}
+      onPress={() => navigation.navigate('WorkoutPreview', { source })}
+      {...rowProps}
+    >
+      {children}
+      <SyncMarker collection="routines" recordId={id} />
+    </ListRow>
+  );
+}

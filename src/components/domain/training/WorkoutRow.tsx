@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SyncMarker } from '@/components/domain/status/SyncMarker';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatDate } from '@/rules/format';
+import { selectLocalDate } from '@/store/member/selectors';
+
+import { describeWorkout, getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { MODE_ICONS } from './modeIcons';
+import type { WorkoutProps } from './workoutProps';
+
+export function WorkoutRow({ workout, context }: WorkoutProps) {
+  const navigation = useNavigation();
+  const today = useAppSelector(selectLocalDate);
+  const isThisYear = workout.localDate.startsWith(today.slice(0, 4));
+  const date = formatDate(workout.localDate, isThisYear ? 'short' : 'medium');
+  const icon =
+    workout.source === 'watch' ? 'watch-outline' : MODE_ICONS[workout.modes[0] ?? 'strength'];
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} />}
+      title={getWorkoutTitle(workout)}
+      subtitle={`${date} · ${describeWorkout(workout, context)}`}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+    >
+      <SyncMarker collection="workouts" recordId={workout.id} />
+    </ListRow>
+  );
+}

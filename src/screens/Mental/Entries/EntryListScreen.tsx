@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ErrorView } from '@/components/domain/status/ErrorView';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch } from '@/hooks/useStore';
+import { formatDate } from '@/rules/format';
+import { isSameMonth } from '@/rules/journal';
+import { useListEntriesInfiniteQuery } from '@/store/journal/queries';
+import { requestSync } from '@/store/sync/synchronize';
+
+import { EntryRow } from '@/components/domain/journal/EntryRow';
+import { LockedRow } from '@/components/domain/journal/LockedViews';
+import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
+
+interface EntryListScreenProps {
+  header: ReactNode;
+  searchTerms?: string[];
+  emptyView: ReactElement;
+  children?: ReactNode;
+}
+
+/** A screen that ends in the journal's entries, by month. It lists none while the journal is locked. */
+export function EntryListScreen({
+  header,
+  searchTerms = [],
+  emptyView,
+  children,
+}: EntryListScreenProps) {
+  const dispatch = useAppDispatch();
+  const access = useJournalAccess();
+  const { data, error, refetch, hasNextPage, fetchNextPage } =
+    useListEntriesInfiniteQuery(searchTerms);
+  const entries = access === 'open' && data ? data.pages.flat() : [];
+
+  function renderPlaceholder() {
+    if (access === 'locked') {
+      return <LockedRow />;
+    }
+    if (error) {
+      return <ErrorView error={error} onRetry={refetch} />;
+    }
+    return access === 'open' && data ? emptyView : <SkeletonRows />;
+  }
+
+  return (
+    <ListScreen
+      header={header}
+      onRefresh={() => dispatch(requestSync())}
+      renderScrollComponent={KeyboardAwareScrollView}
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      onEndReached={hasNextPage ? fetchNextPage : undefined}
+      ListEmptyComponent={renderPlaceholder()}
+      renderItem={({ item: entry, index }) => {
+        const isFirst = !isSameMonth(entry, entries[index - 1]);
+        return (
+          <>
+            {isFirst && (
+              <Text
+                variant="overline"
+                role="heading"
+                style={[styles.month, index > 0 && styles.laterMonth]}
+              >
+                {formatDate(entry.localDate, 'month')}
+              </Text>
+            )}
+            <RowGroupItem isFirst={isFirst} isLast={!isSameMonth(entry, entries[index + 1])}>
+              <EntryRow entry={entry} searchTerms={searchTerms} />
+            </RowGroupItem>
+          </>
+        );
+      }}
+    >
+      {children}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({ month: { paddingBottom: 8 }, laterMonth: { paddingTop: 20 } });
