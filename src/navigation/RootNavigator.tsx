@@ -48,7 +48,12 @@ export function RootNavigator() {
   const memberStage = useAppSelector(selectMemberStage);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      screenOptions={{
+        headerShown: false,
+        animation: 'slide_from_right',
+        // From iOS 26 a drag anywhere goes back, also one that reads a chart.
+        fullScreenGestureEnabled: false,
+      }}
       screenLayout={createScreenLayout('brand')}
     >
       {SCREENS_BY_STAGE[isSignedIn ? memberStage : 'signedOut']}
