@@ -212,3 +212,21 @@ test('a reminder opens its pillar, and skips a day on which that is done', async
 
   await expect.poll(getNextTimeMs).toBe(reminderTimeMs + 86_400_000);
 });
+
+test('the rest timer’s notification opens a minimised workout', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+  await phone.fillField('Set 1 weight', '40');
+  await logSet(phone, 1);
+  await phone.page.waitForFunction(() =>
+    services.localNotifications.scheduledById.has('workoutTimer'),
+  );
+  await phone.pressButton('Minimise');
+
+  await phone.page.evaluate(() => {
+    const { localNotifications } = services;
+    localNotifications.emitTap(localNotifications.scheduledById.get('workoutTimer')?.data ?? {});
+  });
+
+  await expect(phone.getByRole('heading', 'Bench press')).toBeVisible();
+});

@@ -1,10 +1,13 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import {
   subscribeToTaps,
   type NotificationData,
   type NotificationHandler,
 } from './notificationTaps';
+
+const ANDROID_14_API_LEVEL = 34;
 
 /** Android channels, with the names that members see in the system settings. Pushes use `updates`. */
 const CHANNEL_NAMES = {
@@ -35,6 +38,8 @@ export interface LocalNotifications {
   cancelAllNotifications(): Promise<void>;
   /** Reports taps, starting with one that launched the app. Returns the function that unsubscribes. */
   onTap(handler: NotificationHandler): () => void;
+  /** Present from Android 14, which delays notifications until the member allows exact alarms. */
+  openAlarmSettings?: () => Promise<void>;
 }
 
 export function createDeviceLocalNotifications(): LocalNotifications {
@@ -75,6 +80,10 @@ export function createDeviceLocalNotifications(): LocalNotifications {
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     cancelAllNotifications: Notifications.cancelAllScheduledNotificationsAsync,
     onTap: (handler) => subscribeToTaps('local', handler),
+    openAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL
+        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        : undefined,
   };
 }
 

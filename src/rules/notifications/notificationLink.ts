@@ -12,7 +12,7 @@ const linkSchema = z
   .nullable()
   .catch(null);
 
-/** Returns null for data that names no target, such as the rest timer's. */
+/** Returns null for data that names no target. */
 export function parseNotificationLink(data: unknown): NotificationLink | null {
   return linkSchema.parse(data);
 }

@@ -28,3 +28,12 @@ test('every switch is off until permission has been granted', async () => {
 
   expect(await screen.findByRole('switch', { name: /^Spirit/, checked: true })).toBeOnTheScreen();
 });
+
+test('a phone that restricts exact alarms links to that setting', async () => {
+  const openAlarmSettings = jest.fn();
+  await renderSettings({ openAlarmSettings });
+
+  await userEvent.press(screen.getByRole('button', { name: /Sound on time/ }));
+
+  expect(openAlarmSettings).toHaveBeenCalled();
+});

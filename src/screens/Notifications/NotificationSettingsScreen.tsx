@@ -2,12 +2,15 @@ import { shallowEqual } from 'react-redux';
 
 import { PermissionNotice } from '@/components/domain/PermissionNotice';
 import { useSave } from '@/components/domain/useSave';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { PILLARS } from '@/rules/pillarDay';
 import { selectUser } from '@/store/member/selectors';
@@ -19,6 +22,7 @@ import { selectReceivedKinds } from './notificationKinds';
 import { ReminderRow } from './ReminderRow';
 
 export function NotificationSettingsScreen() {
+  const { openAlarmSettings } = useServices().localNotifications;
   const { runSave } = useSave();
   const permission = useAppSelector(selectNotificationPermission);
   const { mutedNotificationKinds = [] } = useAppSelector(selectUser);
@@ -38,6 +42,16 @@ export function NotificationSettingsScreen() {
         ))}
       </RowGroup>
       <Text variant="caption">A reminder stays quiet once its pillar is done.</Text>
+      {openAlarmSettings && (
+        <RowGroup label="Rest timer">
+          <ListRow
+            leading={<IconTile icon="timer-outline" />}
+            title="Sound on time"
+            subtitle="Allow Tercet under Alarms and reminders, or your phone may delay it"
+            onPress={openAlarmSettings}
+          />
+        </RowGroup>
+      )}
       <RowGroup label="Updates">
         {kinds.map(({ kind, icon, title, subtitle }) => (
           <SwitchRow

@@ -6,8 +6,8 @@ import type { NotificationTargetType, Pillar } from '@/store/api/generated';
 
 type Navigation = Pick<NavigationProp<RootRoutes>, 'navigate'>;
 
-/** The server's targets, and that of the local reminders. */
-type TargetType = NotificationTargetType | 'pillar';
+/** The server's targets, and those of the local reminders and the workout timer. */
+type TargetType = NotificationTargetType | 'pillar' | 'workoutTimer';
 
 const PILLAR_TABS = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
 
@@ -18,6 +18,7 @@ const ROUTES: Partial<Record<TargetType, (navigation: Navigation, targetId: stri
   chatMessage: (navigation) => navigation.navigate('Concierge'),
   routine: (navigation) => navigation.navigate('Tabs', { screen: 'Physical' }, { pop: true }),
   escalation: (navigation, escalationId) => navigation.navigate('Escalation', { escalationId }),
+  workoutTimer: (navigation) => navigation.navigate('ActiveWorkout', undefined, { pop: true }),
   pillar: (navigation, pillar) =>
     navigation.navigate('Tabs', { screen: PILLAR_TABS[pillar as Pillar] }, { pop: true }),
 };

@@ -22,6 +22,7 @@ export const updateTimerNotification =
           id: NOTIFICATION_ID,
           channel: 'restTimer',
           deliveryTimeMs: timer.deadlineMs,
+          data: { targetType: 'workoutTimer', targetId: timer.setId },
         });
       }
     } catch (error) {
