@@ -22,7 +22,7 @@ export function PhysicalTask(props: PillarTaskProps) {
     return <SkeletonRow />;
   }
 
-  function describeTask() {
+  const describeTask = () => {
     if (session) {
       return {
         title: getWorkoutTitle(session.workout),
@@ -30,7 +30,7 @@ export function PhysicalTask(props: PillarTaskProps) {
         onPress: () => navigation.navigate('ActiveWorkout'),
       };
     }
-    if (focus && !props.isDone) {
+    if (!props.isDone) {
       return {
         title: getWorkoutTitle(focus),
         subtitle: `About ${focus.targetMinutes} min`,
@@ -45,7 +45,7 @@ export function PhysicalTask(props: PillarTaskProps) {
       subtitle: workout ? describeWorkout(workout, context) : 'Today’s physical practice',
       onPress: () => navigation.navigate('Tabs', { screen: 'Physical' }),
     };
-  }
+  };
 
   return (
     <PillarTaskRow
