@@ -16,6 +16,10 @@ import (
 func DeleteUser(ctx context.Context, store *record.Store, userID uuid.UUID) error {
 	var signals []record.Signal
 	err := store.RunTransaction(ctx, func(queries *db.Queries) (err error) {
+		// The coach's inbox is not among the member's rows.
+		if _, err := queries.DeleteThreadNotifications(ctx, userID); err != nil {
+			return err
+		}
 		if signals, err = applyAccess(ctx, queries, userID, Access{Role: new(api.RoleMember), Tier: new(api.TierFree)}); err != nil {
 			return err
 		}

@@ -2,9 +2,7 @@
 package convert
 
 import (
-	"fmt"
 	"math"
-	"strings"
 )
 
 // Slice applies convertItem to every item. The result is never nil, so it encodes as a JSON array.
@@ -68,17 +66,3 @@ func RoundWithin(value *float64, minimum, maximum float64) *int {
 
 // KilogramsPerPound is exact by definition.
 const KilogramsPerPound = 0.45359237
-
-// JoinWithAnd returns items as an English list, such as "a, b and c".
-func JoinWithAnd(items []string) string {
-	lastIndex := len(items) - 1
-	if lastIndex < 1 {
-		return strings.Join(items, "")
-	}
-	return strings.Join(items[:lastIndex], ", ") + " and " + items[lastIndex]
-}
-
-// Truncate keeps the first maxLength code points of text.
-func Truncate(text string, maxLength int) string {
-	return fmt.Sprintf("%.*s", maxLength, text)
-}

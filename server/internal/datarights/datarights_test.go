@@ -132,6 +132,16 @@ func TestRefreshAfterDeletionNamesTheCause(t *testing.T) {
 		RequireProblem(http.StatusUnauthorized, api.ProblemCodeAccountDeleted)
 }
 
+func TestDeletionWithdrawsTheCoachsAlert(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	owner.AskCoach("Can we talk about my plan?")
+
+	deleteAccount(owner)
+
+	assert.Empty(t, coach.ListNotifications())
+}
+
 func TestMembersOfADeletedCoachAreReassigned(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

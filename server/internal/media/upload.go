@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,6 +14,7 @@ import (
 	"tercet/internal/member"
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
+	"tercet/internal/ratelimit"
 	"tercet/internal/spool"
 	"tercet/internal/tier"
 )
@@ -22,6 +24,8 @@ const (
 	// MaxVideoBytes is the size of the largest file of any purpose.
 	MaxVideoBytes = 100 << 20
 )
+
+var uploadLimit = ratelimit.Limit{Name: "uploads per member", MaxAttemptCount: 120, Window: time.Hour}
 
 var featureByPurpose = map[api.MediaPurpose]api.Feature{
 	api.MediaPurposeProgressPhoto: api.FeatureProgressPhotos,
@@ -55,6 +59,9 @@ func (s *Service) SaveUpload(ctx context.Context, owner member.Member, upload Up
 		if err := tier.RequireFeature(owner.Tier, feature); err != nil {
 			return api.Media{}, err
 		}
+	}
+	if err := uploadLimit.CountAttempt(ctx, s.Store, owner.ID.String()); err != nil {
+		return api.Media{}, err
 	}
 	file, err := spool.Create()
 	if err != nil {

@@ -192,3 +192,14 @@ func TestUploadThatIsAnsweredEarlyIsReadToItsEnd(t *testing.T) {
 		assert.False(t, response.IsConnectionClosed, purpose)
 	}
 }
+
+func TestUploadsAreLimitedTo120PerHour(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).CreateMember()
+	content := apitest.EncodeImage(t, imaging.JPEG, 1, 1)
+	for range 120 {
+		owner.SendUpload(api.MediaPurposePostPhoto, "image/jpeg", content).RequireStatus(http.StatusOK)
+	}
+
+	owner.SendUpload(api.MediaPurposePostPhoto, "image/jpeg", content).RequireProblem(http.StatusTooManyRequests, api.ProblemCodeRateLimited)
+}

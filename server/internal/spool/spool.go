@@ -11,7 +11,7 @@ import (
 	"tercet/internal/problem"
 )
 
-// File is a temporary file that Close removes.
+// File is a temporary file without a name, so not even a crash leaves a member's data behind.
 type File struct{ *os.File }
 
 // Create returns an empty file.
@@ -19,6 +19,9 @@ func Create() (File, error) {
 	file, err := os.CreateTemp("", "tercet-spool-*")
 	if err != nil {
 		return File{}, fmt.Errorf("create spool file: %w", err)
+	}
+	if err := os.Remove(file.Name()); err != nil {
+		return File{}, errors.Join(fmt.Errorf("unlink spool file: %w", err), file.Close())
 	}
 	return File{file}, nil
 }
@@ -33,9 +36,4 @@ func (f File) ReceiveUpload(upload io.Reader, maxBytes int64) (sizeBytes int64, 
 		return 0, problem.New(api.ProblemCodeFileTooLarge, "file must have at most %d bytes", maxBytes)
 	}
 	return sizeBytes, nil
-}
-
-// Close closes and removes the file.
-func (f File) Close() error {
-	return errors.Join(f.File.Close(), os.Remove(f.Name()))
 }

@@ -6,12 +6,20 @@ import (
 	"fmt"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"tercet/internal/calendar"
 	"tercet/internal/postgres/db"
 )
 
-// fetchTimeout leaves a request the time to record that the provider did not answer.
-const fetchTimeout = 15 * time.Second
+const (
+	// fetchTimeout leaves a request the time to record that the provider did not answer.
+	fetchTimeout              = 15 * time.Second
+	maxConcurrentRefreshCount = 2
+)
+
+// refreshSemaphore keeps a slow provider from exhausting the pool, since a refresh holds a connection.
+var refreshSemaphore = semaphore.NewWeighted(maxConcurrentRefreshCount)
 
 // fetchRecords reads the link's data, and refreshes its token once if the provider rejects it.
 func (s *Service) fetchRecords(ctx context.Context, key linkKey, firstDate, lastDate calendar.Date) (Records, error) {
@@ -35,6 +43,12 @@ func (s *Service) fetchRecords(ctx context.Context, key linkKey, firstDate, last
 // loadAccessToken refreshes the stored token, under the link's row lock, if it still is
 // rejectedAccessToken. It always encrypts the token again, which moves it to the current key.
 func (s *Service) loadAccessToken(ctx context.Context, key linkKey, rejectedAccessToken string) (string, error) {
+	if rejectedAccessToken != "" {
+		if err := refreshSemaphore.Acquire(ctx, 1); err != nil {
+			return "", fmt.Errorf("wait for other refreshes: %w", err)
+		}
+		defer refreshSemaphore.Release(1)
+	}
 	// A refresh can invalidate the old pair, so a canceled request must still commit the new one.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), fetchTimeout)
 	defer cancel()
