@@ -73,9 +73,7 @@ test('a draft with a photo survives a restart, and another member sees the photo
   await launchOnFeed(phone, await createNamedMember('Cleo Marsh'));
   await writePost(phone, body);
   await phone.pressButton('Add photo');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from library');
-  await (await chooser).setFiles(path.resolve(__dirname, '../assets/icon.png'));
+  await phone.chooseFile('Choose from library', path.resolve(__dirname, '../assets/icon.png'));
   await phone.getByRole('img', 'Your photo').waitFor();
 
   await phone.restartApp();

@@ -13,11 +13,11 @@ async function launchOnImportScreen(phone: Phone) {
 }
 
 async function pickFile(phone: Phone, content: string) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose a file');
-  await (
-    await chooser
-  ).setFiles({ name: 'workouts.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await phone.chooseFile('Choose a file', {
+    name: 'workouts.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function confirmImport(phone: Phone) {

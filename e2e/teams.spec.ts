@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 import { completeWorkout, saveBenchWorkout } from './support/training';
+import { listSharedTexts } from './support/fakes';
 
 const getDate = (dayOffset: number) => addLocalDays(getLocalDate(new Date(), 'UTC'), dayOffset);
 
@@ -80,7 +81,7 @@ test('a colleague joins a new challenge, and their workout appears live', async 
   await phone.pressButton('Create challenge');
   await phone.pressButton('Share the code');
   const code = await phone.getByLabel(/^Invite code: /).innerText();
-  expect(await phone.page.evaluate('services.sharing.sharedTexts[0]')).toContain(code);
+  expect((await listSharedTexts(phone))[0]).toContain(code);
 
   await launchOnTeams(otherPhone, await createNamedMember('Ben'));
   await otherPhone.pressButton('Join with a code');

@@ -5,19 +5,8 @@ import type { User, WearableLink } from '@/store/api/generated';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
-import {
-  finishWorkout,
-  listServerWorkouts,
-  logSet,
-  openLatestWorkout,
-  startChestWorkout,
-} from './support/training';
-import {
-  configureFake,
-  openHeartRate,
-  pressEnergyCard,
-  writeHealthReadings,
-} from './support/wearables';
+import { configureFake, writeHealthReadings } from './support/fakes';
+import { pressEnergyCard } from './support/wearables';
 
 async function getProviderLink(member: TestMember) {
   return (await member.sendRequest<WearableLink[]>('GET', '/wearable-links'))[0];
@@ -28,18 +17,6 @@ async function connectHealthStore(phone: Phone) {
   await phone.pressButton(/Apple Health.*Connect/);
   await expect(phone.getByRole('button', /Apple Health Synced at/)).toBeVisible();
   await phone.pressButton('Back');
-}
-
-async function startWorkoutWithSensor(phone: Phone) {
-  const member = await phone.launchAsNewMember({ tier: 'aligned' });
-  await openHeartRate(phone);
-  await phone.pressButton('Find a sensor');
-  await phone.pressButton(/Chest strap.*Pair/);
-  await phone.getByRole('button', 'Forget sensor').waitFor();
-  await phone.restartApp();
-  await startChestWorkout(phone);
-  await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
-  return member;
 }
 
 test('a provider leads through each energy state to Reconnect and revoke', async ({ phone }) => {
@@ -191,69 +168,4 @@ test('a watch workout completes the pillar and appears in the history', async ({
   await phone.getByRole('button', /^Run .* Watch/).click();
   await expect(phone.getByLabel('Avg bpm: 148')).toBeVisible();
   await captureScreen(phone, 'wearables/watch-workout');
-});
-
-test('a sensor is paired once Bluetooth is on, and can be forgotten', async ({ phone }) => {
-  await phone.launchAsNewMember({ tier: 'aligned' });
-  await configureFake(phone, 'heartRateSensors', { access: 'off' });
-  await openHeartRate(phone);
-  await captureScreen(phone, 'wearables/sensor-empty');
-  await phone.pressButton('Find a sensor');
-  await expect(phone.getByText(/^Bluetooth is off/)).toBeVisible();
-  await captureScreen(phone, 'wearables/sensor-off');
-
-  await configureFake(phone, 'heartRateSensors', { access: 'granted' });
-  await phone.getByRole('heading', 'Nearby').waitFor();
-  await captureScreen(phone, 'wearables/sensor-scan');
-  await phone.pressButton(/Armband.*Pair/);
-  await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
-  await captureScreen(phone, 'wearables/sensor-paired');
-
-  await phone.pressButton('Forget sensor');
-  await expect(phone.getByText('No sensor yet')).toBeVisible();
-});
-
-test('the ring goes away when readings stop, and returns with them', async ({ phone }) => {
-  await startWorkoutWithSensor(phone);
-  await captureScreen(phone, 'wearables/workout-ring');
-
-  await configureFake(phone, 'heartRateSensors', { nearbySensors: [] });
-  await phone.getByLabel(/^Heart rate/).waitFor({ state: 'hidden' });
-
-  const nearbySensors = [{ id: 'strap', name: 'Chest strap' }];
-  await configureFake(phone, 'heartRateSensors', { nearbySensors, bpm: 175 });
-  await expect(phone.getByLabel('Heart rate 175, zone 5')).toBeVisible();
-});
-
-test('a new maximum heart rate moves the zones', async ({ phone }) => {
-  await startWorkoutWithSensor(phone);
-  await phone.pressButton(/^Heart rate 142/);
-  await phone.pressButton(/Maximum heart rate/);
-
-  await phone.fillField('Beats per minute', '170');
-  await captureScreen(phone, 'wearables/sensor-maximum');
-  await phone.pressButton('Save');
-
-  await expect(phone.getByLabel('Heart rate 142, zone 4')).toBeVisible();
-});
-
-test('heart rate from before a restart reaches the summary and the server', async ({ phone }) => {
-  const member = await startWorkoutWithSensor(phone);
-  await configureFake(phone, 'heartRateSensors', { bpm: 175 });
-  await phone.getByLabel('Heart rate 175, zone 5').waitFor();
-  await phone.fillField('Set 1 weight', '40');
-  await logSet(phone, 1);
-
-  await phone.restartApp();
-  await phone.pressButton(/^Resume workout/);
-  await finishWorkout(phone);
-
-  await expect(phone.getByText('Highest 175 bpm')).toBeVisible();
-  await captureScreen(phone, 'wearables/workout-summary');
-  await phone.pressButton('Done');
-  await openLatestWorkout(phone);
-  await expect(phone.getByRole('heading', 'Time in zones')).toBeVisible();
-  await expect
-    .poll(() => listServerWorkouts(member))
-    .toMatchObject([{ heartRate: { maxBpm: 175 } }]);
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 import {
   createTestMember,
   getApiUrl,
@@ -13,6 +13,7 @@ import type { AuthSession } from '@/store/api/generated';
 const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
 type Role = Parameters<Page['getByRole']>[0];
+type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
 /** The exported dev entry in one browser context. Locators match exactly, on visible screens only. */
 export class Phone {
@@ -87,6 +88,13 @@ export class Phone {
   /** Presses the topmost button with that name, which is the one on a sheet if a sheet is open. */
   pressButton(name: string | RegExp): Promise<void> {
     return this.getByRole('button', name).last().click();
+  }
+
+  /** Presses the button that opens a picker, and answers the picker with `file`. */
+  async chooseFile(buttonName: string, file: ChosenFile): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await chooser).setFiles(file);
   }
 
   fillField(label: string | RegExp, text: string): Promise<void> {

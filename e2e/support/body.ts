@@ -33,9 +33,7 @@ export async function choosePhoto(
   mimeType = 'image/jpeg',
 ): Promise<void> {
   await phone.pressButton('Add photo');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from library');
-  await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
+  await phone.chooseFile('Choose from library', { name: 'photo', mimeType, buffer });
   await phone.getByRole('heading', 'New photo').waitFor();
 }
 

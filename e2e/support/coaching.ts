@@ -31,9 +31,7 @@ export async function sendMessage(phone: Phone, text: string): Promise<void> {
 
 /** Answers the open source sheet with a file. */
 export async function chooseClip(phone: Phone, clipPath = SHORT_CLIP_PATH): Promise<void> {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from library');
-  await (await chooser).setFiles(clipPath);
+  await phone.chooseFile('Choose from library', clipPath);
 }
 
 /** Goes from Coaching to a new video that is ready to send. */

@@ -1,0 +1,39 @@
+import type { FakeHeartRateSensors } from '../../dev/FakeHeartRateSensors';
+import type { FakeWearables } from '../../dev/FakeWearables';
+import type { Phone } from './Phone';
+import type { BrowserMediaPicker } from '../../dev/browser/BrowserMediaPicker';
+import type { FakeSharing } from '../../dev/FakeSharing';
+
+interface Fakes {
+  heartRateSensors: FakeHeartRateSensors;
+  mediaPicker: BrowserMediaPicker;
+  sharing: FakeSharing;
+  wearables: FakeWearables;
+}
+
+/** The dev entry's global, inside `page.evaluate`. */
+declare const services: Fakes;
+
+/** Sets fields of a stand-in until the app restarts. */
+export async function configureFake<Name extends keyof Fakes>(
+  { page }: Phone,
+  name: Name,
+  fields: Partial<Fakes[Name]>,
+): Promise<void> {
+  const change: { name: keyof Fakes; fields: object } = { name, fields };
+  await page.evaluate(
+    (argument) => void Object.assign(services[argument.name], argument.fields),
+    change,
+  );
+}
+
+export async function writeHealthReadings(
+  { page }: Phone,
+  readings: Parameters<FakeWearables['writeReadings']>[0],
+): Promise<void> {
+  await page.evaluate((argument) => services.wearables.writeReadings(argument), readings);
+}
+
+export function listSharedTexts({ page }: Phone): Promise<string[]> {
+  return page.evaluate(() => services.sharing.sharedTexts);
+}
