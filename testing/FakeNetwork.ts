@@ -2,8 +2,8 @@ import type { Connectivity } from '@/services/connectivity';
 
 import { nodeFetch } from './testMember';
 
-/** Answers a request in place of the server, or passes it on with `forward`. */
-type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+/** Answers a request in place of the server, or passes it on with `forwardRequest`. */
+type Interceptor = (request: Request, forwardRequest: () => Promise<Response>) => Promise<Response>;
 
 /** The phone's connection to the real test server. */
 export class FakeNetwork implements Connectivity {
@@ -16,8 +16,8 @@ export class FakeNetwork implements Connectivity {
       throw new TypeError('Network request failed');
     }
     const request = new Request(input, init);
-    const forward = () => nodeFetch(request.clone());
-    return this.interceptor ? this.interceptor(request, forward) : forward();
+    const forwardRequest = () => nodeFetch(request.clone());
+    return this.interceptor ? this.interceptor(request, forwardRequest) : forwardRequest();
   };
 
   subscribe(listener: (isOffline: boolean) => void) {

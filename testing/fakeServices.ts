@@ -27,8 +27,6 @@ import { getApiUrl } from './testMember';
 // Each background task listens to the session's signal, and Node reports a leak from 11 listeners.
 setMaxListeners(40);
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 /** One phone. Its keychain and files outlive a session, so a test can restart the app on it. */
 export function createFakeServices() {
   const network = new FakeNetwork();

@@ -6,15 +6,15 @@ import type { SeededRandom } from './SeededRandom';
 const READ_FAULT_PCT = 8;
 const WRITE_FAULT_PCT = 40;
 
-type Fault = (forward: () => Promise<Response>, request: Request) => Promise<Response>;
+type Fault = (forwardRequest: () => Promise<Response>, request: Request) => Promise<Response>;
 
 function failRequest(): never {
   throw new TypeError('Network request failed');
 }
 
 /** Delivers a request whose response nobody will read. */
-const discardResponse = (forward: () => Promise<Response>) =>
-  forward()
+const discardResponse = (forwardRequest: () => Promise<Response>) =>
+  forwardRequest()
     .then((response) => response.arrayBuffer())
     .catch(() => undefined);
 
@@ -26,25 +26,25 @@ export class FaultyNetwork {
 
   private readonly faults: Record<string, Fault> = {
     lostRequest: async () => failRequest(),
-    lostResponse: (forward) => discardResponse(forward).then(failRequest),
-    duplicateRequest: async (forward) =>
-      (await Promise.all([discardResponse(forward), forward()]))[1],
-    lateRequest: async (forward) => {
-      this.delayedRequests.push(forward);
-      return this.random.drawBoolean(50) ? forward() : failRequest();
+    lostResponse: (forwardRequest) => discardResponse(forwardRequest).then(failRequest),
+    duplicateRequest: async (forwardRequest) =>
+      (await Promise.all([discardResponse(forwardRequest), forwardRequest()]))[1],
+    lateRequest: async (forwardRequest) => {
+      this.delayedRequests.push(forwardRequest);
+      return this.random.drawBoolean(50) ? forwardRequest() : failRequest();
     },
     errorBeforeCommit: () => createProblemResponse(503, 'unavailable'),
-    errorAfterCommit: async (forward) => {
-      await discardResponse(forward);
+    errorAfterCommit: async (forwardRequest) => {
+      await discardResponse(forwardRequest);
       return new Response('Bad Gateway', { status: 502 });
     },
-    expiredToken: (forward, request) => {
+    expiredToken: (forwardRequest, request) => {
       this.expiredAuthorizations.add(request.headers.get('Authorization'));
       this.invalidateExpiredToken(request);
-      return forward();
+      return forwardRequest();
     },
-    terminationInRequest: async (forward) => {
-      const delivery = discardResponse(forward);
+    terminationInRequest: async (forwardRequest) => {
+      const delivery = discardResponse(forwardRequest);
       await sleep(this.random.drawInteger(3));
       this.callbacks.terminateApp();
       return delivery.then(failRequest);
@@ -56,15 +56,15 @@ export class FaultyNetwork {
     private readonly callbacks: { countFault(name: string): void; terminateApp(): void },
   ) {}
 
-  readonly intercept = (request: Request, forward: () => Promise<Response>) => {
+  readonly intercept = (request: Request, forwardRequest: () => Promise<Response>) => {
     this.invalidateExpiredToken(request);
     const faultPct = request.method === 'GET' ? READ_FAULT_PCT : WRITE_FAULT_PCT;
     if (!this.isEnabled || !this.random.drawBoolean(faultPct)) {
-      return forward();
+      return forwardRequest();
     }
     const [name, applyFault] = this.random.drawItem(Object.entries(this.faults));
     this.callbacks.countFault(name);
-    return applyFault(forward, request);
+    return applyFault(forwardRequest, request);
   };
 
   async deliverDelayedRequests(): Promise<void> {

@@ -14,7 +14,7 @@ import { createScreenLayout, FADE_OPTIONS, RISE_OPTIONS, Stack } from '../Stack'
 export type MentalRoutes = {
   /** `topic.title` prefills the title, and `topic.promptId` shows a prompt of the catalog. */
   JournalEditor: DraftTarget;
-  JournalEntry: { entryId: string };
+  EntryDetail: { entryId: string };
   JournalSearch: undefined;
   WeeklyCheckIn: undefined;
   Mindset: undefined;
@@ -30,7 +30,7 @@ export const mentalScreens = (
   <>
     <Stack.Group screenLayout={renderGuardedLayout}>
       <Stack.Screen name="JournalEditor" component={JournalEditorScreen} options={RISE_OPTIONS} />
-      <Stack.Screen name="JournalEntry" component={EntryDetailScreen} />
+      <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
       <Stack.Screen name="WeeklyCheckIn" component={WeeklyCheckInScreen} options={RISE_OPTIONS} />
     </Stack.Group>

@@ -16,7 +16,7 @@ import { importScreens, type ImportRoutes } from './importScreens';
 
 export type SettingsRoutes = ImportRoutes & {
   Settings: undefined;
-  EditProfile: { field: ProfileField };
+  ProfileEditor: { field: ProfileField };
   Sync: undefined;
   Account: undefined;
   ChangePassword: undefined;
@@ -31,7 +31,7 @@ export type SettingsRoutes = ImportRoutes & {
 export const settingsScreens = (
   <Stack.Group>
     <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="EditProfile" component={ProfileEditorScreen} />
+    <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
     <Stack.Screen name="Sync" component={SyncScreen} />
     <Stack.Screen name="PracticeSettings" component={PracticeSettingsScreen} />
     <Stack.Screen name="Theme" component={ThemeScreen} />

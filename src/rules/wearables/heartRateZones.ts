@@ -10,12 +10,12 @@ export type Zone = (typeof ZONES)[number];
 /** The milliseconds spent at each rate. Zones follow from it under any maximum heart rate. */
 export type HeartRateHistogram = Record<number, number>;
 
-const DEFAULT_MAX_HEART_RATE = 190;
+const DEFAULT_MAX_HEART_RATE_BPM = 190;
 const MAX_HEART_RATE_RANGE = { min: 100, max: 230 };
 const ZONE_START_PERCENTS: Record<Zone, number> = { 1: 0, 2: 60, 3: 70, 4: 80, 5: 90 };
 
 export function getMaxHeartRate(user: Pick<User, 'maxHeartRate'>): number {
-  return user.maxHeartRate ?? DEFAULT_MAX_HEART_RATE;
+  return user.maxHeartRate ?? DEFAULT_MAX_HEART_RATE_BPM;
 }
 
 function getZoneStartBpm(zone: Zone, maxHeartRate: number): number {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -7,10 +7,9 @@ import { COACHING_KEY } from '@/store/coaching/coachingApi';
 import { saveStoredValue } from '@/store/storedValues';
 
 import { CoachingScreen } from './CoachingScreen';
+import { pressButton } from '@testing/pressButton';
 
 let device;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderOffline() {
   device.services.connectivity.setOffline(true);

@@ -37,7 +37,7 @@ export function CoachingScreen({ navigation }: ScreenProps<'Coaching'>) {
   const videos = useCachedPages(FIRST_VIDEO_PAGE_KEY, query.data?.pages)?.flatMap(
     ({ items }) => items,
   );
-  const refetch = () => Promise.all([coachingQuery.refetch(), query.refetch()]);
+  const refetchQueries = () => Promise.all([coachingQuery.refetch(), query.refetch()]);
 
   return (
     <RowListScreen
@@ -51,7 +51,7 @@ export function CoachingScreen({ navigation }: ScreenProps<'Coaching'>) {
         />
       )}
       {...createPagingProps(query)}
-      onRefresh={refetch}
+      onRefresh={refetchQueries}
     >
       <ScreenTitle title="Coaching" />
       <CoachCard />
@@ -75,7 +75,11 @@ export function CoachingScreen({ navigation }: ScreenProps<'Coaching'>) {
         </RowGroup>
       )}
       <QueryStatus
-        query={{ error: query.error ?? coachingQuery.error, isFetching: query.isFetching, refetch }}
+        query={{
+          error: query.error ?? coachingQuery.error,
+          isFetching: query.isFetching,
+          refetch: refetchQueries,
+        }}
         hasContent={videos !== undefined}
       />
       {videos?.length === 0 && uploads.length === 0 && (

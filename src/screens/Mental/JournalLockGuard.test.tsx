@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -9,8 +9,7 @@ import { createJournalEntry, saveJournalDraft } from '@/store/journal/entries';
 import { setJournalLock } from '@/store/journal/lock';
 
 import { MentalScreen } from './MentalScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '@testing/pressButton';
 
 let services;
 

@@ -62,7 +62,7 @@ export function MindsetScreen({ navigation }: ScreenProps<'Mindset'>) {
             trailing={response && <Icon name="checkmark-circle" size={26} color="accent" />}
             onPress={() =>
               response
-                ? navigation.navigate('JournalEntry', { entryId: response.entryId })
+                ? navigation.navigate('EntryDetail', { entryId: response.entryId })
                 : openEditor(exercise)
             }
           />

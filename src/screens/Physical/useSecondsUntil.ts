@@ -3,8 +3,8 @@ import { useSyncExternalStore } from 'react';
 const POLL_INTERVAL_MS = 250;
 
 function subscribeToClock(listener: () => void): () => void {
-  const interval = setInterval(listener, POLL_INTERVAL_MS);
-  return () => clearInterval(interval);
+  const intervalId = setInterval(listener, POLL_INTERVAL_MS);
+  return () => clearInterval(intervalId);
 }
 
 /** Returns the whole seconds until `timeMs`, negative after it, and re-renders once a second. */

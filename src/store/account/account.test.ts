@@ -20,8 +20,8 @@ const deleteAccount = (password = member.password) =>
   phone.sessionManager.deleteAccount({ password });
 
 function interceptDeletion(respond) {
-  phone.services.connectivity.interceptor = (request, forward) =>
-    request.url.endsWith('/me/deletion') ? respond(forward) : forward();
+  phone.services.connectivity.interceptor = (request, forwardRequest) =>
+    request.url.endsWith('/me/deletion') ? respond(forwardRequest) : forwardRequest();
 }
 
 test('deleting the account removes its database, files and credentials', async () => {
@@ -66,8 +66,8 @@ test('a wrong password leaves the member signed in', async () => {
 });
 
 test('a deletion whose response is lost still clears the phone', async () => {
-  interceptDeletion((forward) =>
-    forward().then(() => Promise.reject(new TypeError('Network request failed'))),
+  interceptDeletion((forwardRequest) =>
+    forwardRequest().then(() => Promise.reject(new TypeError('Network request failed'))),
   );
 
   await deleteAccount();

@@ -57,16 +57,16 @@ export class HttpClient {
   ) {}
 
   readonly sendRequest: HttpQuery = async (request, api) => {
-    const send = () =>
+    const sendAttempt = () =>
       createHttpQuery(this.services, this.credentials.accessToken)(request, api, {});
     const credentialsAtStart = this.credentials;
-    const result = await send();
+    const result = await sendAttempt();
     if (getProblem(result.error)?.code !== 'unauthenticated') {
       return result;
     }
     const error =
       this.credentials === credentialsAtStart ? await this.refreshCredentials(api) : undefined;
-    return error ? { error } : send();
+    return error ? { error } : sendAttempt();
   };
 
   private refreshCredentials(api: BaseQueryApi): Promise<FetchBaseQueryError | undefined> {

@@ -18,8 +18,8 @@ async function listOwnPosts() {
 }
 
 async function dispatchWithLostResponse(thunk) {
-  device.services.connectivity.interceptor = async ({ url }, forward) => {
-    const response = await forward();
+  device.services.connectivity.interceptor = async ({ url }, forwardRequest) => {
+    const response = await forwardRequest();
     if (url.includes('/community/')) {
       throw new TypeError('Network request failed');
     }

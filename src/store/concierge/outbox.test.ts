@@ -18,12 +18,12 @@ const waitUntilSent = () => waitUntil(() => getOutbox().length === 0);
 
 /** Hands the next message request to `respond`, and lets everything else through. */
 function interceptNextMessage(respond) {
-  network.interceptor = (request, forward) => {
+  network.interceptor = (request, forwardRequest) => {
     if (request.method !== 'POST' || !request.url.endsWith('/concierge/messages')) {
-      return forward();
+      return forwardRequest();
     }
     network.interceptor = null;
-    return respond(forward);
+    return respond(forwardRequest);
   };
 }
 
@@ -46,8 +46,8 @@ test('messages written offline survive a restart and are sent in order', async (
 });
 
 test('a message whose response is lost is stored once', async () => {
-  interceptNextMessage(async (forward) => {
-    await forward();
+  interceptNextMessage(async (forwardRequest) => {
+    await forwardRequest();
     throw new TypeError('Network request failed');
   });
 

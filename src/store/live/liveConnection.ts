@@ -8,7 +8,7 @@ import type { AppThunk, MemberStore } from '../store';
 import { computeRetryDelayMs } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';
 import { refetchStaleData } from './liveEvents';
-import { runWhile } from './runWhile';
+import { runWhile } from '../runWhile';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 

@@ -34,13 +34,15 @@ test('an upload reports its progress', async () => {
 
 test('a token that expires as the upload starts is refreshed', async () => {
   let tokenState = 'valid';
-  phone.services.connectivity.interceptor = (request, forward) => {
+  phone.services.connectivity.interceptor = (request, forwardRequest) => {
     if (request.url.endsWith('/auth/refresh')) {
       tokenState = 'refreshed';
     } else if (request.url.endsWith('/media') && tokenState === 'valid') {
       tokenState = 'expired';
     }
-    return tokenState === 'expired' ? createProblemResponse(401, 'unauthenticated') : forward();
+    return tokenState === 'expired'
+      ? createProblemResponse(401, 'unauthenticated')
+      : forwardRequest();
   };
 
   await expect(uploadPhoto()).resolves.toHaveProperty('storageKey');
@@ -53,8 +55,10 @@ test('a refused file is explained in the member’s words', async () => {
 });
 
 test('a connection that breaks during the transfer is explained as offline', async () => {
-  phone.services.connectivity.interceptor = (request, forward) =>
-    request.url.endsWith('/media') ? Promise.reject(new Error('connection reset')) : forward();
+  phone.services.connectivity.interceptor = (request, forwardRequest) =>
+    request.url.endsWith('/media')
+      ? Promise.reject(new Error('connection reset'))
+      : forwardRequest();
 
   expect(await uploadPhoto().catch(describeError)).toMatch(/^You’re offline/);
 });

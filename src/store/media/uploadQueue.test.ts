@@ -5,6 +5,7 @@ import { INVALID_PHOTO, TEST_PHOTO } from '@testing/testPhoto';
 
 import { enqueueUpload, removeUpload, saveUploadRejection } from './uploads';
 import { selectUploadProgress, selectUploads } from './uploadsSlice';
+import { waitUntil } from '@testing/waitUntil';
 
 const DETAILS = { takenOn: '2024-03-01', pose: 'side' };
 
@@ -20,27 +21,14 @@ const listServerPhotos = async () => (await member.sendRequest('GET', '/photos')
 const waitUntilSent = () => waitUntil(() => listQueue().length === 0 && !getProgress());
 const waitUntilRejected = () => waitUntil(() => listQueue().every(({ rejection }) => rejection));
 
-function waitUntil(isDone) {
-  return new Promise((resolve) => {
-    const unsubscribe = phone.store.subscribe(checkState);
-    function checkState() {
-      if (isDone()) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    checkState();
-  });
-}
-
 /** Answers the next request to `path` with `respond`. */
 function interceptOnce(path, respond) {
-  network.interceptor = (request, forward) => {
+  network.interceptor = (request, forwardRequest) => {
     if (!request.url.endsWith(path)) {
-      return forward();
+      return forwardRequest();
     }
     network.interceptor = null;
-    return respond(forward);
+    return respond(forwardRequest);
   };
 }
 
@@ -81,9 +69,9 @@ describe('after a sign-out with a queued photo', () => {
     const credentials = { email: member.user.email, password: member.password };
     const session = await member.sendRequest('POST', '/auth/session', credentials);
     const requestedPaths = [];
-    network.interceptor = (request, forward) => {
+    network.interceptor = (request, forwardRequest) => {
       requestedPaths.push(new URL(request.url).pathname);
-      return forward();
+      return forwardRequest();
     };
 
     await phone.signIn(session);
@@ -102,8 +90,8 @@ describe('after a sign-out with a queued photo', () => {
 
 test.each(['/media', '/photos'])('a lost response from %s causes no duplicate', async (path) => {
   let lostBody;
-  interceptOnce(path, async (forward) => {
-    lostBody = await (await forward()).json();
+  interceptOnce(path, async (forwardRequest) => {
+    lostBody = await (await forwardRequest()).json();
     throw new TypeError('Network request failed');
   });
 
@@ -155,9 +143,9 @@ test('an upload whose file is missing is rejected', async () => {
 });
 
 test('a photo discarded during its transfer does not reach the timeline', async () => {
-  interceptOnce('/media', async (forward) => {
+  interceptOnce('/media', async (forwardRequest) => {
     await phone.store.dispatch(removeUpload(listQueue()[0]));
-    return forward();
+    return forwardRequest();
   });
 
   await enqueuePhoto();

@@ -18,13 +18,13 @@ beforeEach(() => {
   device = new TestDevice();
   tokenRequests = [];
   isServerFailing = false;
-  device.services.connectivity.interceptor = async ({ url, method }, forward) => {
+  device.services.connectivity.interceptor = async ({ url, method }, forwardRequest) => {
     if (!url.endsWith('/device-token')) {
-      return forward();
+      return forwardRequest();
     }
     const response = await (isServerFailing
       ? createProblemResponse(503, 'unavailable')
-      : forward());
+      : forwardRequest());
     tokenRequests.push(`${method} ${response.status}`);
     return response;
   };

@@ -1,7 +1,7 @@
 import { getRejection } from '../api/problems';
 import { sendRequest } from '../api/sendRequest';
 import { refetchStaleData } from '../live/liveEvents';
-import { runWhile } from '../live/runWhile';
+import { runWhile } from '../runWhile';
 import { selectIsInForeground } from '../member/deviceSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk, MemberStore } from '../store';

@@ -16,8 +16,8 @@ beforeEach(async () => {
 const createEntry = (body) => phone.store.dispatch(createJournalEntry({ kind: 'journal', body }));
 
 async function restartWithExpiredAccessToken(respondToRefresh) {
-  phone.services.connectivity.interceptor = (request, forward) =>
-    request.url.endsWith('/auth/refresh') ? respondToRefresh(forward) : forward();
+  phone.services.connectivity.interceptor = (request, forwardRequest) =>
+    request.url.endsWith('/auth/refresh') ? respondToRefresh(forwardRequest) : forwardRequest();
   await phone.services.credentialStore.saveCredentials({
     userId: member.user.id,
     accessToken: 'expired',
@@ -43,7 +43,7 @@ async function expireSessionWithSyncedEntry() {
 }
 
 test('concurrent requests share one refresh', async () => {
-  const respondToRefresh = jest.fn((forward) => forward());
+  const respondToRefresh = jest.fn((forwardRequest) => forwardRequest());
   await restartWithExpiredAccessToken(respondToRefresh);
 
   await Promise.all(

@@ -37,8 +37,10 @@ test('a download whose file is missing is streamed', async () => {
 });
 
 test('a download that fails halfway leaves no files', async () => {
-  phone.services.connectivity.interceptor = (request, forward) =>
-    request.url.endsWith('guide.m4a') ? createProblemResponse(503, 'unavailable') : forward();
+  phone.services.connectivity.interceptor = (request, forwardRequest) =>
+    request.url.endsWith('guide.m4a')
+      ? createProblemResponse(503, 'unavailable')
+      : forwardRequest();
 
   await expect(downloadTitle()).rejects.toThrow('503');
 

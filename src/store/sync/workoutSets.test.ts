@@ -33,9 +33,9 @@ async function syncAndListDoneFlags() {
 
 /** Rejects the next write, after running `onRequest`. */
 function rejectNextWrite(onRequest) {
-  network.interceptor = async (request, forward) => {
+  network.interceptor = async (request, forwardRequest) => {
     if (request.method === 'GET') {
-      return forward();
+      return forwardRequest();
     }
     network.interceptor = null;
     await onRequest?.();

@@ -11,15 +11,16 @@ let device, workout, getServerWorkout;
 
 beforeEach(async () => {
   ({ device, workout, getServerWorkout } = await startBenchWorkout());
-  await dispatch(editWorkout(workout.id, enterSetValue(workout.sets[0].id, 'weightKg', 60)));
+  await dispatchThunk(editWorkout(workout.id, enterSetValue(workout.sets[0].id, 'weightKg', 60)));
 });
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
 
-const dispatch = (thunk) => device.store.dispatch(thunk);
-const logSet = (index) => dispatch(editSession(workout.id, completeSet(workout.sets[index].id)));
+const dispatchThunk = (thunk) => device.store.dispatch(thunk);
+const logSet = (index) =>
+  dispatchThunk(editSession(workout.id, completeSet(workout.sets[index].id)));
 const logAllSets = () => Promise.all([0, 1, 2].map(logSet));
 const listNotifications = () => [...device.services.localNotifications.scheduledById.values()];
 
@@ -36,12 +37,12 @@ test('three sets logged at once survive termination in the same active workout',
 });
 
 test('a second start leaves one active workout', async () => {
-  await dispatch(startWorkout(BENCH_PLAN, context));
+  await dispatchThunk(startWorkout(BENCH_PLAN, context));
   expect(await device.listRecords('workouts')).toHaveLength(1);
 });
 
 test('a set removed after it synced is removed from the server', async () => {
-  await dispatch(editWorkout(workout.id, removeSet(workout.sets[1].id)));
+  await dispatchThunk(editWorkout(workout.id, removeSet(workout.sets[1].id)));
   await device.runSync();
   expect((await getServerWorkout()).sets).toHaveLength(2);
 });
@@ -49,7 +50,7 @@ test('a set removed after it synced is removed from the server', async () => {
 test('a swap replaces the open sets only', async () => {
   await logSet(0);
 
-  await dispatch(
+  await dispatchThunk(
     swapExercise(
       workout.id,
       { originalId: 'bench-press', replacement: getExercise('push-up') },
@@ -71,7 +72,7 @@ test('finishing after midnight completes the physical pillar on the start date',
   await device.runSync();
   jest.useFakeTimers({ now: Date.now() + 86_400_000, advanceTimers: true });
 
-  await dispatch(finishWorkout(workout.id, context));
+  await dispatchThunk(finishWorkout(workout.id, context));
 
   expect(await device.listRecords('pillarDays')).toMatchObject([
     { localDate: workout.localDate, physicalDone: true },
@@ -80,9 +81,9 @@ test('finishing after midnight completes the physical pillar on the start date',
 
 test('the next workout is prefilled from the finished one', async () => {
   await logAllSets();
-  await dispatch(finishWorkout(workout.id, context));
+  await dispatchThunk(finishWorkout(workout.id, context));
 
-  await dispatch(startWorkout(BENCH_PLAN, context));
+  await dispatchThunk(startWorkout(BENCH_PLAN, context));
 
   const next = (await device.listRecords('workouts')).find(({ status }) => status === 'active');
   expect(next.sets[0]).toMatchObject({ weightKg: 62.5, reps: 8, targetReps: 8 });
@@ -105,7 +106,7 @@ describe('rest notification', () => {
     ['discarding', () => deleteWorkout(workout.id)],
   ])('is cancelled by %s', async (_, createThunk) => {
     await logSet(0);
-    await dispatch(createThunk());
+    await dispatchThunk(createThunk());
     expect(listNotifications()).toEqual([]);
   });
 });

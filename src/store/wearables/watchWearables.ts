@@ -7,6 +7,7 @@ import { RetryingTask } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';
 import { syncHealthStore } from './healthStore';
 import { syncProviders } from './providerLinks';
+import { runWhile } from '../runWhile';
 
 /** Neither health store can be read from the background. */
 const selectCanSync = (state: RootState) =>
@@ -30,15 +31,5 @@ export const syncWearables = (): AppThunk<Promise<boolean>> => async (dispatch, 
 /** Syncs whenever that becomes possible: on opening, on reconnecting and after an upgrade. */
 export function watchWearables(store: MemberStore, sessionSignal: AbortSignal): void {
   const syncTask = new RetryingTask(() => store.dispatch(syncWearables()), sessionSignal);
-  let couldSync = false;
-  function handleStateChange() {
-    const canSync = selectCanSync(store.getState());
-    const hasBecomePossible = canSync && !couldSync;
-    couldSync = canSync;
-    if (hasBecomePossible) {
-      void syncTask.requestRun();
-    }
-  }
-  sessionSignal.addEventListener('abort', store.subscribe(handleStateChange));
-  handleStateChange();
+  runWhile(store, sessionSignal, selectCanSync, () => syncTask.requestRun());
 }

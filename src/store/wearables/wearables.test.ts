@@ -51,9 +51,9 @@ describe('with an empty health store connected', () => {
     await device.store.dispatch(syncWearables());
     wearables.writeReadings({ samples: [HRV_SAMPLE] });
     const sentBatch = new Promise((resolve) => {
-      device.services.connectivity.interceptor = (request, forward) => {
+      device.services.connectivity.interceptor = (request, forwardRequest) => {
         if (request.url.endsWith('/health-readings')) resolve(request.clone().json());
-        return forward();
+        return forwardRequest();
       };
     });
 

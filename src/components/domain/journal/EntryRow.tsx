@@ -31,7 +31,7 @@ export function EntryRow({ entry, searchTerms }: { entry: JournalEntry; searchTe
       subtitle={createPreview(entry.kind, entry.body, searchTerms)}
       maxLineCount={1}
       trailing={null}
-      onPress={() => navigation.navigate('JournalEntry', { entryId: entry.id })}
+      onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
     >
       {entry.copyOfId !== undefined && (
         <Text variant="captionStrong" color="achievement">

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -7,8 +7,7 @@ import { serverBilling } from '@/services/billing';
 
 import { Button } from '@/components/ui/Button';
 import { useFeatureGate } from './useFeatureGate';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '@testing/pressButton';
 
 function GatedButton({ action }) {
   const { runWithFeature, upgradeSheet } = useFeatureGate('concierge');

@@ -12,8 +12,8 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const SEGMENT_ANGLE = (2 * Math.PI) / 3;
 /** The angle left free at each end of an arc, which includes its round cap. */
-const END_GAP_ANGLE = 0.16;
-const ARC_ANGLE = SEGMENT_ANGLE - 2 * END_GAP_ANGLE;
+const END_GAP_RADIANS = 0.16;
+const ARC_ANGLE = SEGMENT_ANGLE - 2 * END_GAP_RADIANS;
 
 interface PillarRingProps {
   size: number;
@@ -51,7 +51,7 @@ export function PillarRing({
         style={StyleSheet.absoluteFill}
       >
         {PILLARS.map((pillar, index) => {
-          const path = createArcPath(radius, index * SEGMENT_ANGLE + END_GAP_ANGLE);
+          const path = createArcPath(radius, index * SEGMENT_ANGLE + END_GAP_RADIANS);
           const isDone = donePillars.includes(pillar);
           return (
             <G

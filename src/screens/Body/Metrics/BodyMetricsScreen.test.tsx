@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -6,8 +6,7 @@ import { createTestMember } from '@testing/testMember';
 import { bodyScreens } from '@/navigation/areas/bodyScreens';
 import { Stack } from '@/navigation/Stack';
 import { formatDate } from '@/rules/format';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '@testing/pressButton';
 
 beforeEach(async () => {
   const device = await TestDevice.createSignedIn(

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -7,10 +7,9 @@ import { TEST_PHOTO } from '@testing/testPhoto';
 import { enqueueUpload } from '@/store/media/uploads';
 
 import { ProgressPhotosScreen } from './ProgressPhotosScreen';
+import { pressButton } from '@testing/pressButton';
 
 let device;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderTimeline() {
   await renderScreen('ProgressPhotos', ProgressPhotosScreen, { device });

@@ -1,13 +1,9 @@
 import { useEffect } from 'react';
 
-import { PILLAR_ICONS } from '@/components/domain/pillars/pillarLabels';
 import { WeekRings } from '@/components/domain/pillars/WeekRings';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CompletionHeader } from '@/components/ui/CompletionHeader';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StatRow } from '@/components/ui/StatRow';
 import { useCurrentWeek } from '@/hooks/useCurrentWeek';
@@ -15,23 +11,17 @@ import { useServices } from '@/hooks/useServices';
 import { useStreaks } from '@/hooks/useStreaks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/rules/format';
-import { isPillarDone } from '@/rules/pillarDay';
+import { NextStepRow } from '@/components/domain/pillars/NextStepRow';
 
 const NEXT_STEPS = [
-  {
-    pillar: 'physical',
-    tab: 'Physical',
-    title: 'Move',
-    subtitle: 'A workout or today’s challenge',
-  },
-  { pillar: 'spirit', tab: 'Spirit', title: 'Be still', subtitle: 'A few quiet minutes' },
+  { pillar: 'physical', title: 'Move', subtitle: 'A workout or today’s challenge' },
+  { pillar: 'spirit', title: 'Be still', subtitle: 'A few quiet minutes' },
 ] as const;
 
 export function MentalCompleteScreen({ navigation, route }: ScreenProps<'MentalComplete'>) {
   const { haptics } = useServices();
   const { today, days } = useCurrentWeek();
   const streak = useStreaks().find(({ pillar }) => pillar === 'mental');
-  const nextStep = NEXT_STEPS.find(({ pillar }) => !isPillarDone(today, pillar));
   useEffect(() => haptics.playFeedback('success'), [haptics]);
 
   return (
@@ -47,16 +37,7 @@ export function MentalCompleteScreen({ navigation, route }: ScreenProps<'MentalC
       <Card>
         <WeekRings days={days} today={today.localDate} />
       </Card>
-      {nextStep && (
-        <RowGroup label="Next">
-          <ListRow
-            leading={<IconTile icon={PILLAR_ICONS[nextStep.pillar]} color={nextStep.pillar} />}
-            title={nextStep.title}
-            subtitle={nextStep.subtitle}
-            onPress={() => navigation.popTo('Tabs', { screen: nextStep.tab })}
-          />
-        </RowGroup>
-      )}
+      <NextStepRow label="Next" steps={NEXT_STEPS} />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function ConflictNotice({ entry }: { entry: JournalEntry }) {
             variant="text"
             label="Open the copy"
             onPress={() =>
-              navigation.dispatch(StackActions.push('JournalEntry', { entryId: copy.id }))
+              navigation.dispatch(StackActions.push('EntryDetail', { entryId: copy.id }))
             }
           />
         )

@@ -18,7 +18,7 @@ import { useGetEntryQuery } from '@/store/journal/queries';
 import { ConflictNotice } from './ConflictNotice';
 import { EntryContent } from './EntryContent';
 
-export function EntryDetailScreen({ navigation, route }: ScreenProps<'JournalEntry'>) {
+export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetail'>) {
   const query = useGetEntryQuery(route.params.entryId);
   if (query.data === undefined) {
     return <PendingScreen query={query} />;

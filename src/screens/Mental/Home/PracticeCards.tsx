@@ -17,7 +17,7 @@ export function PracticeCards() {
   const cardStyle = [styles.card, { flexBasis: MIN_CARD_WIDTH * useWindowDimensions().fontScale }];
   const openGratitude = () =>
     gratitudeEntry
-      ? navigation.navigate('JournalEntry', { entryId: gratitudeEntry.id })
+      ? navigation.navigate('EntryDetail', { entryId: gratitudeEntry.id })
       : navigation.navigate('JournalEditor', { topic: { kind: 'gratitude' } });
 
   return (

@@ -4,10 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { CompletionHeader } from '@/components/ui/CompletionHeader';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
-import { useCurrentWeek } from '@/hooks/useCurrentWeek';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { isPillarDone } from '@/rules/pillarDay';
 import { isResistanceMode } from '@/rules/training/prescription';
 import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
 import { WorkoutBadges } from './WorkoutBadges';
@@ -21,16 +19,17 @@ import { useTrainingContext } from '../useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
 import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { NewRecords } from './NewRecords';
+import { useNextStep } from '@/hooks/useNextStep';
 
 const NEXT_STEPS = [
-  { pillar: 'spirit', tab: 'Spirit', label: 'Cool down with a few quiet minutes' },
-  { pillar: 'mental', tab: 'Mental', label: 'Write a few lines about today' },
+  { pillar: 'spirit', title: 'Cool down with a few quiet minutes' },
+  { pillar: 'mental', title: 'Write a few lines about today' },
 ] as const;
 
 export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'WorkoutSummary'>) {
   const { haptics } = useServices();
   const context = useTrainingContext();
-  const { today } = useCurrentWeek();
+  const nextStep = useNextStep(NEXT_STEPS);
   const query = useFindWorkoutQuery(route.params.workoutId);
   const { data: workoutCount } = useCountFinishedWorkoutsQuery();
   useEffect(() => haptics.playFeedback('success'), [haptics]);
@@ -40,15 +39,14 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
     return <MissingWorkoutScreen query={query} />;
   }
   const title = getWorkoutTitle(workout);
-  const nextStep = NEXT_STEPS.find(({ pillar }) => !isPillarDone(today, pillar));
   const footer = (
     <>
       {nextStep && (
         <Button
           variant="outlined"
           isCompact
-          label={nextStep.label}
-          onPress={() => navigation.popTo('Tabs', { screen: nextStep.tab })}
+          label={nextStep.title}
+          onPress={nextStep.openTab}
           style={{ borderRadius: CONTROL_RADIUS }}
         />
       )}

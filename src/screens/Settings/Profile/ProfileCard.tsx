@@ -13,7 +13,7 @@ export function ProfileCard() {
   const navigation = useNavigation();
   const { id, displayName, email } = useAppSelector(selectUser);
   return (
-    <Card onPress={() => navigation.navigate('EditProfile', { field: 'displayName' })}>
+    <Card onPress={() => navigation.navigate('ProfileEditor', { field: 'displayName' })}>
       <Row gap={16}>
         <Monogram name={displayName} size={56} />
         <Column isFlexible gap={2}>

@@ -14,7 +14,7 @@ import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
 import { updateProfile } from '@/store/member/profile';
 import { selectUser } from '@/store/member/selectors';
 
-export function ProfileEditorScreen({ route }: ScreenProps<'EditProfile'>) {
+export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>) {
   const { field } = route.params;
   const user = useAppSelector(selectUser);
   const { runSave, isSaving } = useSave();

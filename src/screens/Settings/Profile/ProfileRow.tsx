@@ -14,7 +14,7 @@ export function ProfileRow({ field, answer }: { field: ProfileField; answer: str
       leading={<IconTile icon={icon} />}
       title={label}
       subtitle={answer || 'None'}
-      onPress={() => navigation.navigate('EditProfile', { field })}
+      onPress={() => navigation.navigate('ProfileEditor', { field })}
     />
   );
 }

@@ -1,5 +1,5 @@
-import type { RootState } from '../rootReducer';
-import type { MemberStore } from '../store';
+import type { RootState } from './rootReducer';
+import type { MemberStore } from './store';
 
 /** Starts a task whenever `selectCondition` becomes true, and aborts it when that or the session ends. */
 export function runWhile(

@@ -1,0 +1,27 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { isPillarDone } from '@/rules/pillarDay';
+import type { Pillar } from '@/store/api/generated';
+
+import { useCurrentWeek } from './useCurrentWeek';
+
+const TAB_BY_PILLAR = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
+
+/** A suggestion that a completion screen makes for another pillar. */
+export interface NextStep {
+  pillar: Pillar;
+  title: string;
+  subtitle?: string;
+}
+
+/** Returns the first of `steps` whose pillar is not done today, with `openTab` to navigate to it. */
+export function useNextStep(steps: readonly NextStep[]) {
+  const navigation = useNavigation();
+  const { today } = useCurrentWeek();
+  const step = steps.find(({ pillar }) => !isPillarDone(today, pillar));
+  if (!step) {
+    return undefined;
+  }
+  const action = StackActions.popTo('Tabs', { screen: TAB_BY_PILLAR[step.pillar] });
+  return { ...step, openTab: () => navigation.dispatch(action) };
+}
