@@ -15,6 +15,20 @@ const REACT_IMPORTS = {
   message: 'This layer must stay independent of React and the device.',
 };
 
+/** Node, packages and test helpers, `@/`, then relative paths; alphabetical within each group. */
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', 'parent'],
+  pathGroups: [
+    { pattern: '@testing/**', group: 'external' },
+    { pattern: '@/**', group: 'internal' },
+    { pattern: './**', group: 'parent', position: 'after' },
+  ],
+  pathGroupsExcludedImportTypes: [],
+  distinctGroup: false,
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 function restrictImports(directory, patterns) {
   return {
     files: [`${directory}/**`],
@@ -51,6 +65,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-empty-object-type': [
@@ -58,6 +73,8 @@ module.exports = defineConfig([
         { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', IMPORT_ORDER],
       // tsc checks these, without parsing every imported package again.
       'import/default': 'off',
       'import/namespace': 'off',
