@@ -11,6 +11,7 @@ import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 import { finishWorkout, logSet, saveBenchWorkout, startChestWorkout } from './support/training';
+import { configureFake } from './support/fakes';
 
 declare const services: { push: FakePush; localNotifications: FakeLocalNotifications };
 
@@ -177,7 +178,7 @@ test('Mark all read clears the bell', async ({ phone }) => {
 test('a refused permission leaves every switch off and schedules nothing', async ({ phone }) => {
   await phone.launchAsNewMember();
   await openNotificationSettings(phone);
-  await phone.page.evaluate(() => (services.localNotifications.isPermissionGranted = false));
+  await configureFake(phone, 'localNotifications', { isPermissionGranted: false });
 
   await phone.getByRole('switch', /^Mental/).click();
 

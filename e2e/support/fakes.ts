@@ -3,9 +3,11 @@ import type { FakeWearables } from '../../dev/FakeWearables';
 import type { Phone } from './Phone';
 import type { BrowserMediaPicker } from '../../dev/browser/BrowserMediaPicker';
 import type { FakeSharing } from '../../dev/FakeSharing';
+import type { FakeLocalNotifications } from '../../dev/FakeLocalNotifications';
 
 interface Fakes {
   heartRateSensors: FakeHeartRateSensors;
+  localNotifications: FakeLocalNotifications;
   mediaPicker: BrowserMediaPicker;
   sharing: FakeSharing;
   wearables: FakeWearables;

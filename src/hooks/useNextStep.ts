@@ -4,8 +4,7 @@ import { isPillarDone } from '@/rules/pillarDay';
 import type { Pillar } from '@/store/api/generated';
 
 import { useCurrentWeek } from './useCurrentWeek';
-
-const TAB_BY_PILLAR = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
+import { PILLAR_TABS } from '@/components/domain/pillars/pillarLabels';
 
 /** A suggestion that a completion screen makes for another pillar. */
 export interface NextStep {
@@ -22,6 +21,6 @@ export function useNextStep(steps: readonly NextStep[]) {
   if (!step) {
     return undefined;
   }
-  const action = StackActions.popTo('Tabs', { screen: TAB_BY_PILLAR[step.pillar] });
+  const action = StackActions.popTo('Tabs', { screen: PILLAR_TABS[step.pillar] });
   return { ...step, openTab: () => navigation.dispatch(action) };
 }

@@ -3,13 +3,12 @@ import type { NavigationProp } from '@react-navigation/native';
 import type { RootRoutes } from '@/navigation/routes';
 import type { NotificationLink } from '@/rules/notifications/notificationLink';
 import type { NotificationTargetType, Pillar } from '@/store/api/generated';
+import { PILLAR_TABS } from '@/components/domain/pillars/pillarLabels';
 
 type Navigation = Pick<NavigationProp<RootRoutes>, 'navigate'>;
 
 /** The server's targets, and those of the local reminders and the workout timer. */
 type TargetType = NotificationTargetType | 'pillar' | 'workoutTimer';
-
-const PILLAR_TABS = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
 
 const ROUTES: Partial<Record<TargetType, (navigation: Navigation, targetId: string) => void>> = {
   badge: (navigation, badgeType) => navigation.navigate('Badge', { badgeType }),

@@ -13,3 +13,5 @@ export const PILLAR_ICONS: Record<Pillar, IconName> = {
   mental: 'book',
   spirit: 'leaf',
 };
+
+export const PILLAR_TABS = { physical: 'Physical', mental: 'Mental', spirit: 'Spirit' } as const;
