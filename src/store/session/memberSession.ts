@@ -1,26 +1,18 @@
 import { openDatabase } from '@/database/database';
-import { deleteAllDownloads } from '@/database/spirit/audioDownloads';
-import { deleteSyncedData } from '@/database/sync/changePages';
 import type { StoredCredentials } from '@/services/credentialStore';
 import type { Services } from '@/services/services';
 
 import { getExportDirectory } from '../account/recordExport';
-import { generatedApi, type Problem } from '../api/generated';
+import { type Problem } from '../api/generated';
 import { HttpClient } from '../api/httpClient';
-import { startChatOutbox } from '../concierge/outbox';
-import { watchLiveEvents } from '../live/liveConnection';
-import { UploadQueue } from '../media/uploadQueue';
 import { loadCachedResponses } from '../member/cache';
-import { checkDeviceTimeZone } from '../member/profile';
-import { watchPush } from '../notifications/watchPush';
 import { restoreOpenPlayback } from '../spirit/checkpoints';
-import { getDownloadsDirectory } from '../spirit/downloads';
 import { createMemberStore, type MemberStore } from '../store';
 import { publishChanges } from '../sync/publishChanges';
 import { RetryingTask } from '../sync/retryingTask';
 import { runSyncAttempt } from '../sync/synchronize';
-import { watchWearables } from '../wearables/watchWearables';
-import { watchDevice } from './watchDevice';
+import { startBackgroundWork } from './backgroundWork';
+import { clearLocalData, revokeSession } from './signOut';
 
 /** One member's store, database and background work. */
 export interface MemberSession {
@@ -69,18 +61,7 @@ export async function openMemberSession(
   await store.dispatch(loadCachedResponses());
   await store.dispatch(publishChanges(['users']));
   await store.dispatch(restoreOpenPlayback());
-  store.dispatch(watchDevice());
-  watchWearables(store, sessionSignal);
-  watchLiveEvents(store, sessionSignal);
-  watchPush(store, sessionSignal);
-  await new UploadQueue(store, sessionSignal).start();
-  await startChatOutbox(store, sessionSignal);
-  sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
-  await store.dispatch(checkDeviceTimeZone());
-  // After a new sign-in, the profile to compare with arrives with the first sync.
-  void syncTask
-    .requestRun()
-    .then(() => (sessionSignal.aborted ? undefined : store.dispatch(checkDeviceTimeZone())));
+  await startBackgroundWork(store, { services, syncTask, sessionSignal });
 
   return {
     userId: credentials.userId,
@@ -89,38 +70,10 @@ export async function openMemberSession(
       controller.abort();
       return database.close();
     },
-    async signOut({ keepsSyncedData }) {
+    async signOut(options) {
       controller.abort();
-      const { refreshToken } = httpClient.credentials;
-      void store.dispatch(
-        generatedApi.endpoints.revokeAuthSession.initiate({
-          refreshTokenRequest: { refreshToken },
-        }),
-      );
-      // Revoking the session deletes its device token, but that request fails while offline.
-      services.push
-        .unregister()
-        .catch((error: unknown) => console.error('push.unregister failed', error));
-      const results = await Promise.allSettled([
-        services.credentialStore.deleteCredentials(),
-        services.localNotifications.cancelAllNotifications(),
-        services.files.deleteDirectory(getExportDirectory(credentials.userId)),
-        services.files.deletePickedFiles(),
-        services.imageCache.clearImages(),
-        ...(keepsSyncedData
-          ? []
-          : [
-              services.files.deleteDirectory(getDownloadsDirectory(credentials.userId)),
-              database.runTransaction(deleteAllDownloads),
-              database.runTransaction(deleteSyncedData),
-            ]),
-        // Queued directly behind the deletion, so that no late response is stored after it.
-        database.close(),
-      ]);
-      // A failed step must not stop an account deletion, which removes the closed database next.
-      for (const result of results.filter((settled) => settled.status === 'rejected')) {
-        console.error('sign-out cleanup failed', result.reason);
-      }
+      store.dispatch(revokeSession());
+      await store.dispatch(clearLocalData(credentials.userId, options));
     },
   };
 }
