@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useCachedPages } from '@/hooks/useCachedResponse';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import {
   FIRST_VIDEO_PAGE_KEY,
   useGetCoachingQuery,

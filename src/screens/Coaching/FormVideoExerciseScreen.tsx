@@ -1,6 +1,6 @@
 import type { ScreenProps } from '@/navigation/routes';
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function FormVideoExerciseScreen({ navigation, route }: ScreenProps<'FormVideoExercise'>) {
   const { exercises } = useTrainingContext();

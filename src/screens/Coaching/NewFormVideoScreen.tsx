@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { ClipPlayer } from '@/components/domain/video/ClipPlayer';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import { formVideoSchema, MAX_QUESTION_LENGTH } from '@/rules/coaching/formVideo';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { enqueueUpload } from '@/store/media/uploads';
 
 export function NewFormVideoScreen({ navigation, route }: ScreenProps<'NewFormVideo'>) {

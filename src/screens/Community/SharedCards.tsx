@@ -9,7 +9,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { formatCount, formatDate, formatMinutes } from '@/rules/format';
 import { formatRoundedWeight } from '@/rules/units';
 import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
-import { getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import type { BadgeDefinition, SharedWorkout } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';
 import { toTint, type ColorName } from '@/theme/colors';

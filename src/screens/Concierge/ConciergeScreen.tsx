@@ -5,7 +5,7 @@ import { ChatScreen } from '@/components/domain/chat/ChatScreen';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

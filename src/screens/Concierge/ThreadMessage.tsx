@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { MessageBubble } from '@/components/domain/chat/MessageBubble';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { IconButton } from '@/components/ui/IconButton';

@@ -10,7 +10,7 @@ import {
   MIN_SAMPLE_DAY_COUNT,
 } from '@/rules/insights/comparisons';
 import { addLocalDays } from '@/rules/localDate';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { LocalDate, PillarDay } from '@/store/api/generated';
 import { useGetMeasurementsQuery } from '@/store/insights/queries';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCount, formatDate } from '@/rules/format';
 import { countMuscleSets } from '@/rules/insights/muscleSets';
 import { addLocalDays, listWeekDates } from '@/rules/localDate';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { LocalDate } from '@/store/api/generated';
 import { useListWorkoutsInRangeQuery } from '@/store/training/queries';
 

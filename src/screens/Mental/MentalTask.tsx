@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/PillarTaskRow';
+import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/pillars/PillarTaskRow';
 import { formatCount } from '@/rules/format';
 import { countWords } from '@/rules/journal';
 import type { JournalKind } from '@/store/api/generated';

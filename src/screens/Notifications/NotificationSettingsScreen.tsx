@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
-import { PermissionNotice } from '@/components/domain/PermissionNotice';
-import { useSave } from '@/components/domain/useSave';
+import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
+import { useSave } from '@/components/domain/status/useSave';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -12,7 +12,7 @@ import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { describeSetProgress, getWorkoutTitle } from './descriptions';
+import { describeSetProgress, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { useSecondsUntil } from './useSecondsUntil';
 
 /** The minimized workout, above the tabs. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/PillarTaskRow';
+import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/pillars/PillarTaskRow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';

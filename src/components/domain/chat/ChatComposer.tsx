@@ -11,7 +11,7 @@ import { saveStoredValue } from '@/store/storedValues';
 import { BottomBar } from '../../ui/BottomBar';
 import { ErrorText } from '../../ui/ErrorText';
 import { MessageInput } from '../../ui/MessageInput';
-import { useSave } from '../useSave';
+import { useSave } from '@/components/domain/status/useSave';
 
 interface ChatComposerProps {
   /** Names the stored draft, which survives leaving the screen and a restart. */

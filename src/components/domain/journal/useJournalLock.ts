@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { useAppSelector } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';

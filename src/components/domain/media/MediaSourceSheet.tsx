@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { PermissionNotice } from '@/components/domain/PermissionNotice';
+import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
 
 const SOURCES = [
   { source: 'camera', title: 'Use the camera', icon: 'camera-outline' },

@@ -1,7 +1,7 @@
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useNextStep, type NextStep } from '@/hooks/useNextStep';
+import { useNextStep, type NextStep } from './useNextStep';
 
 import { PILLAR_ICONS } from './pillarLabels';
 

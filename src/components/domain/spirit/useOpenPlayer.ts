@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import type { Track } from '@/rules/spirit/tracks';
 import { startPlayback } from '@/store/spirit/playback';
 

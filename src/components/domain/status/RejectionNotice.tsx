@@ -9,7 +9,7 @@ import { selectUnsyncedRecord } from '@/store/sync/syncSlice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from './useSave';
 
 interface RejectionNoticeProps extends RecordKey {
   /** Leave it out on the screen that edits the record. */

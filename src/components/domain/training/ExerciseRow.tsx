@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Exercise } from '@/store/api/generated';
 
-import { describeMuscles } from '@/screens/Physical/descriptions';
+import { describeMuscles } from './descriptions';
 import { MODE_ICONS } from './modeIcons';
 
 interface ExerciseRowProps {

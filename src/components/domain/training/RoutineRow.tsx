@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Routine } from '@/store/api/generated';
 
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 interface RoutineRowProps {
   routine: Routine;

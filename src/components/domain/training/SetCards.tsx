@@ -11,7 +11,7 @@ import { getWorkingIndex, splitWarmUp } from '@/rules/training/workoutExercises'
 import type { WorkoutSet } from '@/store/api/generated';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
-import { describeSet } from '@/screens/Physical/descriptions';
+import { describeSet } from './descriptions';
 import { getSetName } from './setLabels';
 import type { WorkoutProps } from './workoutProps';
 

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
 import { selectLocalDate } from '@/store/member/selectors';
 
-import { describeWorkout, getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { describeWorkout, getWorkoutTitle } from './descriptions';
 import { MODE_ICONS } from './modeIcons';
 import type { WorkoutProps } from './workoutProps';
 

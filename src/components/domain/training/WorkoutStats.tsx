@@ -1,6 +1,6 @@
 import { StatRow } from '@/components/ui/StatRow';
 
-import { describeTotals } from '@/screens/Physical/descriptions';
+import { describeTotals } from './descriptions';
 import type { WorkoutProps } from './workoutProps';
 
 export function WorkoutStats({ workout, context }: WorkoutProps) {

@@ -18,7 +18,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import { EXPERIENCE_CHOICES } from '@/components/domain/profile/choices';
-import { describeModes, getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import type { BodyMetric, CoachedMemberDetail } from '@/store/api/generated';
 import {

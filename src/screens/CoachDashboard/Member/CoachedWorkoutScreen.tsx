@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
-import { getWorkoutTitle } from '@/screens/Physical/descriptions';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { SetCards } from '@/components/domain/training/SetCards';
 import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';

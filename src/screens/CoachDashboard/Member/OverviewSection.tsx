@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatCount } from '@/rules/format';
 import { GOAL_CHOICES } from '@/components/domain/profile/choices';
-import { describeEquipment } from '@/screens/Physical/descriptions';
+import { describeEquipment } from '@/components/domain/training/descriptions';
 import type { CoachedMemberDetail, FormVideoStatus } from '@/store/api/generated';
 
 import { PillarsCard } from './PillarsCard';

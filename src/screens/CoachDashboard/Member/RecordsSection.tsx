@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/rules/format';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
-import { describeRecord, describeSet } from '@/screens/Physical/descriptions';
+import { describeRecord, describeSet } from '@/components/domain/training/descriptions';
 import type { CoachedMemberDetail } from '@/store/api/generated';
 
 interface RecordsSectionProps {

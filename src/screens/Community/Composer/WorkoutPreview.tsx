@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { computeVolumeKg, isWorkingSet } from '@/rules/training/records';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { useFindWorkoutQuery, useListWorkoutRecordsQuery } from '@/store/training/queries';
 
 import { SharedWorkoutCard } from '../SharedCards';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Notice } from '@/components/ui/Notice';
 import { useServerSubmit } from '@/hooks/useServerSubmit';

@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { DayRecords } from '@/database/insights/insights';
 import { useAppSelector } from '@/hooks/useStore';
 import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
-import { useTrainingContext } from '@/screens/Physical/useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { selectCatalog } from '@/store/member/selectors';
 import { ThemeScope } from '@/theme/ThemeScope';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';

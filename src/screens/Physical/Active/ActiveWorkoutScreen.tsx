@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +19,7 @@ import { deleteWorkout, finishWorkout } from '@/store/training/workouts';
 
 import { ElapsedTime } from '../ElapsedTime';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { EndWorkoutSheet, type EndAction } from './EndWorkoutSheet';
 import { ExercisePanel } from './ExercisePanel';
 import { ExerciseQueue } from './ExerciseQueue';

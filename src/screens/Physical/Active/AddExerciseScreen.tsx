@@ -1,4 +1,4 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatList } from '@/rules/format';
 import { listAddableExercises } from '@/rules/training/sessionExercises';
@@ -7,7 +7,7 @@ import { addExercise } from '@/store/training/workouts';
 
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function AddExerciseScreen({ navigation }: ScreenProps<'AddExercise'>) {
   const context = useTrainingContext();

@@ -9,7 +9,7 @@ import { setExerciseNote } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
   const { workoutId, exerciseId, note } = route.params;

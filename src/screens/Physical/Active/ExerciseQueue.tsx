@@ -1,4 +1,4 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,7 +14,7 @@ import { selectExercise } from '@/rules/training/workoutSession';
 import { formatWeight } from '@/rules/units';
 import { editSession } from '@/store/training/writeSession';
 
-import { describePrescription } from '../descriptions';
+import { describePrescription } from '@/components/domain/training/descriptions';
 import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 
 /** The workout's other exercises. Pressing one makes it the current one. */

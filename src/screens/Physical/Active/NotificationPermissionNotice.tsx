@@ -1,4 +1,4 @@
-import { PermissionNotice } from '@/components/domain/PermissionNotice';
+import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectNotificationPermission } from '@/store/notifications/permission';
 

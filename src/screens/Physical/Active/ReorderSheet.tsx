@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,7 +11,7 @@ import { listOpenSets, splitWarmUp } from '@/rules/training/workoutExercises';
 import { skipExercises } from '@/rules/training/workoutSession';
 import { editSession } from '@/store/training/writeSession';
 
-import { describeSet } from '../descriptions';
+import { describeSet } from '@/components/domain/training/descriptions';
 import { StepList } from '@/components/ui/StepList';
 import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { HeartRateHeader } from './HeartRateHeader';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import {
   FIELDS_BY_LOAD_TYPE,
   formatSetField,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SingleChoiceChips } from '@/components/ui/Chips';

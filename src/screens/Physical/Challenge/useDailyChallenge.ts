@@ -5,7 +5,7 @@ import type { ChallengeCompletion } from '@/store/api/generated';
 import { selectCatalog, selectLocalDate } from '@/store/member/selectors';
 import { useFindChallengeCompletionQuery } from '@/store/training/queries';
 
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 /** Today's challenge. Once completed it stays the same, even if the member's injuries change. */
 export function useDailyChallenge():

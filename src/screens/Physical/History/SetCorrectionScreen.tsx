@@ -13,11 +13,11 @@ import { FIELDS_BY_LOAD_TYPE, formatSetField } from '@/rules/training/setFields'
 import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
-import { describeSet } from '../descriptions';
+import { describeSet } from '@/components/domain/training/descriptions';
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import { SET_FIELDS } from '@/components/domain/training/setLabels';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
   const { workoutId, set, setName } = route.params;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,9 +17,9 @@ import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
 import { useFindWorkoutQuery } from '@/store/training/queries';
 import { deleteWorkout } from '@/store/training/workouts';
 
-import { getWorkoutTitle } from '../descriptions';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
 import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { LoggedSets } from './LoggedSets';

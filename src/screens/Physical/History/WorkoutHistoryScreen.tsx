@@ -18,7 +18,7 @@ import {
   useListWorkoutsInRangeQuery,
 } from '@/store/training/queries';
 
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { CalendarDay } from './CalendarDay';
 import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 

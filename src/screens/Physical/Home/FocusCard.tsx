@@ -14,7 +14,7 @@ import type { WorkoutFocus } from '@/rules/training/workoutPlan';
 import { CARD_RADIUS } from '@/theme/metrics';
 
 import { NumberChips } from '@/components/ui/NumberChips';
-import { useSuggestedFocus } from '../useSuggestedFocus';
+import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 
 export function FocusCard() {
   const navigation = useNavigation();

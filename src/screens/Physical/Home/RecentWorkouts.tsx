@@ -10,7 +10,7 @@ import { ImportButton } from '../ImportButton';
 import { useListRecentWorkoutsQuery } from '@/store/training/queries';
 
 import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 const VISIBLE_WORKOUT_COUNT = 3;
 

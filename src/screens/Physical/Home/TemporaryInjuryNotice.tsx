@@ -1,11 +1,11 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { saveStoredValue } from '@/store/storedValues';
 import { TEMPORARY_INJURIES_KEY } from '@/store/training/temporaryInjuries';
 
-import { describeBodyParts } from '../descriptions';
-import { useTemporaryInjuries } from '../useTrainingContext';
+import { describeBodyParts } from '@/components/domain/training/descriptions';
+import { useTemporaryInjuries } from '@/hooks/useTrainingContext';
 
 export function TemporaryInjuryNotice() {
   const parts = useTemporaryInjuries();

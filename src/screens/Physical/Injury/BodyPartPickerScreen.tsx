@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Card } from '@/components/ui/Card';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +13,7 @@ import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { reportInjury } from '@/store/training/workouts';
 
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { BodyDiagram, SIDE_LABELS, type BodySide } from './BodyDiagram';
 import { SwapPreviewSheet } from './SwapPreviewSheet';
 

@@ -8,7 +8,7 @@ import type { ExerciseSwap } from '@/rules/training/sessionExercises';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { BodyPart } from '@/store/api/generated';
 
-import { describeBodyParts } from '../descriptions';
+import { describeBodyParts } from '@/components/domain/training/descriptions';
 
 interface SwapPreviewSheetProps {
   part: BodyPart;

@@ -24,7 +24,7 @@ import type { MovementPattern } from '@/store/api/generated';
 import { saveCustomExercise } from '@/store/training/library';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { EXERCISE_MODE_LABELS, LOAD_TYPE_LABELS, MOVEMENT_LABELS } from './customExerciseLabels';
 
 export function CustomExerciseScreen({ route }: ScreenProps<'CustomExercise'>) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { ScreenProps } from '@/navigation/routes';
 
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 
 export function ExerciseLibraryScreen({ navigation }: ScreenProps<'ExerciseLibrary'>) {

@@ -15,10 +15,10 @@ import { formatDate } from '@/rules/format';
 import { computeMuscleIntensities } from '@/rules/training/muscles';
 import { useListCustomExercisesQuery, useListExerciseRecordsQuery } from '@/store/training/queries';
 
-import { describeBodyParts, describeEquipment, describeMuscles } from '../descriptions';
+import { describeBodyParts, describeEquipment, describeMuscles } from '@/components/domain/training/descriptions';
 import { RecordCard } from '../Records/RecordCard';
 import { StepList } from '@/components/ui/StepList';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { ExerciseHistory } from './ExerciseHistory';
 
 export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {

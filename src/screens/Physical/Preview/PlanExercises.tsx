@@ -15,7 +15,7 @@ import type { TrainingContext, WorkoutPlan } from '@/rules/training/workoutPlan'
 import type { Exercise, Prescription } from '@/store/api/generated';
 import { useFindLastPerformancesQuery } from '@/store/training/queries';
 
-import { describePrescription } from '../descriptions';
+import { describePrescription } from '@/components/domain/training/descriptions';
 import { SwapSheet } from '../SwapSheet';
 
 interface PlanExercisesProps {

@@ -1,4 +1,4 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { TrainingContext, WorkoutPlan } from '@/rules/training/workoutPlan';

@@ -11,7 +11,7 @@ import { estimateTotalMinutes } from '@/rules/training/prescription';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
 
-import { describeMuscles, describePrescription } from '../descriptions';
+import { describeMuscles, describePrescription } from '@/components/domain/training/descriptions';
 
 const NAMED_MUSCLE_COUNT = 2;
 

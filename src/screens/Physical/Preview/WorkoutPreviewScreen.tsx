@@ -8,8 +8,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import { estimateTotalMinutes } from '@/rules/training/prescription';
 
-import { describeModes, getWorkoutTitle } from '../descriptions';
-import { useTrainingContext } from '../useTrainingContext';
+import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { describeDeviations } from './describeDeviations';
 import { PlanExercises } from './PlanExercises';
 import { StartActions } from './StartActions';

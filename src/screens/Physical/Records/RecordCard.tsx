@@ -10,7 +10,7 @@ import type { TrainingContext } from '@/rules/training/workoutPlan';
 import { formatRoundedWeight } from '@/rules/units';
 import { useListRecentPerformancesQuery } from '@/store/training/queries';
 
-import { describeRecord } from '../descriptions';
+import { describeRecord } from '@/components/domain/training/descriptions';
 
 interface RecordCardProps {
   title: string;

@@ -10,9 +10,9 @@ import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import { useListExerciseRecordsQuery } from '@/store/training/queries';
 
-import { describeRecord } from '../descriptions';
+import { describeRecord } from '@/components/domain/training/descriptions';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {
   const context = useTrainingContext();

@@ -9,7 +9,7 @@ import { formatCount } from '@/rules/format';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
 
-import { describePrescription } from '../descriptions';
+import { describePrescription } from '@/components/domain/training/descriptions';
 import { NumberChips } from '@/components/ui/NumberChips';
 
 const TARGETS = [

@@ -15,7 +15,7 @@ import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { PrescriptionList } from './PrescriptionList';
 
 export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineEditor'>) {

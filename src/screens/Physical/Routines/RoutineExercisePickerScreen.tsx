@@ -2,7 +2,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { listAddableExercises } from '@/rules/training/sessionExercises';
 
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function RoutineExercisePickerScreen({
   navigation,

@@ -13,13 +13,13 @@ import { ShareWorkoutRow } from '../ShareWorkoutRow';
 import { useCountFinishedWorkoutsQuery, useFindWorkoutQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
-import { getWorkoutTitle } from '../descriptions';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '../useTrainingContext';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
 import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { NewRecords } from './NewRecords';
-import { useNextStep } from '@/hooks/useNextStep';
+import { useNextStep } from '@/components/domain/pillars/useNextStep';
 
 const NEXT_STEPS = [
   { pillar: 'spirit', title: 'Cool down with a few quiet minutes' },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';

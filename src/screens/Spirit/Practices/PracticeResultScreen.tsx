@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CompletionHeader } from '@/components/ui/CompletionHeader';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { useServices } from '@/hooks/useServices';
 import { reflectionSchema } from '@/rules/spirit/practice';
 import { commitJournalDraft, saveJournalDraft } from '@/store/journal/entries';

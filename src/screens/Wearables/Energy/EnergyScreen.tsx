@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { ENERGY_LABELS } from '@/rules/recovery/energy';
 import { listMetricSeries } from '@/rules/recovery/metricSeries';
-import { useSuggestedFocus } from '@/screens/Physical/useSuggestedFocus';
+import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import { syncWearables } from '@/store/wearables/watchWearables';
 import { ThemeScope } from '@/theme/ThemeScope';
 

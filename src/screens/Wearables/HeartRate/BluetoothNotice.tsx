@@ -1,4 +1,4 @@
-import { PermissionNotice } from '@/components/domain/PermissionNotice';
+import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBluetoothAccess } from '@/store/wearables/heartRateSlice';

@@ -1,4 +1,4 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { useAppSelector } from '@/hooks/useStore';

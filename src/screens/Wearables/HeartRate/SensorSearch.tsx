@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,4 +1,4 @@
-import { useSave } from '@/components/domain/useSave';
+import { useSave } from '@/components/domain/status/useSave';
 import { Column } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useAppSelector } from '@/hooks/useStore';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useAppSelector } from './useStore';
+import { useStoredValue } from './useStoredValue';
 import { convertCustomExercise, createUnknownExercise } from '@/rules/training/customExercise';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { BodyPart } from '@/store/api/generated';

@@ -4,12 +4,12 @@ import type { Pillar } from '@/store/api/generated';
 import { toTint } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { Icon } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { PILLAR_ICONS, PILLAR_LABELS } from './pillars/pillarLabels';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { PILLAR_ICONS, PILLAR_LABELS } from './pillarLabels';
 
 export interface PillarTaskProps {
   isDone: boolean;

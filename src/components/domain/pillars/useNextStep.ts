@@ -3,8 +3,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { isPillarDone } from '@/rules/pillarDay';
 import type { Pillar } from '@/store/api/generated';
 
-import { useCurrentWeek } from './useCurrentWeek';
-import { PILLAR_TABS } from '@/components/domain/pillars/pillarLabels';
+import { useCurrentWeek } from '@/hooks/useCurrentWeek';
+import { PILLAR_TABS } from './pillarLabels';
 
 /** A suggestion that a completion screen makes for another pillar. */
 export interface NextStep {

@@ -1,7 +1,7 @@
 import { useServices } from '@/hooks/useServices';
 
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 
 /** Explains a denied permission and links to the system settings. */
 export function PermissionNotice({ message }: { message: string }) {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from './useStore';
 import { countDaysBetween } from '@/rules/localDate';
 import {
   isRecoveryAdvised,
@@ -9,7 +9,7 @@ import {
   type RestedMuscle,
 } from '@/rules/training/restedMuscles';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
-import { useRecoveryDays } from '@/hooks/useRecoveryDays';
+import { useRecoveryDays } from './useRecoveryDays';
 import type { LocalDate } from '@/store/api/generated';
 import { useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';

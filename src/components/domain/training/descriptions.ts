@@ -4,7 +4,7 @@ import {
   MODE_LABELS,
   MUSCLE_GROUP_LABELS,
   MUSCLE_LABELS,
-} from '@/components/domain/training/trainingLabels';
+} from './trainingLabels';
 import { formatCount, formatList, formatMinutes } from '@/rules/format';
 import { MUSCLE_GROUPS } from '@/rules/training/muscles';
 import { formatSetDuration, formatSetValues } from '@/rules/training/overload';
