@@ -114,3 +114,16 @@ test('a request that waits behind a rejected one carries its sets', async () => 
 
   expect(await syncAndListDoneFlags()).toEqual([true, true, false]);
 });
+
+test('a logged set is pushed without a pull before it', async () => {
+  const paths = [];
+  network.interceptor = (request, forward) => {
+    paths.push(new URL(request.url).pathname);
+    return forward();
+  };
+
+  await logSet(0);
+  await device.runSync();
+
+  expect(paths.find((path) => ['/sync', '/workouts'].includes(path))).toBe('/workouts');
+});
