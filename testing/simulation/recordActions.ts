@@ -3,7 +3,7 @@ import { createTimerTrack } from '@/rules/spirit/tracks';
 import { createLocalTimestamp } from '@/rules/timeZone';
 import { deleteBodyMetric, saveBodyMetric } from '@/store/body/metrics';
 import { saveCheckIn } from '@/store/days/checkIns';
-import { createJournalEntry, deleteJournalEntry, editJournalEntry } from '@/store/journal/entries';
+import { deleteJournalEntry } from '@/store/journal/entries';
 import { updateProfile } from '@/store/member/profile';
 import { selectUser } from '@/store/member/selectors';
 import { playbackChanged, playbackStarted } from '@/store/spirit/playbackSlice';
@@ -12,6 +12,7 @@ import type { AppDispatch } from '@/store/store';
 import { requestSync } from '@/store/sync/synchronize';
 
 import type { Action } from './action';
+import { createJournalEntry, editJournalEntry } from '../journalEntries';
 
 const createTimestamp = (dispatch: AppDispatch) =>
   dispatch((_dispatch, getState) => createLocalTimestamp(selectUser(getState()), new Date()));

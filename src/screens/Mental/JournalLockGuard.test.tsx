@@ -5,11 +5,12 @@ import { createTestMember } from '@testing/testMember';
 
 import { mentalScreens } from '@/navigation/areas/mentalScreens';
 import { Stack } from '@/navigation/Stack';
-import { createJournalEntry, saveJournalDraft } from '@/store/journal/entries';
+import { saveJournalDraft } from '@/store/journal/entries';
 import { setJournalLock } from '@/store/journal/lock';
 
 import { MentalScreen } from './MentalScreen';
 import { pressButton } from '@testing/pressButton';
+import { createJournalEntry } from '@testing/journalEntries';
 
 let services;
 

@@ -1,9 +1,9 @@
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
-import { createJournalEntry } from '../journal/entries';
 import { setJournalLock } from '../journal/lock';
 import { exportRecords } from './recordExport';
+import { createJournalEntry } from '@testing/journalEntries';
 
 let phone;
 

@@ -10,24 +10,14 @@ import type { AppThunk } from '../store';
 import { writeLocally, type LocalWrite } from '../sync/localWrite';
 import { invalidateDrafts } from './queries';
 
-type EditedFields = Pick<JournalEntry, 'title' | 'body'>;
-type EntryContent = EditedFields & Pick<JournalEntry, 'kind' | 'promptId'>;
+export type EditedFields = Pick<JournalEntry, 'title' | 'body'>;
+export type EntryContent = EditedFields & Pick<JournalEntry, 'kind' | 'promptId'>;
 
 /** What `restoreJournalEntry` needs to undo a deletion. */
 interface DeletedEntry {
   entry: JournalEntry;
   draftText?: EntryText;
 }
-
-export const createJournalEntry = (content: EntryContent) =>
-  writeLocally((write) => insertEntry(write, content));
-
-/**
- * Saves `text` over `original`, the entry as the editor opened it. If another device's edit has
- * arrived since, the request keeps the original's revision, and the server stores a copy.
- */
-export const editJournalEntry = (original: JournalEntry, text: EditedFields) =>
-  writeLocally((write) => updateEntry(write, original, text));
 
 /** Stores the editor's `text`, or deletes the draft when `text` is null. */
 export const saveJournalDraft =
@@ -102,7 +92,7 @@ function writeWithDrafts<Result>(
   };
 }
 
-async function insertEntry(write: LocalWrite, content: EntryContent): Promise<JournalEntry> {
+export async function insertEntry(write: LocalWrite, content: EntryContent): Promise<JournalEntry> {
   const { instant, timeZone, localDate } = write.timestamp;
   const id = write.createUuid();
   const entry = { ...content, id, createdAt: instant, timeZone, localDate, revision: 0 };
@@ -111,7 +101,11 @@ async function insertEntry(write: LocalWrite, content: EntryContent): Promise<Jo
   return entry;
 }
 
-async function updateEntry(write: LocalWrite, original: JournalEntry, text: EditedFields) {
+/**
+ * Saves `text` over `original`, the entry as the editor opened it. If another device's edit has
+ * arrived since, the request keeps the original's revision, and the server stores a copy.
+ */
+export async function updateEntry(write: LocalWrite, original: JournalEntry, text: EditedFields) {
   const stored = await readRecord(write.sql, 'journalEntries', original.id);
   const isUnchanged = stored?.body === original.body && stored.title === original.title;
   await saveEntry(write, { ...(isUnchanged ? stored : original), ...text });

@@ -3,7 +3,7 @@ import { TestDevice } from '@testing/TestDevice';
 import { createSession, createTestMember } from '@testing/testMember';
 
 import { sendRequest } from '../api/sendRequest';
-import { createJournalEntry } from '../journal/entries';
+import { createJournalEntry } from '@testing/journalEntries';
 
 let member;
 let phone;

@@ -10,11 +10,11 @@ import { updateSet } from '@/rules/training/workoutEdits';
 import { sendRequest } from '../api/sendRequest';
 import { saveBodyMetric } from '../body/metrics';
 import { saveCheckIn } from '../days/checkIns';
-import { createJournalEntry, editJournalEntry } from '../journal/entries';
 import { updateProfile } from '../member/profile';
 import { BENCH_PLAN } from '../training/testing/benchWorkout';
 import { startWorkout } from '../training/workouts';
 import { editWorkout } from '../training/writeSession';
+import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 
 const PREFERRED_PORT = 18202;
 /** The set-up compiles the release binary. */

@@ -3,8 +3,9 @@ import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
 import { saveCheckIn } from '../days/checkIns';
-import { createJournalEntry, deleteJournalEntry, editJournalEntry } from '../journal/entries';
+import { deleteJournalEntry } from '../journal/entries';
 import { discardRejectedRecord } from './localWrite';
+import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 
 let member;
 let phone;
@@ -31,8 +32,8 @@ const listServerBodies = async () => getBodies((await member.sendRequest('GET', 
 
 /** Hands the requests whose body contains `text` to `respond`. */
 function interceptRequests(text, respond) {
-  phone.services.connectivity.interceptor = async (request, forward) =>
-    (await request.clone().text()).includes(text) ? respond(forward) : forward();
+  phone.services.connectivity.interceptor = async (request, forwardRequest) =>
+    (await request.clone().text()).includes(text) ? respond(forwardRequest) : forwardRequest();
 }
 
 async function syncWithoutFaults() {
@@ -41,8 +42,8 @@ async function syncWithoutFaults() {
   await phone.runSync();
 }
 
-async function dropResponse(forward) {
-  await forward();
+async function dropResponse(forwardRequest) {
+  await forwardRequest();
   throw new TypeError('Network request failed');
 }
 
@@ -93,8 +94,8 @@ describe('the queue', () => {
 
   test('retries a deletion when a captive portal answers an empty 200', async () => {
     const entry = await createSyncedEntry('first');
-    phone.services.connectivity.interceptor = async (request, forward) =>
-      request.method === 'DELETE' ? new Response() : forward();
+    phone.services.connectivity.interceptor = async (request, forwardRequest) =>
+      request.method === 'DELETE' ? new Response() : forwardRequest();
     await phone.store.dispatch(deleteJournalEntry(entry.id));
     await phone.runSync();
 

@@ -5,9 +5,9 @@ import { createTestMember } from '@testing/testMember';
 
 import { mentalScreens } from '@/navigation/areas/mentalScreens';
 import { Stack } from '@/navigation/Stack';
-import { createJournalEntry } from '@/store/journal/entries';
 
 import { SyncScreen } from './SyncScreen';
+import { createJournalEntry } from '@testing/journalEntries';
 
 beforeEach(async () => {
   const device = await TestDevice.createSignedIn(await createTestMember());
