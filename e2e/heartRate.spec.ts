@@ -1,3 +1,4 @@
+import { configureFake } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
@@ -8,7 +9,6 @@ import {
   openLatestWorkout,
   startChestWorkout,
 } from './support/training';
-import { configureFake } from './support/fakes';
 import { openHeartRate } from './support/wearables';
 
 async function startWorkoutWithSensor(phone: Phone) {

@@ -7,11 +7,11 @@ import type { User } from '@/store/api/generated';
 import type { FakeLocalNotifications } from '../dev/FakeLocalNotifications';
 import type { FakePush } from '../dev/FakePush';
 import { createNamedMember, listOwnPosts, waitForCacheWrites } from './support/community';
+import { configureFake } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 import { finishWorkout, logSet, saveBenchWorkout, startChestWorkout } from './support/training';
-import { configureFake } from './support/fakes';
 
 declare const services: { push: FakePush; localNotifications: FakeLocalNotifications };
 

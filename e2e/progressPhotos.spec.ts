@@ -10,9 +10,9 @@ import {
   openShortcut,
   PHOTO_LIST_URL,
 } from './support/body';
+import { configureFake } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
-import { configureFake } from './support/fakes';
 
 const ANY_PHOTO = /^\w+ photo, /;
 

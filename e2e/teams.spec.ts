@@ -6,11 +6,11 @@ import { addLocalDays, getLocalDate } from '@/rules/localDate';
 import type { AuthSession, Team } from '@/store/api/generated';
 
 import { createNamedMember, waitForCacheWrites } from './support/community';
+import { listSharedTexts } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 import { completeWorkout, saveBenchWorkout } from './support/training';
-import { listSharedTexts } from './support/fakes';
 
 const getDate = (dayOffset: number) => addLocalDays(getLocalDate(new Date(), 'UTC'), dayOffset);
 

@@ -2,10 +2,10 @@ import { signInSeededMember, type TestMember } from '@testing/testMember';
 
 import type { User, WearableLink } from '@/store/api/generated';
 
+import { configureFake, writeHealthReadings } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
-import { configureFake, writeHealthReadings } from './support/fakes';
 import { pressEnergyCard } from './support/wearables';
 
 async function getProviderLink(member: TestMember) {

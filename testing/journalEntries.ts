@@ -1,5 +1,10 @@
 import type { JournalEntry } from '@/store/api/generated';
-import { insertEntry, updateEntry, type EditedFields, type EntryContent } from '@/store/journal/entries';
+import {
+  insertEntry,
+  updateEntry,
+  type EditedFields,
+  type EntryContent,
+} from '@/store/journal/entries';
 import { writeLocally } from '@/store/sync/localWrite';
 
 /** Saves a new entry as the editor does, without a draft. */
@@ -8,4 +13,3 @@ export const createJournalEntry = (content: EntryContent) =>
 
 export const editJournalEntry = (original: JournalEntry, text: EditedFields) =>
   writeLocally((write) => updateEntry(write, original, text));
-

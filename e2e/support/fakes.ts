@@ -1,9 +1,9 @@
+import type { BrowserMediaPicker } from '../../dev/browser/BrowserMediaPicker';
 import type { FakeHeartRateSensors } from '../../dev/FakeHeartRateSensors';
+import type { FakeLocalNotifications } from '../../dev/FakeLocalNotifications';
+import type { FakeSharing } from '../../dev/FakeSharing';
 import type { FakeWearables } from '../../dev/FakeWearables';
 import type { Phone } from './Phone';
-import type { BrowserMediaPicker } from '../../dev/browser/BrowserMediaPicker';
-import type { FakeSharing } from '../../dev/FakeSharing';
-import type { FakeLocalNotifications } from '../../dev/FakeLocalNotifications';
 
 interface Fakes {
   heartRateSensors: FakeHeartRateSensors;

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
 
-import { useAppDispatch } from './useStore';
 import type { AppThunk } from '@/store/store';
+
+import { useAppDispatch } from './useStore';
 
 export type AutosaveStatus = 'idle' | 'saved' | 'failed';
 

@@ -1,5 +1,6 @@
-import { useCachedResponse } from './useCachedResponse';
 import { BADGES_KEY, useListBadgesQuery } from '@/store/badges/badges';
+
+import { useCachedResponse } from './useCachedResponse';
 
 export function useBadges() {
   // The server announces an earned badge, but not progress toward one.

@@ -1,5 +1,6 @@
-import { useCachedPages } from './useCachedResponse';
 import { FIRST_CHAT_PAGE_KEY, useListChatPagesInfiniteQuery } from '@/store/concierge/conciergeApi';
+
+import { useCachedPages } from './useCachedResponse';
 
 /** The fetched messages, newest first. Offline, they are those of the last stored page. */
 export function useChatHistory() {

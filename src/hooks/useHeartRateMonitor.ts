@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
-import { useAppDispatch, useAppSelector } from './useStore';
-import { useStoredValue } from './useStoredValue';
 import { selectHasFeature } from '@/store/member/selectors';
 import { monitorHeartRate, PAIRED_SENSOR_KEY } from '@/store/wearables/heartRate';
+
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useStoredValue } from './useStoredValue';
 
 /** Keeps the paired sensor connected while `isEnabled`. Only one caller may enable it at a time. */
 export function useHeartRateMonitor(isEnabled: boolean): void {

@@ -1,8 +1,9 @@
-import { useAppSelector } from './useStore';
 import { addLocalDays } from '@/rules/localDate';
 import { HISTORY_DAY_COUNT } from '@/rules/recovery/metricSeries';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useListRecoveryDaysQuery } from '@/store/recovery/recoveryDays';
+
+import { useAppSelector } from './useStore';
 
 /** `days` are those of the last two weeks that have a reading, and undefined while they load. */
 export function useRecoveryDays() {

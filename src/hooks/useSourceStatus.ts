@@ -1,8 +1,9 @@
-import { useAppSelector } from './useStore';
-import { useStoredValue } from './useStoredValue';
 import { selectHasFeature } from '@/store/member/selectors';
 import { HEALTH_CONNECTION_KEY } from '@/store/wearables/healthStore';
 import { PROVIDER_LINKS_KEY } from '@/store/wearables/providerLinks';
+
+import { useAppSelector } from './useStore';
+import { useStoredValue } from './useStoredValue';
 
 /** Whether any source is syncing, and the provider link that needs reconnecting, if any. */
 export function useSourceStatus() {

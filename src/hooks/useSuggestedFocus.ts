@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useAppSelector } from './useStore';
 import { countDaysBetween } from '@/rules/localDate';
 import {
   isRecoveryAdvised,
@@ -9,12 +8,13 @@ import {
   type RestedMuscle,
 } from '@/rules/training/restedMuscles';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
-import { useRecoveryDays } from './useRecoveryDays';
 import type { LocalDate } from '@/store/api/generated';
 import { useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useListRecentWorkoutsQuery } from '@/store/training/queries';
 
+import { useRecoveryDays } from './useRecoveryDays';
+import { useAppSelector } from './useStore';
 import { useTrainingContext } from './useTrainingContext';
 
 function describeRest({ group, lastTrainedDate }: RestedMuscle, today: LocalDate): string {

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
-import { useAppSelector } from './useStore';
-import { useStoredValue } from './useStoredValue';
 import { convertCustomExercise, createUnknownExercise } from '@/rules/training/customExercise';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { BodyPart } from '@/store/api/generated';
 import { selectCatalog, selectLocalDate, selectUser } from '@/store/member/selectors';
 import { useListCustomExercisesQuery } from '@/store/training/queries';
 import { TEMPORARY_INJURIES_KEY } from '@/store/training/temporaryInjuries';
+
+import { useAppSelector } from './useStore';
+import { useStoredValue } from './useStoredValue';
 
 /** The parts reported with Hurts today. */
 export function useTemporaryInjuries(): BodyPart[] | undefined {

@@ -1,6 +1,5 @@
 type DecimalError = 'empty' | 'notANumber' | 'ambiguousSeparator';
-type DecimalResult =
-  { isValid: true; value: number } | { isValid: false; error: DecimalError };
+type DecimalResult = { isValid: true; value: number } | { isValid: false; error: DecimalError };
 
 const UNICODE_DIGIT = /\p{Nd}/u;
 /** `1,250` and `1.250` are 1250 in some locales and 1.25 in others. */

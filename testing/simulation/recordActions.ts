@@ -11,8 +11,8 @@ import { saveCurrentPractice } from '@/store/spirit/practices';
 import type { AppDispatch } from '@/store/store';
 import { requestSync } from '@/store/sync/synchronize';
 
-import type { Action } from './action';
 import { createJournalEntry, editJournalEntry } from '../journalEntries';
+import type { Action } from './action';
 
 const createTimestamp = (dispatch: AppDispatch) =>
   dispatch((_dispatch, getState) => createLocalTimestamp(selectUser(getState()), new Date()));

@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { CARD_PADDING, CARD_SHADOW } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeScope';
+
 import { listOptions } from './Chips';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
-import { CARD_PADDING, CARD_SHADOW } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeScope';
 
 export interface Choice {
   icon: IconName;

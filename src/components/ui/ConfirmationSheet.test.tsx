@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { DraftTarget } from '@/database/journal/journalDrafts';
 import { JournalEditorScreen } from '@/screens/Mental/Editor/JournalEditorScreen';
-import { EntryDetailScreen } from '@/screens/Mental/Entries/EntryDetailScreen';
-import { JournalLockGuard } from '@/screens/Mental/JournalLockGuard';
-import { JournalSearchScreen } from '@/screens/Mental/Entries/JournalSearchScreen';
 import { MentalCompleteScreen } from '@/screens/Mental/Editor/MentalCompleteScreen';
+import { EntryDetailScreen } from '@/screens/Mental/Entries/EntryDetailScreen';
+import { JournalSearchScreen } from '@/screens/Mental/Entries/JournalSearchScreen';
+import { JournalLockGuard } from '@/screens/Mental/JournalLockGuard';
 import { MindsetScreen } from '@/screens/Mental/MindsetScreen';
 import { WeeklyCheckInScreen } from '@/screens/Mental/WeeklyCheckIn/WeeklyCheckInScreen';
 

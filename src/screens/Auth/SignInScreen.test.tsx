@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { SignInScreen } from './SignInScreen';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,7 +11,6 @@ import { getProgressFraction, isEarned } from '@/rules/badges/progress';
 import type { Badge } from '@/store/api/generated';
 import { GUTTER } from '@/theme/metrics';
 
-import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { describeBadgeProgress } from './labels';
 
 const GRID_PADDING = 8;

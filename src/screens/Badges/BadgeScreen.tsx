@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useBadges } from '@/hooks/useBadges';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { getProgressFraction, isEarned } from '@/rules/badges/progress';
@@ -19,9 +21,7 @@ import { selectUser } from '@/store/member/selectors';
 import { toTint } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { BADGE_CATEGORIES, describeBadgeProgress } from './labels';
-import { useBadges } from '@/hooks/useBadges';
 
 export function BadgeScreen({ route }: ScreenProps<'Badge'>) {
   const { badges, query } = useBadges();

@@ -1,3 +1,4 @@
+import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Card } from '@/components/ui/Card';
@@ -8,14 +9,13 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { useBadges } from '@/hooks/useBadges';
 import { findNextBadge, getProgressFraction, isEarned } from '@/rules/badges/progress';
 import type { Badge } from '@/store/api/generated';
 import { CARD_RADIUS } from '@/theme/metrics';
 
 import { BadgeGrid } from './BadgeGrid';
-import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
 import { BADGE_CATEGORIES, describeBadgeProgress } from './labels';
-import { useBadges } from '@/hooks/useBadges';
 
 export function BadgesScreen() {
   const { badges, query } = useBadges();

@@ -1,13 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { pressButton } from '@testing/pressButton';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { screen } from '@testing-library/react-native';
 
 import { COACHING_KEY } from '@/store/coaching/coachingApi';
 import { saveStoredValue } from '@/store/storedValues';
 
 import { CoachingScreen } from './CoachingScreen';
-import { pressButton } from '@testing/pressButton';
 
 let device;
 

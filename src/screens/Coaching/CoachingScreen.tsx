@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { UploadRow } from '@/components/domain/media/UploadRow';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { FormVideoRow } from '@/components/domain/video/FormVideoRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Layout';
@@ -14,8 +14,8 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useCachedPages } from '@/hooks/useCachedResponse';
 import { useAppSelector } from '@/hooks/useStore';
-import type { ScreenProps } from '@/navigation/routes';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   FIRST_VIDEO_PAGE_KEY,
   useGetCoachingQuery,

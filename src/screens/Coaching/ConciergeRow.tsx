@@ -5,9 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useChatHistory } from '@/hooks/useChatHistory';
 import { useAppSelector } from '@/hooks/useStore';
 import { buildThread } from '@/rules/concierge/thread';
-import { useChatHistory } from '@/hooks/useChatHistory';
 import { selectOutbox } from '@/store/concierge/outboxSlice';
 
 /** A member without the feature can still open a thread that they have. */

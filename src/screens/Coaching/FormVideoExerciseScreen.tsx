@@ -1,6 +1,6 @@
-import type { ScreenProps } from '@/navigation/routes';
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function FormVideoExerciseScreen({ navigation, route }: ScreenProps<'FormVideoExercise'>) {
   const { exercises } = useTrainingContext();

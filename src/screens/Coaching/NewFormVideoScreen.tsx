@@ -15,9 +15,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formVideoSchema, MAX_QUESTION_LENGTH } from '@/rules/coaching/formVideo';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { enqueueUpload } from '@/store/media/uploads';
 
 export function NewFormVideoScreen({ navigation, route }: ScreenProps<'NewFormVideo'>) {

@@ -1,7 +1,7 @@
 import { MemberRow } from '@/components/domain/community/MemberRow';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

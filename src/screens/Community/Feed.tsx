@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { TabHeader } from '@/components/domain/layout/TabHeader';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
@@ -8,8 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount, formatDate, formatMinutes } from '@/rules/format';
 import { formatRoundedWeight } from '@/rules/units';
-import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
-import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import type { BadgeDefinition, SharedWorkout } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';
 import { toTint, type ColorName } from '@/theme/colors';

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { ChatComposer } from '@/components/domain/chat/ChatComposer';
 import { ChatScreen } from '@/components/domain/chat/ChatScreen';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useSave } from '@/components/domain/status/useSave';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCachedResponse } from '@/hooks/useCachedResponse';
+import { useChatHistory } from '@/hooks/useChatHistory';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,7 +25,6 @@ import { ReportReplySheet } from './ReportReplySheet';
 import { QuestionStrip, Welcome } from './SuggestedQuestions';
 import { ThreadMessage } from './ThreadMessage';
 import { ThreadSkeleton, TypingIndicator } from './ThreadPlaceholders';
-import { useChatHistory } from '@/hooks/useChatHistory';
 
 export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
   const dispatch = useAppDispatch();

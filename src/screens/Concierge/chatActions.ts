@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import type { IconName } from '@/components/ui/Icon';
 import { useAppSelector } from '@/hooks/useStore';
 import type { TabRoutes } from '@/navigation/routes';
-import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import type { ChatAction, ChatActionType } from '@/store/api/generated';
 import { selectCatalog, selectHasFeature } from '@/store/member/selectors';
 

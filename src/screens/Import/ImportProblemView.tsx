@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui/Button';
+import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
-import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import type { DateOrder } from '@/store/api/generated';
 import { describeError, getRejection } from '@/store/api/problems';
 import type { ImportOptions } from '@/store/imports/imports';

@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { createDataFile } from '@testing/FakeFiles';
 import { renderScreen } from '@testing/renderScreen';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { ImportScreen } from './ImportScreen';
 

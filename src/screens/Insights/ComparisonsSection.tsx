@@ -3,6 +3,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import {
   COMPARISON_DAY_COUNT,
   hasEnoughDays,
@@ -10,7 +11,6 @@ import {
   MIN_SAMPLE_DAY_COUNT,
 } from '@/rules/insights/comparisons';
 import { addLocalDays } from '@/rules/localDate';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { LocalDate, PillarDay } from '@/store/api/generated';
 import { useGetMeasurementsQuery } from '@/store/insights/queries';
 

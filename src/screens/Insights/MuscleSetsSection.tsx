@@ -8,10 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { formatCount, formatDate } from '@/rules/format';
 import { countMuscleSets } from '@/rules/insights/muscleSets';
 import { addLocalDays, listWeekDates } from '@/rules/localDate';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { LocalDate } from '@/store/api/generated';
 import { useListWorkoutsInRangeQuery } from '@/store/training/queries';
 

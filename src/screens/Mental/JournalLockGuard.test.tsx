@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { createJournalEntry } from '@testing/journalEntries';
+import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { act, screen } from '@testing-library/react-native';
 
 import { mentalScreens } from '@/navigation/areas/mentalScreens';
 import { Stack } from '@/navigation/Stack';
@@ -9,8 +11,6 @@ import { saveJournalDraft } from '@/store/journal/entries';
 import { setJournalLock } from '@/store/journal/lock';
 
 import { MentalScreen } from './MentalScreen';
-import { pressButton } from '@testing/pressButton';
-import { createJournalEntry } from '@testing/journalEntries';
 
 let services;
 

@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { LockedView } from '@/components/domain/journal/LockedViews';
+import { useJournalAccess, useRunLockAction } from '@/components/domain/journal/useJournalLock';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { unlockJournal } from '@/store/journal/lock';
-
-import { LockedView } from '@/components/domain/journal/LockedViews';
-import { useJournalAccess, useRunLockAction } from '@/components/domain/journal/useJournalLock';
 
 /** Replaces a screen while the journal is locked. Once shown, the screen keeps its state. */
 export function JournalLockGuard({ children }: { children: ReactNode }) {

@@ -9,12 +9,12 @@ import { Row } from '@/components/ui/Layout';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 
-import { DraftGroup } from './Home/DraftGroup';
 import { EntryListScreen } from './Entries/EntryListScreen';
+import { DraftGroup } from './Home/DraftGroup';
 import { PracticeCards } from './Home/PracticeCards';
+import { WeeklyCheckInCard } from './Home/WeeklyCheckInCard';
 import { PromptCard } from './PromptCard';
 import { useDailyPrompt } from './useDailyPrompt';
-import { WeeklyCheckInCard } from './Home/WeeklyCheckInCard';
 
 export function MentalScreen() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';

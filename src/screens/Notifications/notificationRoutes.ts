@@ -1,9 +1,9 @@
 import type { NavigationProp } from '@react-navigation/native';
 
+import { PILLAR_TABS } from '@/components/domain/pillars/pillarLabels';
 import type { RootRoutes } from '@/navigation/routes';
 import type { NotificationLink } from '@/rules/notifications/notificationLink';
 import type { NotificationTargetType, Pillar } from '@/store/api/generated';
-import { PILLAR_TABS } from '@/components/domain/pillars/pillarLabels';
 
 type Navigation = Pick<NavigationProp<RootRoutes>, 'navigate'>;
 

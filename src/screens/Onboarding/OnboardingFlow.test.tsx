@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { PROFILE_FIELDS } from '@/rules/profile';
 

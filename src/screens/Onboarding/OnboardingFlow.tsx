@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
+import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -11,12 +13,10 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { PROFILE_FIELDS, profileSchema, type ProfileAnswers } from '@/rules/profile';
-import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 import { updateProfile } from '@/store/member/profile';
 import { selectUser } from '@/store/member/selectors';
 
 import { PracticeIntroduction } from './PracticeIntroduction';
-import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
 
 /** One step per question, then the introduction. */
 const STEP_COUNT = PROFILE_FIELDS.length + 1;

@@ -1,5 +1,5 @@
-import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { PILLAR_ICONS, PILLAR_LABELS } from '@/components/domain/pillars/pillarLabels';
+import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';

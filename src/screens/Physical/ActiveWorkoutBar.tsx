@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { describeSetProgress, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 import { formatClock } from '@/rules/format';
 import type { WorkoutSession } from '@/rules/training/workoutSession';
-import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { describeSetProgress, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { useSecondsUntil } from './useSecondsUntil';
 
 /** The minimized workout, above the tabs. */

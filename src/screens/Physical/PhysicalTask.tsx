@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/pillars/PillarTaskRow';
+import {
+  describeSetProgress,
+  describeWorkout,
+  getWorkoutTitle,
+} from '@/components/domain/training/descriptions';
 import { SkeletonRow } from '@/components/ui/Skeleton';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectLocalDate } from '@/store/member/selectors';
-import { useFindActiveSessionQuery, useListRecentWorkoutsQuery } from '@/store/training/queries';
-
-import { describeSetProgress, describeWorkout, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { selectLocalDate } from '@/store/member/selectors';
+import { useFindActiveSessionQuery, useListRecentWorkoutsQuery } from '@/store/training/queries';
 
 export function PhysicalTask(props: PillarTaskProps) {
   const navigation = useNavigation();

@@ -1,3 +1,4 @@
+import { ExerciseRow } from '@/components/domain/training/ExerciseRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -5,8 +6,6 @@ import { Text } from '@/components/ui/Text';
 import { rankSwaps } from '@/rules/training/swaps';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Exercise } from '@/store/api/generated';
-
-import { ExerciseRow } from '@/components/domain/training/ExerciseRow';
 
 const MAX_SWAP_COUNT = 12;
 

@@ -1,10 +1,9 @@
 import { MuscleMap } from '@/components/domain/training/MuscleMap';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { computeMuscleIntensities } from '@/rules/training/muscles';
 import { isWorkingSet } from '@/rules/training/records';
-
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 export function WorkedMusclesCard({ workout, context }: WorkoutProps) {
   const exercises = workout.sets

@@ -1,7 +1,7 @@
+import { useRunLockAction } from '@/components/domain/journal/useJournalLock';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import { useRunLockAction } from '@/components/domain/journal/useJournalLock';
 import { JOURNAL_LOCK_KEY, setJournalLock } from '@/store/journal/lock';
 
 import { SettingRow } from './SettingRow';

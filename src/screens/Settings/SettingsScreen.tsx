@@ -11,8 +11,8 @@ import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileCard } from './Profile/ProfileCard';
 import { SettingRow } from './SettingRow';
 import { SignOutGroup } from './SignOutGroup';
-import { THEME_CHOICES } from './ThemeScreen';
 import { useSyncStatus } from './Sync/useSyncStatus';
+import { THEME_CHOICES } from './ThemeScreen';
 
 export function SettingsScreen() {
   const { preference } = useThemePreference();

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-
-import { SignOutSheet } from '@/components/domain/profile/SignOutSheet';
 
 export function SignOutGroup() {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Card } from '@/components/ui/Card';
+import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import type { ThemePreference } from '@/services/appearance';
 import { COLORS, type ColorScheme } from '@/theme/colors';
 import { useThemePreference } from '@/theme/ThemePreferenceProvider';

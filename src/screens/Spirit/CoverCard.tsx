@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getCoverScene } from '@/components/domain/spirit/covers';
 import { Card } from '@/components/ui/Card';
 import { Landscape } from '@/components/ui/Landscape';
 import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
-
-import { getCoverScene } from '@/components/domain/spirit/covers';
 
 const ASPECT_RATIO = 2.1;
 

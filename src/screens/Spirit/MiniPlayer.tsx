@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverTile } from '@/components/domain/spirit/CoverTile';
 import { useSave } from '@/components/domain/status/useSave';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -14,7 +15,6 @@ import { selectPlayback } from '@/store/spirit/playbackSlice';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { CoverTile } from '@/components/domain/spirit/CoverTile';
 import { PlayButton } from './Player/PlayButton';
 
 /** The current track, above the tabs. */

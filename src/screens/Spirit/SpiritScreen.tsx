@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TabHeader } from '@/components/domain/layout/TabHeader';
+import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconTile } from '@/components/ui/IconTile';
@@ -16,7 +17,6 @@ import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 import { requestSync } from '@/store/sync/synchronize';
 
 import { FeaturedCard } from './Library/FeaturedCard';
-import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { Library } from './Library/Library';
 
 export function SpiritScreen() {

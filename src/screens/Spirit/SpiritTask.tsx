@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PillarTaskRow, type PillarTaskProps } from '@/components/domain/pillars/PillarTaskRow';
+import { describeTrack, formatPlayedTime } from '@/components/domain/spirit/trackLabels';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 
-import { describeTrack, formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { useFeaturedTrack } from './useFeaturedTrack';
-import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 
 export function SpiritTask(props: PillarTaskProps) {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { ErrorView } from '@/components/domain/status/ErrorView';
 import { PillarRing } from '@/components/domain/pillars/PillarRing';
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';

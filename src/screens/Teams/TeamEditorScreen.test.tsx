@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { TeamEditorScreen } from './TeamEditorScreen';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { TabHeader } from '@/components/domain/layout/TabHeader';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import type { IconName } from '@/components/ui/Icon';

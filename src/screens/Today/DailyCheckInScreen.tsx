@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
@@ -16,8 +17,6 @@ import { dailyCheckInSchema, MAX_DAILY_NOTE_LENGTH } from '@/rules/checkIn';
 import type { CheckIn } from '@/store/api/generated';
 import { saveCheckIn, useFindCheckInQuery } from '@/store/days/checkIns';
 import { selectLocalDate } from '@/store/member/selectors';
-
-import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
 
 export function DailyCheckInScreen() {
   const query = useFindCheckInQuery({ kind: 'daily', localDate: useAppSelector(selectLocalDate) });

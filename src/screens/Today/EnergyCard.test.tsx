@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { screen } from '@testing-library/react-native';
 
 import { saveStoredValue } from '@/store/storedValues';
 import { connectHealthStore } from '@/store/wearables/healthStore';

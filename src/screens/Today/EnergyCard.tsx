@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
 import { Card } from '@/components/ui/Card';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
-import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
 import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { useSourceStatus } from '@/hooks/useSourceStatus';
+import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
 import type { ColorName } from '@/theme/colors';
 
 interface CardContent {

@@ -1,9 +1,9 @@
+import { createJournalEntry } from '@testing/journalEntries';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
 import { setJournalLock } from '../journal/lock';
 import { exportRecords } from './recordExport';
-import { createJournalEntry } from '@testing/journalEntries';
 
 let phone;
 

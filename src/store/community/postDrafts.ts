@@ -1,5 +1,4 @@
 import { listDrafts, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
-
 import type { PickedPhoto } from '@/services/mediaPicker';
 
 import type { BadgeDefinition } from '../api/generated';

@@ -4,11 +4,11 @@ import type { LiveEvent } from '../api/generated';
 import { sendRequest } from '../api/sendRequest';
 import { selectIsInForeground } from '../member/deviceSlice';
 import type { RootState } from '../rootReducer';
+import { runWhile } from '../runWhile';
 import type { AppThunk, MemberStore } from '../store';
 import { computeRetryDelayMs } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';
 import { refetchStaleData } from './liveEvents';
-import { runWhile } from '../runWhile';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 

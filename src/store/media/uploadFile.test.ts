@@ -1,6 +1,6 @@
+import { createProblemResponse } from '@testing/responses';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
-import { createProblemResponse } from '@testing/responses';
 import { INVALID_PHOTO, TEST_PHOTO } from '@testing/testPhoto';
 
 import { describeError } from '../api/problems';

@@ -2,10 +2,10 @@ import { createProblemResponse } from '@testing/responses';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 import { INVALID_PHOTO, TEST_PHOTO } from '@testing/testPhoto';
+import { waitUntil } from '@testing/waitUntil';
 
 import { enqueueUpload, removeUpload, saveUploadRejection } from './uploads';
 import { selectUploadProgress, selectUploads } from './uploadsSlice';
-import { waitUntil } from '@testing/waitUntil';
 
 const DETAILS = { takenOn: '2024-03-01', pose: 'side' };
 

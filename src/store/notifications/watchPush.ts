@@ -1,9 +1,9 @@
 import { getRejection } from '../api/problems';
 import { sendRequest } from '../api/sendRequest';
 import { refetchStaleData } from '../live/liveEvents';
-import { runWhile } from '../runWhile';
 import { selectIsInForeground } from '../member/deviceSlice';
 import type { RootState } from '../rootReducer';
+import { runWhile } from '../runWhile';
 import type { AppThunk, MemberStore } from '../store';
 import { RetryingTask } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';

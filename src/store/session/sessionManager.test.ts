@@ -1,9 +1,9 @@
+import { createJournalEntry } from '@testing/journalEntries';
 import { createProblemResponse } from '@testing/responses';
 import { TestDevice } from '@testing/TestDevice';
 import { createSession, createTestMember } from '@testing/testMember';
 
 import { sendRequest } from '../api/sendRequest';
-import { createJournalEntry } from '@testing/journalEntries';
 
 let member;
 let phone;

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { ApiServer } from '@testing/apiServer';
+import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 import { TestDevice } from '@testing/TestDevice';
 import { createSession, createTestMember } from '@testing/testMember';
 
@@ -14,7 +15,6 @@ import { updateProfile } from '../member/profile';
 import { BENCH_PLAN } from '../training/testing/benchWorkout';
 import { startWorkout } from '../training/workouts';
 import { editWorkout } from '../training/writeSession';
-import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 
 const PREFERRED_PORT = 18202;
 /** The set-up compiles the release binary. */

@@ -1,3 +1,4 @@
+import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 import { createProblemResponse } from '@testing/responses';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
@@ -5,7 +6,6 @@ import { createTestMember } from '@testing/testMember';
 import { saveCheckIn } from '../days/checkIns';
 import { deleteJournalEntry } from '../journal/entries';
 import { discardRejectedRecord } from './localWrite';
-import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 
 let member;
 let phone;

@@ -2,12 +2,12 @@ import { getRejection } from '../api/problems';
 import { selectIsInForeground } from '../member/deviceSlice';
 import { selectHasFeature, selectIsMemberLoaded } from '../member/selectors';
 import type { RootState } from '../rootReducer';
+import { runWhile } from '../runWhile';
 import type { AppThunk, MemberStore } from '../store';
 import { RetryingTask } from '../sync/retryingTask';
 import { selectIsOffline } from '../sync/syncSlice';
 import { syncHealthStore } from './healthStore';
 import { syncProviders } from './providerLinks';
-import { runWhile } from '../runWhile';
 
 /** Neither health store can be read from the background. */
 const selectCanSync = (state: RootState) =>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { SingleChoiceChips } from '@/components/ui/Chips';
 import type { Measure } from '@/rules/body/measures';
 import type { BodyMetric } from '@/store/api/generated';
 
-import { SingleChoiceChips } from '@/components/ui/Chips';
 import { MEASURE_LABELS } from './measureLabels';
 import { MetricChartCard } from './MetricChartCard';
 

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { SingleChoiceChips } from '@/components/ui/Chips';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { Column, Row } from '@/components/ui/Layout';
+import { LineChart } from '@/components/ui/LineChart';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useMeasureSeries } from '@/hooks/useMeasureSeries';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatChange, formatMeasure, type Measure } from '@/rules/body/measures';
@@ -10,13 +17,6 @@ import type { BodyMetric } from '@/store/api/generated';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { Card } from '@/components/ui/Card';
-import { SingleChoiceChips } from '@/components/ui/Chips';
-import { EmptyView } from '@/components/ui/EmptyView';
-import { Column, Row } from '@/components/ui/Layout';
-import { LineChart } from '@/components/ui/LineChart';
-import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { MEASURE_LABELS } from './measureLabels';
 
 const RANGE_LABELS: Record<ChartRange, string> = {

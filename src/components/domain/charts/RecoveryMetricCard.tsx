@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatDate, formatMinutes } from '@/rules/format';
-import type { Metric, MetricSeries } from '@/rules/recovery/metricSeries';
-
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { formatDate, formatMinutes } from '@/rules/format';
+import type { Metric, MetricSeries } from '@/rules/recovery/metricSeries';
+
 import { DailyBars } from './DailyBars';
 
 const METRIC_FORMATS: Record<Metric, { label: string; formatValue: (value: number) => string }> = {

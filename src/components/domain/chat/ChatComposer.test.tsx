@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { ChatComposer } from './ChatComposer';
 

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 
+import { useSave } from '@/components/domain/status/useSave';
 import type { StoredValueKey } from '@/database/storedValues';
 import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -11,7 +12,6 @@ import { saveStoredValue } from '@/store/storedValues';
 import { BottomBar } from '../../ui/BottomBar';
 import { ErrorText } from '../../ui/ErrorText';
 import { MessageInput } from '../../ui/MessageInput';
-import { useSave } from '@/components/domain/status/useSave';
 
 interface ChatComposerProps {
   /** Names the stored draft, which survives leaving the screen and a restart. */

@@ -1,8 +1,9 @@
 import { Controller, useFormContext } from 'react-hook-form';
 
-import { RATING_SCALES, RatingField } from './RatingField';
 import { Card } from '@/components/ui/Card';
 import { listOptions } from '@/components/ui/Chips';
+
+import { RATING_SCALES, RatingField } from './RatingField';
 
 /** The three ratings of the daily or weekly check-in form that the `FormProvider` holds. */
 export function CheckInRatings() {

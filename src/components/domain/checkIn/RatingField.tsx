@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { CONTROL_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeScope';
-
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { CONTROL_RADIUS } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeScope';
 
 export const RATING_SCALES = {
   mood: { label: 'Mood', icon: 'happy-outline', words: ['Low', 'Flat', 'Okay', 'Good', 'Great'] },

@@ -1,8 +1,7 @@
+import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatAge } from '@/rules/community/formatAge';
 import { selectNowMs } from '@/store/member/deviceSlice';
-
-import { Text } from '@/components/ui/Text';
 
 /** How long ago `instant` was, updated every minute. */
 export function AgeText({ instant }: { instant: string }) {

@@ -1,6 +1,5 @@
-import type { Author } from '@/store/api/generated';
-
 import { Monogram } from '@/components/ui/Monogram';
+import type { Author } from '@/store/api/generated';
 
 const AVATAR_COLORS = ['physical', 'mental', 'spirit', 'brand', 'achievement'] as const;
 

@@ -1,7 +1,7 @@
-import type { Author } from '@/store/api/generated';
-
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import type { Author } from '@/store/api/generated';
+
 import { MemberAvatar } from './MemberAvatar';
 
 interface MemberRowProps {

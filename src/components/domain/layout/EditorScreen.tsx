@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { DiscardGuard } from './DiscardGuard';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import type { AppThunk } from '@/store/store';
+
+import { DiscardGuard } from './DiscardGuard';
 
 interface EditorScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;

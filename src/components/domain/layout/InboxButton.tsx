@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useGetUnreadCountQuery } from '@/store/notifications/inbox';
-import { useTheme } from '@/theme/ThemeScope';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useGetUnreadCountQuery } from '@/store/notifications/inbox';
+import { useTheme } from '@/theme/ThemeScope';
 
 const MAX_SHOWN_COUNT = 9;
 

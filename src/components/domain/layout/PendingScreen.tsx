@@ -1,7 +1,7 @@
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { TopBar } from '@/components/ui/TopBar';
-import { ErrorView } from '@/components/domain/status/ErrorView';
 
 /** Stands in for a screen whose query has no data yet: a skeleton, or the error with Retry. */
 export function PendingScreen({ query }: { query: { error?: unknown; refetch: () => unknown } }) {

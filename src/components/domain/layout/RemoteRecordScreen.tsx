@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { getRejection } from '@/store/api/problems';
-
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { getRejection } from '@/store/api/problems';
+
 import { PendingScreen } from './PendingScreen';
 
 interface RemoteRecordScreenProps<Data> {

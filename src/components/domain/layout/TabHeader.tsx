@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { StreakCounters } from '@/components/domain/pillars/StreakCounters';
+import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
+import { Row } from '@/components/ui/Layout';
+import { Monogram } from '@/components/ui/Monogram';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectUser } from '@/store/member/selectors';
 import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 
-import { Row } from '@/components/ui/Layout';
-import { Monogram } from '@/components/ui/Monogram';
-import { Touchable } from '@/components/ui/Touchable';
-import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
 import { InboxButton } from './InboxButton';
-import { StreakCounters } from '@/components/domain/pillars/StreakCounters';
 
 /** The header of every tab. */
 export function TabHeader() {

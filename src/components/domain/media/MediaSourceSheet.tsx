@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import type { MediaSource, PickResult } from '@/services/mediaPicker';
-import { useTheme } from '@/theme/ThemeScope';
-
+import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { PermissionNotice } from '@/components/domain/status/PermissionNotice';
+import type { MediaSource, PickResult } from '@/services/mediaPicker';
+import { useTheme } from '@/theme/ThemeScope';
 
 const SOURCES = [
   { source: 'camera', title: 'Use the camera', icon: 'camera-outline' },

@@ -2,12 +2,11 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Image as ImageUrls } from '@/store/api/generated';
 import { selectIsOffline } from '@/store/sync/syncSlice';
-
-import { Icon } from '@/components/ui/Icon';
 
 interface SignedImageProps {
   image: ImageUrls;

@@ -1,12 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppSelector } from '@/hooks/useStore';
-import { describeProblem } from '@/store/api/problems';
-import { removeUpload, saveUploadRejection } from '@/store/media/uploads';
-import { selectUploadProgress, type QueuedUpload } from '@/store/media/uploadsSlice';
-import { selectIsOffline } from '@/store/sync/syncSlice';
-
+import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -15,7 +10,11 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useSave } from '@/components/domain/status/useSave';
+import { useAppSelector } from '@/hooks/useStore';
+import { describeProblem } from '@/store/api/problems';
+import { removeUpload, saveUploadRejection } from '@/store/media/uploads';
+import { selectUploadProgress, type QueuedUpload } from '@/store/media/uploadsSlice';
+import { selectIsOffline } from '@/store/sync/syncSlice';
 
 interface UploadRowProps {
   upload: QueuedUpload;

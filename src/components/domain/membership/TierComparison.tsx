@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { listOptions } from '@/components/ui/Chips';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import type { PaidTier } from '@/services/billing';
 import type { Entitlement } from '@/store/api/generated';
@@ -8,11 +13,6 @@ import { toTint } from '@/theme/colors';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { listOptions } from '@/components/ui/Chips';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_DESCRIPTIONS, TIER_LABELS } from './tiers';
 
 const TIER_SUMMARIES: Record<PaidTier, string> = {

@@ -1,5 +1,11 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useShowToast } from '@/components/ui/ToastHost';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { PaidTier } from '@/services/billing';
@@ -9,12 +15,6 @@ import { purchaseTier, restoreTier } from '@/store/billing/purchases';
 import { selectCatalog, selectUser } from '@/store/member/selectors';
 import { selectIsOffline } from '@/store/sync/syncSlice';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/ErrorText';
-import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { useShowToast } from '@/components/ui/ToastHost';
 import { TierComparison } from './TierComparison';
 import { FEATURE_DESCRIPTIONS, TIER_LABELS } from './tiers';
 

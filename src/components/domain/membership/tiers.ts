@@ -1,6 +1,5 @@
-import type { Feature, Tier } from '@/store/api/generated';
-
 import type { IconName } from '@/components/ui/Icon';
+import type { Feature, Tier } from '@/store/api/generated';
 
 export const TIER_LABELS: Record<Tier, string> = {
   free: 'Free',

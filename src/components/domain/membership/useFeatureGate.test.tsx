@@ -1,13 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
-
-import { serverBilling } from '@/services/billing';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
+import { serverBilling } from '@/services/billing';
+
 import { useFeatureGate } from './useFeatureGate';
-import { pressButton } from '@testing/pressButton';
 
 function GatedButton({ action }) {
   const { runWithFeature, upgradeSheet } = useFeatureGate('concierge');

@@ -1,6 +1,6 @@
+import { Text } from '@/components/ui/Text';
 import type { Pillar } from '@/store/api/generated';
 
-import { Text } from '@/components/ui/Text';
 import { PillarRing } from './PillarRing';
 
 interface AlignmentRingProps {

@@ -1,9 +1,9 @@
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useNextStep, type NextStep } from './useNextStep';
 
 import { PILLAR_ICONS } from './pillarLabels';
+import { useNextStep, type NextStep } from './useNextStep';
 
 /** Links to the first of `steps` whose pillar is not done today, if there is one. */
 export function NextStepRow({ steps, label }: { steps: readonly NextStep[]; label?: string }) {

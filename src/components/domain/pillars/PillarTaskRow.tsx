@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Pillar } from '@/store/api/generated';
-import { toTint } from '@/theme/colors';
-import { useTheme } from '@/theme/ThemeScope';
-
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Pillar } from '@/store/api/generated';
+import { toTint } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeScope';
+
 import { PILLAR_ICONS, PILLAR_LABELS } from './pillarLabels';
 
 export interface PillarTaskProps {

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useStreaks } from '@/hooks/useStreaks';
 import { formatCount } from '@/rules/format';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { PILLAR_ICONS, PILLAR_LABELS } from './pillarLabels';
 
 export function StreakCounters() {

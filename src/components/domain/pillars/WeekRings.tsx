@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { formatDate, formatList } from '@/rules/format';
 import { listDonePillars } from '@/rules/pillarDay';
 import type { LocalDate, PillarDay } from '@/store/api/generated';
 
-import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { PillarRing } from './PillarRing';
 
 export function WeekRings({ days, today }: { days: PillarDay[]; today: LocalDate }) {

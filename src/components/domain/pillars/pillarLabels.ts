@@ -1,6 +1,5 @@
-import type { Pillar } from '@/store/api/generated';
-
 import type { IconName } from '@/components/ui/Icon';
+import type { Pillar } from '@/store/api/generated';
 
 export const PILLAR_LABELS: Record<Pillar, string> = {
   physical: 'Physical',

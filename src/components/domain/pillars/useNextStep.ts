@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { useCurrentWeek } from '@/hooks/useCurrentWeek';
 import { isPillarDone } from '@/rules/pillarDay';
 import type { Pillar } from '@/store/api/generated';
 
-import { useCurrentWeek } from '@/hooks/useCurrentWeek';
 import { PILLAR_TABS } from './pillarLabels';
 
 /** A suggestion that a completion screen makes for another pillar. */

@@ -2,13 +2,13 @@ import { useController, type Control } from 'react-hook-form';
 
 import { BODY_PART_LABELS, EQUIPMENT_LABELS } from '@/components/domain/training/trainingLabels';
 import { MultipleChoiceChips, toggleOption } from '@/components/ui/Chips';
+import { ChoiceTile, ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { EQUIPMENT_PRESETS, findEquipmentPreset, type ProfileAnswers } from '@/rules/profile';
 
 import { EQUIPMENT_PRESET_CHOICES, GOAL_CHOICES } from './choices';
-import { ChoiceTile, ChoiceTiles, type Choice } from '@/components/ui/ChoiceTiles';
 
 export interface ProfileInputProps {
   control: Control<ProfileAnswers>;

@@ -1,7 +1,6 @@
+import type { Choice } from '@/components/ui/ChoiceTiles';
 import type { EquipmentPreset } from '@/rules/profile';
 import type { Experience, Goal, Voice, WeightUnit } from '@/store/api/generated';
-
-import type { Choice } from '@/components/ui/ChoiceTiles';
 
 export const GOAL_CHOICES: Record<Goal, Choice> = {
   strength: { icon: 'barbell-outline', label: 'Get stronger', description: 'Lift more over time' },

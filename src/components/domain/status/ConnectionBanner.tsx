@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOffline } from '@/store/sync/syncSlice';
 import { GUTTER } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
-
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 
 /** A slim line that shows while the phone is offline. */
 export function ConnectionBanner() {

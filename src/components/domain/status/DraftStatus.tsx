@@ -2,7 +2,6 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-
 import type { AutosaveStatus } from '@/hooks/useAutosave';
 
 export function DraftStatus({ status }: { status: AutosaveStatus }) {

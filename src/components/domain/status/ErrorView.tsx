@@ -1,9 +1,8 @@
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeError } from '@/store/api/problems';
 import { selectIsOffline } from '@/store/sync/syncSlice';
-
-import { Button } from '@/components/ui/Button';
-import { EmptyView } from '@/components/ui/EmptyView';
 
 /** Replaces content that failed to load. */
 export function ErrorView({ error, onRetry }: { error?: unknown; onRetry: () => void }) {

@@ -1,7 +1,6 @@
-import { useServices } from '@/hooks/useServices';
-
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/hooks/useServices';
 
 /** Explains a denied permission and links to the system settings. */
 export function PermissionNotice({ message }: { message: string }) {

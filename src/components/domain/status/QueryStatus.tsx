@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsOffline } from '@/store/sync/syncSlice';
-
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsOffline } from '@/store/sync/syncSlice';
+
 import { ErrorView } from './ErrorView';
 
 interface QueryStatusProps {

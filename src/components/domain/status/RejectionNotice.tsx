@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { Notice } from '@/components/ui/Notice';
 import type { RecordKey } from '@/database/records';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeProblem } from '@/store/api/problems';
 import { discardRejectedRecord } from '@/store/sync/localWrite';
 import { selectUnsyncedRecord } from '@/store/sync/syncSlice';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { Notice } from '@/components/ui/Notice';
 import { useSave } from './useSave';
 
 interface RejectionNoticeProps extends RecordKey {

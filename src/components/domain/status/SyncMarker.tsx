@@ -1,10 +1,9 @@
-import type { RecordKey } from '@/database/records';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsSyncDelayed, selectUnsyncedRecord } from '@/store/sync/syncSlice';
-
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import type { RecordKey } from '@/database/records';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsSyncDelayed, selectUnsyncedRecord } from '@/store/sync/syncSlice';
 
 const MARKERS = {
   pending: { label: 'Waiting to sync', icon: 'cloud-upload-outline', color: 'foregroundSubtle' },

@@ -1,6 +1,5 @@
-import { describeError, getRejection } from '@/store/api/problems';
-
 import { useShowToast } from '@/components/ui/ToastHost';
+import { describeError, getRejection } from '@/store/api/problems';
 
 /** Returns a function that sends a request and shows a toast: `successMessage`, or the error with Retry. */
 export function useRequestToast() {

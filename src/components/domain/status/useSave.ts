@@ -1,9 +1,8 @@
 import { useCallback, useState } from 'react';
 
+import { useShowToast } from '@/components/ui/ToastHost';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { AppThunk } from '@/store/store';
-
-import { useShowToast } from '@/components/ui/ToastHost';
 
 /** Runs a local write from a screen. When it fails, a toast says so and `onSaved` is not called. */
 export function useSave() {

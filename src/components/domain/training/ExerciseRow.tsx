@@ -1,5 +1,4 @@
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
-import { EQUIPMENT_LABELS } from './trainingLabels';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,6 +6,7 @@ import type { Exercise } from '@/store/api/generated';
 
 import { describeMuscles } from './descriptions';
 import { MODE_ICONS } from './modeIcons';
+import { EQUIPMENT_LABELS } from './trainingLabels';
 
 interface ExerciseRowProps {
   exercise: Exercise;

@@ -1,10 +1,10 @@
 import type { Slug } from 'react-native-body-highlighter';
 
+import { listOptions } from '@/components/ui/Chips';
+import { Row } from '@/components/ui/Layout';
 import { formatList } from '@/rules/format';
 import type { Muscle } from '@/store/api/generated';
 
-import { listOptions } from '@/components/ui/Chips';
-import { Row } from '@/components/ui/Layout';
 import { BodyFigure } from './BodyFigure';
 import { MUSCLE_LABELS } from './trainingLabels';
 

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { Routine } from '@/store/api/generated';
-
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import type { Routine } from '@/store/api/generated';
 
 interface RoutineRowProps {
   routine: Routine;

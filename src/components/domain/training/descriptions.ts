@@ -1,10 +1,3 @@
-import {
-  BODY_PART_LABELS,
-  EQUIPMENT_LABELS,
-  MODE_LABELS,
-  MUSCLE_GROUP_LABELS,
-  MUSCLE_LABELS,
-} from './trainingLabels';
 import { formatCount, formatList, formatMinutes } from '@/rules/format';
 import { MUSCLE_GROUPS } from '@/rules/training/muscles';
 import { formatSetDuration, formatSetValues } from '@/rules/training/overload';
@@ -22,6 +15,14 @@ import type {
   Workout,
   WorkoutSet,
 } from '@/store/api/generated';
+
+import {
+  BODY_PART_LABELS,
+  EQUIPMENT_LABELS,
+  MODE_LABELS,
+  MUSCLE_GROUP_LABELS,
+  MUSCLE_LABELS,
+} from './trainingLabels';
 
 const MAX_NAMED_GROUP_COUNT = 3;
 

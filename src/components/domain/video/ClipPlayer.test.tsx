@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderNavigator } from '@testing/renderScreen';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { ClipPlayer } from './ClipPlayer';

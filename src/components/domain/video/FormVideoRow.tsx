@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AgeText } from '@/components/domain/community/AgeText';
 import { formatClock } from '@/rules/format';
 import type { FormVideo, FormVideoStatus } from '@/store/api/generated';
 import { toTint } from '@/theme/colors';
@@ -10,7 +11,6 @@ import { Row } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { StatusLabel, type StatusLabelProps } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
-import { AgeText } from '@/components/domain/community/AgeText';
 
 const STATUS_LABELS: Record<FormVideoStatus, StatusLabelProps> = {
   pending: { label: 'Pending', icon: 'time-outline', color: 'achievement' },

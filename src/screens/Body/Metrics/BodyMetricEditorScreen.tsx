@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { MEASURE_LABELS } from '@/components/domain/charts/measureLabels';
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';

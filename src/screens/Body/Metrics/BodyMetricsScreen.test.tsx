@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { bodyScreens } from '@/navigation/areas/bodyScreens';
 import { Stack } from '@/navigation/Stack';
 import { formatDate } from '@/rules/format';
-import { pressButton } from '@testing/pressButton';
 
 beforeEach(async () => {
   const device = await TestDevice.createSignedIn(

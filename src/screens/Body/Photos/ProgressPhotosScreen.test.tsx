@@ -1,13 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { pressButton } from '@testing/pressButton';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 import { TEST_PHOTO } from '@testing/testPhoto';
+import { screen } from '@testing-library/react-native';
 
 import { enqueueUpload } from '@/store/media/uploads';
 
 import { ProgressPhotosScreen } from './ProgressPhotosScreen';
-import { pressButton } from '@testing/pressButton';
 
 let device;
 

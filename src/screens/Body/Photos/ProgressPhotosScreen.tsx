@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { ErrorView } from '@/components/domain/status/ErrorView';
 import { MediaSourceSheet } from '@/components/domain/media/MediaSourceSheet';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
+import { ErrorView } from '@/components/domain/status/ErrorView';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { EmptyView } from '@/components/ui/EmptyView';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
+import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -10,7 +11,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRequestIds } from '@/hooks/useRequestIds';
 import { useAppDispatch } from '@/hooks/useStore';
-import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import type { CoachedMemberDetail, Routine } from '@/store/api/generated';
 import { useAssignRoutineMutation } from '@/store/coaching/dashboardApi';
 import { requestSync } from '@/store/sync/synchronize';

@@ -4,9 +4,12 @@ import { useState } from 'react';
 import { BodyMetricsChart } from '@/components/domain/charts/BodyMetricsChart';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { RemoteRecordScreen } from '@/components/domain/layout/RemoteRecordScreen';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { EXPERIENCE_CHOICES } from '@/components/domain/profile/choices';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
+import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
+import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { EdgeScroller } from '@/components/ui/EdgeScroller';
@@ -17,9 +20,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
-import { EXPERIENCE_CHOICES } from '@/components/domain/profile/choices';
-import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
-import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import type { BodyMetric, CoachedMemberDetail } from '@/store/api/generated';
 import {
   REFETCH_ON_MOUNT,

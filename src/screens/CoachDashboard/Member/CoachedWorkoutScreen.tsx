@@ -1,13 +1,13 @@
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { RemoteRecordScreen } from '@/components/domain/layout/RemoteRecordScreen';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import type { ScreenProps } from '@/navigation/routes';
-import { formatDate } from '@/rules/format';
 import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { SetCards } from '@/components/domain/training/SetCards';
 import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatDate } from '@/rules/format';
 import { REFETCH_ON_MOUNT, useGetCoachedWorkoutQuery } from '@/store/coaching/dashboardApi';
 
 import { useMemberTrainingContext } from './useMemberTrainingContext';

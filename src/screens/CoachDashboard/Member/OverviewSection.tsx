@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { GOAL_CHOICES } from '@/components/domain/profile/choices';
+import { describeEquipment } from '@/components/domain/training/descriptions';
 import { BODY_PART_LABELS } from '@/components/domain/training/trainingLabels';
 import { FormVideoRow } from '@/components/domain/video/FormVideoRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatCount } from '@/rules/format';
-import { GOAL_CHOICES } from '@/components/domain/profile/choices';
-import { describeEquipment } from '@/components/domain/training/descriptions';
 import type { CoachedMemberDetail, FormVideoStatus } from '@/store/api/generated';
 
 import { PillarsCard } from './PillarsCard';

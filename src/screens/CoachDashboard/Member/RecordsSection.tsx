@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { describeRecord, describeSet } from '@/components/domain/training/descriptions';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,7 +8,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/rules/format';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
-import { describeRecord, describeSet } from '@/components/domain/training/descriptions';
 import type { CoachedMemberDetail } from '@/store/api/generated';
 
 interface RecordsSectionProps {

@@ -1,5 +1,5 @@
-import { RATING_SCALES } from '@/components/domain/checkIn/RatingField';
 import { RecoveryMetricCard } from '@/components/domain/charts/RecoveryMetricCard';
+import { RATING_SCALES } from '@/components/domain/checkIn/RatingField';
 import { listOptions } from '@/components/ui/Chips';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { convertCustomExercise } from '@/rules/training/customExercise';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { CustomExercise } from '@/store/api/generated';
 
 /** The coach's own context and weight unit, extended to name a member's `customExercises`. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
-import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';

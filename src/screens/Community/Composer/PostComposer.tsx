@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { MediaSourceSheet } from '@/components/domain/media/MediaSourceSheet';
+import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -18,12 +19,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { MAX_MESSAGE_LENGTH, messageSchema } from '@/rules/community/messageSchema';
-import { DraftStatus } from '@/components/domain/status/DraftStatus';
-import { useAutosave } from '@/hooks/useAutosave';
 import {
   addDraftPhoto,
   deletePostDraft,

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { computeVolumeKg, isWorkingSet } from '@/rules/training/records';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { computeVolumeKg, isWorkingSet } from '@/rules/training/records';
 import { useFindWorkoutQuery, useListWorkoutRecordsQuery } from '@/store/training/queries';
 
 import { SharedWorkoutCard } from '../SharedCards';

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { RATING_SCALES } from '@/components/domain/checkIn/RatingField';
+import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 import { listOptions } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 import type { CheckIn } from '@/store/api/generated';
 import { CARD_PADDING } from '@/theme/metrics';
 

@@ -1,9 +1,9 @@
-import { Column } from '@/components/ui/Layout';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
 import { EntryRow } from '@/components/domain/journal/EntryRow';
 import { LockedRow } from '@/components/domain/journal/LockedViews';
 import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
+import { Column } from '@/components/ui/Layout';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
 import type { JournalEntry } from '@/store/api/generated';
 import { ThemeScope } from '@/theme/ThemeScope';
 

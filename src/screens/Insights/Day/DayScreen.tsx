@@ -1,4 +1,5 @@
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { PracticeRow } from '@/components/domain/spirit/PracticeRow';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -13,7 +14,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import { addLocalDays } from '@/rules/localDate';
 import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
-import { PracticeRow } from '@/components/domain/spirit/PracticeRow';
 import { useGetDayRecordsQuery } from '@/store/insights/queries';
 import { selectLocalDate } from '@/store/member/selectors';
 import { ThemeScope } from '@/theme/ThemeScope';

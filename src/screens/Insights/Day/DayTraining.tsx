@@ -1,9 +1,9 @@
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { DayRecords } from '@/database/insights/insights';
 import { useAppSelector } from '@/hooks/useStore';
-import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { selectCatalog } from '@/store/member/selectors';
 import { ThemeScope } from '@/theme/ThemeScope';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 
+import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { useSave } from '@/components/domain/status/useSave';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import type { DraftTarget } from '@/database/journal/journalDrafts';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/rules/format';
 import { entryTextSchema, type EntryText } from '@/rules/journal';
@@ -18,11 +20,9 @@ import { commitJournalDraft, saveJournalDraft } from '@/store/journal/entries';
 import { selectLocalDate } from '@/store/member/selectors';
 import type { AppThunk } from '@/store/store';
 
-import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { EditorFooter } from './EditorFooter';
 import { EntryFields } from './EntryFields';
 import { GratitudeFields } from './GratitudeFields';
-import { useAutosave } from '@/hooks/useAutosave';
 import { useFinishEntry } from './useFinishEntry';
 
 /** Edits any kind of entry. `text` is that of a stored draft. */

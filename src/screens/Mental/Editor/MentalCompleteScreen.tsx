@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { NextStepRow } from '@/components/domain/pillars/NextStepRow';
 import { WeekRings } from '@/components/domain/pillars/WeekRings';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +12,6 @@ import { useServices } from '@/hooks/useServices';
 import { useStreaks } from '@/hooks/useStreaks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/rules/format';
-import { NextStepRow } from '@/components/domain/pillars/NextStepRow';
 
 const NEXT_STEPS = [
   { pillar: 'physical', title: 'Move', subtitle: 'A workout or today’s challenge' },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -8,8 +9,6 @@ import { useAppSelector } from '@/hooks/useStore';
 import { createPreview, getEntryTitle } from '@/rules/journal';
 import { useListDraftsQuery } from '@/store/journal/queries';
 import { selectCatalog } from '@/store/member/selectors';
-
-import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 
 export function DraftGroup() {
   const navigation = useNavigation();

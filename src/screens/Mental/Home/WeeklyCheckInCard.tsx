@@ -5,11 +5,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppSelector } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
+import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 import { wasMemberOn } from '@/rules/checkIn';
 import { WEEKLY_DRAFT_KEY } from '@/store/days/checkIns';
 import { selectUser } from '@/store/member/selectors';
-
-import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 
 /** Shows from the member's first Sunday while the week's check-in is open or has a draft. */
 export function WeeklyCheckInCard() {

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +15,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useStoredValue } from '@/hooks/useStoredValue';
+import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 import {
   MAX_INTENTION_LENGTH,
   MAX_REFLECTION_LENGTH,
@@ -22,14 +26,10 @@ import {
 } from '@/rules/checkIn';
 import { formatDate } from '@/rules/format';
 import { addLocalDays } from '@/rules/localDate';
-import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
 import type { CheckIn, LocalDate } from '@/store/api/generated';
 import { saveWeeklyCheckIn, WEEKLY_DRAFT_KEY } from '@/store/days/checkIns';
 import { saveStoredValue } from '@/store/storedValues';
 
-import { DraftStatus } from '@/components/domain/status/DraftStatus';
-import { useAutosave } from '@/hooks/useAutosave';
-import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 import { WeekReview } from './WeekReview';
 
 const saveDraft = (answers: Partial<WeeklyAnswers>) => saveStoredValue(WEEKLY_DRAFT_KEY, answers);

@@ -1,13 +1,13 @@
 import { useSave } from '@/components/domain/status/useSave';
+import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatList } from '@/rules/format';
 import { listAddableExercises } from '@/rules/training/sessionExercises';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { addExercise } from '@/store/training/workouts';
 
-import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function AddExerciseScreen({ navigation }: ScreenProps<'AddExercise'>) {
   const context = useTrainingContext();

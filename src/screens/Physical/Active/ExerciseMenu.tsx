@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSave } from '@/components/domain/status/useSave';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { NumberChips } from '@/components/ui/NumberChips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatClock, formatCount } from '@/rules/format';
@@ -15,9 +17,7 @@ import { skipExercises } from '@/rules/training/workoutSession';
 import { swapExercise } from '@/store/training/workouts';
 import { editSession, editWorkout } from '@/store/training/writeSession';
 
-import { NumberChips } from '@/components/ui/NumberChips';
 import { SwapSheet } from '../SwapSheet';
-import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { ReorderSheet } from './ReorderSheet';
 
 const REST_OPTIONS_SEC = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300];

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { exerciseNoteSchema, MAX_NOTE_LENGTH } from '@/rules/training/forms';
 import { setExerciseNote } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
-
-import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
   const { workoutId, exerciseId, note } = route.params;

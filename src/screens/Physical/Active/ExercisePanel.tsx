@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +12,6 @@ import { getRemainingPrescription, splitWarmUp } from '@/rules/training/workoutE
 import { useFindLastPerformancesQuery } from '@/store/training/queries';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
-import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { ExerciseMenu } from './ExerciseMenu';
 import { HeartRateHeader } from './HeartRateHeader';
 import { SetTable } from './SetTable';

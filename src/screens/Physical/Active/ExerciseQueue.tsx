@@ -1,4 +1,6 @@
 import { useSave } from '@/components/domain/status/useSave';
+import { describePrescription } from '@/components/domain/training/descriptions';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,9 +15,6 @@ import {
 import { selectExercise } from '@/rules/training/workoutSession';
 import { formatWeight } from '@/rules/units';
 import { editSession } from '@/store/training/writeSession';
-
-import { describePrescription } from '@/components/domain/training/descriptions';
-import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 
 /** The workout's other exercises. Pressing one makes it the current one. */
 export function ExerciseQueue({ workout, context, entry: current }: ExerciseProps) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { HeartRateRing } from '@/components/domain/wearables/HeartRateRing';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
-import { HeartRateRing } from '@/components/domain/wearables/HeartRateRing';
 import { selectLiveBpm } from '@/store/wearables/heartRateSlice';
 
 /** Puts the ring beside a title while a sensor reports. A reading renders nothing outside it. */

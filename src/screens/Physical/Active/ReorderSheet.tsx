@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useSave } from '@/components/domain/status/useSave';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -9,8 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { moveExercise } from '@/rules/training/workoutEdits';
 import { splitWarmUp } from '@/rules/training/workoutExercises';
 import { editWorkout } from '@/store/training/writeSession';
-
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const MOVES = [
   { direction: 'up', offset: -1 },

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { listOpenSets, splitWarmUp } from '@/rules/training/workoutExercises';
 import { GUTTER } from '@/theme/metrics';
-
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const MAX_SEGMENT_COUNT = 14;
 

@@ -1,10 +1,10 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { SET_FIELDS } from '@/components/domain/training/setLabels';
 import { MAX_TABLE_FONT_SCALE, setColumns } from './setColumns';
 import type { SetFieldState } from './useSetFields';
 

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { getSetName } from '@/components/domain/training/setLabels';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatSetValues } from '@/rules/training/overload';
 import type { Exercise, WeightUnit, WorkoutSet } from '@/store/api/generated';
 
-import { getSetName } from '@/components/domain/training/setLabels';
 import { COLUMN_GAP, setColumns } from './setColumns';
 import { SetControls } from './SetControls';
 import { SetInput } from './SetInput';

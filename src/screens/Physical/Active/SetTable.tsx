@@ -7,6 +7,8 @@ import {
 } from 'react-native';
 
 import { useSave } from '@/components/domain/status/useSave';
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -18,8 +20,6 @@ import { getWorkingIndex, listOpenSets } from '@/rules/training/workoutExercises
 import type { WeightUnit, WorkoutSet } from '@/store/api/generated';
 import { editWorkout } from '@/store/training/writeSession';
 
-import { SET_FIELDS } from '@/components/domain/training/setLabels';
-import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { COLUMN_GAP, MAX_TABLE_FONT_SCALE, setColumns } from './setColumns';
 import { SetRow } from './SetRow';
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSave } from '@/components/domain/status/useSave';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -18,7 +19,6 @@ import {
 import { editSession } from '@/store/training/writeSession';
 
 import { useSecondsUntil } from '../useSecondsUntil';
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 const ADJUSTMENTS = [
   { offsetSec: -15, label: '−15', accessibilityLabel: '15 seconds less' },

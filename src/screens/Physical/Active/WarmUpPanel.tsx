@@ -1,19 +1,19 @@
 import { View } from 'react-native';
 
 import { useSave } from '@/components/domain/status/useSave';
+import { describeSet } from '@/components/domain/training/descriptions';
+import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { StepList } from '@/components/ui/StepList';
 import { formatCount } from '@/rules/format';
 import { listOpenSets, splitWarmUp } from '@/rules/training/workoutExercises';
 import { skipExercises } from '@/rules/training/workoutSession';
 import { editSession } from '@/store/training/writeSession';
 
-import { describeSet } from '@/components/domain/training/descriptions';
-import { StepList } from '@/components/ui/StepList';
-import type { ExerciseProps } from '@/components/domain/training/workoutProps';
 import { HeartRateHeader } from './HeartRateHeader';
 import { SetControls } from './SetControls';
 

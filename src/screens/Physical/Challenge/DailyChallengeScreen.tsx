@@ -11,6 +11,7 @@ import { Landscape } from '@/components/ui/Landscape';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { StepList } from '@/components/ui/StepList';
 import { TopBar } from '@/components/ui/TopBar';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
@@ -19,7 +20,6 @@ import { completeChallenge } from '@/store/training/challenges';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { ACCENT_SCENES } from '@/theme/scenes';
 
-import { StepList } from '@/components/ui/StepList';
 import { Stopwatch } from './Stopwatch';
 import { useDailyChallenge } from './useDailyChallenge';
 

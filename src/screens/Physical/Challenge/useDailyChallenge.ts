@@ -1,11 +1,10 @@
 import { useAppSelector } from '@/hooks/useStore';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { getDayNumber } from '@/rules/localDate';
 import { selectDailyChallenge, type ChallengeSelection } from '@/rules/training/dailyChallenge';
 import type { ChallengeCompletion } from '@/store/api/generated';
 import { selectCatalog, selectLocalDate } from '@/store/member/selectors';
 import { useFindChallengeCompletionQuery } from '@/store/training/queries';
-
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 /** Today's challenge. Once completed it stays the same, even if the member's injuries change. */
 export function useDailyChallenge():

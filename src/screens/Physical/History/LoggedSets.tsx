@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { SetCards } from '@/components/domain/training/SetCards';
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import type { WorkoutSet } from '@/store/api/generated';
 import { useListWorkoutRecordsQuery } from '@/store/training/queries';
-
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
-import { SetCards } from '@/components/domain/training/SetCards';
 
 /** The member's own sets and records. While `isCorrecting`, each set opens its correction. */
 export function LoggedSets({

@@ -1,23 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
+import { describeSet } from '@/components/domain/training/descriptions';
+import { MODE_ICONS } from '@/components/domain/training/modeIcons';
+import { SET_FIELDS } from '@/components/domain/training/setLabels';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextField } from '@/components/ui/TextField';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { createSetSchema } from '@/rules/training/forms';
 import type { SetValues } from '@/rules/training/overload';
 import { FIELDS_BY_LOAD_TYPE, formatSetField } from '@/rules/training/setFields';
 import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
-
-import { describeSet } from '@/components/domain/training/descriptions';
-import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { MODE_ICONS } from '@/components/domain/training/modeIcons';
-import { SET_FIELDS } from '@/components/domain/training/setLabels';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
   const { workoutId, set, setName } = route.params;

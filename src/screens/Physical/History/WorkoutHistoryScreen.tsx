@@ -2,14 +2,15 @@ import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { getMonthRange, MonthCalendar } from '@/components/ui/MonthCalendar';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { formatDate } from '@/rules/format';
-import { ImportButton } from '../ImportButton';
 import type { LocalDate } from '@/store/api/generated';
 import { selectLocalDate } from '@/store/member/selectors';
 import { requestSync } from '@/store/sync/synchronize';
@@ -18,9 +19,8 @@ import {
   useListWorkoutsInRangeQuery,
 } from '@/store/training/queries';
 
-import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { ImportButton } from '../ImportButton';
 import { CalendarDay } from './CalendarDay';
-import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 
 export function WorkoutHistoryScreen() {
   const dispatch = useAppDispatch();

@@ -1,7 +1,6 @@
+import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useListRoutinesQuery } from '@/store/training/queries';
-
-import { RoutineRow } from '@/components/domain/training/RoutineRow';
 
 /** The routines that a coach has assigned, under each coach's name. */
 export function AssignedRoutines() {

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { EMPTY_PLAN } from '@/rules/training/workoutPlan';
 import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { startWorkout } from '@/store/training/workouts';
-
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function EmptyWorkoutButton() {
   const navigation = useNavigation();

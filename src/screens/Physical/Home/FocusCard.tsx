@@ -7,14 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MultipleChoiceChips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
+import { NumberChips } from '@/components/ui/NumberChips';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import { TARGET_MINUTES_OPTIONS } from '@/rules/training/generateWorkout';
 import type { WorkoutFocus } from '@/rules/training/workoutPlan';
 import { CARD_RADIUS } from '@/theme/metrics';
-
-import { NumberChips } from '@/components/ui/NumberChips';
-import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 
 export function FocusCard() {
   const navigation = useNavigation();

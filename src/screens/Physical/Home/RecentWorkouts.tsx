@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ErrorView } from '@/components/domain/status/ErrorView';
+import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { ImportButton } from '../ImportButton';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { useListRecentWorkoutsQuery } from '@/store/training/queries';
 
-import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { ImportButton } from '../ImportButton';
 
 const VISIBLE_WORKOUT_COUNT = 3;
 

@@ -1,11 +1,10 @@
 import { useSave } from '@/components/domain/status/useSave';
+import { describeBodyParts } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useTemporaryInjuries } from '@/hooks/useTrainingContext';
 import { saveStoredValue } from '@/store/storedValues';
 import { TEMPORARY_INJURIES_KEY } from '@/store/training/temporaryInjuries';
-
-import { describeBodyParts } from '@/components/domain/training/descriptions';
-import { useTemporaryInjuries } from '@/hooks/useTrainingContext';
 
 export function TemporaryInjuryNotice() {
   const parts = useTemporaryInjuries();

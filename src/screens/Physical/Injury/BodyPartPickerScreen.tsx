@@ -6,6 +6,7 @@ import { SingleChoiceChips } from '@/components/ui/Chips';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { planInjurySwaps } from '@/rules/training/sessionExercises';
 import type { BodyPart } from '@/store/api/generated';
@@ -13,7 +14,6 @@ import { useFindActiveSessionQuery } from '@/store/training/queries';
 import { reportInjury } from '@/store/training/workouts';
 
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { BodyDiagram, SIDE_LABELS, type BodySide } from './BodyDiagram';
 import { SwapPreviewSheet } from './SwapPreviewSheet';
 

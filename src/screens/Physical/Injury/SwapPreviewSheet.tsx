@@ -1,3 +1,4 @@
+import { describeBodyParts } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,8 +8,6 @@ import { Text } from '@/components/ui/Text';
 import type { ExerciseSwap } from '@/rules/training/sessionExercises';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { BodyPart } from '@/store/api/generated';
-
-import { describeBodyParts } from '@/components/domain/training/descriptions';
 
 interface SwapPreviewSheetProps {
   part: BodyPart;

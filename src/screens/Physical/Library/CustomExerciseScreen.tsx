@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import {
   BODY_PART_LABELS,
   EQUIPMENT_LABELS,
@@ -13,6 +14,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BLANK_CUSTOM_EXERCISE,
@@ -23,8 +25,6 @@ import { customExerciseSchema } from '@/rules/training/forms';
 import type { MovementPattern } from '@/store/api/generated';
 import { saveCustomExercise } from '@/store/training/library';
 
-import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { EXERCISE_MODE_LABELS, LOAD_TYPE_LABELS, MOVEMENT_LABELS } from './customExerciseLabels';
 
 export function CustomExerciseScreen({ route }: ScreenProps<'CustomExercise'>) {

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
-import type { ScreenProps } from '@/navigation/routes';
-
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function ExerciseLibraryScreen({ navigation }: ScreenProps<'ExerciseLibrary'>) {
   const { exercises } = useTrainingContext();

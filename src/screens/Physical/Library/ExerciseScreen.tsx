@@ -1,24 +1,28 @@
 import { StyleSheet } from 'react-native';
 
-import { MuscleMap } from '@/components/domain/training/MuscleMap';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
+import {
+  describeBodyParts,
+  describeEquipment,
+  describeMuscles,
+} from '@/components/domain/training/descriptions';
+import { MuscleMap } from '@/components/domain/training/MuscleMap';
 import { MODE_LABELS } from '@/components/domain/training/trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { StepList } from '@/components/ui/StepList';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import { computeMuscleIntensities } from '@/rules/training/muscles';
 import { useListCustomExercisesQuery, useListExerciseRecordsQuery } from '@/store/training/queries';
 
-import { describeBodyParts, describeEquipment, describeMuscles } from '@/components/domain/training/descriptions';
 import { RecordCard } from '../Records/RecordCard';
-import { StepList } from '@/components/ui/StepList';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { ExerciseHistory } from './ExerciseHistory';
 
 export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { describePrescription } from '@/components/domain/training/descriptions';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
@@ -15,7 +16,6 @@ import type { TrainingContext, WorkoutPlan } from '@/rules/training/workoutPlan'
 import type { Exercise, Prescription } from '@/store/api/generated';
 import { useFindLastPerformancesQuery } from '@/store/training/queries';
 
-import { describePrescription } from '@/components/domain/training/descriptions';
 import { SwapSheet } from '../SwapSheet';
 
 interface PlanExercisesProps {

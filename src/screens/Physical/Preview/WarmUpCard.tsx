@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { describeMuscles, describePrescription } from '@/components/domain/training/descriptions';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,8 +11,6 @@ import { formatMinutes } from '@/rules/format';
 import { estimateTotalMinutes } from '@/rules/training/prescription';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
-
-import { describeMuscles, describePrescription } from '@/components/domain/training/descriptions';
 
 const NAMED_MUSCLE_COUNT = 2;
 

@@ -1,3 +1,4 @@
+import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -5,11 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { estimateTotalMinutes } from '@/rules/training/prescription';
 
-import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { describeDeviations } from './describeDeviations';
 import { PlanExercises } from './PlanExercises';
 import { StartActions } from './StartActions';

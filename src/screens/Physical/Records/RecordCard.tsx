@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describeRecord } from '@/components/domain/training/descriptions';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { LineChart } from '@/components/ui/LineChart';
@@ -9,8 +10,6 @@ import { findBestSet, type ScoredSet } from '@/rules/training/records';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import { formatRoundedWeight } from '@/rules/units';
 import { useListRecentPerformancesQuery } from '@/store/training/queries';
-
-import { describeRecord } from '@/components/domain/training/descriptions';
 
 interface RecordCardProps {
   title: string;

@@ -1,4 +1,6 @@
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { describeRecord } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconTile } from '@/components/ui/IconTile';
@@ -6,13 +8,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import { useListExerciseRecordsQuery } from '@/store/training/queries';
-
-import { describeRecord } from '@/components/domain/training/descriptions';
-import { RowListScreen } from '@/components/domain/layout/RowListScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {
   const context = useTrainingContext();

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 
+import { describePrescription } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { NumberChips } from '@/components/ui/NumberChips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatCount } from '@/rules/format';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
-
-import { describePrescription } from '@/components/domain/training/descriptions';
-import { NumberChips } from '@/components/ui/NumberChips';
 
 const TARGETS = [
   { name: 'setCount', label: 'Sets', values: [1, 2, 3, 4, 5, 6] },

@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { routineSchema } from '@/rules/training/forms';
 import { prescribeExercise } from '@/rules/training/prescription';
@@ -14,8 +16,6 @@ import { listRoutineGroups } from '@/rules/training/routines';
 import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
-import { EditorScreen } from '@/components/domain/layout/EditorScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { PrescriptionList } from './PrescriptionList';
 
 export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineEditor'>) {

@@ -1,8 +1,7 @@
-import type { ScreenProps } from '@/navigation/routes';
-import { listAddableExercises } from '@/rules/training/sessionExercises';
-
 import { ExerciseBrowser } from '@/components/domain/training/ExerciseBrowser';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import type { ScreenProps } from '@/navigation/routes';
+import { listAddableExercises } from '@/rules/training/sessionExercises';
 
 export function RoutineExercisePickerScreen({
   navigation,

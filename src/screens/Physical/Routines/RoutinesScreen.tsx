@@ -1,5 +1,6 @@
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,8 +11,6 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Routine } from '@/store/api/generated';
 import { useListRoutinesQuery } from '@/store/training/queries';
-
-import { RoutineRow } from '@/components/domain/training/RoutineRow';
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
   const query = useListRoutinesQuery();

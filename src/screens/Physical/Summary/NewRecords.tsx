@@ -1,10 +1,10 @@
+import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 import { Entrance } from '@/components/ui/Entrance';
 import { Text } from '@/components/ui/Text';
 import { formatList } from '@/rules/format';
 import { useListWorkoutRecordsQuery } from '@/store/training/queries';
 
 import { RecordCard } from '../Records/RecordCard';
-import type { WorkoutProps } from '@/components/domain/training/workoutProps';
 
 /** A card for each beaten record, and one line for the exercises logged for the first time. */
 export function NewRecords({ workout, context }: WorkoutProps) {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';
+import { useBadges } from '@/hooks/useBadges';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectUnsyncedRecord } from '@/store/sync/syncSlice';
-
-import { BadgeSummary } from '@/components/domain/badges/BadgeSummary';
-import { useBadges } from '@/hooks/useBadges';
 
 /** The badges that a workout earned. The server awards them, so they appear once it has synced. */
 export function WorkoutBadges({ workoutId }: { workoutId: string }) {

@@ -1,25 +1,25 @@
 import { useEffect } from 'react';
 
+import { useNextStep } from '@/components/domain/pillars/useNextStep';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
+import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
+import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
 import { Button } from '@/components/ui/Button';
 import { CompletionHeader } from '@/components/ui/CompletionHeader';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/hooks/useServices';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { isResistanceMode } from '@/rules/training/prescription';
-import { ZoneTimesCard } from '@/components/domain/wearables/ZoneTimesCard';
-import { WorkoutBadges } from './WorkoutBadges';
-import { ShareWorkoutRow } from '../ShareWorkoutRow';
 import { useCountFinishedWorkoutsQuery, useFindWorkoutQuery } from '@/store/training/queries';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
-import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { ShareWorkoutRow } from '../ShareWorkoutRow';
 import { WorkedMusclesCard } from '../WorkedMusclesCard';
-import { WorkoutStats } from '@/components/domain/training/WorkoutStats';
 import { NewRecords } from './NewRecords';
-import { useNextStep } from '@/components/domain/pillars/useNextStep';
+import { WorkoutBadges } from './WorkoutBadges';
 
 const NEXT_STEPS = [
   { pillar: 'spirit', title: 'Cool down with a few quiet minutes' },

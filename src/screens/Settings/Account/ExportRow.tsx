@@ -1,5 +1,5 @@
-import { useRequest } from '@/hooks/useRequest';
 import { useReportLockResult } from '@/components/domain/journal/useJournalLock';
+import { useRequest } from '@/hooks/useRequest';
 import { exportRecords } from '@/store/account/recordExport';
 
 import { RequestRow } from './RequestRow';

@@ -1,9 +1,9 @@
+import { VOICE_CHOICES, WEIGHT_UNIT_CHOICES } from '@/components/domain/profile/choices';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeTimeZone } from '@/rules/profile';
-import { VOICE_CHOICES, WEIGHT_UNIT_CHOICES } from '@/components/domain/profile/choices';
 import { selectNowMs } from '@/store/member/deviceSlice';
 import { selectUser } from '@/store/member/selectors';
 

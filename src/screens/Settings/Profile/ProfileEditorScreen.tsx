@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
+import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +11,6 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { profileSchema, type ProfileAnswers } from '@/rules/profile';
-import { ProfileQuestion } from '@/components/domain/profile/ProfileQuestion';
 import { updateProfile } from '@/store/member/profile';
 import { selectUser } from '@/store/member/selectors';
 

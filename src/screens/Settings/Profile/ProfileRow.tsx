@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { PROFILE_QUESTIONS } from '@/components/domain/profile/ProfileQuestion';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ProfileField } from '@/rules/profile';
-import { PROFILE_QUESTIONS } from '@/components/domain/profile/ProfileQuestion';
 
 /** Shows one onboarding answer and opens its question. */
 export function ProfileRow({ field, answer }: { field: ProfileField; answer: string }) {

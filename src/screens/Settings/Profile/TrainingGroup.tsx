@@ -1,13 +1,13 @@
-import { BODY_PART_LABELS } from '@/components/domain/training/trainingLabels';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useAppSelector } from '@/hooks/useStore';
-import { formatCount } from '@/rules/format';
-import { findEquipmentPreset } from '@/rules/profile';
 import {
   EQUIPMENT_PRESET_CHOICES,
   EXPERIENCE_CHOICES,
   GOAL_CHOICES,
 } from '@/components/domain/profile/choices';
+import { BODY_PART_LABELS } from '@/components/domain/training/trainingLabels';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatCount } from '@/rules/format';
+import { findEquipmentPreset } from '@/rules/profile';
 import { selectUser } from '@/store/member/selectors';
 
 import { ProfileRow } from './ProfileRow';

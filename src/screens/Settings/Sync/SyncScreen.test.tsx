@@ -1,13 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { createJournalEntry } from '@testing/journalEntries';
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { mentalScreens } from '@/navigation/areas/mentalScreens';
 import { Stack } from '@/navigation/Stack';
 
 import { SyncScreen } from './SyncScreen';
-import { createJournalEntry } from '@testing/journalEntries';
 
 beforeEach(async () => {
   const device = await TestDevice.createSignedIn(await createTestMember());

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
+import { CoverTile } from '@/components/domain/spirit/CoverTile';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import { useSave } from '@/components/domain/status/useSave';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -19,8 +21,6 @@ import { selectCatalog } from '@/store/member/selectors';
 import { removeDownload, useListDownloadsQuery } from '@/store/spirit/downloads';
 
 import { BrowseLibraryButton } from '../BrowseLibraryButton';
-import { CoverTile } from '@/components/domain/spirit/CoverTile';
-import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 
 function formatMegabytes(sizeBytes: number): string {
   return `${(sizeBytes / 1e6).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describeTrack } from '@/components/domain/spirit/trackLabels';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -9,9 +11,7 @@ import { selectTimeOfDay } from '@/store/member/selectors';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { CoverCard } from '../CoverCard';
-import { describeTrack } from '@/components/domain/spirit/trackLabels';
 import { useFeaturedTrack } from '../useFeaturedTrack';
-import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 
 const OVERLINES: Record<TimeOfDay, string> = {
   morning: 'For this morning',

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { TIER_LABELS } from '@/components/domain/membership/tiers';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
+import { CoverTile } from '@/components/domain/spirit/CoverTile';
+import { AUDIO_KIND_LABELS } from '@/components/domain/spirit/trackLabels';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { Icon } from '@/components/ui/Icon';
@@ -13,10 +15,8 @@ import { formatMinutes } from '@/rules/format';
 import type { AudioKind, AudioSession } from '@/store/api/generated';
 import { selectCatalog } from '@/store/member/selectors';
 
-import { CoverTile } from '@/components/domain/spirit/CoverTile';
-import { AUDIO_KIND_LABELS } from '@/components/domain/spirit/trackLabels';
-import { SessionSheet } from './SessionSheet';
 import { useDownload } from '../useDownload';
+import { SessionSheet } from './SessionSheet';
 
 /** The titles of one kind, with those that the member can play first. */
 export function Library() {

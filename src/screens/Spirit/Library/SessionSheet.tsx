@@ -1,3 +1,5 @@
+import { describeTrack } from '@/components/domain/spirit/trackLabels';
+import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -6,9 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { AudioSession } from '@/store/api/generated';
 
 import { CoverCard } from '../CoverCard';
-import { describeTrack } from '@/components/domain/spirit/trackLabels';
 import { useDownload } from '../useDownload';
-import { useOpenPlayer } from '@/components/domain/spirit/useOpenPlayer';
 
 /** Says what a title is about before the member plays or downloads it. */
 export function SessionSheet({ session, onClose }: { session: AudioSession; onClose: () => void }) {

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
+import { getCoverScene } from '@/components/domain/spirit/covers';
 import { Landscape } from '@/components/ui/Landscape';
 import type { Playback } from '@/store/spirit/playbackSlice';
 import type { Scene } from '@/theme/scenes';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { getCoverScene } from '@/components/domain/spirit/covers';
 import { BreathPacer } from './BreathPacer';
 
 const MAX_PACER_SIZE = 280;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TRACK_KIND_LABELS } from '@/components/domain/spirit/trackLabels';
 import { useSave } from '@/components/domain/status/useSave';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,6 @@ import { COLORS } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-import { TRACK_KIND_LABELS } from '@/components/domain/spirit/trackLabels';
 import { DownloadButton } from './DownloadButton';
 import { GuidedControls } from './GuidedControls';
 import { PlayerArt } from './PlayerArt';

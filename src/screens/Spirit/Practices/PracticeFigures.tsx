@@ -1,3 +1,5 @@
+import { NextStepRow } from '@/components/domain/pillars/NextStepRow';
+import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { StatRow } from '@/components/ui/StatRow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useStreaks } from '@/hooks/useStreaks';
@@ -5,9 +7,7 @@ import { formatCount } from '@/rules/format';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 
-import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { WeekMinutesCard } from './WeekMinutesCard';
-import { NextStepRow } from '@/components/domain/pillars/NextStepRow';
 
 const NEXT_STEPS = [
   { pillar: 'physical', title: 'Move your body', subtitle: 'Next, when you’re ready' },

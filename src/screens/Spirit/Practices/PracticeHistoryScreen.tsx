@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { PracticeRow } from '@/components/domain/spirit/PracticeRow';
+import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowGroupItem } from '@/components/ui/RowGroup';
@@ -16,8 +18,6 @@ import { useListPracticesQuery, useSummarizePracticesQuery } from '@/store/spiri
 import { requestSync } from '@/store/sync/synchronize';
 
 import { BrowseLibraryButton } from '../BrowseLibraryButton';
-import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
-import { PracticeRow } from '@/components/domain/spirit/PracticeRow';
 import { WeekMinutesCard } from './WeekMinutesCard';
 
 const PAGE_SIZE = 50;

@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
-
-import { selectCatalog } from '@/store/member/selectors';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { DraftGroup } from '@/screens/Mental/Home/DraftGroup';
+import { selectCatalog } from '@/store/member/selectors';
+
 import { PracticeResultScreen } from './PracticeResultScreen';
 
 function ScreenWithDrafts(props) {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +16,6 @@ import { isPracticeComplete, MIN_RECORDED_SEC } from '@/rules/spirit/practice';
 import { startPlayback } from '@/store/spirit/playback';
 
 import { PracticeFigures, WeekProgress } from './PracticeFigures';
-import { DraftStatus } from '@/components/domain/status/DraftStatus';
 import { useReflectionAnswer } from './useReflectionAnswer';
 
 export function PracticeResultScreen({ navigation, route }: ScreenProps<'PracticeResult'>) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -9,8 +10,6 @@ import { selectLocalDate } from '@/store/member/selectors';
 import { useSummarizePracticesQuery } from '@/store/spirit/practices';
 import { toTint } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeScope';
-
-import { formatPlayedTime } from '@/components/domain/spirit/trackLabels';
 
 /** The bars scale to the longest day, or to this if it is longer. */
 const MIN_SCALE_SEC = 600;

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSave } from '@/components/domain/status/useSave';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useServices } from '@/hooks/useServices';
 import { reflectionSchema } from '@/rules/spirit/practice';
 import { commitJournalDraft, saveJournalDraft } from '@/store/journal/entries';
-
-import { useAutosave } from '@/hooks/useAutosave';
 
 /** The answer to a reflection. Until it is saved, it is a journal draft, which Mental lists. */
 export function useReflectionAnswer(title: string, onSaved: () => void) {

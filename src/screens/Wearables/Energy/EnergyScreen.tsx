@@ -1,6 +1,7 @@
-import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
-import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RecoveryMetricCard } from '@/components/domain/charts/RecoveryMetricCard';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { ConnectionBanner } from '@/components/domain/status/ConnectionBanner';
+import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Notice } from '@/components/ui/Notice';
@@ -8,18 +9,17 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
+import { useSourceStatus } from '@/hooks/useSourceStatus';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import type { ScreenProps } from '@/navigation/routes';
 import { ENERGY_LABELS } from '@/rules/recovery/energy';
 import { listMetricSeries } from '@/rules/recovery/metricSeries';
-import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import { syncWearables } from '@/store/wearables/watchWearables';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-import { ENERGY_ACCENTS } from '@/components/domain/wearables/energyAccents';
 import { EnergySummaryCard } from './EnergySummaryCard';
-import { useRecoveryDays } from '@/hooks/useRecoveryDays';
-import { useSourceStatus } from '@/hooks/useSourceStatus';
 
 export function EnergyScreen({ navigation }: ScreenProps<'Energy'>) {
   const dispatch = useAppDispatch();

@@ -1,6 +1,7 @@
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { useShowToast } from '@/components/ui/ToastHost';
+import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 import { useAppSelector } from '@/hooks/useStore';
 import type { HeartRateSensor } from '@/services/heartRateSensors';
 import { selectHasFeature } from '@/store/member/selectors';
@@ -11,7 +12,6 @@ import { selectLiveBpm } from '@/store/wearables/heartRateSlice';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { SensorCard } from './SensorCard';
-import { useHeartRateMonitor } from '@/hooks/useHeartRateMonitor';
 
 export function PairedSensor({ sensor }: { sensor: HeartRateSensor }) {
   const { runSave } = useSave();

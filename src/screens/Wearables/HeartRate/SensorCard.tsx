@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HeartRateRing } from '@/components/domain/wearables/HeartRateRing';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-
-import { HeartRateRing } from '@/components/domain/wearables/HeartRateRing';
 
 interface SensorCardProps {
   title: string;

@@ -1,10 +1,9 @@
+import { ZONE_STYLES } from '@/components/domain/wearables/zoneStyles';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { formatZoneRange, ZONES } from '@/rules/wearables/heartRateZones';
-
-import { ZONE_STYLES } from '@/components/domain/wearables/zoneStyles';
 
 export function ZoneList({ maxHeartRate }: { maxHeartRate: number }) {
   return (

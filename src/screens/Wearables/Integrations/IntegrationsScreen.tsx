@@ -6,13 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectIsOffline } from '@/store/sync/syncSlice';
 import { refreshProviderLinks } from '@/store/wearables/providerLinks';
 import { syncWearables } from '@/store/wearables/watchWearables';
 
-import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { SensorGroup } from './SensorGroup';
 import { SharingGroup } from './SharingGroup';
 import { SourcesGroup } from './SourcesGroup';

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -21,7 +22,6 @@ import {
   revokeProvider,
 } from '@/store/wearables/providerLinks';
 
-import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { HEALTH_STORE_NAMES } from './healthStoreNames';
 import { SourceRow } from './SourceRow';
 
