@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
-import { MODE_LABELS, MUSCLE_GROUP_LABELS } from './trainingLabels';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { EmptyView } from '@/components/ui/EmptyView';
 import type { IconName } from '@/components/ui/Icon';
+import { renderKeyboardScroller } from '@/components/ui/renderKeyboardScroller';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
@@ -19,6 +18,7 @@ import { searchExercises } from '@/rules/training/search';
 import type { Exercise } from '@/store/api/generated';
 
 import { ExerciseRow } from './ExerciseRow';
+import { MODE_LABELS, MUSCLE_GROUP_LABELS } from './trainingLabels';
 
 const { cardio, mobility, flex } = MODE_LABELS;
 const FILTER_LABELS = { all: 'All', ...MUSCLE_GROUP_LABELS, cardio, mobility, flex };
@@ -73,7 +73,7 @@ export function ExerciseBrowser({
           }
         />
       }
-      renderScrollComponent={KeyboardAwareScrollView}
+      renderScrollComponent={renderKeyboardScroller}
       data={matches}
       renderRow={(exercise) => (
         <ExerciseRow

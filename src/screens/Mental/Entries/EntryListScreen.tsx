@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { EntryRow } from '@/components/domain/journal/EntryRow';
+import { LockedRow } from '@/components/domain/journal/LockedViews';
+import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 import { ErrorView } from '@/components/domain/status/ErrorView';
 import { ListScreen } from '@/components/ui/ListScreen';
+import { renderKeyboardScroller } from '@/components/ui/renderKeyboardScroller';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -12,10 +15,6 @@ import { formatDate } from '@/rules/format';
 import { isSameMonth } from '@/rules/journal';
 import { useListEntriesInfiniteQuery } from '@/store/journal/queries';
 import { requestSync } from '@/store/sync/synchronize';
-
-import { EntryRow } from '@/components/domain/journal/EntryRow';
-import { LockedRow } from '@/components/domain/journal/LockedViews';
-import { useJournalAccess } from '@/components/domain/journal/useJournalLock';
 
 interface EntryListScreenProps {
   header: ReactNode;
@@ -51,7 +50,7 @@ export function EntryListScreen({
     <ListScreen
       header={header}
       onRefresh={() => dispatch(requestSync())}
-      renderScrollComponent={KeyboardAwareScrollView}
+      renderScrollComponent={renderKeyboardScroller}
       data={entries}
       keyExtractor={(entry) => entry.id}
       onEndReached={hasNextPage ? fetchNextPage : undefined}
