@@ -39,6 +39,8 @@ func CreateDatabaseURL(t testing.TB) string {
 	query := schemaURL.Query()
 	query.Set("search_path", schemaName)
 	query.Set("synchronous_commit", "off")
+	// Parallel tests share PostgreSQL's connection limit.
+	query.Set("pool_max_conns", "4")
 	schemaURL.RawQuery = query.Encode()
 	return schemaURL.String()
 }

@@ -1,6 +1,10 @@
 package postgres
 
-import "github.com/jackc/pgx/v5"
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+)
 
 // QueueRows adds a generated query to batch. Closing the batch's results fills destination.
 func QueueRows[Row any](batch *pgx.Batch, destination *[]Row, query string, arguments ...any) {
@@ -8,4 +12,13 @@ func QueueRows[Row any](batch *pgx.Batch, destination *[]Row, query string, argu
 		*destination, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
 		return err
 	})
+}
+
+// ReadSnapshotBatch is ReadSnapshot in one round trip, for queries that do not depend on each other.
+func (d *Database) ReadSnapshotBatch(ctx context.Context, queueQueries func(batch *pgx.Batch)) error {
+	var batch pgx.Batch
+	batch.Queue("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+	queueQueries(&batch)
+	batch.Queue("COMMIT")
+	return d.Pool.SendBatch(ctx, &batch).Close()
 }

@@ -5,18 +5,22 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tercet/internal/postgres/db"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// defaultPoolSize lets concurrent commits share one disk flush. pgx's default is one connection per core.
+	defaultPoolSize = 16
+)
 
 // SnapshotOptions start a read-only transaction whose queries all see the same committed state.
 var SnapshotOptions = pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
@@ -27,13 +31,16 @@ type Database struct {
 	Pool *pgxpool.Pool
 }
 
-// Open connects to databaseURL and verifies the connection.
+// Open connects to databaseURL and verifies the connection. Its pool_max_conns parameter sets the pool size.
 func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	config.AfterConnect = scanTimestampsAsUTC
+	if !strings.Contains(databaseURL, "pool_max_conns=") {
+		config.MaxConns = defaultPoolSize
+	}
+	config.AfterConnect = configureConnection
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -47,13 +54,11 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{Queries: db.New(pool), Pool: pool}, nil
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
+// configureConnection turns JIT compilation off, since it takes longer than any query that it would speed up.
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	registerCodecs(connection.TypeMap())
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // Close waits for the connections in use and closes the pool.

@@ -1,23 +1,26 @@
 package postgres
 
 import (
-	"database/sql"
 	"errors"
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 
 	"tercet/migrations"
 )
 
 // Migrate applies the migrations that the database at databaseURL lacks.
 func Migrate(databaseURL string) error {
-	connection, err := sql.Open("pgx", databaseURL)
+	// The pool's parser removes parameters such as pool_max_conns, which PostgreSQL would refuse.
+	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	connection := stdlib.OpenDB(*config.ConnConfig)
 	defer connection.Close()
 	driver, err := migratepgx.WithInstance(connection, &migratepgx.Config{})
 	if err != nil {

@@ -6,12 +6,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
 	"tercet/internal/convert"
 	"tercet/internal/keyset"
 	"tercet/internal/member"
 	"tercet/internal/notification"
+	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/problem"
 	"tercet/internal/record"
@@ -19,20 +21,21 @@ import (
 
 // Get returns one of owner's workouts with its sets.
 func Get(ctx context.Context, store *record.Store, owner member.Member, workoutID uuid.UUID) (api.Workout, error) {
-	var workout api.Workout
-	err := store.ReadSnapshot(ctx, func(queries *db.Queries) error {
-		row, err := queries.GetWorkout(ctx, workoutID)
-		if err != nil {
-			return fmt.Errorf("get workout %s: %w", workoutID, err)
-		}
-		if row.UserID != owner.ID {
-			return problem.ErrNotFound
-		}
-		sets, err := queries.ListWorkoutSets(ctx, workoutID)
-		workout = toWorkout(row, sets)
-		return err
+	var (
+		rows []db.Workout
+		sets []db.WorkoutSet
+	)
+	err := store.ReadSnapshotBatch(ctx, func(batch *pgx.Batch) {
+		postgres.QueueRows(batch, &rows, db.GetWorkout, workoutID)
+		postgres.QueueRows(batch, &sets, db.ListWorkoutSets, workoutID)
 	})
-	return workout, err
+	if err != nil {
+		return api.Workout{}, fmt.Errorf("get workout %s: %w", workoutID, err)
+	}
+	if len(rows) == 0 || rows[0].UserID != owner.ID {
+		return api.Workout{}, problem.ErrNotFound
+	}
+	return toWorkout(rows[0], sets), nil
 }
 
 // ListFinished returns one page of owner's history, newest first.
