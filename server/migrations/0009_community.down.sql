@@ -1,2 +1,2 @@
-DROP FUNCTION is_visible_to;
+DROP FUNCTION is_visible, list_hidden_ids;
 DROP TABLE blocks, reports, likes, comments, posts;

@@ -51,13 +51,22 @@ CREATE TABLE blocks (
 );
 CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
 
--- Content is hidden from its reporters, from everyone after 3 reports, and across a block.
-CREATE FUNCTION is_visible_to(viewer_id uuid, item_kind text, item_id uuid, author_id uuid, report_count integer)
-RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+-- The ids of the items that a viewer reported, and of the authors across a block. Queries call it in a
+-- subquery, which runs once instead of once per row.
+CREATE FUNCTION list_hidden_ids(viewer_id uuid, item_kind text) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
-    RETURN report_count < 3
-        AND NOT EXISTS (SELECT FROM reports WHERE user_id = viewer_id AND kind = item_kind AND content_id = item_id)
-        AND NOT EXISTS (SELECT FROM blocks WHERE user_id = viewer_id AND blocked_id = author_id)
-        AND NOT EXISTS (SELECT FROM blocks WHERE user_id = author_id AND blocked_id = viewer_id);
+    RETURN ARRAY(
+        SELECT content_id FROM reports WHERE user_id = viewer_id AND kind = item_kind
+        UNION ALL SELECT blocked_id FROM blocks WHERE user_id = viewer_id
+        UNION ALL SELECT user_id FROM blocks WHERE blocked_id = viewer_id
+    );
+END
+$$;
+
+-- Content is hidden from its reporters, from everyone after 3 reports, and across a block.
+CREATE FUNCTION is_visible(item_id uuid, author_id uuid, report_count integer, hidden_ids uuid[])
+RETURNS boolean LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+    RETURN report_count < 3 AND item_id <> ALL(hidden_ids) AND author_id <> ALL(hidden_ids);
 END
 $$;

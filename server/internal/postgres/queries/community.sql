@@ -3,7 +3,8 @@ SELECT * FROM posts WHERE id = $1 AND user_id = $2;
 
 -- name: GetVisiblePostID :one
 SELECT id FROM posts
-WHERE id = @id AND NOT is_deleted AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'post', id, user_id, report_count);
+WHERE id = @id AND NOT is_deleted
+    AND is_visible(id, user_id, report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'post')));
 
 -- name: CreatePost :execrows
 INSERT INTO posts (id, user_id, body, photo_key, workout, badge_type, created_at)
@@ -22,22 +23,24 @@ WHERE posts.id = $1;
 -- name: ListFeedPositions :many
 SELECT created_at AS time, id FROM posts
 WHERE NOT is_deleted AND (created_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
-    AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'post', id, user_id, report_count)
+    AND is_visible(id, user_id, report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'post')))
 ORDER BY created_at DESC, id DESC
 LIMIT sqlc.arg(row_limit)::integer;
 
 -- name: ListPostDetails :many
-SELECT sqlc.embed(posts), display_name, width, height,
-    (SELECT count(*) FROM likes WHERE likes.post_id = posts.id)::integer AS like_count,
-    EXISTS (SELECT FROM likes WHERE likes.post_id = posts.id AND likes.user_id = sqlc.arg(viewer_id)) AS is_liked,
+SELECT sqlc.embed(posts), display_name, width, height, like_count, is_liked,
     (
         SELECT count(*) FROM comments
         WHERE comments.post_id = posts.id AND NOT comments.is_deleted
-            AND is_visible_to(sqlc.arg(viewer_id), 'comment', comments.id, comments.user_id, comments.report_count)
+            AND is_visible(comments.id, comments.user_id, comments.report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'comment')))
     )::integer AS comment_count
 FROM posts
 JOIN users ON users.id = posts.user_id
 LEFT JOIN uploads ON uploads.storage_key = posts.photo_key
+CROSS JOIN LATERAL (
+    SELECT count(*)::integer AS like_count, coalesce(bool_or(likes.user_id = sqlc.arg(viewer_id)::uuid), false)::boolean AS is_liked
+    FROM likes WHERE likes.post_id = posts.id
+) AS like_totals
 WHERE posts.id = ANY(sqlc.arg(post_ids)::uuid[]) AND NOT posts.is_deleted
 ORDER BY posts.created_at DESC, posts.id DESC;
 
@@ -75,6 +78,6 @@ UPDATE comments SET is_deleted = true, body = '' WHERE id = $1 AND user_id = $2;
 SELECT sqlc.embed(comments), display_name FROM comments JOIN users ON users.id = comments.user_id
 WHERE post_id = sqlc.arg(post_id) AND NOT is_deleted
     AND (comments.created_at, comments.id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
-    AND is_visible_to(sqlc.arg(viewer_id)::uuid, 'comment', comments.id, user_id, report_count)
+    AND is_visible(comments.id, user_id, report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'comment')))
 ORDER BY comments.created_at DESC, comments.id DESC
 LIMIT sqlc.arg(row_limit)::integer;
