@@ -7,10 +7,11 @@ CREATE TABLE pillar_days (
     celebrated boolean NOT NULL,
     recovery_pct integer CHECK (recovery_pct BETWEEN 0 AND 100),
     revision bigint NOT NULL,
-    -- Leaderboards and badges read the flags from the index alone.
+    -- Leaderboards read the flags from the index alone.
     PRIMARY KEY (user_id, local_date) INCLUDE (physical_done, mental_done, spirit_done)
 );
 CREATE INDEX pillar_days_by_revision ON pillar_days (user_id, revision);
+CREATE INDEX complete_pillar_days ON pillar_days (user_id) WHERE physical_done AND mental_done AND spirit_done;
 
 CREATE TABLE streaks (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

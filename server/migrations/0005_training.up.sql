@@ -24,6 +24,7 @@ CREATE TABLE workouts (
 CREATE INDEX workouts_by_revision ON workouts (user_id, revision);
 CREATE INDEX finished_workouts_by_time ON workouts (user_id, started_at, id) WHERE status = 'done';
 CREATE INDEX counted_workouts ON workouts (user_id, local_date) WHERE is_counted;
+CREATE INDEX workouts_with_records ON workouts (user_id, record_count) WHERE is_counted AND record_count > 0;
 
 CREATE TABLE workout_sets (
     id uuid PRIMARY KEY,
@@ -41,20 +42,24 @@ CREATE TABLE workout_sets (
     rest_sec integer
 );
 CREATE INDEX workout_sets_by_workout ON workout_sets (workout_id);
+-- A custom exercise's id is a UUID of 36 characters.
+CREATE INDEX custom_exercise_sets ON workout_sets (exercise_id) WHERE length(exercise_id) = 36;
 
 -- The best working set of each exercise in each finished workout. A personal record is the
 -- exercise's highest score, so editing or deleting a workout touches only that workout's rows.
 CREATE TABLE best_sets (
     workout_id uuid NOT NULL REFERENCES workouts ON DELETE CASCADE,
     exercise_id text NOT NULL,
+    -- Copies of the workout's columns, so that one index orders a member's results.
     user_id uuid NOT NULL,
+    started_at timestamptz NOT NULL,
     load_type text NOT NULL,
     weight_kg double precision,
     reps integer NOT NULL,
     score bigint NOT NULL,
     PRIMARY KEY (workout_id, exercise_id)
 );
-CREATE INDEX best_sets_by_score ON best_sets (user_id, exercise_id, score DESC);
+CREATE INDEX best_sets_by_score ON best_sets (user_id, exercise_id, score DESC, started_at);
 
 CREATE TABLE routines (
     id uuid PRIMARY KEY,

@@ -82,7 +82,7 @@ func ListBadges(ctx context.Context, store *record.Store, owner member.Member) (
 
 func (s *memberState) newReadBatch(userID uuid.UUID) *pgx.Batch {
 	var batch pgx.Batch
-	postgres.QueueRows(&batch, &s.totals, db.GetBadgeTotals, userID)
+	postgres.QueueRows(&batch, &s.totals, db.GetBadgeTotals, userID, maxTarget)
 	postgres.QueueRows(&batch, &s.streaks, db.ListStreaks, userID)
 	postgres.QueueRows(&batch, &s.badges, db.ListBadges, userID)
 	return &batch
@@ -102,9 +102,9 @@ func (s *memberState) computeProgress(measureStreak func(db.Streak) int) map[api
 }
 
 func (s *memberState) findBadge(badgeType api.BadgeType) *db.Badge {
-	for _, badge := range s.badges {
+	for index, badge := range s.badges {
 		if badge.Type == string(badgeType) {
-			return &badge
+			return &s.badges[index]
 		}
 	}
 	return nil

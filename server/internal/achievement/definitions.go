@@ -2,9 +2,11 @@ package achievement
 
 import (
 	"fmt"
+	"slices"
 	"strconv"
 
 	"tercet/internal/api"
+	"tercet/internal/convert"
 	"tercet/internal/notification"
 )
 
@@ -37,6 +39,9 @@ var definitions = []api.BadgeDefinition{
 	defineBadge(api.BadgeCategoryCompleteDays, 100, "Full circle", "Complete all three pillars on 100 days."),
 }
 
+// maxTarget is the total beyond which no badge changes.
+var maxTarget = slices.Max(convert.Slice(definitions, func(definition api.BadgeDefinition) int { return definition.Target }))
+
 func defineBadge(category api.BadgeCategory, target int, title, description string) api.BadgeDefinition {
 	return api.BadgeDefinition{
 		Type: api.BadgeType(string(category) + strconv.Itoa(target)), Category: category, Target: target, Title: title, Description: description,
@@ -45,9 +50,9 @@ func defineBadge(category api.BadgeCategory, target int, title, description stri
 
 // FindDefinition returns nil for an unknown badgeType.
 func FindDefinition(badgeType api.BadgeType) *api.BadgeDefinition {
-	for _, definition := range definitions {
+	for index, definition := range definitions {
 		if definition.Type == badgeType {
-			return &definition
+			return &definitions[index]
 		}
 	}
 	return nil

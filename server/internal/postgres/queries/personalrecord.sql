@@ -1,19 +1,28 @@
 -- name: ListPersonalRecords :many
--- Of equal scores, the earliest holds the record.
-SELECT * FROM (
-    SELECT DISTINCT ON (exercise_id)
-        exercise_id, workout_id, load_type, weight_kg, reps, local_date, started_at
-    FROM best_sets JOIN workouts ON workouts.id = best_sets.workout_id
-    WHERE best_sets.user_id = $1
-    ORDER BY exercise_id, score DESC, started_at, workout_id
-) AS records
-ORDER BY started_at DESC, exercise_id;
+-- Reads the first index entry of each exercise and skips to the next exercise. Of equal scores, the
+-- earliest holds the record.
+WITH RECURSIVE records AS (
+    (
+        SELECT best_sets.* FROM best_sets WHERE best_sets.user_id = $1
+        ORDER BY best_sets.exercise_id, best_sets.score DESC, best_sets.started_at LIMIT 1
+    )
+    UNION ALL
+    SELECT next_record.* FROM records, LATERAL (
+        SELECT best_sets.* FROM best_sets WHERE best_sets.user_id = $1 AND best_sets.exercise_id > records.exercise_id
+        ORDER BY best_sets.exercise_id, best_sets.score DESC, best_sets.started_at LIMIT 1
+    ) AS next_record
+)
+SELECT exercise_id, workout_id, load_type, weight_kg, reps, local_date
+FROM records JOIN workouts ON workouts.id = records.workout_id
+ORDER BY records.started_at DESC, exercise_id;
 
 -- name: CreateBestSets :exec
-INSERT INTO best_sets (user_id, workout_id, exercise_id, load_type, weight_kg, reps, score)
-SELECT
-    $1::uuid, unnest($2::uuid[]), unnest($3::text[]), unnest($4::text[]),
-    unnest($5::double precision[]), unnest($6::integer[]), unnest($7::bigint[]);
+INSERT INTO best_sets (user_id, started_at, workout_id, exercise_id, load_type, weight_kg, reps, score)
+SELECT $1::uuid, (SELECT started_at FROM workouts WHERE workouts.id = sets.workout_id), sets.*
+FROM (
+    SELECT unnest($2::uuid[]) AS workout_id, unnest($3::text[]) AS exercise_id, unnest($4::text[]) AS load_type,
+        unnest($5::double precision[]) AS weight_kg, unnest($6::integer[]) AS reps, unnest($7::bigint[]) AS score
+) AS sets;
 
 -- name: DeleteWorkoutBestSets :exec
 DELETE FROM best_sets WHERE workout_id = $1;
@@ -22,23 +31,22 @@ DELETE FROM best_sets WHERE workout_id = $1;
 DELETE FROM best_sets WHERE user_id = $1 AND exercise_id = $2;
 
 -- name: ListFinishedExerciseSets :many
+-- Takes the id of a custom exercise. The length condition selects the custom_exercise_sets index.
 SELECT workout_sets.* FROM workout_sets JOIN workouts ON workouts.id = workout_sets.workout_id
-WHERE user_id = $1 AND status = 'done' AND exercise_id = $2
+WHERE user_id = $1 AND status = 'done' AND exercise_id = $2 AND length(exercise_id) = 36
 ORDER BY set_order, workout_sets.id;
 
 -- name: ListWorkoutRecords :many
 -- An exercise's first workout has no best to beat, and so sets no record here.
 SELECT best_sets.exercise_id, custom_exercises.name AS custom_name
 FROM best_sets
-JOIN workouts ON workouts.id = best_sets.workout_id
 LEFT JOIN custom_exercises
-    ON custom_exercises.user_id = workouts.user_id AND custom_exercises.id::text = best_sets.exercise_id
+    ON custom_exercises.user_id = best_sets.user_id AND custom_exercises.id::text = best_sets.exercise_id
 WHERE best_sets.workout_id = $1 AND best_sets.score > (
-    SELECT earlier_sets.score
-    FROM best_sets AS earlier_sets JOIN workouts AS earlier ON earlier.id = earlier_sets.workout_id
-    WHERE earlier_sets.user_id = best_sets.user_id AND earlier_sets.exercise_id = best_sets.exercise_id
-        AND earlier.started_at < workouts.started_at
-    ORDER BY earlier_sets.score DESC
+    SELECT earlier.score FROM best_sets AS earlier
+    WHERE earlier.user_id = best_sets.user_id AND earlier.exercise_id = best_sets.exercise_id
+        AND earlier.started_at < best_sets.started_at
+    ORDER BY earlier.score DESC
     LIMIT 1
 )
 ORDER BY best_sets.exercise_id;
