@@ -57,8 +57,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 // configureConnection turns JIT compilation off, since it takes longer than any query that it would speed up.
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	registerCodecs(connection.TypeMap())
-	_, err := connection.Exec(ctx, "SET jit = off")
-	return err
+	return connection.PgConn().Exec(ctx, "SET jit = off").Close()
 }
 
 // Close waits for the connections in use and closes the pool.
