@@ -1,22 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Landscape } from '@/components/ui/Landscape';
-import { Column } from '@/components/ui/Layout';
+import { EMBLEM_SIZE, LandscapeCard } from '@/components/ui/LandscapeCard';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedResponse } from '@/hooks/useCachedResponse';
 import { COACHING_KEY, useGetCoachingQuery } from '@/store/coaching/coachingApi';
-import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
+import { CARD_RADIUS } from '@/theme/metrics';
 import { ACCENT_SCENES } from '@/theme/scenes';
-import { useTheme } from '@/theme/ThemeScope';
-
-const AVATAR_SIZE = 64;
 
 /** The member's coach, or why there is none. */
 export function CoachCard() {
@@ -46,7 +41,7 @@ export function CoachCard() {
     }
     return coaching.coach ? (
       <Cover
-        avatar={<MemberAvatar member={coaching.coach} size={AVATAR_SIZE - 8} />}
+        avatar={<MemberAvatar member={coaching.coach} size={EMBLEM_SIZE} />}
         overline="Your coach"
         title={coaching.coach.displayName}
         message="Sees your training, measurements, check-in ratings and shared wearable data. Never your journal or photos."
@@ -78,39 +73,18 @@ interface CoverProps {
 }
 
 function Cover({ avatar, overline, title, message, children }: CoverProps) {
-  const { colors } = useTheme();
   return (
-    <Card style={styles.card}>
-      <View style={styles.art}>
-        <Landscape scene={ACCENT_SCENES.brand} aspectRatio={3.6} />
-      </View>
-      <Column gap={2} style={styles.body}>
-        <View style={[styles.avatar, { backgroundColor: colors.surface }]}>{avatar}</View>
-        <Text variant="overline" color="accent">
-          {overline}
-        </Text>
-        <Text variant="cardTitle" role="heading">
-          {title}
-        </Text>
-        <Text variant="caption">{message}</Text>
-        {children}
-      </Column>
-    </Card>
+    <LandscapeCard scene={ACCENT_SCENES.brand} emblem={avatar}>
+      <Text variant="overline" color="accent">
+        {overline}
+      </Text>
+      <Text variant="cardTitle" role="heading">
+        {title}
+      </Text>
+      <Text variant="caption">{message}</Text>
+      {children}
+    </LandscapeCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
-  art: { height: 96 },
-  body: { padding: CARD_PADDING, paddingTop: 0 },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    borderRadius: AVATAR_SIZE / 2,
-    marginTop: -AVATAR_SIZE / 2 - 4,
-    marginLeft: -4,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  action: { marginTop: 12 },
-});
+const styles = StyleSheet.create({ action: { marginTop: 12 } });

@@ -1,13 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Landscape } from '@/components/ui/Landscape';
-import { Column } from '@/components/ui/Layout';
+import { LandscapeCard } from '@/components/ui/LandscapeCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { StepList } from '@/components/ui/StepList';
@@ -16,13 +13,10 @@ import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ImportFormat } from '@/store/api/generated';
 import { isFileTooLarge } from '@/store/imports/imports';
-import { CARD_PADDING } from '@/theme/metrics';
 import { ACCENT_SCENES } from '@/theme/scenes';
 
 import { EXPORT_STEPS, FORMAT_LABELS } from './labels';
 import { PastImports } from './PastImports';
-
-const ART_ASPECT_RATIO = 3.6;
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { documentPicker } = useServices();
@@ -58,30 +52,19 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         title="Bring your history"
         description="Your hints and records carry on from where you were. You see a preview first."
       />
-      <Card style={styles.card}>
-        <View style={styles.art}>
-          <Landscape scene={ACCENT_SCENES.physical} aspectRatio={ART_ASPECT_RATIO} />
-        </View>
-        <Column gap={8} style={styles.steps}>
-          <Text variant="overline" role="heading">
-            How to export from
-          </Text>
-          <SingleChoiceChips
-            label="App"
-            options={FORMAT_LABELS}
-            value={format}
-            onChange={setFormat}
-          />
-          <StepList steps={EXPORT_STEPS[format]} />
-        </Column>
-      </Card>
+      <LandscapeCard scene={ACCENT_SCENES.physical} gap={8}>
+        <Text variant="overline" role="heading">
+          How to export from
+        </Text>
+        <SingleChoiceChips
+          label="App"
+          options={FORMAT_LABELS}
+          value={format}
+          onChange={setFormat}
+        />
+        <StepList steps={EXPORT_STEPS[format]} />
+      </LandscapeCard>
       <PastImports />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
-  art: { aspectRatio: ART_ASPECT_RATIO },
-  steps: { padding: CARD_PADDING },
-});
