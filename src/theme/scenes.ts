@@ -58,6 +58,18 @@ const DUSK: Scene = {
   ],
 };
 
+/** The art of error states: grey peaks under cloud. */
+export const ERROR_SCENE: Scene = {
+  sky: ['#9FA8B0', '#DAD7D0'],
+  sun: { x: 0.62, y: 0.46, radius: 0.1, color: '#F6F3EC' },
+  skyDetail: 'clouds',
+  hills: [
+    { color: '#8F989F', levels: [0.62, 0.5, 0.6, 0.4, 0.54, 0.46, 0.6], terrain: 'peaks' },
+    { color: '#667179', levels: [0.66, 0.76, 0.6, 0.74, 0.64], terrain: 'peaks' },
+    { color: '#414B53', levels: [0.86, 0.8, 0.84, 0.9, 0.82] },
+  ],
+};
+
 /** The art of empty states, by the accent of their screen. */
 export const ACCENT_SCENES: Record<AccentName, Scene> = {
   brand: MEADOW,

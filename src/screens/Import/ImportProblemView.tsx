@@ -52,6 +52,7 @@ export function ImportProblemView({ error, onRetry }: ImportProblemViewProps) {
     <Screen header={<TopBar />} footer={action}>
       <Column isFlexible style={{ justifyContent: 'center' }}>
         <EmptyView
+          errorIcon="warning-outline"
           title={rejection ? 'This file can’t be read' : 'That didn’t upload'}
           message={
             rejection?.code === 'fileTooLarge'

@@ -11,6 +11,7 @@ export function FailureView({ onRetry }: { onRetry: () => void }) {
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <EmptyView
+        errorIcon="warning-outline"
         title="This didn’t open"
         message="Everything you saved is still here."
         action={<Button label="Retry" icon="refresh" isCompact onPress={onRetry} />}

@@ -9,6 +9,7 @@ export function ErrorView({ error, onRetry }: { error?: unknown; onRetry: () => 
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <EmptyView
+      errorIcon={isOffline ? 'cloud-offline-outline' : 'warning-outline'}
       title={isOffline ? 'You’re offline' : 'That didn’t load'}
       message={isOffline ? 'This loads as soon as you’re connected.' : describeError(error)}
       action={
