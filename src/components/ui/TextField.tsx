@@ -14,6 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   value: string;
+  /** `figure` and `code` set a short value in large type. */
+  variant?: 'text' | 'figure' | 'code';
   hint?: string;
   error?: string;
   /** Shows a counter. Longer text is kept, and the form's schema reports it. */
@@ -24,6 +26,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  variant = 'text',
   hint,
   error,
   maxCharacterCount,
@@ -55,7 +58,7 @@ export function TextField({
           placeholderTextColor={colors.foregroundSubtle}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={variant === 'text' ? 2 : 1.2}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -66,6 +69,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            styles[variant],
             inputProps.multiline && styles.multiline,
             { color: colors.foreground },
             style,
@@ -103,8 +107,15 @@ const styles = StyleSheet.create({
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    fontFamily: TEXT_STYLES.body.fontFamily,
-    fontSize: 16,
+  },
+  text: { fontFamily: TEXT_STYLES.body.fontFamily, fontSize: 16 },
+  figure: { fontFamily: TEXT_STYLES.row.fontFamily, fontSize: 26, paddingVertical: 8 },
+  code: {
+    minHeight: 76,
+    fontFamily: TEXT_STYLES.row.fontFamily,
+    fontSize: 28,
+    letterSpacing: 8,
+    textAlign: 'center',
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 });

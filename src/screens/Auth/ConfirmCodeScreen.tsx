@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
+import { LandscapeBanner } from '@/components/ui/LandscapeBanner';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useShowToast } from '@/components/ui/ToastHost';
@@ -20,6 +22,7 @@ import {
   useResetPasswordMutation,
   useSendVerificationCodeMutation,
 } from '@/store/session/authApi';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
 export function ConfirmCodeScreen({ route }: ScreenProps<'ConfirmCode'>) {
   const { purpose, credentials } = route.params;
@@ -56,7 +59,10 @@ export function ConfirmCodeScreen({ route }: ScreenProps<'ConfirmCode'>) {
         </>
       }
     >
-      <IconTile icon="mail-unread-outline" />
+      <LandscapeBanner
+        scene={ACCENT_SCENES.mental}
+        emblem={<Icon name="mail-unread-outline" size={26} color="accent" />}
+      />
       <ScreenTitle
         title="Check your email"
         description={`We wrote to ${credentials.email}. A code works for 15 minutes.`}
@@ -65,11 +71,12 @@ export function ConfirmCodeScreen({ route }: ScreenProps<'ConfirmCode'>) {
         control={form.control}
         name="code"
         label="6-digit code"
+        variant="code"
+        placeholder="······"
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={submitForm}
-        style={styles.code}
       />
       <Button
         variant="text"
@@ -79,11 +86,14 @@ export function ConfirmCodeScreen({ route }: ScreenProps<'ConfirmCode'>) {
         onPress={resendCode}
         style={styles.resend}
       />
+      <Notice
+        icon="search-outline"
+        message="If nothing arrives in a minute, look in your spam folder, or go back and check the address."
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 28, letterSpacing: 10, textAlign: 'center' },
   resend: { alignSelf: 'flex-start', marginTop: -8 },
 });

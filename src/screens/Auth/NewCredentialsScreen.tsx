@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { LandscapeBanner } from '@/components/ui/LandscapeBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
@@ -11,6 +12,7 @@ import { useServerSubmit } from '@/hooks/useServerSubmit';
 import type { ScreenProps } from '@/navigation/routes';
 import { credentialsSchema } from '@/rules/credentials';
 import { useSendVerificationCodeMutation } from '@/store/session/authApi';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
 import { CredentialsFields } from './CredentialsFields';
 
@@ -41,7 +43,7 @@ export function NewCredentialsScreen({ navigation, route }: ScreenProps<'NewCred
         </>
       }
     >
-      <PillarRing size={48} />
+      <LandscapeBanner scene={ACCENT_SCENES.physical} emblem={<PillarRing size={34} />} />
       <ScreenTitle
         title={TITLES[purpose]}
         description="We’ll email you a code to confirm the address is yours."

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { LandscapeBanner } from '@/components/ui/LandscapeBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { credentialsSchema } from '@/rules/credentials';
 import type { CodePurpose } from '@/store/api/generated';
 import { useCreateAuthSessionMutation } from '@/store/session/authApi';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
 import { CredentialsFields } from './CredentialsFields';
 
@@ -49,7 +51,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </>
       }
     >
-      <PillarRing size={48} />
+      <LandscapeBanner scene={ACCENT_SCENES.brand} emblem={<PillarRing size={34} />} />
       <ScreenTitle
         title="Welcome"
         description="Sign in to your practice, or create an account to begin one."

@@ -8,6 +8,7 @@ import { Landscape } from '@/components/ui/Landscape';
 import { Column } from '@/components/ui/Layout';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useSessionState } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import type { SignOutReason } from '@/store/session/sessionManager';
@@ -20,16 +21,23 @@ const REASON_MESSAGES: Record<SignOutReason, string> = {
   accountDeleted: 'Your account and its data have been deleted.',
 };
 
+/** The sun sits on the horizon, clear of the tagline. */
+const SHORT_WINDOW_SCENE = {
+  ...ACCENT_SCENES.brand,
+  sun: { ...ACCENT_SCENES.brand.sun, x: 0.74, y: 0.53 },
+};
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const scene = useIsShortWindow() ? SHORT_WINDOW_SCENE : ACCENT_SCENES.brand;
   const session = useSessionState();
   const reason = session.status === 'signedOut' && session.reason;
 
   return (
     <ThemeScope scheme="light">
       <ScreenFrame>
-        <Landscape scene={ACCENT_SCENES.brand} aspectRatio={width / height} />
+        <Landscape scene={scene} aspectRatio={width / height} />
         <Entrance style={styles.brand}>
           <PillarRing size={64} isAnimated />
           <Text variant="display" role="heading" style={styles.name}>

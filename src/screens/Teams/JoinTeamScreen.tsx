@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { LandscapeBanner } from '@/components/ui/LandscapeBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
@@ -13,7 +14,7 @@ import { teamCodeSchema } from '@/rules/teams/teamForms';
 import type { Team } from '@/store/api/generated';
 import { describeError } from '@/store/api/problems';
 import { usePreviewTeamMutation } from '@/store/teams/teamsApi';
-import { TEXT_STYLES } from '@/theme/typography';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
 import { TeamPreviewSheet } from './TeamPreviewSheet';
 
@@ -38,6 +39,10 @@ export function JoinTeamScreen({ navigation }: ScreenProps<'JoinTeam'>) {
         <Button label="Find challenge" isBusy={form.formState.isSubmitting} onPress={submitForm} />
       }
     >
+      <LandscapeBanner
+        scene={ACCENT_SCENES.brand}
+        emblem={<Icon name="people-outline" size={26} color="accent" />}
+      />
       <ScreenTitle title="Join a challenge" description="Enter the code from your team admin." />
       <FormTextField
         control={form.control}
@@ -45,14 +50,13 @@ export function JoinTeamScreen({ navigation }: ScreenProps<'JoinTeam'>) {
         label="Invite code"
         placeholder="······"
         hint="You’ll see the challenge, and what it shares, before you join."
-        maxFontSizeMultiplier={1.2}
+        variant="code"
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
         onSubmitEditing={() => submitForm()}
-        style={styles.code}
       />
       {invitation && (
         <TeamPreviewSheet
@@ -64,13 +68,3 @@ export function JoinTeamScreen({ navigation }: ScreenProps<'JoinTeam'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    minHeight: 76,
-    fontFamily: TEXT_STYLES.row.fontFamily,
-    fontSize: 28,
-    letterSpacing: 8,
-    textAlign: 'center',
-  },
-});

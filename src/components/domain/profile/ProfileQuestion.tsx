@@ -15,6 +15,12 @@ import {
   SingleChoiceInput,
   type ProfileInputProps,
 } from './ProfileInputs';
+import {
+  NamePreview,
+  VoicePreview,
+  WeightUnitPreview,
+  type ProfilePreviewProps,
+} from './ProfilePreviews';
 
 interface Question {
   label: string;
@@ -22,6 +28,8 @@ interface Question {
   title: string;
   description: string;
   Input: ComponentType<ProfileInputProps>;
+  /** Shows the effect of the current answer. */
+  Preview?: ComponentType<ProfilePreviewProps>;
 }
 
 export const PROFILE_QUESTIONS: Record<ProfileField, Question> = {
@@ -31,6 +39,7 @@ export const PROFILE_QUESTIONS: Record<ProfileField, Question> = {
     title: 'What should we call you?',
     description: 'Other members see this name on your posts and in teams.',
     Input: NameInput,
+    Preview: NamePreview,
   },
   goals: {
     label: 'Goals',
@@ -70,6 +79,7 @@ export const PROFILE_QUESTIONS: Record<ProfileField, Question> = {
     Input: (props) => (
       <SingleChoiceInput {...props} name="weightUnit" choices={WEIGHT_UNIT_CHOICES} />
     ),
+    Preview: WeightUnitPreview,
   },
   voice: {
     label: 'Voice',
@@ -77,6 +87,7 @@ export const PROFILE_QUESTIONS: Record<ProfileField, Question> = {
     title: 'Which voice suits you?',
     description: 'It leads your meditation and breathwork.',
     Input: (props) => <SingleChoiceInput {...props} name="voice" choices={VOICE_CHOICES} />,
+    Preview: VoicePreview,
   },
 };
 
@@ -86,11 +97,12 @@ interface ProfileQuestionProps extends Omit<ProfileInputProps, 'label'> {
 
 /** One question with its input, for onboarding and for Settings. */
 export function ProfileQuestion({ field, ...inputProps }: ProfileQuestionProps) {
-  const { label, title, description, Input } = PROFILE_QUESTIONS[field];
+  const { label, title, description, Input, Preview } = PROFILE_QUESTIONS[field];
   return (
     <Entrance style={{ gap: SECTION_GAP }}>
       <ScreenTitle title={title} description={description} />
       <Input label={label} {...inputProps} />
+      {Preview && <Preview control={inputProps.control} />}
     </Entrance>
   );
 }

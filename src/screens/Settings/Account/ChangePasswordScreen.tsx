@@ -5,6 +5,8 @@ import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormPasswordField } from '@/components/ui/FormPasswordField';
+import { Icon } from '@/components/ui/Icon';
+import { LandscapeBanner } from '@/components/ui/LandscapeBanner';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -13,6 +15,7 @@ import { useServerSubmit } from '@/hooks/useServerSubmit';
 import type { ScreenProps } from '@/navigation/routes';
 import { passwordChangeSchema } from '@/rules/account/forms';
 import { useChangePasswordMutation } from '@/store/account/account';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const showToast = useShowToast();
@@ -39,6 +42,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         </>
       }
     >
+      <LandscapeBanner
+        scene={ACCENT_SCENES.mental}
+        emblem={<Icon name="lock-closed-outline" size={26} color="accent" />}
+      />
       <ScreenTitle
         title="Change password"
         description="You stay signed in here. Your other devices are signed out."
