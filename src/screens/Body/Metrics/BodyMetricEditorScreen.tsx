@@ -23,6 +23,8 @@ import { formatDate } from '@/rules/format';
 import { deleteBodyMetric, saveBodyMetric, useListBodyMetricsQuery } from '@/store/body/metrics';
 import { selectLocalDate, selectUser } from '@/store/member/selectors';
 
+import { MeasureCard } from './MeasureCard';
+
 export function BodyMetricEditorScreen({ navigation, route }: ScreenProps<'BodyMetricEditor'>) {
   const { metric } = route.params;
   const today = useAppSelector(selectLocalDate);
@@ -75,21 +77,23 @@ export function BodyMetricEditorScreen({ navigation, route }: ScreenProps<'BodyM
       {MEASURES.map((measure) => {
         const { symbol } = getDisplayUnit(measure, weightUnit);
         return (
-          <FormTextField
-            key={measure}
-            control={form.control}
-            name={measure}
-            label={MEASURE_LABELS[measure]}
-            aria-label={`${MEASURE_LABELS[measure]} (${symbol})`}
-            hint={describePrevious(measure)}
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-            trailing={
-              <Text color="foregroundSubtle" style={styles.unit} aria-hidden>
-                {symbol}
-              </Text>
-            }
-          />
+          <MeasureCard key={measure} measure={measure}>
+            <FormTextField
+              variant="figure"
+              control={form.control}
+              name={measure}
+              label={MEASURE_LABELS[measure]}
+              aria-label={`${MEASURE_LABELS[measure]} (${symbol})`}
+              hint={describePrevious(measure)}
+              keyboardType="decimal-pad"
+              selectTextOnFocus
+              trailing={
+                <Text color="foregroundSubtle" style={styles.unit} aria-hidden>
+                  {symbol}
+                </Text>
+              }
+            />
+          </MeasureCard>
         );
       })}
     </EditorScreen>

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
+import { describeMuscles } from '@/components/domain/training/descriptions';
+import { MODE_LABELS } from '@/components/domain/training/trainingLabels';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
@@ -10,9 +12,11 @@ import { exerciseNoteSchema, MAX_NOTE_LENGTH } from '@/rules/training/forms';
 import { setExerciseNote } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
 
+import { ExerciseCuesCard, ExerciseSummaryCard } from '../ExerciseCards';
+
 export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
   const { workoutId, exerciseId, note } = route.params;
-  const { getExercise } = useTrainingContext();
+  const exercise = useTrainingContext().getExercise(exerciseId);
   const form = useForm({ resolver: zodResolver(exerciseNoteSchema), defaultValues: { note } });
   return (
     <EditorScreen
@@ -20,7 +24,12 @@ export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
       saveLabel="Save note"
       createSave={(values) => editWorkout(workoutId, setExerciseNote(exerciseId, values.note))}
     >
-      <ScreenTitle title={getExercise(exerciseId).name} />
+      <ScreenTitle title="Exercise note" />
+      <ExerciseSummaryCard
+        exercise={exercise}
+        overline={MODE_LABELS[exercise.mode]}
+        caption={describeMuscles(exercise.muscles)}
+      />
       <FormTextField
         control={form.control}
         name="note"
@@ -31,6 +40,7 @@ export function ExerciseNoteScreen({ route }: ScreenProps<'ExerciseNote'>) {
         multiline
         autoFocus
       />
+      <ExerciseCuesCard exercise={exercise} />
     </EditorScreen>
   );
 }

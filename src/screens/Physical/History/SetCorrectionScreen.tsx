@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { describeSet } from '@/components/domain/training/descriptions';
-import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import { SET_FIELDS } from '@/components/domain/training/setLabels';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Column, Row } from '@/components/ui/Layout';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextField } from '@/components/ui/TextField';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
@@ -17,6 +15,8 @@ import type { SetValues } from '@/rules/training/overload';
 import { FIELDS_BY_LOAD_TYPE, formatSetField } from '@/rules/training/setFields';
 import { removeSet, updateSet } from '@/rules/training/workoutEdits';
 import { editWorkout } from '@/store/training/writeSession';
+
+import { ExerciseSummaryCard } from '../ExerciseCards';
 
 export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
   const { workoutId, set, setName } = route.params;
@@ -50,31 +50,39 @@ export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
       }}
     >
       <ScreenTitle title="Correct a set" description="Records and hints follow the correction." />
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={MODE_ICONS[exercise.mode]} />}
-          title={exercise.name}
-          subtitle={`${setName} · logged as ${describeSet(set, context)}`}
-        />
-      </RowGroup>
-      {fields.map((name) => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={name === 'weightKg' ? `Weight in ${unit}` : SET_FIELDS[name].label}
-              inputMode={SET_FIELDS[name].inputMode}
-              value={field.value ?? ''}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-              selectTextOnFocus
+      <ExerciseSummaryCard
+        exercise={exercise}
+        overline={setName}
+        caption={`Logged as ${describeSet(set, context)}`}
+      />
+      <Row style={styles.fields}>
+        {fields.map((name) => (
+          <Column key={name} isFlexible>
+            <Controller
+              control={form.control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  variant="figure"
+                  label={name === 'weightKg' ? `Weight in ${unit}` : SET_FIELDS[name].label}
+                  inputMode={SET_FIELDS[name].inputMode}
+                  value={field.value ?? ''}
+                  onChangeText={field.onChange}
+                  error={fieldState.error?.message}
+                  selectTextOnFocus
+                  style={styles.input}
+                />
+              )}
             />
-          )}
-        />
-      ))}
+          </Column>
+        ))}
+      </Row>
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  input: { minHeight: 88, paddingHorizontal: 4, textAlign: 'center' },
+});

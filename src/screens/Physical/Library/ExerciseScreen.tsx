@@ -13,7 +13,6 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { StepList } from '@/components/ui/StepList';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
@@ -22,6 +21,7 @@ import { formatDate } from '@/rules/format';
 import { computeMuscleIntensities } from '@/rules/training/muscles';
 import { useListCustomExercisesQuery, useListExerciseRecordsQuery } from '@/store/training/queries';
 
+import { ExerciseCuesCard } from '../ExerciseCards';
 import { RecordCard } from '../Records/RecordCard';
 import { ExerciseHistory } from './ExerciseHistory';
 
@@ -70,14 +70,7 @@ export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
           </Text>
         )}
       </Card>
-      {exercise.cues.length > 0 && (
-        <Card style={styles.cues}>
-          <Text variant="overline" role="heading">
-            How to do it
-          </Text>
-          <StepList steps={exercise.cues} />
-        </Card>
-      )}
+      <ExerciseCuesCard exercise={exercise} />
       {record && (
         <RecordCard
           title={`Record · ${formatDate(record.localDate, 'medium')}`}
@@ -90,4 +83,4 @@ export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
   );
 }
 
-const styles = StyleSheet.create({ muscles: { paddingTop: 4 }, cues: { gap: 10 } });
+const styles = StyleSheet.create({ muscles: { paddingTop: 4 } });

@@ -25,6 +25,7 @@ export function MaxHeartRateScreen() {
         control={form.control}
         name="maxHeartRate"
         label="Beats per minute"
+        variant="figure"
         hint="If you haven’t measured it, 220 minus your age is a fair start."
         inputMode="numeric"
         autoFocus
