@@ -39,7 +39,7 @@ export function ListScreen<Item>({
           paddingBottom: insets.bottom + SECTION_GAP,
         }}
         ListHeaderComponent={
-          <Column gap={SECTION_GAP} style={{ paddingTop: 4, paddingBottom: 8 }}>
+          <Column gap={SECTION_GAP} style={{ paddingTop: 4, paddingBottom: 12 }}>
             {children}
           </Column>
         }

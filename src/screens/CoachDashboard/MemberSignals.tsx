@@ -23,10 +23,7 @@ export function MemberSignals({ member }: { member: CoachedMember }) {
       {hrv ? (
         <Row gap={6} style={styles.wrapping}>
           <Text variant="caption">{hrv.reading}</Text>
-          <Text
-            variant={hrv.isLow ? 'captionStrong' : 'caption'}
-            color={hrv.isLow ? 'physical' : undefined}
-          >
+          <Text variant="captionStrong" color={hrv.isLow ? 'physical' : undefined}>
             {hrv.comparison}
           </Text>
         </Row>

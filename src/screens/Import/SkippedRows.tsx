@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -52,6 +53,7 @@ function renderSkippedRow({ lineNumber, reason, value }: SkippedRow) {
   return (
     <ListRow
       key={lineNumber}
+      leading={<IconTile icon="alert-circle-outline" color="achievement" />}
       title={`Line ${lineNumber}`}
       subtitle={value ? `${label}: “${value}”` : label}
     />

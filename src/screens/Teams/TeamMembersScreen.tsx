@@ -8,21 +8,25 @@ import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { LandscapeCard } from '@/components/ui/LandscapeCard';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Author } from '@/store/api/generated';
-import { selectUser } from '@/store/member/selectors';
+import { selectLocalDate, selectUser } from '@/store/member/selectors';
 import { useRemoveTeamMemberMutation } from '@/store/teams/teamsApi';
+import { ACCENT_SCENES } from '@/theme/scenes';
 
-import { formatTeamTotal } from './labels';
+import { InviteCard } from './InviteCard';
+import { describeTeam, formatTeamTotal } from './labels';
 import { useLeaderboard } from './useLeaderboard';
 
 export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
-  const { team } = route.params;
   const runRequest = useRequestToast();
   const userId = useAppSelector(selectUser).id;
-  const { query, rows } = useLeaderboard(team.id);
+  const today = useAppSelector(selectLocalDate);
+  const { query, rows, team = route.params.team } = useLeaderboard(route.params.team.id);
   const [removeMember] = useRemoveTeamMemberMutation();
   const [selectedMember, setSelectedMember] = useState<Author | null>(null);
   const handleRemove = ({ id, displayName }: Author) =>
@@ -38,7 +42,7 @@ export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
         renderRow={({ member, total }) => (
           <MemberRow
             member={member}
-            subtitle={formatTeamTotal(total, team.metric)}
+            subtitle={`${member.id === userId ? 'You · ' : ''}${formatTeamTotal(total, team.metric)}`}
             action={
               member.id === userId
                 ? undefined
@@ -48,7 +52,14 @@ export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
         )}
         {...createPagingProps(query)}
       >
-        <ScreenTitle overline={team.name} title="Members" />
+        <ScreenTitle title="Members" />
+        <LandscapeCard scene={ACCENT_SCENES.brand} aspectRatio={4.2}>
+          <Text variant="cardTitle">{team.name}</Text>
+          <Text variant="caption">{describeTeam(team, today)}</Text>
+        </LandscapeCard>
+        {team.code && team.status !== 'finished' && (
+          <InviteCard name={team.name} code={team.code} />
+        )}
         <QueryStatus query={query} hasContent />
         {rows.length === 0 && (
           <EmptyView

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AgeText } from '@/components/domain/community/AgeText';
@@ -26,9 +27,11 @@ interface FormVideoRowProps {
   video: FormVideo;
   subtitle?: string;
   onPress: () => void;
+  /** Goes between the subtitle and the status. */
+  children?: ReactNode;
 }
 
-export function FormVideoRow({ video, ...rowProps }: FormVideoRowProps) {
+export function FormVideoRow({ video, children, ...rowProps }: FormVideoRowProps) {
   const backgroundColor = toTint(useTheme().colors.physical);
   const tile = (
     <View style={[styles.tile, { backgroundColor }]}>
@@ -40,6 +43,7 @@ export function FormVideoRow({ video, ...rowProps }: FormVideoRowProps) {
   );
   return (
     <ListRow leading={tile} title={getVideoTitle(video)} maxLineCount={2} {...rowProps}>
+      {children}
       <VideoStatusLine video={video} />
     </ListRow>
   );

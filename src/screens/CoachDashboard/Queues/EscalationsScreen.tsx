@@ -10,6 +10,7 @@ import type { Escalation } from '@/store/api/generated';
 import { useListEscalationsQuery } from '@/store/coaching/dashboardApi';
 
 import { NeedLabel } from '../NeedLabel';
+import { MessageExcerpt } from './MessageExcerpt';
 import { QueueScreen } from './QueueScreen';
 
 export function EscalationsScreen() {
@@ -19,8 +20,10 @@ export function EscalationsScreen() {
       query={query}
       title="Escalations"
       overline="Safety first, then oldest"
+      accent="mental"
       emptyMessage="Questions and alerts from the concierge arrive here."
       getKey={({ id }) => id}
+      getQueuedAt={({ createdAt }) => createdAt}
       renderRow={(escalation) => <EscalationRow {...escalation} />}
     />
   );
@@ -33,10 +36,14 @@ function EscalationRow({ id, member, reason, messages, createdAt }: Escalation) 
     <ListRow
       leading={<MemberAvatar member={member} size={40} />}
       title={member.displayName}
-      subtitle={lastMessage?.role === 'coach' ? `Replied: ${lastMessage.text}` : lastMessage?.text}
       maxLineCount={2}
       onPress={() => navigation.navigate('Escalation', { escalationId: id })}
     >
+      {lastMessage && (
+        <MessageExcerpt
+          text={`${lastMessage.role === 'coach' ? 'Replied: ' : ''}${lastMessage.text}`}
+        />
+      )}
       <Row gap={8} style={styles.details}>
         <NeedLabel {...describeEscalation(reason)} />
         <AgeText instant={createdAt} />

@@ -30,8 +30,10 @@ export function ModerationScreen() {
         query={query}
         title="Reports"
         overline="Oldest first"
+        accent="achievement"
         emptyMessage="Reported posts, comments and concierge replies wait here."
         getKey={({ contentId }) => contentId}
+        getQueuedAt={({ reportedAt }) => reportedAt}
         renderRow={(report) => (
           <ReportRow
             report={report}

@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { FormVideo } from '@/store/api/generated';
 import { useListPendingFormVideosQuery } from '@/store/coaching/dashboardApi';
 
+import { MessageExcerpt } from './MessageExcerpt';
 import { QueueScreen } from './QueueScreen';
 
 export function VideoQueueScreen({ navigation }: ScreenProps<'VideoQueue'>) {
@@ -12,14 +13,18 @@ export function VideoQueueScreen({ navigation }: ScreenProps<'VideoQueue'>) {
       query={query}
       title="Form videos"
       overline="Oldest first"
+      accent="spirit"
       emptyMessage="Videos from your members wait here for your feedback."
       getKey={({ id }) => id}
+      getQueuedAt={({ createdAt }) => createdAt}
       renderRow={(video) => (
         <FormVideoRow
           video={video}
           subtitle={video.member.displayName}
           onPress={() => navigation.navigate('VideoReview', { videoId: video.id })}
-        />
+        >
+          {video.question ? <MessageExcerpt text={video.question} /> : null}
+        </FormVideoRow>
       )}
     />
   );
