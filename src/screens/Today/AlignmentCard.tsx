@@ -36,7 +36,7 @@ export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarD
   return (
     <Card onPress={() => navigation.navigate('Insights')} style={styles.card}>
       <Row gap={20}>
-        <AlignmentRing size={108} score={today.score} donePillars={listDonePillars(today)} />
+        <AlignmentRing size={104} score={today.score} donePillars={listDonePillars(today)} />
         <Column isFlexible gap={4}>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption">{message}</Text>
@@ -53,4 +53,4 @@ export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarD
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 16, paddingHorizontal: 18 } });
+const styles = StyleSheet.create({ card: { gap: 10, paddingHorizontal: 18, paddingBottom: 10 } });

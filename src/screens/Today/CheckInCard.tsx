@@ -24,4 +24,6 @@ export function CheckInCard({ localDate }: { localDate: LocalDate }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 2, flexBasis: 125, gap: 2 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 2, flexBasis: 125, gap: 2, paddingVertical: 12, justifyContent: 'center' },
+});

@@ -68,4 +68,6 @@ export function EnergyCard() {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 3, flexBasis: 190, gap: 4 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 3, flexBasis: 190, gap: 2, paddingVertical: 12, justifyContent: 'center' },
+});

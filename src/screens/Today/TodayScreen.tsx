@@ -44,10 +44,9 @@ export function TodayScreen() {
         <Text variant="quote">{getDailyItem(quotes, today.localDate)?.text}</Text>
       </Entrance>
       <DashboardCard />
-      <IntentionCard />
       <Entrance index={1}>
         {isLoading ? (
-          <SkeletonBlock height={196} borderRadius={CARD_RADIUS} />
+          <SkeletonBlock height={188} borderRadius={CARD_RADIUS} />
         ) : (
           <AlignmentCard today={today} week={days} />
         )}
@@ -57,6 +56,7 @@ export function TodayScreen() {
         <EnergyCard />
         <CheckInCard localDate={today.localDate} />
       </Entrance>
+      <IntentionCard />
       <Entrance index={4}>
         <CoachingCard />
       </Entrance>
@@ -76,6 +76,6 @@ function PillarTasks({ today }: { today: PillarDay }) {
 }
 
 const styles = StyleSheet.create({
-  greeting: { gap: 8 },
+  greeting: { gap: 4 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });
