@@ -29,5 +29,5 @@ export function ScreenTitle({ overline, title, description, action }: ScreenTitl
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

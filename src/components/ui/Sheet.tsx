@@ -99,5 +99,5 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   header: { marginRight: -12, marginBottom: -8 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

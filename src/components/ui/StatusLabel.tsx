@@ -24,4 +24,4 @@ export function StatusLabel({ icon, label, color }: StatusLabelProps) {
   );
 }
 
-const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1, minWidth: 0 } });

@@ -18,7 +18,7 @@ export function ConnectionBanner() {
     <Row gap={8} style={[styles.banner, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="cloud-offline-outline" size={16} color="foregroundMuted" />
       <Text variant="caption" color="foregroundMuted" aria-live="polite" style={styles.message}>
-        You’re offline. Your practice is saved here.
+        You’re offline. Practice still saves.
       </Text>
     </Row>
   );

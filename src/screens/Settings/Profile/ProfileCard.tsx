@@ -14,10 +14,12 @@ export function ProfileCard() {
   const { id, displayName, email } = useAppSelector(selectUser);
   return (
     <Card onPress={() => navigation.navigate('ProfileEditor', { field: 'displayName' })}>
-      <Row gap={16}>
-        <Monogram name={displayName} size={56} />
+      <Row gap={12}>
+        <Monogram name={displayName} size={52} />
         <Column isFlexible gap={2}>
-          <Text variant="cardTitle">{displayName}</Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {displayName}
+          </Text>
           <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
