@@ -25,7 +25,7 @@ interface MetricFieldProps {
 }
 
 export function MetricField({ value, onChange }: MetricFieldProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { label, explanation } = TEAM_METRICS[value];
   const boxStyle = [
@@ -38,6 +38,8 @@ export function MetricField({ value, onChange }: MetricFieldProps) {
         {LABEL}
       </Text>
       <DropDownPicker
+        // An open list keeps the text color of the previous scheme.
+        key={scheme}
         items={ITEMS}
         value={value}
         setValue={(getValue) => onChange(getValue(value) as TeamMetric)}
