@@ -23,6 +23,7 @@ export function PastImports() {
       <QueryStatus
         query={query}
         hasContent={imports !== undefined}
+        sectionName="Past imports"
         skeleton={<SkeletonRows rowCount={1} />}
       />
       {imports && imports.length > 0 && (
