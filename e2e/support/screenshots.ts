@@ -21,8 +21,11 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
   }
   const devTools = await page.context().newCDPSession(page);
   for (const { viewport, insets } of PHONE_SIZES) {
-    await page.setViewportSize(viewport);
+    // An open sheet reads the insets on resize, and a scheme change during a resize is missed.
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
