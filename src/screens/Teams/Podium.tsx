@@ -44,7 +44,7 @@ export function Podium({ rows, metric }: { rows: LeaderboardRow[]; metric: TeamM
             {row ? (
               <>
                 <Monogram name={row.member.displayName} size={44} color={color} />
-                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} isCentered>
+                <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} isCentered>
                   {name}
                 </Text>
                 <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered>
