@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useTheme } from '@/theme/ThemeScope';
 
 const PIECES_PER_COLOR = 11;
@@ -34,8 +35,9 @@ const PIECES = (['physical', 'mental', 'spirit', 'achievement'] as const)
 export function Confetti() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isShort = useIsShortWindow();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, isShort && styles.shortArea]}>
       {PIECES.map(({ color, layout, fall }, index) => (
         <Animated.View
           key={index}
@@ -52,5 +54,7 @@ export function Confetti() {
 }
 
 const styles = StyleSheet.create({
+  // Keeps the pieces above the score.
+  shortArea: { bottom: '60%' },
   piece: { position: 'absolute', width: 6, borderRadius: 3, opacity: 0.9 },
 });

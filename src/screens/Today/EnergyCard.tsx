@@ -10,6 +10,9 @@ import { useSourceStatus } from '@/hooks/useSourceStatus';
 import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
 import type { ColorName } from '@/theme/colors';
 
+/** A longer title would wrap in the large type. */
+const MAX_LARGE_TITLE_LENGTH = 12;
+
 interface CardContent {
   title: string;
   color: ColorName;
@@ -53,7 +56,10 @@ export function EnergyCard() {
         <SkeletonBlock height={44} />
       ) : (
         <>
-          <Text variant={today?.energy ? 'cardTitle' : 'row'} color={color}>
+          <Text
+            variant={title.length <= MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'row'}
+            color={color}
+          >
             {title}
           </Text>
           <Text variant="caption">{caption}</Text>
@@ -69,5 +75,5 @@ export function EnergyCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 3, flexBasis: 190, gap: 2, paddingVertical: 12, justifyContent: 'center' },
+  card: { flexGrow: 3, flexBasis: 190, gap: 1, paddingVertical: 8, justifyContent: 'center' },
 });
