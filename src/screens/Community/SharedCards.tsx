@@ -33,7 +33,7 @@ export function SharedWorkoutCard({ workout }: { workout: Omit<SharedWorkout, 'e
       value: durationSec !== undefined && formatMinutes(Math.max(durationSec / 60, 1)),
     },
     { label: 'Lifted', value: volumeKg > 0 && formatRoundedWeight(volumeKg, weightUnit) },
-    { label: 'Sets', value: setCount > 0 && String(setCount) },
+    { label: setCount === 1 ? 'Set' : 'Sets', value: setCount > 0 && String(setCount) },
   ].filter(({ value }) => value);
   return (
     <TintedPanel color="physical">

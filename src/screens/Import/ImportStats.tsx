@@ -5,8 +5,11 @@ export function ImportStats({ result }: { result: ImportResult }) {
   return (
     <StatRow
       stats={[
-        { label: 'Workouts', value: result.workoutCount.toLocaleString() },
-        { label: 'Sets', value: result.setCount.toLocaleString() },
+        {
+          label: result.workoutCount === 1 ? 'Workout' : 'Workouts',
+          value: result.workoutCount.toLocaleString(),
+        },
+        { label: result.setCount === 1 ? 'Set' : 'Sets', value: result.setCount.toLocaleString() },
         { label: 'Skipped', value: result.skippedRows.length.toLocaleString() },
       ]}
     />

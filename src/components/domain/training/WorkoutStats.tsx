@@ -12,7 +12,9 @@ export function WorkoutStats({ workout, context }: WorkoutProps) {
       stats={[
         ...(duration ? [{ label: 'Time', value: duration }] : []),
         ...(volume ? [{ label: 'Lifted', value: volume }] : []),
-        ...(isFromWatch ? [] : [{ label: 'Sets', value: String(setCount) }]),
+        ...(isFromWatch
+          ? []
+          : [{ label: setCount === 1 ? 'Set' : 'Sets', value: String(setCount) }]),
         ...(averageBpm ? [{ label: 'Avg bpm', value: String(averageBpm) }] : []),
         ...(isFromWatch && maxBpm ? [{ label: 'Highest bpm', value: String(maxBpm) }] : []),
       ]}

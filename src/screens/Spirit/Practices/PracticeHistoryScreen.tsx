@@ -66,7 +66,10 @@ function HistorySummary() {
         <StatRow
           stats={[
             { label: 'All time', value: formatPlayedTime(summary.totalSec) },
-            { label: 'Sessions', value: summary.practiceCount.toLocaleString() },
+            {
+              label: summary.practiceCount === 1 ? 'Session' : 'Sessions',
+              value: summary.practiceCount.toLocaleString(),
+            },
             { label: 'Best streak', value: formatCount(streak?.best ?? 0, 'day') },
           ]}
         />
