@@ -4,7 +4,6 @@ package bodymetric
 import (
 	"cmp"
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -23,27 +22,15 @@ func Save(
 	if cmp.Or(input.WeightKg, input.BodyFatPct, input.WaistCm) == nil {
 		return api.BodyMetric{}, problem.NewInvalidField("weightKg", "is required without bodyFatPct and waistCm")
 	}
-	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.BodyMetric, error) {
-		if err := cmp.Or(tx.CheckDate(input.Date), tx.CheckNotDeleted(ctx, api.CollectionBodyMetrics, input.ID)); err != nil {
-			return db.BodyMetric{}, err
-		}
-		if tx.IsReplay {
+	row, err := record.Save(ctx, store, owner, idempotencyKey, record.Upsert[db.BodyMetric]{
+		Collection: api.CollectionBodyMetrics,
+		RecordID:   input.ID,
+		GetRow: func(tx *record.Tx) (db.BodyMetric, error) {
 			return tx.GetBodyMetric(ctx, db.GetBodyMetricParams{ID: input.ID, UserID: owner.ID})
-		}
-		return tx.UpsertBodyMetric(ctx, db.UpsertBodyMetricParams{
-			ID:         input.ID,
-			UserID:     owner.ID,
-			Date:       input.Date,
-			WeightKg:   input.WeightKg,
-			BodyFatPct: input.BodyFatPct,
-			WaistCm:    input.WaistCm,
-			Revision:   tx.Revision,
-		})
+		},
+		UpsertRow: func(tx *record.Tx) (db.BodyMetric, error) { return upsertMetric(ctx, tx, input) },
 	})
-	if err != nil {
-		return api.BodyMetric{}, fmt.Errorf("save body metric %s: %w", input.ID, err)
-	}
-	return ToBodyMetric(row), nil
+	return ToBodyMetric(row), err
 }
 
 // Delete removes a measurement.
@@ -57,6 +44,21 @@ func Delete(ctx context.Context, store *record.Store, owner member.Member, metri
 func ListChanged(ctx context.Context, queries *db.Queries, revisions record.RevisionRange) ([]api.BodyMetric, error) {
 	rows, err := queries.ListChangedBodyMetrics(ctx, db.ListChangedBodyMetricsParams(revisions))
 	return convert.Slice(rows, ToBodyMetric), err
+}
+
+func upsertMetric(ctx context.Context, tx *record.Tx, input api.BodyMetricInput) (db.BodyMetric, error) {
+	if err := tx.CheckDate(input.Date); err != nil {
+		return db.BodyMetric{}, err
+	}
+	return tx.UpsertBodyMetric(ctx, db.UpsertBodyMetricParams{
+		ID:         input.ID,
+		UserID:     tx.Member.ID,
+		Date:       input.Date,
+		WeightKg:   input.WeightKg,
+		BodyFatPct: input.BodyFatPct,
+		WaistCm:    input.WaistCm,
+		Revision:   tx.Revision,
+	})
 }
 
 // ToBodyMetric converts a row.

@@ -3,7 +3,6 @@ package challenge
 
 import (
 	"context"
-	"fmt"
 
 	"tercet/internal/api"
 	"tercet/internal/catalog"
@@ -23,16 +22,15 @@ func SaveCompletion(
 	if !content.HasChallenge(input.ChallengeID) {
 		return api.ChallengeCompletion{}, problem.NewInvalidField("challengeId", "must be a catalog challenge id, got %q", input.ChallengeID)
 	}
-	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.ChallengeCompletion, error) {
-		if tx.IsReplay {
+	row, err := record.Save(ctx, store, owner, idempotencyKey, record.Upsert[db.ChallengeCompletion]{
+		Collection: api.CollectionChallengeCompletions,
+		RecordID:   input.ID,
+		GetRow: func(tx *record.Tx) (db.ChallengeCompletion, error) {
 			return tx.GetChallengeCompletion(ctx, db.GetChallengeCompletionParams{ID: input.ID, UserID: owner.ID})
-		}
-		return upsertCompletion(ctx, tx, input)
+		},
+		UpsertRow: func(tx *record.Tx) (db.ChallengeCompletion, error) { return upsertCompletion(ctx, tx, input) },
 	})
-	if err != nil {
-		return api.ChallengeCompletion{}, fmt.Errorf("save challenge completion %s: %w", input.ID, err)
-	}
-	return toCompletion(row), nil
+	return toCompletion(row), err
 }
 
 // ListChanged returns the completions of one sync page.

@@ -30,13 +30,7 @@ func GetState(ctx context.Context, responder *assistant.Assistant, owner member.
 
 // ListMessages returns one page of owner's thread, newest first.
 func ListMessages(ctx context.Context, store *record.Store, owner member.Member, page keyset.Page) (api.ChatMessagePage, error) {
-	rows, err := store.ListChatMessages(ctx, db.ListChatMessagesParams{
-		UserID: owner.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return api.ChatMessagePage{}, fmt.Errorf("list chat messages: %w", err)
-	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.ChatMessageDetail) keyset.Position {
+	rows, nextCursor, err := keyset.ListOwnedRows(ctx, store.ListChatMessages, owner.ID, page, func(row db.ChatMessageDetail) keyset.Position {
 		return keyset.Position{Time: row.CreatedAt, ID: row.ID}
 	})
 	return api.ChatMessagePage{Items: convert.Slice(rows, toMessage), NextCursor: nextCursor}, err

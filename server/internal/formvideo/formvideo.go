@@ -63,13 +63,7 @@ func (s Service) Get(ctx context.Context, owner member.Member, videoID uuid.UUID
 
 // List returns one page of the videos of ownerID, newest first.
 func (s Service) List(ctx context.Context, ownerID uuid.UUID, page keyset.Page) (api.FormVideoPage, error) {
-	rows, err := s.Store.ListFormVideos(ctx, db.ListFormVideosParams{
-		UserID: ownerID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return api.FormVideoPage{}, fmt.Errorf("list form videos: %w", err)
-	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.FormVideoDetail) keyset.Position {
+	rows, nextCursor, err := keyset.ListOwnedRows(ctx, s.Store.ListFormVideos, ownerID, page, func(row db.FormVideoDetail) keyset.Position {
 		return keyset.Position{Time: row.CreatedAt, ID: row.ID}
 	})
 	if err != nil {

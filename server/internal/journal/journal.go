@@ -3,7 +3,6 @@ package journal
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -17,13 +16,7 @@ import (
 
 // ListEntries returns one page of owner's entries, newest first.
 func ListEntries(ctx context.Context, store *record.Store, owner member.Member, page keyset.Page) (api.JournalEntryPage, error) {
-	rows, err := store.ListJournalEntries(ctx, db.ListJournalEntriesParams{
-		UserID: owner.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return api.JournalEntryPage{}, fmt.Errorf("list journal entries: %w", err)
-	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.JournalEntry) keyset.Position {
+	rows, nextCursor, err := keyset.ListOwnedRows(ctx, store.ListJournalEntries, owner.ID, page, func(row db.JournalEntry) keyset.Position {
 		return keyset.Position{Time: row.CreatedAt, ID: row.ID}
 	})
 	return api.JournalEntryPage{Items: convert.Slice(rows, toEntry), NextCursor: nextCursor}, err

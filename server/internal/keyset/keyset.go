@@ -2,6 +2,7 @@
 package keyset
 
 import (
+	"context"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -47,6 +48,25 @@ func ParsePage(cursor *string, limit *int) (Page, error) {
 		return Page{}, problem.NewInvalidField("cursor", "must be the nextCursor of a previous page")
 	}
 	return page, nil
+}
+
+// ownedPageParams are the parameters of a query for one page of one member's rows.
+type ownedPageParams = struct {
+	UserID     uuid.UUID
+	BeforeTime time.Time
+	BeforeID   uuid.UUID
+	RowLimit   int
+}
+
+// ListOwnedRows runs query for one page of the rows of ownerID, and returns them as TrimRows does.
+func ListOwnedRows[Params ~ownedPageParams, Row any](
+	ctx context.Context, query func(context.Context, Params) ([]Row, error), ownerID uuid.UUID, page Page, getPosition func(Row) Position,
+) ([]Row, *string, error) {
+	rows, err := query(ctx, Params{UserID: ownerID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit})
+	if err != nil {
+		return nil, nil, fmt.Errorf("list page of %T: %w", rows, err)
+	}
+	return TrimRows(page, rows, getPosition)
 }
 
 // TrimRows drops the extra row of a full page and returns the cursor of the next page, if any.

@@ -62,13 +62,7 @@ func DeleteForTarget(ctx context.Context, tx *record.Tx, userID uuid.UUID, targe
 
 // List returns one page of owner's inbox, newest first.
 func List(ctx context.Context, store *record.Store, owner member.Member, page keyset.Page) (api.NotificationPage, error) {
-	rows, err := store.ListNotifications(ctx, db.ListNotificationsParams{
-		UserID: owner.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return api.NotificationPage{}, fmt.Errorf("list notifications: %w", err)
-	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.Notification) keyset.Position {
+	rows, nextCursor, err := keyset.ListOwnedRows(ctx, store.ListNotifications, owner.ID, page, func(row db.Notification) keyset.Position {
 		return keyset.Position{Time: row.CreatedAt, ID: row.ID}
 	})
 	return api.NotificationPage{Items: convert.Slice(rows, toNotification), NextCursor: nextCursor}, err

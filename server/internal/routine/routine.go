@@ -24,27 +24,15 @@ func Save(
 	if err := validateInput(content, input); err != nil {
 		return api.Routine{}, err
 	}
-	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.Routine, error) {
-		if err := tx.CheckNotDeleted(ctx, api.CollectionRoutines, input.ID); err != nil {
-			return db.Routine{}, err
-		}
-		if tx.IsReplay {
+	row, err := record.Save(ctx, store, owner, idempotencyKey, record.Upsert[db.Routine]{
+		Collection: api.CollectionRoutines,
+		RecordID:   input.ID,
+		GetRow: func(tx *record.Tx) (db.Routine, error) {
 			return tx.GetRoutine(ctx, db.GetRoutineParams{ID: input.ID, UserID: owner.ID})
-		}
-		return tx.UpsertRoutine(ctx, db.UpsertRoutineParams{
-			ID:            input.ID,
-			UserID:        owner.ID,
-			Name:          input.Name,
-			Muscles:       convert.Strings[string](input.Muscles),
-			Modes:         convert.Strings[string](input.Modes),
-			Prescriptions: input.Prescriptions,
-			Revision:      tx.Revision,
-		})
+		},
+		UpsertRow: func(tx *record.Tx) (db.Routine, error) { return upsertRoutine(ctx, tx, input) },
 	})
-	if err != nil {
-		return api.Routine{}, fmt.Errorf("save routine %s: %w", input.ID, err)
-	}
-	return ToRoutine(row), nil
+	return ToRoutine(row), err
 }
 
 // Delete removes a routine.
@@ -67,6 +55,18 @@ func validateInput(content *catalog.Catalog, input api.RoutineInput) error {
 		}
 	}
 	return problem.CheckNotBlank("name", input.Name)
+}
+
+func upsertRoutine(ctx context.Context, tx *record.Tx, input api.RoutineInput) (db.Routine, error) {
+	return tx.UpsertRoutine(ctx, db.UpsertRoutineParams{
+		ID:            input.ID,
+		UserID:        tx.Member.ID,
+		Name:          input.Name,
+		Muscles:       convert.Strings[string](input.Muscles),
+		Modes:         convert.Strings[string](input.Modes),
+		Prescriptions: input.Prescriptions,
+		Revision:      tx.Revision,
+	})
 }
 
 // ToRoutine converts a row.

@@ -3,7 +3,6 @@ package spiritpractice
 
 import (
 	"context"
-	"fmt"
 
 	"tercet/internal/api"
 	"tercet/internal/catalog"
@@ -34,16 +33,15 @@ func Save(
 				"must be a catalog audio session id, got %q", *input.AudioSessionID)
 		}
 	}
-	row, err := record.Write(ctx, store, owner, idempotencyKey, func(tx *record.Tx) (db.SpiritPractice, error) {
-		if tx.IsReplay {
+	row, err := record.Save(ctx, store, owner, idempotencyKey, record.Upsert[db.SpiritPractice]{
+		Collection: api.CollectionSpiritPractices,
+		RecordID:   input.ID,
+		GetRow: func(tx *record.Tx) (db.SpiritPractice, error) {
 			return tx.GetSpiritPractice(ctx, db.GetSpiritPracticeParams{ID: input.ID, UserID: owner.ID})
-		}
-		return upsertPractice(ctx, tx, input)
+		},
+		UpsertRow: func(tx *record.Tx) (db.SpiritPractice, error) { return upsertPractice(ctx, tx, input) },
 	})
-	if err != nil {
-		return api.SpiritPractice{}, fmt.Errorf("save spirit practice %s: %w", input.ID, err)
-	}
-	return toPractice(row), nil
+	return toPractice(row), err
 }
 
 // ListChanged returns the practices of one sync page.
