@@ -31,7 +31,7 @@ func UpdateAccess(ctx context.Context, store *record.Store, userID uuid.UUID, ac
 	}
 	var signals []record.Signal
 	err := store.RunTransaction(ctx, func(queries *db.Queries) (err error) {
-		signals, err = applyAccess(ctx, queries, userID, access)
+		signals, err = applyAccess(ctx, queries, userID, access, store.Now())
 		return err
 	})
 	if err != nil {

@@ -5,12 +5,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
 	"tercet/internal/convert"
+	"tercet/internal/notification"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
 	"tercet/internal/tier"
@@ -18,7 +20,7 @@ import (
 
 // applyAccess changes access in the transaction of queries, and keeps the invariant that the members
 // with a coach are the elite ones. It returns the signals to add after the commit.
-func applyAccess(ctx context.Context, queries *db.Queries, userID uuid.UUID, access Access) ([]record.Signal, error) {
+func applyAccess(ctx context.Context, queries *db.Queries, userID uuid.UUID, access Access, now time.Time) ([]record.Signal, error) {
 	if err := queries.LockCoachAssignments(ctx); err != nil {
 		return nil, err
 	}
@@ -40,16 +42,21 @@ func applyAccess(ctx context.Context, queries *db.Queries, userID uuid.UUID, acc
 		return nil, err
 	}
 
-	signals, err := assignWaitingMembers(ctx, queries)
+	signals, err := assignWaitingMembers(ctx, queries, now)
+	if err != nil {
+		return nil, err
+	}
 	for _, memberID := range append(releasedIDs, userID) {
 		signals = append(signals, record.Signal{Kind: record.SignalCoachingChanged, ID: memberID})
 	}
-	for _, coachID := range []*uuid.UUID{user.CoachID, access.CoachID} {
-		if coachID != nil {
-			signals = append(signals, record.Signal{Kind: record.SignalDashboardChanged, ID: *coachID})
-		}
+	if user.CoachID != nil {
+		signals = append(signals, record.Signal{Kind: record.SignalDashboardChanged, ID: *user.CoachID})
 	}
-	return signals, err
+	if access.CoachID == nil || *access.CoachID == convert.ValueOrZero(user.CoachID) {
+		return signals, nil
+	}
+	coachSignals, err := notifyNewCoach(ctx, queries, *access.CoachID, userID, now)
+	return append(signals, coachSignals...), err
 }
 
 func checkChosenCoach(ctx context.Context, queries *db.Queries, user db.User, access Access) error {
@@ -69,7 +76,7 @@ func checkChosenCoach(ctx context.Context, queries *db.Queries, user db.User, ac
 	}
 }
 
-func assignWaitingMembers(ctx context.Context, queries *db.Queries) ([]record.Signal, error) {
+func assignWaitingMembers(ctx context.Context, queries *db.Queries, now time.Time) ([]record.Signal, error) {
 	memberIDs, err := queries.ListWaitingMemberIDs(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("list waiting members: %w", err)
@@ -87,8 +94,26 @@ func assignWaitingMembers(ctx context.Context, queries *db.Queries) ([]record.Si
 		if err != nil {
 			return nil, fmt.Errorf("assign a coach to member %s: %w", memberID, err)
 		}
-		signals = append(signals,
-			record.Signal{Kind: record.SignalCoachingChanged, ID: memberID}, record.Signal{Kind: record.SignalDashboardChanged, ID: coachID})
+		coachSignals, err := notifyNewCoach(ctx, queries, coachID, memberID, now)
+		if err != nil {
+			return nil, err
+		}
+		signals = append(append(signals, coachSignals...), record.Signal{Kind: record.SignalCoachingChanged, ID: memberID})
 	}
 	return signals, nil
+}
+
+// notifyNewCoach notifies coachID of the open escalation of memberID, if there is one. It returns the
+// signals that refresh the coach's dashboard and inbox.
+func notifyNewCoach(ctx context.Context, queries *db.Queries, coachID, memberID uuid.UUID, now time.Time) ([]record.Signal, error) {
+	dashboardSignal := record.Signal{Kind: record.SignalDashboardChanged, ID: coachID}
+	escalation, err := queries.GetOpenEscalation(ctx, memberID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return []record.Signal{dashboardSignal}, nil
+	}
+	if err != nil {
+		return nil, fmt.Errorf("get open escalation of member %s: %w", memberID, err)
+	}
+	signals, err := notification.NotifyEscalation(ctx, queries, coachID, escalation, now)
+	return append(signals, dashboardSignal), err
 }

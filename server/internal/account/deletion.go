@@ -20,7 +20,7 @@ func DeleteUser(ctx context.Context, store *record.Store, userID uuid.UUID) erro
 		if _, err := queries.DeleteThreadNotifications(ctx, userID); err != nil {
 			return err
 		}
-		if signals, err = applyAccess(ctx, queries, userID, Access{Role: new(api.RoleMember), Tier: new(api.TierFree)}); err != nil {
+		if signals, err = applyAccess(ctx, queries, userID, Access{Role: new(api.RoleMember), Tier: new(api.TierFree)}, store.Now()); err != nil {
 			return err
 		}
 		teamIDs, err := queries.ListUserTeamIDs(ctx, userID)

@@ -10,6 +10,7 @@ import (
 	"tercet/internal/account"
 	"tercet/internal/api"
 	"tercet/internal/apitest"
+	"tercet/internal/convert"
 )
 
 func getMemberPath(owner *apitest.Member) string {
@@ -72,4 +73,41 @@ func TestMembersOfAFormerCoachGoToAnother(t *testing.T) {
 	formerCoach.SetAccess(account.Access{Role: new(api.RoleMember)})
 
 	assert.Equal(t, &expected, owner.GetUser().CoachID)
+}
+
+func listNotificationTitles(coach *apitest.Member) []string {
+	return convert.Slice(coach.ListNotifications(), func(notification api.Notification) string { return notification.Title })
+}
+
+func TestFirstCoachIsNotifiedOfAWaitingSafetyAlert(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateMemberInTier(api.TierElite).SendChatMessage("I have chest pain")
+
+	coach := server.CreateCoach()
+
+	assert.Equal(t, []string{"A member needs you urgently"}, listNotificationTitles(coach))
+}
+
+func TestReassignmentNotifiesTheNewCoachOfAnOpenEscalation(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner, _ := server.CreateCoachedMember()
+	newCoach := server.CreateCoach()
+	owner.AskCoach("Is a belt useful?")
+
+	owner.SetAccess(account.Access{CoachID: &newCoach.User.ID})
+
+	assert.Equal(t, []string{"A member is asking for you"}, listNotificationTitles(newCoach))
+}
+
+func TestAssigningTheSameCoachAgainNotifiesNobody(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	owner.AskCoach("Is a belt useful?")
+	expected := coach.ListNotifications()
+
+	owner.SetAccess(account.Access{CoachID: &coach.User.ID})
+
+	assert.Equal(t, expected, coach.ListNotifications())
 }

@@ -81,23 +81,9 @@ func escalateMessages(ctx context.Context, tx *record.Tx, reason api.EscalationR
 	if coach == nil {
 		return nil, err
 	}
-	return coach, notifyCoach(ctx, tx, coach.ID, escalation)
-}
-
-// notifyCoach replaces the escalation's earlier notification, so that each addition is pushed. The
-// text names no member, because the inbox outlives the assignment.
-func notifyCoach(ctx context.Context, tx *record.Tx, coachID uuid.UUID, escalation db.Escalation) error {
-	message := notification.Message{
-		Kind:   api.NotificationKindEscalation,
-		Target: api.NotificationTarget{Type: api.NotificationTargetTypeEscalation, ID: escalation.ID.String()},
-		Title:  "A member is asking for you",
-		Body:   "Read their message and reply.",
+	signals, err := notification.NotifyEscalation(ctx, tx.Queries, coach.ID, escalation, tx.Now)
+	for _, signal := range signals {
+		tx.AddSignal(signal.Kind, signal.ID)
 	}
-	if api.EscalationReason(escalation.Reason) == api.EscalationReasonSafety {
-		message.Title = "A member needs you urgently"
-	}
-	if err := notification.DeleteForTarget(ctx, tx, coachID, message.Target.ID); err != nil {
-		return err
-	}
-	return notification.NotifyUser(ctx, tx, coachID, message)
+	return coach, err
 }

@@ -18,6 +18,9 @@ ORDER BY reason <> 'safety', escalations.created_at, escalations.id;
 -- name: ListEscalatedMessages :many
 SELECT * FROM chat_message_details WHERE escalation_id = ANY(@escalation_ids::uuid[]) ORDER BY created_at;
 
+-- name: GetOpenEscalation :one
+SELECT * FROM escalations WHERE user_id = $1 AND resolved_at IS NULL;
+
 -- name: HasOpenEscalation :one
 SELECT EXISTS (SELECT FROM escalations WHERE user_id = $1 AND resolved_at IS NULL);
 
