@@ -2805,7 +2805,9 @@ components:
         total: { type: integer }
     Leaderboard:
       type: object
-      description: "`ownRow` is the caller's row wherever it ranks. An admin who has left has none."
+      description: |
+        `ownRow` is the caller's row wherever it ranks. An admin who has left has none. `rows` omits members
+        across a block, so a page can be short. The challenge's admin gets their rows without their names.
       required: [team, rows]
       properties:
         team: { $ref: '#/components/schemas/Team' }

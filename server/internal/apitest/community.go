@@ -34,6 +34,12 @@ func (m *Member) SendJoin(code string) Response {
 	return m.Send(http.MethodPost, "/teams/join", api.TeamCodeInput{Code: code})
 }
 
+// Block hides the member and blocked from each other.
+func (m *Member) Block(blocked *Member) {
+	m.server.t.Helper()
+	m.Send(http.MethodPut, "/community/blocks/"+blocked.User.ID.String(), nil).RequireStatus(http.StatusNoContent)
+}
+
 // FinishWorkouts saves count equal workouts that started at an RFC 3339 timestamp, and returns the last.
 func (m *Member) FinishWorkouts(count int, startedAt string) (last api.Workout) {
 	m.server.t.Helper()

@@ -46,12 +46,24 @@ func ReportContent(ctx context.Context, store *record.Store, reporter member.Mem
 
 // BlockMember hides owner and another member from each other. Blocking again succeeds.
 func BlockMember(ctx context.Context, store *record.Store, owner member.Member, blockedID uuid.UUID) error {
-	return problem.RequireRows(store.CreateBlock(ctx, db.CreateBlockParams{UserID: owner.ID, BlockedID: blockedID}))
+	if err := problem.RequireRows(store.CreateBlock(ctx, db.CreateBlockParams{UserID: owner.ID, BlockedID: blockedID})); err != nil {
+		return err
+	}
+	signalBlockChange(store, owner.ID, blockedID)
+	return nil
 }
 
 // UnblockMember lifts owner's block. A block by the other member stays.
 func UnblockMember(ctx context.Context, store *record.Store, owner member.Member, blockedID uuid.UUID) error {
-	return store.DeleteBlock(ctx, db.DeleteBlockParams{UserID: owner.ID, BlockedID: blockedID})
+	rowCount, err := store.DeleteBlock(ctx, db.DeleteBlockParams{UserID: owner.ID, BlockedID: blockedID})
+	if rowCount > 0 {
+		signalBlockChange(store, owner.ID, blockedID)
+	}
+	return err
+}
+
+func signalBlockChange(store *record.Store, blockerID, blockedID uuid.UUID) {
+	store.Signals.Add(record.Signal{Kind: record.SignalBlockChanged, ID: blockerID}, record.Signal{Kind: record.SignalBlockChanged, ID: blockedID})
 }
 
 // ListBlockedMembers returns the members whom owner has blocked.

@@ -99,3 +99,15 @@ func TestFormVideoSendsADashboardEventToTheCoach(t *testing.T) {
 
 	assert.Equal(t, api.LiveEventTypeDashboard, readEvent(t, socket).Type)
 }
+
+func TestBlockRefreshesTheBlockedMembersLeaderboards(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	blocker, blocked := server.CreateMember(), server.CreateMember()
+	server.Store.Signals.Drain()
+	socket := openSubscribedSocket(t, server, blocked)
+
+	blocker.Block(blocked)
+
+	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeTeam}, readEvent(t, socket))
+}

@@ -20,6 +20,7 @@ var eventTypeByMemberSignal = map[record.SignalKind]api.LiveEventType{
 	record.SignalNotificationsChanged: api.LiveEventTypeNotifications,
 	record.SignalBadgeEarned:          api.LiveEventTypeBadges,
 	record.SignalMembershipEnded:      api.LiveEventTypeTeam,
+	record.SignalBlockChanged:         api.LiveEventTypeTeam,
 	record.SignalCoachingChanged:      api.LiveEventTypeCoaching,
 	record.SignalThreadChanged:        api.LiveEventTypeConcierge,
 	record.SignalDashboardChanged:     api.LiveEventTypeDashboard,

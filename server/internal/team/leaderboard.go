@@ -15,10 +15,14 @@ import (
 	"tercet/internal/record"
 )
 
+// hiddenMemberName replaces the name of a member across a block from the challenge's admin.
+const hiddenMemberName = "Hidden member"
+
 // dayScores holds the score of a day with 0 to 3 done pillars, without the recovery bonus.
 var dayScores = convert.Slice([]int{0, 1, 2, 3}, func(doneCount int) int { return pillarday.ComputeScore(doneCount, nil) })
 
-// GetLeaderboard returns up to limit rows from offset, and viewer's own row.
+// GetLeaderboard returns up to limit rows from offset, and viewer's own row. It omits the rows across
+// a block, except for the admin, who gets them without a name in order to be able to remove them.
 func GetLeaderboard(ctx context.Context, store *record.Store, viewer member.Member, teamID uuid.UUID, offset, limit int) (api.Leaderboard, error) {
 	team, err := loadTeam(ctx, store, viewer, teamID)
 	if err != nil {
@@ -36,6 +40,12 @@ func GetLeaderboard(ctx context.Context, store *record.Store, viewer member.Memb
 	}
 	leaderboard := api.Leaderboard{Team: team, Rows: []api.LeaderboardRow{}}
 	for _, row := range rows {
+		if row.IsBlocked {
+			if !team.IsAdmin {
+				continue
+			}
+			row.DisplayName = hiddenMemberName
+		}
 		ranked := api.LeaderboardRow{Rank: row.Rank, Total: row.Total, Member: api.Author{ID: row.UserID, DisplayName: row.DisplayName}}
 		if row.UserID == viewer.ID {
 			leaderboard.OwnRow = &ranked

@@ -13,7 +13,7 @@ INSERT INTO blocks (user_id, blocked_id)
 SELECT sqlc.arg(user_id)::uuid, users.id FROM users WHERE users.id = sqlc.arg(blocked_id) AND users.id <> sqlc.arg(user_id)::uuid
 ON CONFLICT (user_id, blocked_id) DO UPDATE SET blocked_id = excluded.blocked_id;
 
--- name: DeleteBlock :exec
+-- name: DeleteBlock :execrows
 DELETE FROM blocks WHERE user_id = $1 AND blocked_id = $2;
 
 -- name: ListBlockedUsers :many

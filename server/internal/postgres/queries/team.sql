@@ -19,7 +19,11 @@ UNION SELECT id FROM teams WHERE admin_id = $1;
 SELECT sqlc.embed(teams), users.display_name AS admin_name,
     (SELECT count(*) FROM team_members WHERE team_id = teams.id)::integer AS member_count,
     EXISTS (SELECT FROM team_members WHERE team_id = teams.id AND team_members.user_id = sqlc.arg(viewer_id)) AS is_member
-FROM teams LEFT JOIN users ON users.id = teams.admin_id
+FROM teams LEFT JOIN users ON users.id = teams.admin_id AND NOT EXISTS (
+    SELECT FROM blocks
+    WHERE (blocks.user_id = sqlc.arg(viewer_id) AND blocked_id = teams.admin_id)
+        OR (blocks.user_id = teams.admin_id AND blocked_id = sqlc.arg(viewer_id))
+)
 WHERE teams.id = ANY(sqlc.arg(team_ids)::uuid[])
 ORDER BY end_date DESC, teams.id;
 
@@ -31,6 +35,7 @@ DELETE FROM team_members WHERE team_id = $1 AND user_id = $2;
 
 -- name: ListLeaderboardRows :many
 -- Returns one page and the viewer's row. day_scores holds the score for 0 to 3 done pillars.
+-- is_blocked marks a block in either direction. It changes no rank and no row_index.
 WITH totals AS (
     SELECT team_members.user_id, CASE teams.metric
         WHEN 'workouts' THEN (
@@ -55,7 +60,11 @@ WITH totals AS (
         (row_number() OVER (ORDER BY total DESC, display_name, totals.user_id) - 1)::integer AS row_index
     FROM totals JOIN users ON users.id = totals.user_id
 )
-SELECT * FROM ranking
+SELECT ranking.*, (ranking.user_id IN (
+    SELECT blocked_id FROM blocks WHERE blocks.user_id = sqlc.arg(viewer_id)::uuid
+    UNION ALL SELECT blocks.user_id FROM blocks WHERE blocked_id = sqlc.arg(viewer_id)::uuid
+))::boolean AS is_blocked
+FROM ranking
 WHERE (row_index >= sqlc.arg(start_index)::integer AND row_index < sqlc.arg(end_index)::integer)
     OR ranking.user_id = sqlc.arg(viewer_id)::uuid
 ORDER BY row_index;
