@@ -1,13 +1,12 @@
 package httpapi
 
 import (
-	"bytes"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"io"
 	"mime"
 	"net/http"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -21,12 +20,32 @@ const jsonMediaType = "application/json"
 
 var errMalformedBody = problem.New(api.ProblemCodeInvalidRequest, "the request body must be well-formed %s in UTF-8", jsonMediaType)
 
-// uuidFormatOption makes a malformed UUID a field error. The validator skips that format by default.
-var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+// formatOption checks formats with the parsers that later read them, so a bad value is a field error.
+var formatOption = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
+	"date":      newTimeValidator(time.DateOnly),
+	"date-time": newTimeValidator(time.RFC3339),
+})
 
-// validateBody checks the JSON body against schema, and replaces it with the checked properties.
-// Decoding the original bytes into a struct would admit unchecked values, because encoding/json
-// matches names in any letter case and merges the values of repeated names.
+// validatedBody hands the checked value to the generated handlers, which bind it by exact names.
+// Decoding the original bytes would admit unchecked values, because encoding/json matches names
+// in any letter case and merges the values of repeated names.
+type validatedBody struct {
+	io.Closer
+	value any
+}
+
+// ValidatedValue implements the interface that runtime.BindJSONBody looks for.
+func (b validatedBody) ValidatedValue() any {
+	return b.value
+}
+
+// Read is called only when the value does not fit the handler's type.
+func (validatedBody) Read([]byte) (int, error) {
+	return 0, errors.New("an integer must fit in 64 bits")
+}
+
+// validateBody checks the JSON body against schema, and replaces it with the checked value.
 func validateBody(request *http.Request, schema *openapi3.Schema) error {
 	encoded, err := io.ReadAll(request.Body)
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
@@ -40,42 +59,16 @@ func validateBody(request *http.Request, schema *openapi3.Schema) error {
 	if mediaType != jsonMediaType || !utf8.Valid(encoded) || json.Unmarshal(encoded, &value) != nil {
 		return errMalformedBody
 	}
-	if err := schema.VisitJSON(value, openapi3.VisitAsRequest(), uuidFormatOption); err != nil {
+	if err := schema.VisitJSON(value, openapi3.VisitAsRequest(), formatOption); err != nil {
 		return describeValidationError(err)
 	}
-	removeUndeclaredProperties(value, schema)
-	if encoded, err = json.Marshal(value); err != nil {
-		return fmt.Errorf("encode validated body: %w", err)
-	}
-	request.Body = io.NopCloser(bytes.NewReader(encoded))
+	request.Body = validatedBody{Closer: request.Body, value: value}
 	return nil
 }
 
-func removeUndeclaredProperties(value any, schema *openapi3.Schema) {
-	switch value := value.(type) {
-	case []any:
-		for _, item := range value {
-			removeUndeclaredProperties(item, schema.Items.Value)
-		}
-	case map[string]any:
-		for name, property := range value {
-			if propertySchema := findPropertySchema(schema, name); propertySchema != nil {
-				removeUndeclaredProperties(property, propertySchema.Value)
-			} else {
-				delete(value, name)
-			}
-		}
-	}
-}
-
-func findPropertySchema(schema *openapi3.Schema, name string) *openapi3.SchemaRef {
-	if property, isDeclared := schema.Properties[name]; isDeclared {
-		return property
-	}
-	for _, subschema := range schema.AllOf {
-		if property := findPropertySchema(subschema.Value, name); property != nil {
-			return property
-		}
-	}
-	return schema.AdditionalProperties.Schema
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(text string) error {
+		_, err := time.Parse(layout, text)
+		return err
+	})
 }

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"encoding/json"
 	"net/http"
 	"net/http/httptest"
 	"strings"
@@ -9,6 +8,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -25,7 +25,7 @@ func FuzzValidatedBodyHoldsOnlyCheckedValues(f *testing.F) {
 		request := httptest.NewRequest(http.MethodPost, "/", strings.NewReader(body))
 		request.Header.Set("Content-Type", jsonMediaType)
 		var input api.WorkoutSetsInput
-		if validateBody(request, document.Components.Schemas["WorkoutSetsInput"].Value) != nil || json.NewDecoder(request.Body).Decode(&input) != nil {
+		if validateBody(request, document.Components.Schemas["WorkoutSetsInput"].Value) != nil || runtime.BindJSONBody(request, &input) != nil {
 			return
 		}
 		for _, set := range input.Sets {

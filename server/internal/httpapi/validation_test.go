@@ -58,6 +58,13 @@ func TestMalformedUUIDIsAFieldError(t *testing.T) {
 	member.Send(http.MethodPost, "/workouts", encodeWorkout(`"removedSetIds":["first"]`)).RequireInvalidField("removedSetIds.0")
 }
 
+func TestImpossibleDateIsAFieldError(t *testing.T) {
+	t.Parallel()
+	member := apitest.NewServer(t).CreateMember()
+
+	member.Send(http.MethodPost, "/workouts", encodeWorkout(`"endedAt":"2026-11-31T12:00:00Z"`)).RequireInvalidField("endedAt")
+}
+
 func TestMalformedParameterIsAnInvalidRequest(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
