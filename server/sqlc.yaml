@@ -36,6 +36,8 @@ sql:
             go_type: { import: tercet/internal/api, type: Energy, pointer: true }
           - column: posts.workout
             go_type: { import: tercet/internal/api, type: SharedWorkout, pointer: true }
+          - column: post_details.workout
+            go_type: { import: tercet/internal/api, type: SharedWorkout, pointer: true }
           - column: chat_messages.actions
             go_type: { import: tercet/internal/api, type: ChatAction, slice: true }
           - column: chat_message_details.actions

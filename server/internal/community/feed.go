@@ -13,23 +13,24 @@ import (
 	"tercet/internal/media"
 	"tercet/internal/member"
 	"tercet/internal/postgres/db"
-	"tercet/internal/problem"
 	"tercet/internal/record"
 )
 
 // ListPosts returns one page of the posts that viewer may see, newest first.
 func ListPosts(ctx context.Context, uploads *media.Service, viewer member.Member, page keyset.Page) (api.PostPage, error) {
-	rows, err := uploads.Store.ListFeedPositions(ctx, db.ListFeedPositionsParams{
+	rows, err := uploads.Store.ListFeedPosts(ctx, db.ListFeedPostsParams{
 		ViewerID: viewer.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {
 		return api.PostPage{}, fmt.Errorf("list posts: %w", err)
 	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.ListFeedPositionsRow) keyset.Position { return keyset.Position(row) })
+	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.PostDetail) keyset.Position {
+		return keyset.Position{Time: row.CreatedAt, ID: row.ID}
+	})
 	if err != nil {
 		return api.PostPage{}, err
 	}
-	posts, err := loadPosts(ctx, uploads, viewer, convert.Slice(rows, func(row db.ListFeedPositionsRow) uuid.UUID { return row.ID }))
+	posts, err := convert.TrySlice(rows, func(row db.PostDetail) (api.Post, error) { return toPost(uploads, row) })
 	return api.PostPage{Items: posts, NextCursor: nextCursor}, err
 }
 
@@ -66,37 +67,29 @@ func checkPostVisible(ctx context.Context, store *record.Store, viewer member.Me
 }
 
 func loadPost(ctx context.Context, uploads *media.Service, viewer member.Member, postID uuid.UUID) (api.Post, error) {
-	posts, err := loadPosts(ctx, uploads, viewer, []uuid.UUID{postID})
-	if err := problem.RequireRows(int64(len(posts)), err); err != nil {
-		return api.Post{}, err
-	}
-	return posts[0], nil
-}
-
-func loadPosts(ctx context.Context, uploads *media.Service, viewer member.Member, postIDs []uuid.UUID) ([]api.Post, error) {
-	rows, err := uploads.Store.ListPostDetails(ctx, db.ListPostDetailsParams{ViewerID: viewer.ID, PostIds: postIDs})
+	row, err := uploads.Store.GetPostDetails(ctx, db.GetPostDetailsParams{ViewerID: viewer.ID, ID: postID})
 	if err != nil {
-		return nil, fmt.Errorf("list post details: %w", err)
+		return api.Post{}, fmt.Errorf("get post %s: %w", postID, err)
 	}
-	return convert.TrySlice(rows, func(row db.ListPostDetailsRow) (api.Post, error) { return toPost(uploads, row) })
+	return toPost(uploads, row)
 }
 
-func toPost(uploads *media.Service, row db.ListPostDetailsRow) (api.Post, error) {
+func toPost(uploads *media.Service, row db.PostDetail) (api.Post, error) {
 	post := api.Post{
-		ID:           row.Post.ID,
-		Author:       api.Author{ID: row.Post.UserID, DisplayName: row.DisplayName},
-		Body:         row.Post.Body,
-		CreatedAt:    row.Post.CreatedAt,
+		ID:           row.ID,
+		Author:       api.Author{ID: row.UserID, DisplayName: row.DisplayName},
+		Body:         row.Body,
+		CreatedAt:    row.CreatedAt,
 		LikeCount:    row.LikeCount,
 		CommentCount: row.CommentCount,
 		IsLiked:      row.IsLiked,
-		Workout:      row.Post.Workout,
-		Badge:        achievement.FindDefinition(api.BadgeType(convert.ValueOrZero(row.Post.BadgeType))),
+		Workout:      row.Workout,
+		Badge:        achievement.FindDefinition(api.BadgeType(convert.ValueOrZero(row.BadgeType))),
 	}
-	if row.Post.PhotoKey == nil {
+	if row.PhotoKey == nil {
 		return post, nil
 	}
-	signed, err := uploads.SignImage(*row.Post.PhotoKey, *row.Width, *row.Height)
+	signed, err := uploads.SignImage(*row.PhotoKey, *row.Width, *row.Height)
 	post.Photo = &signed
 	return post, err
 }

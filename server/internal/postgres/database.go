@@ -54,10 +54,11 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{Queries: db.New(pool), Pool: pool}, nil
 }
 
-// configureConnection turns JIT compilation off, since it takes longer than any query that it would speed up.
+// configureConnection turns off JIT compilation and memoized joins. Setting either up takes longer than
+// the short queries that they would speed up.
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	registerCodecs(connection.TypeMap())
-	return connection.PgConn().Exec(ctx, "SET jit = off").Close()
+	return connection.PgConn().Exec(ctx, "SET jit = off; SET enable_memoize = off").Close()
 }
 
 // Close waits for the connections in use and closes the pool.

@@ -20,29 +20,16 @@ WITH deleted_comments AS (
 UPDATE posts SET is_deleted = true, body = '', photo_key = NULL, workout = NULL, badge_type = NULL
 WHERE posts.id = $1;
 
--- name: ListFeedPositions :many
-SELECT created_at AS time, id FROM posts
-WHERE NOT is_deleted AND (created_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
+-- name: ListFeedPosts :many
+-- The subquery hides the limit from the planner, which would otherwise plan each call anew.
+SELECT * FROM list_post_details(sqlc.arg(viewer_id)::uuid)
+WHERE (created_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
     AND is_visible(id, user_id, report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'post')))
 ORDER BY created_at DESC, id DESC
-LIMIT sqlc.arg(row_limit)::integer;
+LIMIT (SELECT sqlc.arg(row_limit)::integer);
 
--- name: ListPostDetails :many
-SELECT sqlc.embed(posts), display_name, width, height, like_count, is_liked,
-    (
-        SELECT count(*) FROM comments
-        WHERE comments.post_id = posts.id AND NOT comments.is_deleted
-            AND is_visible(comments.id, comments.user_id, comments.report_count, (SELECT list_hidden_ids(sqlc.arg(viewer_id)::uuid, 'comment')))
-    )::integer AS comment_count
-FROM posts
-JOIN users ON users.id = posts.user_id
-LEFT JOIN uploads ON uploads.storage_key = posts.photo_key
-CROSS JOIN LATERAL (
-    SELECT count(*)::integer AS like_count, coalesce(bool_or(likes.user_id = sqlc.arg(viewer_id)::uuid), false)::boolean AS is_liked
-    FROM likes WHERE likes.post_id = posts.id
-) AS like_totals
-WHERE posts.id = ANY(sqlc.arg(post_ids)::uuid[]) AND NOT posts.is_deleted
-ORDER BY posts.created_at DESC, posts.id DESC;
+-- name: GetPostDetails :one
+SELECT * FROM list_post_details(sqlc.arg(viewer_id)::uuid) WHERE id = sqlc.arg(id)::uuid;
 
 -- name: GetWorkoutTotals :one
 SELECT sqlc.embed(workouts),
