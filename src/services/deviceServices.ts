@@ -1,11 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-
 import { deviceAppearance } from './appearance';
 import { DeviceAudioPlayer } from './audioPlayer';
 import { deviceAuthorizationBrowser } from './authorizationBrowser';
 import { serverBilling } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
+import { createUuid } from './createUuid';
 import { deviceCredentialStore } from './credentialStore';
 import { DeviceDatePicker } from './DatePicker';
 import { deviceDocumentPicker } from './documentPicker';
@@ -32,7 +31,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
     fetch: (input, init) => fetch(input, init),
-    createUuid: randomUUID,
+    createUuid,
     appearance: deviceAppearance,
     audioPlayer: new DeviceAudioPlayer(),
     authorizationBrowser: deviceAuthorizationBrowser,

@@ -104,5 +104,6 @@ export const PACKAGE_LICENSES = {
   'react-native-svg': 'MIT',
   'react-native-worklets': 'MIT',
   'react-redux': 'MIT',
+  uuid: 'MIT',
   zod: 'MIT',
 };
