@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
 	"tercet/internal/catalog"
@@ -21,14 +20,12 @@ func AnnounceRecords(ctx context.Context, tx *record.Tx, content *catalog.Catalo
 	if len(records) == 0 && row.RecordCount == 0 {
 		return nil
 	}
-	var batch pgx.Batch
-	batch.Queue(db.SetWorkoutRecordCount, row.ID, len(records))
-	if len(records) > 0 {
-		notification.QueueUpsert(tx, &batch, describeRecords(content, row.ID, records))
-	} else if err := notification.DeleteForTarget(ctx, tx, row.UserID, row.ID.String()); err != nil {
-		return err
+	tx.Defer(db.SetWorkoutRecordCount, row.ID, len(records))
+	if len(records) == 0 {
+		return notification.DeleteForTarget(ctx, tx, row.UserID, row.ID.String())
 	}
-	return tx.SendBatch(ctx, &batch)
+	notification.NotifyUser(tx, row.UserID, describeRecords(content, row.ID, records))
+	return nil
 }
 
 func describeRecords(content *catalog.Catalog, workoutID uuid.UUID, records []db.ListWorkoutRecordsRow) notification.Message {

@@ -30,12 +30,13 @@ func AssignRoutine(
 			return db.Routine{}, err
 		}
 		tx.AddSignal(record.SignalCoachingChanged, memberID)
-		return copied, notification.NotifyUser(ctx, tx, memberID, notification.Message{
+		notification.NotifyUser(tx, memberID, notification.Message{
 			Kind:   api.NotificationKindRoutineAssigned,
 			Target: api.NotificationTarget{Type: api.NotificationTargetTypeRoutine, ID: copied.ID.String()},
 			Title:  "New routine from your coach",
 			Body:   fmt.Sprintf("%s added %s to your routines.", coachName, copied.Name),
 		})
+		return copied, nil
 	})
 	if err != nil {
 		return api.Routine{}, fmt.Errorf("assign routine %s: %w", input.RoutineID, err)

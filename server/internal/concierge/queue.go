@@ -51,15 +51,12 @@ func ReplyToEscalation(
 		if err != nil {
 			return api.Escalation{}, fmt.Errorf("store reply %s: %w", input.ID, err)
 		}
-		err = notification.NotifyUser(ctx, tx, memberID, notification.Message{
+		notification.NotifyUser(tx, memberID, notification.Message{
 			Kind:   api.NotificationKindCoachReply,
 			Target: api.NotificationTarget{Type: api.NotificationTargetTypeChatMessage, ID: input.ID.String()},
 			Title:  "Your coach replied",
 			Body:   coachName + " wrote to you in the concierge.",
 		})
-		if err != nil {
-			return api.Escalation{}, err
-		}
 		// A resolved escalation is not found, which rolls the reply back.
 		return GetEscalation(ctx, tx.Queries, coach, escalationID)
 	})

@@ -50,15 +50,12 @@ func (s Service) SaveFeedback(ctx context.Context, coach member.Member, videoID 
 			return db.FormVideoDetail{}, err
 		}
 		tx.AddSignal(record.SignalCoachingChanged, tx.Member.ID)
-		err = notification.NotifyUser(ctx, tx, tx.Member.ID, notification.Message{
+		notification.NotifyUser(tx, tx.Member.ID, notification.Message{
 			Kind:   api.NotificationKindCoachFeedback,
 			Target: api.NotificationTarget{Type: api.NotificationTargetTypeFormVideo, ID: videoID.String()},
 			Title:  "Feedback on your form video",
 			Body:   fmt.Sprintf("%s reviewed %s.", coachName, cmp.Or(video.ExerciseName, "your video")),
 		})
-		if err != nil {
-			return db.FormVideoDetail{}, err
-		}
 		return tx.GetFormVideo(ctx, db.GetFormVideoParams{ID: videoID, UserID: tx.Member.ID})
 	})
 	if err != nil {

@@ -10,6 +10,7 @@ import (
 
 	"tercet/internal/catalog"
 	"tercet/internal/member"
+	"tercet/internal/personalrecord"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
 	"tercet/internal/workout"
@@ -31,6 +32,7 @@ func UndoImport(ctx context.Context, store *record.Store, content *catalog.Catal
 		if err := revertEntries(ctx, tx, content, entries); err != nil {
 			return fmt.Errorf("delete workouts of import %s: %w", importID, err)
 		}
+		personalrecord.RecountRecords(tx)
 		return tx.ArchiveUnusedCustomExercises(ctx, db.ArchiveUnusedCustomExercisesParams{UserID: owner.ID, Ids: exerciseIDs, Revision: tx.Revision})
 	})
 }

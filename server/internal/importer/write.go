@@ -3,6 +3,7 @@ package importer
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -60,8 +61,9 @@ func (p *plan) copyWorkouts(ctx context.Context, tx *record.Tx) error {
 	if err != nil {
 		return err
 	}
-	for index := range p.workouts {
-		p.workouts[index].Revision = firstRevision + int64(index)
+	startTimes := make(map[uuid.UUID]time.Time, len(p.workouts))
+	for index, row := range p.workouts {
+		p.workouts[index].Revision, startTimes[row.ID] = firstRevision+int64(index), row.StartedAt
 	}
 	if _, err := tx.CopyWorkouts(ctx, p.workouts); err != nil {
 		return err
@@ -70,5 +72,5 @@ func (p *plan) copyWorkouts(ctx context.Context, tx *record.Tx) error {
 	if _, err := tx.CopyWorkoutSets(ctx, setRows); err != nil {
 		return err
 	}
-	return personalrecord.AddWorkouts(ctx, tx, p.sets, p.loadTypeByExerciseID)
+	return personalrecord.AddWorkouts(ctx, tx, p.sets, startTimes, p.loadTypeByExerciseID)
 }

@@ -24,22 +24,11 @@ type Message struct {
 	Body   string
 }
 
-// QueueUpsert adds to batch the query that notifies tx's member. A notification with the same kind
-// and target only takes the new text, and is not pushed again.
-func QueueUpsert(tx *record.Tx, batch *pgx.Batch, message Message) {
-	queueUpsertFor(tx, batch, tx.Member.ID, message)
-}
-
-// NotifyUser is QueueUpsert for any user, in a round trip of its own.
-func NotifyUser(ctx context.Context, tx *record.Tx, userID uuid.UUID, message Message) error {
-	var batch pgx.Batch
-	queueUpsertFor(tx, &batch, userID, message)
-	return tx.SendBatch(ctx, &batch)
-}
-
-func queueUpsertFor(tx *record.Tx, batch *pgx.Batch, userID uuid.UUID, message Message) {
+// NotifyUser stores a notification for userID with tx. One with the same kind and target only takes
+// the new text, and is not pushed again.
+func NotifyUser(tx *record.Tx, userID uuid.UUID, message Message) {
 	tx.AddSignal(record.SignalNotificationsChanged, userID)
-	batch.Queue(db.UpsertNotification,
+	tx.Defer(db.UpsertNotification,
 		userID, string(message.Kind), string(message.Target.Type), message.Target.ID, message.Title, message.Body, tx.Now,
 	).QueryRow(func(row pgx.Row) error {
 		var stored db.UpsertNotificationRow

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -31,37 +32,47 @@ func IsDoneWorkingSet(set db.WorkoutSet) bool {
 	return set.Done && !set.IsWarmup
 }
 
-// QueueWorkoutUpdate adds to batch the queries that replace the best sets of a finished workout.
+// QueueWorkout adds to batch the query that stores the best sets of a finished workout that has none.
 // sets are all of its sets.
-func QueueWorkoutUpdate(
-	ctx context.Context, tx *record.Tx, batch *pgx.Batch, content *catalog.Catalog, workoutID uuid.UUID, sets []db.WorkoutSet,
+func QueueWorkout(
+	ctx context.Context, tx *record.Tx, batch *pgx.Batch, content *catalog.Catalog, workout db.Workout, sets []db.WorkoutSet,
 ) error {
 	loadTypes, err := resolveLoadTypes(ctx, tx, content, sets)
 	if err != nil {
 		return err
 	}
-	batch.Queue(db.DeleteWorkoutBestSets, workoutID)
-	queueBestSets(batch, tx.Member.ID, selectBestSets(sets, loadTypes))
+	queueBestSets(batch, tx.Member.ID, selectBestSets(sets, loadTypes), map[uuid.UUID]time.Time{workout.ID: workout.StartedAt})
 	return nil
 }
 
 // RecomputeExercise replaces the best sets of a custom exercise whose load type is new or changed.
 func RecomputeExercise(ctx context.Context, tx *record.Tx, exerciseID string, loadType api.LoadType) error {
-	sets, err := tx.ListFinishedExerciseSets(ctx, db.ListFinishedExerciseSetsParams{UserID: tx.Member.ID, ExerciseID: exerciseID})
+	rows, err := tx.ListFinishedExerciseSets(ctx, db.ListFinishedExerciseSetsParams{UserID: tx.Member.ID, ExerciseID: exerciseID})
 	if err != nil {
 		return fmt.Errorf("list sets of exercise %s: %w", exerciseID, err)
 	}
-	var batch pgx.Batch
-	batch.Queue(db.DeleteExerciseBestSets, tx.Member.ID, exerciseID)
-	queueBestSets(&batch, tx.Member.ID, selectBestSets(sets, map[string]api.LoadType{exerciseID: loadType}))
-	return tx.SendBatch(ctx, &batch)
+	var sets []db.WorkoutSet
+	startTimes := map[uuid.UUID]time.Time{}
+	for _, row := range rows {
+		sets, startTimes[row.WorkoutSet.WorkoutID] = append(sets, row.WorkoutSet), row.StartedAt
+	}
+	tx.Defer(db.DeleteExerciseBestSets, tx.Member.ID, exerciseID)
+	return AddWorkouts(ctx, tx, sets, startTimes, map[string]api.LoadType{exerciseID: loadType})
 }
 
-// AddWorkouts stores the best sets of new finished workouts. loadTypes is keyed by exercise id.
-func AddWorkouts(ctx context.Context, tx *record.Tx, sets []db.WorkoutSet, loadTypes map[string]api.LoadType) error {
+// AddWorkouts stores the best sets of finished workouts that have none for these exercises. startTimes
+// is keyed by workout id, and loadTypes by exercise id.
+func AddWorkouts(
+	ctx context.Context, tx *record.Tx, sets []db.WorkoutSet, startTimes map[uuid.UUID]time.Time, loadTypes map[string]api.LoadType,
+) error {
+	if len(sets) == 0 {
+		return nil
+	}
 	var batch pgx.Batch
-	queueBestSets(&batch, tx.Member.ID, selectBestSets(sets, loadTypes))
-	return tx.SendBatch(ctx, &batch)
+	queueBestSets(&batch, tx.Member.ID, selectBestSets(sets, loadTypes), startTimes)
+	err := tx.SendBatch(ctx, &batch)
+	RecountRecords(tx)
+	return err
 }
 
 // resolveLoadTypes maps exercise ids to load types. It omits custom exercises that have not arrived.
@@ -114,9 +125,10 @@ func selectBestSets(sets []db.WorkoutSet, loadTypes map[string]api.LoadType) []b
 	return slices.Collect(maps.Values(bestSets))
 }
 
-func queueBestSets(batch *pgx.Batch, userID uuid.UUID, sets []bestSet) {
+func queueBestSets(batch *pgx.Batch, userID uuid.UUID, sets []bestSet, startTimes map[uuid.UUID]time.Time) {
 	batch.Queue(db.CreateBestSets, userID,
 		convert.Slice(sets, func(set bestSet) uuid.UUID { return set.WorkoutID }),
+		convert.Slice(sets, func(set bestSet) time.Time { return startTimes[set.WorkoutID] }),
 		convert.Slice(sets, func(set bestSet) string { return set.ExerciseID }),
 		convert.Slice(sets, func(set bestSet) string { return set.LoadType }),
 		convert.Slice(sets, func(set bestSet) *float64 { return set.WeightKg }),

@@ -22,6 +22,11 @@ func ListRecords(ctx context.Context, store *record.Store, owner member.Member) 
 	return convert.Slice(rows, toRecord), nil
 }
 
+// RecountRecords corrects how many records each workout set, after a change to the member's earlier results.
+func RecountRecords(tx *record.Tx) {
+	tx.Defer(db.RecountRecords, tx.Member.ID)
+}
+
 func toRecord(row db.ListPersonalRecordsRow) api.PersonalRecord {
 	personalRecord := api.PersonalRecord{
 		ExerciseID: row.ExerciseID, WorkoutID: row.WorkoutID, Date: row.LocalDate, WeightKg: row.WeightKg, Reps: row.Reps,

@@ -44,7 +44,6 @@ func updateStreak(ctx context.Context, tx *record.Tx, pillar api.Pillar, state s
 	default:
 		return nil
 	}
-	return tx.UpsertStreak(ctx, db.UpsertStreakParams{
-		UserID: tx.Member.ID, Pillar: string(pillar), RunLength: state.RunLength, Best: state.Best, LastDate: state.LastDate,
-	})
+	tx.Defer(db.UpsertStreak, tx.Member.ID, string(pillar), state.RunLength, state.Best, state.LastDate)
+	return nil
 }

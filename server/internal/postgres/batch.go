@@ -14,6 +14,11 @@ func QueueRows[Row any](batch *pgx.Batch, destination *[]Row, query string, argu
 	})
 }
 
+// QueueValue is QueueRows for a query that returns one row of one column.
+func QueueValue[Value any](batch *pgx.Batch, destination *Value, query string, arguments ...any) {
+	batch.Queue(query, arguments...).QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
+}
+
 // ReadSnapshotBatch is ReadSnapshot in one round trip, for queries that do not depend on each other.
 func (d *Database) ReadSnapshotBatch(ctx context.Context, queueQueries func(batch *pgx.Batch)) error {
 	var batch pgx.Batch

@@ -32,13 +32,18 @@ type Tx struct {
 	// IsReplay is true for a repeated idempotency key. The write must then only read its response.
 	IsReplay bool
 
-	transaction pgx.Tx
+	transaction *postgres.Transaction
 	signals     []Signal
 }
 
 // SendBatch runs the queued queries in one round trip.
 func (tx *Tx) SendBatch(ctx context.Context, batch *pgx.Batch) error {
-	return tx.transaction.SendBatch(ctx, batch).Close()
+	return tx.transaction.SendBatch(ctx, batch)
+}
+
+// Defer adds a statement whose result the write does not need to its next round trip.
+func (tx *Tx) Defer(query string, arguments ...any) *pgx.QueuedQuery {
+	return tx.transaction.Defer(query, arguments...)
 }
 
 // ReserveRevisions takes count further revisions and returns the first. A large write spreads its rows
@@ -65,19 +70,23 @@ func Write[T any](
 	ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, apply func(tx *Tx) (T, error),
 ) (T, error) {
 	var zero T
-	transaction, err := store.Pool.Begin(ctx)
+	transaction, err := store.Begin(ctx)
 	if err != nil {
 		return zero, fmt.Errorf("begin write: %w", err)
 	}
-	defer func() { _ = transaction.Rollback(ctx) }()
+	defer transaction.Close(ctx)
 
 	tx := &Tx{Queries: db.New(transaction), Member: owner, Now: store.Now(), transaction: transaction}
-	start, err := tx.StartWrite(ctx, db.StartWriteParams{UserID: owner.ID, Key: idempotencyKey, Now: tx.Now})
-	if err != nil {
+	var (
+		batch        pgx.Batch
+		nextRevision int64
+	)
+	batch.Queue(db.StartWrite, owner.ID, idempotencyKey, tx.Now).
+		QueryRow(func(row pgx.Row) error { return row.Scan(&nextRevision, &tx.Revision) })
+	if err := tx.SendBatch(ctx, &batch); err != nil {
 		return zero, fmt.Errorf("lock user %s: %w", owner.ID, err)
 	}
-	tx.Revision = start.WriteRevision
-	tx.IsReplay = start.WriteRevision != start.NextRevision
+	tx.IsReplay = tx.Revision != nextRevision
 
 	result, err := apply(tx)
 	if err != nil || tx.IsReplay {

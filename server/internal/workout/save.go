@@ -25,6 +25,8 @@ type draft struct {
 	db.Workout
 	sets  []db.WorkoutSet
 	isNew bool
+	// wasFinished is true when the write edits a workout of the history.
+	wasFinished bool
 	// editedSetIDs is nil for a write whose every set and removal is deliberate.
 	editedSetIDs *[]uuid.UUID
 }
@@ -88,8 +90,7 @@ func loadDraft(ctx context.Context, tx *record.Tx, workoutID uuid.UUID) (draft, 
 	)
 	postgres.QueueRows(&batch, &rows, db.GetWorkout, workoutID)
 	postgres.QueueRows(&batch, &sets, db.ListWorkoutSets, workoutID)
-	batch.Queue(db.IsRecordDeleted, tx.Member.ID, workoutID, string(api.CollectionWorkouts)).
-		QueryRow(func(row pgx.Row) error { return row.Scan(&isDeleted) })
+	postgres.QueueValue(&batch, &isDeleted, db.IsRecordDeleted, tx.Member.ID, workoutID, string(api.CollectionWorkouts))
 	switch err := tx.SendBatch(ctx, &batch); {
 	case err != nil:
 		return draft{}, fmt.Errorf("get workout %s: %w", workoutID, err)
@@ -106,7 +107,7 @@ func loadDraft(ctx context.Context, tx *record.Tx, workoutID uuid.UUID) (draft, 
 	case len(rows) == 0 || rows[0].UserID != tx.Member.ID:
 		return draft{}, problem.ErrNotFound
 	default:
-		return draft{Workout: rows[0], sets: sets}, nil
+		return draft{Workout: rows[0], sets: sets, wasFinished: rows[0].Status == string(api.WorkoutStatusDone)}, nil
 	}
 }
 

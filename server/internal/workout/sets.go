@@ -2,10 +2,10 @@ package workout
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"tercet/internal/api"
 	"tercet/internal/catalog"
@@ -35,10 +35,14 @@ func validateSets(content *catalog.Catalog, sets []api.WorkoutSet) error {
 	return nil
 }
 
-// queueSetUpsert makes batch fail with problem.ErrNotFound when a set belongs to another workout.
-func queueSetUpsert(batch *pgx.Batch, workoutID uuid.UUID, sets []db.WorkoutSet) {
-	batch.Queue(db.UpsertWorkoutSets, workoutID,
-		convert.Slice(sets, func(set db.WorkoutSet) uuid.UUID { return set.ID }),
+// queueSetChanges deletes the removed sets of workout, and replaces sets. A set that belongs to another
+// workout makes batch fail with a unique violation.
+func queueSetChanges(batch *pgx.Batch, workout draft, sets []db.WorkoutSet) {
+	setIDs := convert.Slice(sets, func(set db.WorkoutSet) uuid.UUID { return set.ID })
+	if !workout.isNew {
+		batch.Queue(db.DeleteWorkoutSets, workout.ID, slices.Concat(workout.RemovedSetIds, setIDs))
+	}
+	batch.Queue(db.CreateWorkoutSets, workout.ID, setIDs,
 		convert.Slice(sets, func(set db.WorkoutSet) string { return set.ExerciseID }),
 		convert.Slice(sets, func(set db.WorkoutSet) int { return set.SetOrder }),
 		convert.Slice(sets, func(set db.WorkoutSet) *float64 { return set.WeightKg }),
@@ -49,12 +53,7 @@ func queueSetUpsert(batch *pgx.Batch, workoutID uuid.UUID, sets []db.WorkoutSet)
 		convert.Slice(sets, func(set db.WorkoutSet) *string { return set.Mode }),
 		convert.Slice(sets, func(set db.WorkoutSet) *int { return set.TargetReps }),
 		convert.Slice(sets, func(set db.WorkoutSet) *int { return set.RestSec }),
-	).Exec(func(tag pgconn.CommandTag) error {
-		if tag.RowsAffected() < int64(len(sets)) {
-			return problem.ErrNotFound
-		}
-		return nil
-	})
+	)
 }
 
 func toSetRow(workoutID uuid.UUID, set api.WorkoutSet) db.WorkoutSet {

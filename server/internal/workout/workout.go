@@ -13,6 +13,7 @@ import (
 	"tercet/internal/keyset"
 	"tercet/internal/member"
 	"tercet/internal/notification"
+	"tercet/internal/personalrecord"
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/problem"
@@ -40,13 +41,7 @@ func Get(ctx context.Context, store *record.Store, owner member.Member, workoutI
 
 // ListFinished returns one page of owner's history, newest first.
 func ListFinished(ctx context.Context, store *record.Store, owner member.Member, page keyset.Page) (api.WorkoutPage, error) {
-	rows, err := store.ListFinishedWorkouts(ctx, db.ListFinishedWorkoutsParams{
-		UserID: owner.ID, BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return api.WorkoutPage{}, fmt.Errorf("list workouts: %w", err)
-	}
-	rows, nextCursor, err := keyset.TrimRows(page, rows, func(row db.ListFinishedWorkoutsRow) keyset.Position {
+	rows, nextCursor, err := keyset.ListOwnedRows(ctx, store.ListFinishedWorkouts, owner.ID, page, func(row db.ListFinishedWorkoutsRow) keyset.Position {
 		return keyset.Position{Time: row.StartedAt, ID: row.ID}
 	})
 	return api.WorkoutPage{Items: convert.Slice(rows, toSummary), NextCursor: nextCursor}, err
@@ -59,7 +54,9 @@ func Delete(ctx context.Context, store *record.Store, owner member.Member, worko
 			return 0, err
 		}
 		tx.AddSignal(record.SignalActivityChanged, owner.ID)
-		return tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
+		rowCount, err := tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
+		personalrecord.RecountRecords(tx)
+		return rowCount, err
 	})
 }
 

@@ -56,33 +56,39 @@ func storeDraft(
 		batch            pgx.Batch
 		rows, linkedRows []db.Workout
 		records          []db.ListWorkoutRecordsRow
+		hasLaterWorkout  bool
 	)
 	postgres.QueueRows(&batch, &rows, db.UpsertWorkout,
 		workout.ID, workout.UserID, workout.LocalDate, workout.StartedAt, workout.EndedAt, workout.TimeZone, workout.Source,
 		workout.Status, workout.Muscles, workout.Modes, workout.Title, workout.ExerciseNotes, workout.RemovedSetIds,
 		workout.HeartRate, workout.IsCounted, tx.Revision)
-	if len(workout.RemovedSetIds) > 0 {
-		batch.Queue(db.DeleteWorkoutSets, workout.ID, workout.RemovedSetIds)
+	queueSetChanges(&batch, workout, changedSets)
+	if workout.wasFinished {
+		batch.Queue(db.DeleteWorkoutBestSets, workout.ID)
 	}
-	queueSetUpsert(&batch, workout.ID, changedSets)
 	if workout.isFinished() {
-		if err := personalrecord.QueueWorkoutUpdate(ctx, tx, &batch, content, workout.ID, workout.sets); err != nil {
+		if err := personalrecord.QueueWorkout(ctx, tx, &batch, content, workout.Workout, workout.sets); err != nil {
 			return db.Workout{}, nil, err
 		}
 		postgres.QueueRows(&batch, &records, db.ListWorkoutRecords, workout.ID)
+		postgres.QueueValue(&batch, &hasLaterWorkout, db.HasLaterWorkout, workout.UserID, workout.StartedAt)
 	}
 	if isFinishedInApp && workout.EndedAt != nil {
 		postgres.QueueRows(&batch, &linkedRows, db.ReplaceWatchWorkouts, workout.UserID, workout.ID, workout.StartedAt, workout.EndedAt, tx.Revision)
 	}
-	switch err := tx.SendBatch(ctx, &batch); {
-	case err != nil:
-		return db.Workout{}, nil, err
-	case len(rows) == 0:
-		// Another member created a workout with this id after loadDraft.
-		return db.Workout{}, nil, problem.ErrNotFound
-	case len(linkedRows) > 0:
-		return linkedRows[0], records, nil
-	default:
-		return rows[0], records, nil
+	err := tx.SendBatch(ctx, &batch)
+	// A set belongs to another workout, or another member created a workout with this id after loadDraft.
+	if postgres.IsUniqueViolation(err) || (err == nil && len(rows) == 0) {
+		err = problem.ErrNotFound
 	}
+	if err != nil {
+		return db.Workout{}, nil, err
+	}
+	if workout.wasFinished || hasLaterWorkout {
+		personalrecord.RecountRecords(tx)
+	}
+	if len(linkedRows) > 0 {
+		return linkedRows[0], records, nil
+	}
+	return rows[0], records, nil
 }

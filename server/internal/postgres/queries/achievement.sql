@@ -1,29 +1,23 @@
--- name: GetBadgeTotals :one
--- Each total reads at most row_limit index entries, so it is exact up to that number.
-SELECT
-    (
-        SELECT count(*) FROM (
-            SELECT FROM workouts WHERE workouts.user_id = sqlc.arg(user_id) AND is_counted LIMIT sqlc.arg(row_limit)::integer
-        ) AS counted
-    )::integer AS workout_count,
-    (
-        SELECT coalesce((max(local_date) - min(local_date)) / 7 + 1, 0)
-        FROM workouts WHERE workouts.user_id = sqlc.arg(user_id) AND is_counted
-    )::integer AS program_week,
-    (
-        SELECT coalesce(sum(with_records.record_count), 0) FROM (
-            SELECT workouts.record_count FROM workouts
-            WHERE workouts.user_id = sqlc.arg(user_id) AND is_counted AND workouts.record_count > 0
-            LIMIT sqlc.arg(row_limit)::integer
-        ) AS with_records
-    )::integer AS record_count,
-    (
-        SELECT count(*) FROM (
-            SELECT FROM pillar_days
-            WHERE pillar_days.user_id = sqlc.arg(user_id) AND physical_done AND mental_done AND spirit_done
-            LIMIT sqlc.arg(row_limit)::integer
-        ) AS complete
-    )::integer AS complete_day_count;
+-- name: CountWorkouts :one
+-- Like the other totals of user $1, it is exact up to $2, which bounds the index entries that it reads.
+SELECT count(*)::integer FROM (SELECT FROM workouts WHERE user_id = $1 AND is_counted LIMIT $2::integer) AS counted;
+
+-- name: GetProgramWeek :one
+SELECT least(coalesce((max(local_date) - min(local_date)) / 7 + 1, 0), $2::integer)::integer
+FROM workouts WHERE user_id = $1 AND is_counted;
+
+-- name: CountRecords :one
+SELECT coalesce(sum(record_count), 0)::integer FROM (
+    SELECT record_count FROM workouts WHERE user_id = $1 AND is_counted AND record_count > 0 LIMIT $2::integer
+) AS with_records;
+
+-- name: CountCompleteDays :one
+SELECT count(*)::integer FROM (
+    SELECT FROM pillar_days WHERE user_id = $1 AND physical_done AND mental_done AND spirit_done LIMIT $2::integer
+) AS complete;
+
+-- name: ListBadgeTypes :one
+SELECT ARRAY(SELECT type FROM badges WHERE user_id = $1)::text[];
 
 -- name: ListBadges :many
 SELECT * FROM badges WHERE user_id = $1;

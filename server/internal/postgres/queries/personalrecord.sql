@@ -17,12 +17,9 @@ FROM records JOIN workouts ON workouts.id = records.workout_id
 ORDER BY records.started_at DESC, exercise_id;
 
 -- name: CreateBestSets :exec
-INSERT INTO best_sets (user_id, started_at, workout_id, exercise_id, load_type, weight_kg, reps, score)
-SELECT $1::uuid, (SELECT started_at FROM workouts WHERE workouts.id = sets.workout_id), sets.*
-FROM (
-    SELECT unnest($2::uuid[]) AS workout_id, unnest($3::text[]) AS exercise_id, unnest($4::text[]) AS load_type,
-        unnest($5::double precision[]) AS weight_kg, unnest($6::integer[]) AS reps, unnest($7::bigint[]) AS score
-) AS sets;
+INSERT INTO best_sets (user_id, workout_id, started_at, exercise_id, load_type, weight_kg, reps, score)
+SELECT $1::uuid, unnest($2::uuid[]), unnest($3::timestamptz[]), unnest($4::text[]), unnest($5::text[]),
+    unnest($6::double precision[]), unnest($7::integer[]), unnest($8::bigint[]);
 
 -- name: DeleteWorkoutBestSets :exec
 DELETE FROM best_sets WHERE workout_id = $1;
@@ -32,7 +29,7 @@ DELETE FROM best_sets WHERE user_id = $1 AND exercise_id = $2;
 
 -- name: ListFinishedExerciseSets :many
 -- Takes the id of a custom exercise. The length condition selects the custom_exercise_sets index.
-SELECT workout_sets.* FROM workout_sets JOIN workouts ON workouts.id = workout_sets.workout_id
+SELECT sqlc.embed(workout_sets), started_at FROM workout_sets JOIN workouts ON workouts.id = workout_sets.workout_id
 WHERE user_id = $1 AND status = 'done' AND exercise_id = $2 AND length(exercise_id) = 36
 ORDER BY set_order, workout_sets.id;
 
@@ -50,3 +47,18 @@ WHERE best_sets.workout_id = $1 AND best_sets.score > (
     LIMIT 1
 )
 ORDER BY best_sets.exercise_id;
+
+-- name: RecountRecords :exec
+UPDATE workouts SET record_count = counts.record_count
+FROM (
+    SELECT logged.id, count(*) FILTER (WHERE score > earlier_best) AS record_count
+    FROM workouts AS logged LEFT JOIN (
+        SELECT workout_id, score, max(score) OVER (
+            PARTITION BY exercise_id ORDER BY started_at GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+        ) AS earlier_best
+        FROM best_sets WHERE best_sets.user_id = $1
+    ) AS results ON results.workout_id = logged.id
+    WHERE logged.user_id = $1 AND logged.source = 'app'
+    GROUP BY logged.id
+) AS counts
+WHERE workouts.id = counts.id AND workouts.record_count <> counts.record_count;

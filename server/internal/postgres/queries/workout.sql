@@ -32,6 +32,9 @@ WHERE user_id = @user_id AND status = 'done'
 ORDER BY started_at DESC, id DESC
 LIMIT @row_limit::integer;
 
+-- name: HasLaterWorkout :one
+SELECT EXISTS (SELECT FROM workouts WHERE user_id = $1 AND status = 'done' AND started_at > $2);
+
 -- name: ListChangedWorkouts :many
 SELECT * FROM workouts
 WHERE user_id = @user_id AND revision > @after_revision AND revision <= @through_revision;
@@ -42,9 +45,8 @@ SELECT * FROM workout_sets WHERE workout_id = $1 ORDER BY set_order, id;
 -- name: ListSetsOfWorkouts :many
 SELECT * FROM workout_sets WHERE workout_id = ANY(@workout_ids::uuid[]) ORDER BY set_order, id;
 
--- name: UpsertWorkoutSets :execrows
--- A set whose id belongs to another workout is left as it is, and is missing from the row count.
-INSERT INTO workout_sets AS stored (
+-- name: CreateWorkoutSets :exec
+INSERT INTO workout_sets (
     workout_id, id, exercise_id, set_order, weight_kg, reps, duration_sec, done, is_warmup, mode,
     target_reps, rest_sec
 )
@@ -52,19 +54,7 @@ SELECT
     $1::uuid, unnest($2::uuid[]), unnest($3::text[]), unnest($4::integer[]),
     unnest($5::double precision[]), unnest($6::integer[]), unnest($7::integer[]),
     unnest($8::boolean[]), unnest($9::boolean[]), unnest($10::text[]), unnest($11::integer[]),
-    unnest($12::integer[])
-ON CONFLICT (id) DO UPDATE SET
-    exercise_id = excluded.exercise_id,
-    set_order = excluded.set_order,
-    weight_kg = excluded.weight_kg,
-    reps = excluded.reps,
-    duration_sec = excluded.duration_sec,
-    done = excluded.done,
-    is_warmup = excluded.is_warmup,
-    mode = excluded.mode,
-    target_reps = excluded.target_reps,
-    rest_sec = excluded.rest_sec
-WHERE stored.workout_id = excluded.workout_id;
+    unnest($12::integer[]);
 
 -- name: DeleteWorkoutSets :exec
 DELETE FROM workout_sets WHERE workout_id = $1 AND id = ANY($2::uuid[]);
