@@ -14,8 +14,12 @@ import (
 	"tercet/internal/api"
 )
 
-// maxPhraseLength keeps a caption short enough for the player.
-const maxPhraseLength = 90
+const (
+	// maxPhraseLength keeps a caption short enough for the player.
+	maxPhraseLength = 90
+	maxDurationMin  = 60
+	maxCycleCount   = 1000
+)
 
 // script is the content of a script.json, which docs/audio.md describes.
 type script struct {
@@ -61,6 +65,9 @@ func parseScript(encoded []byte) (script, error) {
 	if parsed.DurationMin < 1 {
 		return script{}, fmt.Errorf("durationMin must be at least 1, got %d", parsed.DurationMin)
 	}
+	if parsed.DurationMin > maxDurationMin {
+		return script{}, fmt.Errorf("durationMin must be at most %d, got %d", maxDurationMin, parsed.DurationMin)
+	}
 	for index, current := range parsed.Steps {
 		if err := validateStep(current); err != nil {
 			return script{}, fmt.Errorf("steps[%d]: %w", index, err)
@@ -85,6 +92,9 @@ func validateStep(current step) error {
 	if current.PauseSec < 0 {
 		return fmt.Errorf("pauseSec must not be negative, got %g", current.PauseSec)
 	}
+	if current.PauseSec > maxDurationMin*60 {
+		return fmt.Errorf("pauseSec must be at most %d, got %g", maxDurationMin*60, current.PauseSec)
+	}
 	for _, phrase := range current.listPhrases() {
 		if strings.TrimSpace(phrase) == "" || utf8.RuneCountInString(phrase) > maxPhraseLength {
 			return fmt.Errorf("a phrase must have 1 to %d characters, got %q", maxPhraseLength, phrase)
@@ -97,12 +107,13 @@ func validateStep(current step) error {
 }
 
 func validateBreathCycles(cycles breathCycles) error {
-	phaseCount := cycles.CycleCount * len(cycles.Phases)
-	if phaseCount < 1 {
-		return fmt.Errorf("cycleCount and the number of phases must be at least 1, got %d and %d",
-			cycles.CycleCount, len(cycles.Phases))
+	if cycles.CycleCount < 1 || cycles.CycleCount > maxCycleCount {
+		return fmt.Errorf("cycleCount must be between 1 and %d, got %d", maxCycleCount, cycles.CycleCount)
 	}
-	if len(cycles.Cues) > phaseCount {
+	if len(cycles.Phases) == 0 {
+		return errors.New("phases must have at least 1 item")
+	}
+	if phaseCount := cycles.CycleCount * len(cycles.Phases); len(cycles.Cues) > phaseCount {
 		return fmt.Errorf("cues must have at most %d items, got %d", phaseCount, len(cycles.Cues))
 	}
 	for _, current := range cycles.Phases {

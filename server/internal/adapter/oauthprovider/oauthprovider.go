@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"time"
 
@@ -151,6 +152,9 @@ func parseRetryAfter(header string) time.Duration {
 	if retryAt, err := http.ParseTime(header); err == nil {
 		return time.Until(retryAt)
 	}
-	delay, _ := time.ParseDuration(header + "s")
-	return delay
+	delaySec, err := strconv.ParseUint(header, 10, 32)
+	if err != nil {
+		return 0
+	}
+	return time.Duration(delaySec) * time.Second
 }

@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"tercet/internal/api"
 	"tercet/internal/calendar"
@@ -21,6 +22,8 @@ import (
 const (
 	maxPageCount = 50
 	maxPageBytes = 1 << 20
+	// maxWorkoutIDLength is the maxLength of ExternalId in openapi.yaml.
+	maxWorkoutIDLength = 200
 )
 
 // Page is one page of a collection in the provider's contract.
@@ -46,7 +49,12 @@ func (p *provider) FetchRecords(ctx context.Context, accessToken string, firstDa
 		return sleep.IsNap || sleep.IsUnscored || sleep.Date < firstDate || sleep.Date > lastDate
 	})
 	workouts, err := fetchCollection[api.WatchWorkout](ctx, p, accessToken, "workouts", query)
-	return wearable.Records{Readings: selectLongestSleeps(sleeps), Workouts: workouts}, err
+	return wearable.Records{Readings: selectLongestSleeps(sleeps), Workouts: slices.DeleteFunc(workouts, hasInvalidID)}, err
+}
+
+// hasInvalidID reports an id that cannot be the key that detects a repeated workout.
+func hasInvalidID(workout api.WatchWorkout) bool {
+	return workout.ID == "" || utf8.RuneCountInString(workout.ID) > maxWorkoutIDLength
 }
 
 func selectLongestSleeps(sleeps []SleepRecord) []recovery.Reading {
