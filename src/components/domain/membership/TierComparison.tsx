@@ -61,14 +61,14 @@ export function TierComparison({ value, onChange }: TierComparisonProps) {
       </View>
       <Column gap={8}>
         {entitlements.map((entitlement) => (
-          <BenefitRow key={entitlement.feature} entitlement={entitlement} tier={value} />
+          <EntitlementRow key={entitlement.feature} entitlement={entitlement} tier={value} />
         ))}
       </Column>
     </>
   );
 }
 
-function BenefitRow({ entitlement, tier }: { entitlement: Entitlement; tier: PaidTier }) {
+function EntitlementRow({ entitlement, tier }: { entitlement: Entitlement; tier: PaidTier }) {
   const { colors } = useTheme();
   const { icon, label } = FEATURE_DESCRIPTIONS[entitlement.feature];
   const isIncluded = entitlement.tiers.includes(tier);

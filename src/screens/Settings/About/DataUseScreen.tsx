@@ -9,13 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { CARD_PADDING } from '@/theme/metrics';
 
-import { PRIVACY_SECTIONS } from './privacyTopics';
+import { PRIVACY_TOPICS_BY_HEADING } from './privacyTopics';
 
 export function DataUseScreen() {
   return (
     <Screen header={<TopBar />}>
       <ScreenTitle overline="Privacy" title="Who sees what" />
-      {Object.entries(PRIVACY_SECTIONS).map(([label, topics]) => (
+      {Object.entries(PRIVACY_TOPICS_BY_HEADING).map(([label, topics]) => (
         <RowGroup key={label} label={label}>
           {topics.map(({ icon, title, text }) => (
             <Column key={title} gap={6} style={styles.topic}>

@@ -6,7 +6,7 @@ interface PrivacyTopic {
   text: string;
 }
 
-export const PRIVACY_SECTIONS: Record<string, PrivacyTopic[]> = {
+export const PRIVACY_TOPICS_BY_HEADING: Record<string, PrivacyTopic[]> = {
   People: [
     {
       icon: 'lock-closed-outline',
