@@ -35,12 +35,14 @@ export class ApiServer {
     return url.href;
   }
 
-  async startProcess(): Promise<void> {
+  /** `settings` override the defaults, for this process only. */
+  async startProcess(settings: Record<string, string> = {}): Promise<void> {
     const environment = {
       DATABASE_URL: this.databaseUrl,
       HTTP_ADDRESS: this.httpAddress,
       BCRYPT_COST: '4',
       LOG_LEVEL: 'error',
+      ...settings,
     };
     this.process = await spawnDevServer(environment, 'ignore');
     if (!this.process) {
