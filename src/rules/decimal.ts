@@ -43,6 +43,13 @@ export function parseDecimal(text: string): DecimalResult {
   return { isValid: true, value: Number(ungrouped.replace(',', '.')) };
 }
 
+/** Returns undefined unless `text` is a whole number from `min` to `max`. */
+export function parseInteger(text: string, min: number, max: number): number | undefined {
+  const result = parseDecimal(text);
+  if (!result.isValid || !Number.isInteger(result.value)) return undefined;
+  return result.value >= min && result.value <= max ? result.value : undefined;
+}
+
 export function roundToDecimals(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
   return Math.round(value * scale) / scale;

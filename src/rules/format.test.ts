@@ -1,4 +1,11 @@
-import { formatClock, formatCount, formatList, formatMinutes } from './format';
+import {
+  formatClock,
+  formatCount,
+  formatDate,
+  formatDateRange,
+  formatList,
+  formatMinutes,
+} from './format';
 
 test.each([
   [84, '1:24'],
@@ -25,4 +32,14 @@ test.each([
 
 test('formatList joins the last item with "and"', () => {
   expect(formatList(['chest', 'back', 'arms'])).toBe('chest, back and arms');
+});
+
+test.each([
+  ['one date', '2027-01-16', ''],
+  ['one year', '2027-01-08', `${formatDate('2027-01-08', 'short')} to `],
+  ['two years', '2026-12-28', `${formatDate('2026-12-28', 'medium')} to `],
+])('formatDateRange of %s names each year once', (_name, firstDate, expectedPrefix) => {
+  expect(formatDateRange(firstDate, '2027-01-16')).toBe(
+    expectedPrefix + formatDate('2027-01-16', 'medium'),
+  );
 });

@@ -27,6 +27,15 @@ export function formatDate(localDate: LocalDate, style: keyof typeof DATE_FORMAT
   return DATE_FORMATS[style].format(new Date(localDate));
 }
 
+/** Formats an inclusive range, naming each year once: 8 Jan to 16 Jan 2027. */
+export function formatDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
+  const last = formatDate(lastDate, 'medium');
+  const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  return firstDate === lastDate
+    ? last
+    : `${formatDate(firstDate, isSameYear ? 'short' : 'medium')} to ${last}`;
+}
+
 /** Formats the time of day of an ISO `instant` in `timeZone`, by default the device's. */
 export function formatTime(instant: string, timeZone?: string): string {
   return new Date(instant).toLocaleTimeString(undefined, {

@@ -6,7 +6,8 @@ import {
   splitGratitudeFields,
   toEntryFields,
 } from './journal';
-import { createExcerpt, parseSearchTerms } from './journalSearch';
+import { createExcerpt } from './journalSearch';
+import { parseSearchTerms } from './searchText';
 
 const catalog = {
   journalPrompts: [{ id: 'rest', text: 'What rested you?' }],

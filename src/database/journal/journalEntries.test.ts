@@ -1,6 +1,6 @@
 import { FakeSqlite } from '@testing/FakeSqlite';
 
-import { parseSearchTerms } from '@/rules/journalSearch';
+import { parseSearchTerms } from '@/rules/searchText';
 
 import { openDatabase } from '../database';
 import { writeRecord } from '../records';

@@ -1,5 +1,5 @@
 import { DEFAULT_TITLES } from '@/rules/journal';
-import { normalizeSearchText } from '@/rules/journalSearch';
+import { normalizeSearchText } from '@/rules/searchText';
 import type { SqlConnection } from '@/services/sqlite';
 import type { JournalEntry, LocalDate } from '@/store/api/generated';
 

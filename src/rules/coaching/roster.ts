@@ -7,7 +7,7 @@ import type {
 } from '@/store/api/generated';
 
 import { formatCount, formatDate } from '../format';
-import { normalizeSearchText, parseSearchTerms } from '../journalSearch';
+import { normalizeSearchText, parseSearchTerms } from '../searchText';
 import { countDaysBetween } from '../localDate';
 
 const MIN_INACTIVE_DAY_COUNT = 3;

@@ -32,7 +32,3 @@ export function describeSchedule(schedule: Schedule, today: LocalDate): string {
     finished: `Finished ${formatDate(schedule.endDate, 'short')}`,
   }[getChallengeStatus(schedule, today)];
 }
-
-export function formatDateRange({ startDate, endDate }: Schedule): string {
-  return `${formatDate(startDate, 'short')} to ${formatDate(endDate, 'medium')}`;
-}

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { PROPERTY_OPTIONS, unicodeTexts } from '../testing/arbitraries';
 import { searchExercises } from './search';
 import { EXERCISES, getExercise } from './testing/fixtures';
 
@@ -21,6 +24,9 @@ test.each([
 
 test.each([
   ['Développé couché', 'developpe'],
+  ['Fußheben', 'fussheben'],
+  ['Markløft', 'markloft'],
+  ['DB fly', 'db fly'],
   ['Жим лёжа', 'жим'],
 ])('finds the name %s by %s', (name, query) => {
   expect(searchExercises([{ ...getExercise('bench-press'), name }], query)).toHaveLength(1);
@@ -36,4 +42,16 @@ test('returns every exercise in order for a blank query', () => {
 
 test('returns nothing when one term does not match', () => {
   expect(searchExercises(EXERCISES, 'bench xylophone')).toEqual([]);
+});
+
+test('an exercise with any name is found by that name', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(unicodeTexts, fc.stringMatching(/^(DB|KB|RDL|OHP|Abs|Ups| )+$/)),
+      (name) => {
+        expect(searchExercises([{ ...getExercise('bench-press'), name }], name)).toHaveLength(1);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
 });

@@ -1,28 +1,27 @@
 import type { Exercise } from '@/store/api/generated';
 
+import { normalizeSearchText } from '../searchText';
 import { GROUP_BY_MUSCLE } from './muscles';
 
 const ABBREVIATIONS = new Map([
-  ['bb', ['barbell']],
-  ['db', ['dumbbell']],
-  ['kb', ['kettlebell']],
-  ['ohp', ['overhead', 'press']],
-  ['rdl', ['romanian', 'deadlift']],
+  ['BB', ['BARBELL']],
+  ['DB', ['DUMBBELL']],
+  ['KB', ['KETTLEBELL']],
+  ['OHP', ['OVERHEAD', 'PRESS']],
+  ['RDL', ['ROMANIAN', 'DEADLIFT']],
 ]);
 
 function splitWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase()
-    .split(/[^\p{L}\p{N}]+/u)
+  return normalizeSearchText(text)
+    .replaceAll("'", '')
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
     .filter(Boolean);
 }
 
 /** Expands abbreviations and drops the plural `s` of `curls` or `ups`, but not of `abs`. */
 function parseQuery(query: string): string[] {
   return splitWords(query).flatMap((word) => {
-    const singular = word.replace(/(..[^s]|up)s$/, '$1');
+    const singular = word.replace(/(..[^S]|UP)S$/, '$1');
     return ABBREVIATIONS.get(singular) ?? singular;
   });
 }
@@ -47,7 +46,9 @@ function scoreMatch(exercise: Exercise, terms: string[]): number {
   const nameWords = splitWords(exercise.name);
   const isWholeName = nameWords.join('').length === terms.join('').length;
   if (matchesAllTerms(nameWords, terms)) return isWholeName ? 3 : 2;
-  return matchesAllTerms([...nameWords, ...listAttributeWords(exercise)], terms) ? 1 : 0;
+  // A member's own name can hold an abbreviation, which `terms` hold expanded.
+  const allWords = [...nameWords, ...parseQuery(exercise.name), ...listAttributeWords(exercise)];
+  return matchesAllTerms(allWords, terms) ? 1 : 0;
 }
 
 /** Searches regardless of case, accents and word order. An empty `query` matches everything. */

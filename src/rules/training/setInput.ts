@@ -1,6 +1,6 @@
 import type { WeightUnit } from '@/store/api/generated';
 
-import { parseDecimal } from '../decimal';
+import { parseDecimal, parseInteger } from '../decimal';
 import { convertFromKg, convertToKg } from '../units';
 
 export const MAX_WEIGHT_KG = 500;
@@ -9,12 +9,6 @@ export const MAX_DURATION_SEC = 86_400;
 
 /** `message` is shown to the member beside the field. */
 export type InputResult = { isValid: true; value: number } | { isValid: false; message: string };
-
-function parseInteger(text: string, min: number, max: number): number | undefined {
-  const result = parseDecimal(text);
-  if (!result.isValid || !Number.isInteger(result.value)) return undefined;
-  return result.value >= min && result.value <= max ? result.value : undefined;
-}
 
 /** Validates a weight typed in `unit`. The value is in kg. */
 export function parseWeightInput(text: string, unit: WeightUnit): InputResult {

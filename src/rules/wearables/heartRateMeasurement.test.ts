@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { PROPERTY_OPTIONS } from '../testing/arbitraries';
 import { parseHeartRateMeasurement } from './heartRateMeasurement';
 
 test.each([
@@ -16,4 +19,14 @@ test.each([
   ['an empty packet', ''],
 ])('skips %s', (_name, hex) => {
   expect(parseHeartRateMeasurement([...Buffer.from(hex, 'hex')])).toBeUndefined();
+});
+
+test('any packet gives a possible rate or none', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(255)), (bytes) => {
+      const bpm = parseHeartRateMeasurement(bytes);
+      return bpm === undefined || (Number.isInteger(bpm) && bpm >= 25 && bpm <= 250);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });

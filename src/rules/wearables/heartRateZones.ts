@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { HeartRateSummary, User } from '@/store/api/generated';
 
-import { parseDecimal } from '../decimal';
+import { parseInteger } from '../decimal';
 
 export const ZONES = [1, 2, 3, 4, 5] as const;
 export type Zone = (typeof ZONES)[number];
@@ -61,14 +61,9 @@ export function summarizeHeartRate(
 export const maxHeartRateSchema = z.object({
   maxHeartRate: z.string().transform((text, context) => {
     const { min, max } = MAX_HEART_RATE_RANGE;
-    const result = parseDecimal(text);
-    if (
-      result.isValid &&
-      Number.isInteger(result.value) &&
-      result.value >= min &&
-      result.value <= max
-    ) {
-      return result.value;
+    const bpm = parseInteger(text, min, max);
+    if (bpm !== undefined) {
+      return bpm;
     }
     context.addIssue(`Enter a whole number from ${min} to ${max}`);
     return z.NEVER;

@@ -5,12 +5,12 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/rules/format';
+import { formatCount, formatDateRange } from '@/rules/format';
 import type { ImportResult, WeightUnit } from '@/store/api/generated';
 import type { ImportOptions } from '@/store/imports/imports';
 
 import { ImportStats } from './ImportStats';
-import { FORMAT_LABELS, formatDateRange } from './labels';
+import { FORMAT_LABELS } from './labels';
 import { SkippedRowsGroup } from './SkippedRows';
 import { UnmatchedExercises } from './UnmatchedExercises';
 

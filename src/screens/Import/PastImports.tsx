@@ -9,11 +9,11 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { useRequest } from '@/hooks/useRequest';
-import { formatCount } from '@/rules/format';
+import { formatCount, formatDateRange } from '@/rules/format';
 import type { Import } from '@/store/api/generated';
 import { undoImport, useListImportsQuery } from '@/store/imports/imports';
 
-import { FORMAT_LABELS, formatDateRange } from './labels';
+import { FORMAT_LABELS } from './labels';
 
 export function PastImports() {
   const query = useListImportsQuery(undefined, { refetchOnMountOrArgChange: true });

@@ -1,5 +1,4 @@
-import { formatDate } from '@/rules/format';
-import type { ImportFormat, LocalDate, SkipReason } from '@/store/api/generated';
+import type { ImportFormat, SkipReason } from '@/store/api/generated';
 
 export const FORMAT_LABELS: Record<ImportFormat, string> = {
   strong: 'Strong',
@@ -38,8 +37,3 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   noRepsOrDuration: 'It has no reps or time',
   tooManySets: 'Its workout has over 500 sets',
 };
-
-export function formatDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
-  const first = formatDate(firstDate, 'medium');
-  return firstDate === lastDate ? first : `${first} – ${formatDate(lastDate, 'medium')}`;
-}

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatDateRange } from '@/rules/teams/schedule';
+import { formatDateRange } from '@/rules/format';
 import type { Team } from '@/store/api/generated';
 import { describeError } from '@/store/api/problems';
 import { selectLocalDate } from '@/store/member/selectors';
@@ -46,7 +46,7 @@ export function TeamPreviewSheet({ team, code, onJoined, onClose }: TeamPreviewS
       <RowGroup>
         <ListRow
           leading={<IconTile icon={icon} />}
-          title={formatDateRange(team)}
+          title={formatDateRange(team.startDate, team.endDate)}
           subtitle={explanation}
         />
         <ListRow

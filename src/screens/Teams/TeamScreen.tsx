@@ -14,8 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/navigation/routes';
+import { formatDateRange } from '@/rules/format';
 import { splitPodium } from '@/rules/teams/podium';
-import { formatDateRange } from '@/rules/teams/schedule';
 import { getProblem } from '@/store/api/problems';
 import { CARD_PADDING } from '@/theme/metrics';
 
@@ -67,7 +67,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
           <InviteCard name={team.name} code={team.code} />
         )}
         <Text variant="caption">
-          {formatDateRange(team)}. {TEAM_METRICS[team.metric].explanation}
+          {formatDateRange(team.startDate, team.endDate)}. {TEAM_METRICS[team.metric].explanation}
         </Text>
       </RowListScreen>
       {ownRow && team.status !== 'upcoming' && (

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { TopBar } from '@/components/ui/TopBar';
-import { parseSearchTerms } from '@/rules/journalSearch';
+import { parseSearchTerms } from '@/rules/searchText';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
