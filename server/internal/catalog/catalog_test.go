@@ -64,3 +64,18 @@ func TestContactEmailChangesTheCatalogAndItsETag(t *testing.T) {
 	assert.Equal(t, new("help@example.com"), apitest.Get[api.Catalog](replica.CreateMember(), "/catalog").ContactEmail)
 	assert.NotEqual(t, server.Catalog.ETag, replica.Catalog.ETag)
 }
+
+func TestOneAudioSessionOfEachKindIsFree(t *testing.T) {
+	t.Parallel()
+	content, err := catalog.Load()
+	require.NoError(t, err)
+
+	var actual []string
+	for _, session := range content.AudioSessions {
+		if session.IsFree {
+			actual = append(actual, string(session.Kind))
+		}
+	}
+
+	assert.ElementsMatch(t, []string{"meditation", "breathwork", "reflection"}, actual)
+}

@@ -79,13 +79,21 @@ func TestAnotherMembersPhotoAnswersNotFound(t *testing.T) {
 	assert.Empty(t, listPhotos(otherMember, "").Items)
 }
 
-func TestPhotoCanBeViewedAndDeletedAfterADowngrade(t *testing.T) {
+func TestPhotoCanBeViewedAfterADowngrade(t *testing.T) {
 	t.Parallel()
-	server, owner, stored := setUpPhoto(t)
+	server, owner, _ := setUpPhoto(t)
 
 	owner.PurchaseTier(api.TierFree)
 
 	server.Send(http.MethodGet, listPhotos(owner, "").Items[0].Image.ThumbnailURL, nil).RequireStatus(http.StatusOK)
+}
+
+func TestPhotoCanBeDeletedAfterADowngrade(t *testing.T) {
+	t.Parallel()
+	_, owner, stored := setUpPhoto(t)
+
+	owner.PurchaseTier(api.TierFree)
+
 	owner.Send(http.MethodDelete, "/photos/"+stored.ID.String(), nil).RequireStatus(http.StatusNoContent)
 }
 

@@ -5,11 +5,13 @@ import (
 	"io"
 	"net/http"
 	"net/http/httptest"
+	"regexp"
 	"slices"
 	"strings"
 	"sync/atomic"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -120,4 +122,34 @@ func TestPromptStaysBoundedAndHoldsAnOldStatement(t *testing.T) {
 	body := f.getLastRequestBody()
 	assert.Contains(t, body, "3 May")
 	assert.Less(t, len(body), 8000)
+}
+
+// listToolNames returns the tools that a request offers to the model.
+func listToolNames(t *testing.T) (names []string) {
+	t.Helper()
+	f := newFixture(t, textCompletion)
+	f.owner.SendChatMessage("Hello")
+	for _, match := range regexp.MustCompile(`"name":"(\w+)"`).FindAllStringSubmatch(f.getLastRequestBody(), -1) {
+		names = append(names, match[1])
+	}
+	require.Contains(t, names, "getWeekReview")
+	return names
+}
+
+func TestJournalNeverReachesTheModel(t *testing.T) {
+	toolNames := listToolNames(t)
+	var completions []string
+	for _, name := range toolNames {
+		completions = append(completions, formatToolCompletion(name, "{}"), textCompletion)
+	}
+	f := newFixture(t, completions...)
+	f.owner.Send(http.MethodPost, "/journal", api.JournalEntryInput{
+		ID: uuid.New(), Kind: api.JournalKindJournal, CreatedAt: apitest.MustParseTime(apitest.StartTime), Body: "My marathon is in Reykjavik.",
+	}).RequireStatus(http.StatusOK)
+
+	for _, name := range toolNames {
+		f.owner.SendChatMessage("Where is my marathon?")
+
+		assert.NotContains(t, f.getLastRequestBody(), "Reykjavik", name)
+	}
 }
