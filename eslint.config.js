@@ -8,7 +8,7 @@ const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'databa
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', '@testing/*'],
-  message: 'Release code must not import stand-ins.',
+  message: 'Release code must not import fakes.',
 };
 const REACT_IMPORTS = {
   group: ['react', 'react-native*', 'expo*'],

@@ -22,7 +22,7 @@ linters:
           files: ['!**/dev/**', '!**/apitest/**', '!$test']
           deny:
             - pkg: tercet/dev
-              desc: release code must not import stand-ins
+              desc: release code must not import fakes
         features:
           files: ['**/internal/**', '!**/internal/app/**', '!**/apitest/**', '!$test']
           deny:

@@ -16,7 +16,7 @@ interface Fakes {
 /** The dev entry's global, inside `page.evaluate`. */
 declare const services: Fakes;
 
-/** Sets fields of a stand-in until the app restarts. */
+/** Sets fields of a fake until the app restarts. */
 export async function configureFake<Name extends keyof Fakes>(
   { page }: Phone,
   name: Name,

@@ -1,4 +1,4 @@
-// Command dev runs the API with stand-ins for every outside service but PostgreSQL, on a seeded
+// Command dev runs the API with fakes for every outside service but PostgreSQL, on a seeded
 // database. Run it from the server directory.
 package main
 

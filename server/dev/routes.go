@@ -40,7 +40,7 @@ type mailResponse struct {
 	Body    string `json:"body"`
 }
 
-// routes are the endpoints through which the app's tests create members and control the stand-ins.
+// routes are the endpoints through which the app's tests create members and control the fakes.
 type routes struct {
 	application      *app.App
 	mailer           *fake.Mailer

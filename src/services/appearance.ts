@@ -3,7 +3,7 @@ import { Appearance as NativeAppearance } from 'react-native';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
-/** The theme belongs to the phone, so it also holds while nobody is signed in. */
+/** The theme belongs to the phone, so it also holds while no member is signed in. */
 export interface Appearance {
   /** Synchronous, so that the first frame has the right colors. */
   loadPreference(): ThemePreference;

@@ -7,7 +7,7 @@ export interface StoredCredentials {
 }
 
 export interface CredentialStore {
-  /** Resolves to null when nobody is signed in. A rejection does not mean signed out. */
+  /** Resolves to null when no member is signed in. A rejection does not mean signed out. */
   loadCredentials(): Promise<StoredCredentials | null>;
   saveCredentials(credentials: StoredCredentials): Promise<void>;
   deleteCredentials(): Promise<void>;

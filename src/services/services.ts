@@ -26,7 +26,7 @@ import type { VideoPlayerProps } from './VideoPlayer';
 import type { Wearables } from './wearables';
 import type { WebSockets } from './webSockets';
 
-/** Everything that the app needs from the device. An entry point hands it to `App`. */
+/** Everything that the app needs from the device. An entry point passes it to `App`. */
 export interface Services {
   /** The server's address, without a trailing slash. */
   apiUrl: string;

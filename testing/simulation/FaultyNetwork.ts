@@ -12,7 +12,7 @@ function failRequest(): never {
   throw new TypeError('Network request failed');
 }
 
-/** Delivers a request whose response nobody will read. */
+/** Delivers a request and discards its response. */
 const discardResponse = (forwardRequest: () => Promise<Response>) =>
   forwardRequest()
     .then((response) => response.arrayBuffer())

@@ -27,7 +27,7 @@ const formatWrite = ({ key, value }: Write) => `${key} = ${value}`;
 /** Every journal text survives, as a copy if need be. Elsewhere one value per key does. */
 const getIdentity = (write: Write) => (isJournal(write) ? write.value : write.key);
 
-/** Decides what must survive from what the member did and saw. It knows nothing of the queue. */
+/** Decides what must survive from what the member did and saw. It does not read the queue. */
 export class Model {
   private readonly writes: RecordedWrite[] = [];
 

@@ -17,5 +17,5 @@ export interface ActionContext {
   declareWrite(write: Write): void;
 }
 
-/** One thing that a member does. It resolves when the screen would call it saved. */
+/** One action of a member. It resolves when the screen would call it saved. */
 export type Action = (context: ActionContext) => Promise<unknown>;

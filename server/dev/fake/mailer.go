@@ -1,4 +1,4 @@
-// Package fake holds the stand-ins that the dev entry and the tests hand to the server.
+// Package fake holds the adapters that the dev entry and the tests inject into the server.
 package fake
 
 import (

@@ -28,7 +28,7 @@ const WearableTokenKey = "wearable-token-key-of-the-test-server"
 // StartDate is the date of StartTime.
 var StartDate = calendar.DateOf(MustParseTime(StartTime))
 
-// Server is a running API together with the stand-ins that were handed to it.
+// Server is a running API together with the fakes that it was given.
 type Server struct {
 	*app.App
 	URL              string
@@ -65,7 +65,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	return server.StartReplica(options...)
 }
 
-// StartReplica starts another instance of the API on the same database and stand-ins.
+// StartReplica starts another instance of the API on the same database and fakes.
 func (s *Server) StartReplica(options ...Option) *Server {
 	t, server := s.t, new(*s)
 	t.Helper()

@@ -28,7 +28,7 @@ import (
 	"tercet/internal/wearable"
 )
 
-// Dependencies are the adapters, or their stand-ins, that an entry hands in.
+// Dependencies are the adapters, or their fakes, that an entry injects.
 type Dependencies struct {
 	Logger   *slog.Logger
 	Now      func() time.Time

@@ -41,7 +41,7 @@ func (a *App) RunWorkers(ctx context.Context) error {
 	return group.Wait()
 }
 
-// relaySignals hands the signals of committed writes to Redis until ctx ends. It drops those that
+// relaySignals forwards the signals of committed writes to Redis until ctx ends. It drops those that
 // Redis does not take: the schedule finds pending pushes, and clients refetch after a gap.
 func (a *App) relaySignals(ctx context.Context) {
 	ticks := time.Tick(signalRelayInterval)

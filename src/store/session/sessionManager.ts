@@ -18,7 +18,7 @@ export type SignOutReason = 'expired' | 'accountDeleted';
 
 export type SessionState =
   | { status: 'restoring' }
-  /** The keychain or the database could not be opened. Nobody was signed out. */
+  /** The keychain or the database could not be opened. The stored credentials are unchanged. */
   | { status: 'failed' }
   | { status: 'signedOut'; store: GuestStore; reason?: SignOutReason }
   | ({ status: 'signedIn' } & MemberSession);
