@@ -7,8 +7,8 @@ import type {
 } from '@/store/api/generated';
 
 import { formatCount, formatDate } from '../format';
-import { normalizeSearchText, parseSearchTerms } from '../searchText';
 import { countDaysBetween } from '../localDate';
+import { normalizeSearchText, parseSearchTerms } from '../searchText';
 
 const MIN_INACTIVE_DAY_COUNT = 3;
 /** The share of its baseline under which the energy reading also counts HRV as low. */
