@@ -9,11 +9,16 @@ import { useAppSelector } from './useStore';
 /** Today's pillar day and the seven of this week, pending changes included. */
 export function useCurrentWeek() {
   const localDate = useAppSelector(selectLocalDate);
-  const { data: storedDays = [], isLoading } = useListPillarDaysQuery({
+  const query = useListPillarDaysQuery({
     firstDate: addLocalDays(localDate, -6),
     lastDate: addLocalDays(localDate, 6),
   });
   const getDay = (date: LocalDate) =>
-    storedDays.find((day) => day.localDate === date) ?? createEmptyPillarDay(date);
-  return { today: getDay(localDate), days: listWeekDates(localDate).map(getDay), isLoading };
+    query.data?.find((day) => day.localDate === date) ?? createEmptyPillarDay(date);
+  return {
+    today: getDay(localDate),
+    days: listWeekDates(localDate).map(getDay),
+    isLoading: query.isLoading,
+    query,
+  };
 }

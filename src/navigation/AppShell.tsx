@@ -6,6 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { FailedReadBanner } from '@/components/domain/status/FailedReadBanner';
+import { ScreenBannerContext } from '@/components/ui/ScreenBanner';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AppRuntimeContext, useSessionManager, useSessionState } from '@/hooks/useServices';
 import { FailureView } from '@/screens/Startup/FailureView';
@@ -13,6 +15,8 @@ import type { Services } from '@/services/services';
 import { SessionManager } from '@/store/session/sessionManager';
 import { ThemePreferenceProvider } from '@/theme/ThemePreferenceProvider';
 import { useTheme } from '@/theme/ThemeScope';
+
+const SCREEN_BANNER = <FailedReadBanner />;
 
 interface SessionProvidersProps {
   /** Called once the stored session has been read and there is something to show. */
@@ -71,7 +75,9 @@ function SessionProviders({ onReady, children }: SessionProvidersProps) {
     <Provider key={session.status} store={session.store}>
       <NavigationContainer theme={navigationTheme}>
         <ToastHost>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <BottomSheetModalProvider>
+            <ScreenBannerContext value={SCREEN_BANNER}>{children}</ScreenBannerContext>
+          </BottomSheetModalProvider>
         </ToastHost>
       </NavigationContainer>
     </Provider>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SECTION_GAP } from '@/theme/metrics';
 
 import { Column } from './Layout';
+import { ScreenBanner } from './ScreenBanner';
 import { ScreenFrame } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -28,6 +29,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame>
       {header}
+      <ScreenBanner />
       <FlashList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

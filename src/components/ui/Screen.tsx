@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SECTION_GAP } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
+import { ScreenBanner } from './ScreenBanner';
 import { ScreenFrame } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -29,6 +30,7 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps) {
   return (
     <ScreenFrame>
       {header}
+      <ScreenBanner />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + GUTTER}
         keyboardShouldPersistTaps="handled"

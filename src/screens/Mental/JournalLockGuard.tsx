@@ -3,13 +3,16 @@ import { Keyboard, View } from 'react-native';
 
 import { LockedView } from '@/components/domain/journal/LockedViews';
 import { useJournalAccess, useRunLockAction } from '@/components/domain/journal/useJournalLock';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { unlockJournal } from '@/store/journal/lock';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
+import { JOURNAL_LOCK_KEY, unlockJournal } from '@/store/journal/lock';
 
 /** Replaces a screen while the journal is locked. Once shown, the screen keeps its state. */
 export function JournalLockGuard({ children }: { children: ReactNode }) {
   const access = useJournalAccess();
+  const lockQuery = useStoredValueQuery(JOURNAL_LOCK_KEY);
   const runLockAction = useRunLockAction();
   const isOpen = access === 'open';
   const [wasInitiallyLocked] = useState(access === 'locked');
@@ -33,7 +36,12 @@ export function JournalLockGuard({ children }: { children: ReactNode }) {
   return (
     <>
       {hasOpened && <View style={{ flex: 1, display: isOpen ? 'flex' : 'none' }}>{children}</View>}
-      {!isOpen && <Screen header={<TopBar />}>{access === 'locked' && <LockedView />}</Screen>}
+      {access === 'loading' && <PendingScreen query={lockQuery} />}
+      {access === 'locked' && (
+        <Screen header={<TopBar />}>
+          <LockedView />
+        </Screen>
+      )}
     </>
   );
 }

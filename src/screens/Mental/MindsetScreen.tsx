@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -9,7 +11,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
-import type { ScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/format';
 import type { MindsetExercise, MindsetTheme } from '@/store/api/generated';
 
@@ -25,7 +26,13 @@ const THEME_LABELS: Record<MindsetTheme, string> = {
   habits: 'Habits',
 };
 
-export function MindsetScreen({ navigation }: ScreenProps<'Mindset'>) {
+export function MindsetScreen() {
+  const { query } = useMindsetProgress();
+  return query.data ? <MindsetExercises /> : <PendingScreen query={query} />;
+}
+
+function MindsetExercises() {
+  const navigation = useNavigation();
   const { exercises, answeredCount, summary } = useMindsetProgress();
   const [theme, setTheme] = useState(
     exercises.find(({ response }) => !response)?.theme ?? 'resilience',

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/domain/layout/TabHeader';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Entrance } from '@/components/ui/Entrance';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -32,7 +33,7 @@ export function TodayScreen() {
   const dispatch = useAppDispatch();
   const timeOfDay = useAppSelector(selectTimeOfDay);
   const { quotes } = useAppSelector(selectCatalog);
-  const { today, days, isLoading } = useCurrentWeek();
+  const { today, days, query } = useCurrentWeek();
 
   return (
     <Screen
@@ -44,14 +45,18 @@ export function TodayScreen() {
         <Text variant="quote">{getDailyItem(quotes, today.localDate)?.text}</Text>
       </Entrance>
       <DashboardCard />
-      <Entrance index={1}>
-        {isLoading ? (
-          <SkeletonBlock height={188} borderRadius={CARD_RADIUS} />
-        ) : (
-          <AlignmentCard today={today} week={days} />
-        )}
-      </Entrance>
-      <Entrance index={2}>{isLoading ? <SkeletonRows /> : <PillarTasks today={today} />}</Entrance>
+      {query.data ? (
+        <>
+          <Entrance index={1}>
+            <AlignmentCard today={today} week={days} />
+          </Entrance>
+          <Entrance index={2}>
+            <PillarTasks today={today} />
+          </Entrance>
+        </>
+      ) : (
+        <QueryStatus query={query} hasContent={false} skeleton={<PracticeSkeleton />} />
+      )}
       <Entrance index={3} style={styles.cards}>
         <EnergyCard />
         <CheckInCard localDate={today.localDate} />
@@ -61,6 +66,15 @@ export function TodayScreen() {
         <CoachingCard />
       </Entrance>
     </Screen>
+  );
+}
+
+function PracticeSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={188} borderRadius={CARD_RADIUS} />
+      <SkeletonRows />
+    </>
   );
 }
 

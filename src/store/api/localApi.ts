@@ -4,6 +4,7 @@ import { COLLECTION_NAMES } from '@/database/records';
 import type { SqlConnection } from '@/services/sqlite';
 
 import type { MemberContext } from '../store';
+import type { LocalReadError } from './problems';
 
 /**
  * Holds the endpoints that read SQLite, tagged with the collections that they read. RTK Query
@@ -11,7 +12,7 @@ import type { MemberContext } from '../store';
  */
 export const localApi = createApi({
   reducerPath: 'localApi',
-  baseQuery: fakeBaseQuery(),
+  baseQuery: fakeBaseQuery<LocalReadError>(),
   tagTypes: COLLECTION_NAMES,
   endpoints: () => ({}),
 });
@@ -20,8 +21,17 @@ export const localApi = createApi({
 export function createLocalQuery<Result, Argument>(
   query: (sql: SqlConnection, argument: Argument) => Promise<Result>,
 ) {
-  return async (argument: Argument, api: BaseQueryApi): Promise<{ data: Result }> => {
+  return async (
+    argument: Argument,
+    api: BaseQueryApi,
+  ): Promise<{ data: Result } | { error: LocalReadError }> => {
     const { database } = api.extra as MemberContext;
-    return { data: await database.runQuery((sql) => query(sql, argument)) };
+    try {
+      return { data: await database.runQuery((sql) => query(sql, argument)) };
+    } catch (error) {
+      // A query that throws provides no tags, so no later change would run it again.
+      console.error(`query ${api.endpoint} failed`, error);
+      return { error: { status: 'LOCAL_READ_ERROR' } };
+    }
   };
 }

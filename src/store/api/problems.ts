@@ -2,6 +2,11 @@ import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
 
 import type { Problem, ProblemCode } from './generated';
 
+/** The error of a query that could not read SQLite. */
+export interface LocalReadError {
+  status: 'LOCAL_READ_ERROR';
+}
+
 const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
 
 const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
@@ -35,13 +40,13 @@ const PROBLEM_MESSAGES: Partial<Record<ProblemCode, string>> = {
   unavailable: 'Tercet is unavailable just now. Try again in a moment.',
 };
 
-function isRequestError(error: unknown): error is FetchBaseQueryError {
+function isRequestError(error: unknown): error is FetchBaseQueryError | LocalReadError {
   return typeof error === 'object' && error !== null && 'status' in error;
 }
 
 /** Returns the problem that our server answered, and nothing for any other failure. */
 export function getProblem(error: unknown): Problem | undefined {
-  const body = isRequestError(error) ? error.data : undefined;
+  const body = isRequestError(error) && 'data' in error ? error.data : undefined;
   const isProblem = typeof body === 'object' && body !== null && 'code' in body && 'status' in body;
   return isProblem ? (body as Problem) : undefined;
 }
@@ -60,6 +65,10 @@ export function isNetworkError(error: unknown): boolean {
   );
 }
 
+export function isLocalReadError(error: unknown): boolean {
+  return isRequestError(error) && error.status === 'LOCAL_READ_ERROR';
+}
+
 export function describeProblem(problem: Problem): string {
   return PROBLEM_MESSAGES[problem.code] ?? FALLBACK_MESSAGE;
 }
@@ -68,6 +77,9 @@ export function describeProblem(problem: Problem): string {
 export function describeError(error: unknown): string {
   if (isNetworkError(error)) {
     return 'You’re offline, or Tercet can’t be reached. Check your connection.';
+  }
+  if (isLocalReadError(error)) {
+    return 'Tercet couldn’t read this from your phone’s storage.';
   }
   const problem = getProblem(error);
   return problem ? describeProblem(problem) : FALLBACK_MESSAGE;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
 import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,6 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRequestIds } from '@/hooks/useRequestIds';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { CoachedMemberDetail, Routine } from '@/store/api/generated';
@@ -26,7 +26,8 @@ export function AssignRoutineSheet({ detail: { member }, onClose }: AssignRoutin
   const navigation = useNavigation();
   const runRequest = useRequestToast();
   const getRequestId = useRequestIds();
-  const { data: routines } = useListRoutinesQuery();
+  const query = useListRoutinesQuery();
+  const routines = query.data;
   const [assignRoutine] = useAssignRoutineMutation();
   const [selectedRoutine, setSelectedRoutine] = useState<Routine>();
 
@@ -57,7 +58,7 @@ export function AssignRoutineSheet({ detail: { member }, onClose }: AssignRoutin
   }
   return (
     <Sheet title="Assign a routine" onClose={onClose}>
-      {!routines && <SkeletonRows />}
+      <QueryStatus query={query} hasContent={routines !== undefined} />
       {routines?.length === 0 && (
         <EmptyView title="No routines yet" message="Build one of your own, then assign it here." />
       )}

@@ -1,10 +1,7 @@
-import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { TopBar } from '@/components/ui/TopBar';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPostDraftKey, type PostSubject } from '@/store/community/postDrafts';
-import { CONTROL_RADIUS } from '@/theme/metrics';
 
 import { PostComposer } from './PostComposer';
 
@@ -17,11 +14,10 @@ function suggestBody({ workoutId, badge }: PostSubject): string {
 
 export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
   const subject = route.params;
-  const storedDraft = useStoredValue(getPostDraftKey(subject));
+  const query = useStoredValueQuery(getPostDraftKey(subject));
+  const storedDraft = query.value;
   return storedDraft === undefined ? (
-    <Screen header={<TopBar exit="close" />}>
-      <SkeletonBlock height={160} borderRadius={CONTROL_RADIUS} />
-    </Screen>
+    <PendingScreen query={query} />
   ) : (
     <PostComposer subject={subject} initialDraft={storedDraft ?? { body: suggestBody(subject) }} />
   );

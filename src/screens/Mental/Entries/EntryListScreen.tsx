@@ -11,8 +11,10 @@ import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import { formatDate } from '@/rules/format';
 import { isSameMonth } from '@/rules/journal';
+import { JOURNAL_LOCK_KEY } from '@/store/journal/lock';
 import { useListEntriesInfiniteQuery } from '@/store/journal/queries';
 import { requestSync } from '@/store/sync/synchronize';
 
@@ -34,14 +36,15 @@ export function EntryListScreen({
   const access = useJournalAccess();
   const { data, error, refetch, hasNextPage, fetchNextPage } =
     useListEntriesInfiniteQuery(searchTerms);
+  const lockQuery = useStoredValueQuery(JOURNAL_LOCK_KEY);
   const entries = access === 'open' && data ? data.pages.flat() : [];
 
   function renderPlaceholder() {
     if (access === 'locked') {
       return <LockedRow />;
     }
-    if (error) {
-      return <ErrorView error={error} onRetry={refetch} />;
+    if (error || lockQuery.error) {
+      return <ErrorView error={error ?? lockQuery.error} onRetry={refetch} />;
     }
     return access === 'open' && data ? emptyView : <SkeletonRows />;
   }

@@ -16,7 +16,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAutosave } from '@/hooks/useAutosave';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 import {
   MAX_INTENTION_LENGTH,
@@ -36,9 +36,10 @@ const saveDraft = (answers: Partial<WeeklyAnswers>) => saveStoredValue(WEEKLY_DR
 
 export function WeeklyCheckInScreen() {
   const { sunday, query } = useWeeklyCheckIn();
-  const draft = useStoredValue(WEEKLY_DRAFT_KEY);
+  const draftQuery = useStoredValueQuery(WEEKLY_DRAFT_KEY);
+  const draft = draftQuery.value;
   return query.data === undefined || draft === undefined ? (
-    <PendingScreen query={query} />
+    <PendingScreen query={query.error ? query : draftQuery} />
   ) : (
     <WeeklyForm sunday={sunday} checkIn={query.data} draft={draft} />
   );

@@ -1,17 +1,16 @@
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppSelector } from '@/hooks/useStore';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { getMaxHeartRate } from '@/rules/wearables/heartRateZones';
 import { selectUser } from '@/store/member/selectors';
 import { PAIRED_SENSOR_KEY } from '@/store/wearables/heartRate';
-import { CARD_RADIUS } from '@/theme/metrics';
 
 import { PairedSensor } from './PairedSensor';
 import { SensorSearch } from './SensorSearch';
@@ -19,12 +18,13 @@ import { ZoneList } from './ZoneList';
 
 export function HeartRateScreen({ navigation }: ScreenProps<'HeartRate'>) {
   const user = useAppSelector(selectUser);
-  const sensor = useStoredValue(PAIRED_SENSOR_KEY);
+  const query = useStoredValueQuery(PAIRED_SENSOR_KEY);
+  const sensor = query.value;
   const maxHeartRate = getMaxHeartRate(user);
   return (
     <Screen header={<TopBar />}>
       <ScreenTitle title="Heart rate" description="See your zone while you train." />
-      {sensor === undefined && <SkeletonBlock height={178} borderRadius={CARD_RADIUS} />}
+      {sensor === undefined && <QueryStatus query={query} hasContent={false} />}
       {sensor === null && <SensorSearch />}
       {sensor && <PairedSensor sensor={sensor} />}
       <RowGroup>

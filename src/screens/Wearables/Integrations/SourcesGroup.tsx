@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -8,7 +9,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRecoveryDays } from '@/hooks/useRecoveryDays';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import type { HealthAccess } from '@/services/wearables';
 import type { WearableLink } from '@/store/api/generated';
 import {
@@ -28,13 +29,18 @@ import { SourceRow } from './SourceRow';
 /** The phone's health store, and each provider that the server offers. */
 export function SourcesGroup() {
   const { wearables } = useServices();
-  const connection = useStoredValue(HEALTH_CONNECTION_KEY);
-  const links = useStoredValue(PROVIDER_LINKS_KEY);
+  const connectionQuery = useStoredValueQuery(HEALTH_CONNECTION_KEY);
+  const linksQuery = useStoredValueQuery(PROVIDER_LINKS_KEY);
+  const connection = connectionQuery.value;
+  const links = linksQuery.value;
   const { days } = useRecoveryDays();
   const request = useRequest();
   const [access, setAccess] = useState<HealthAccess>();
   if (connection === undefined || links === undefined) {
-    return <SkeletonRows rowCount={2} />;
+    const query = connection === undefined ? connectionQuery : linksQuery;
+    return (
+      <QueryStatus query={query} hasContent={false} skeleton={<SkeletonRows rowCount={2} />} />
+    );
   }
   const name = HEALTH_STORE_NAMES[wearables.healthStore];
   const openPermissions = () => wearables.openPermissionSettings();
