@@ -10,8 +10,8 @@ import { useSourceStatus } from '@/hooks/useSourceStatus';
 import { describeReadings, ENERGY_LABELS } from '@/rules/recovery/energy';
 import type { ColorName } from '@/theme/colors';
 
-/** A longer title would wrap in the large type. */
-const MAX_LARGE_TITLE_LENGTH = 12;
+/** A longer line would wrap in the large type. */
+const MAX_LARGE_LINE_LENGTH = 12;
 
 interface CardContent {
   title: string;
@@ -26,11 +26,19 @@ export function EnergyCard() {
   const { isConnected, failedLink } = useSourceStatus();
 
   function describeCard(): CardContent {
+    if (!query.data) {
+      return {
+        title: 'Not loaded',
+        color: 'foreground',
+        caption: 'Open to try again',
+        route: 'Energy',
+      };
+    }
     if (today?.energy) {
       const { state } = today.energy;
       const caption = describeReadings(today);
       return {
-        title: ENERGY_LABELS[state],
+        title: ENERGY_LABELS[state].replace(': ', ':\n'),
         color: ENERGY_ACCENTS[state],
         caption,
         route: 'Energy',
@@ -48,6 +56,7 @@ export function EnergyCard() {
     return { title: 'Connect a wearable', color: 'brand', caption, route: 'Integrations' };
   }
   const { title, color, caption, route } = describeCard();
+  const isLarge = title.split('\n').every((line) => line.length <= MAX_LARGE_LINE_LENGTH);
 
   return (
     <Card onPress={() => navigation.navigate(route)} style={styles.card}>
@@ -56,10 +65,7 @@ export function EnergyCard() {
         <SkeletonBlock height={44} />
       ) : (
         <>
-          <Text
-            variant={title.length <= MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'row'}
-            color={color}
-          >
+          <Text variant={isLarge ? 'cardTitle' : 'row'} color={color}>
             {title}
           </Text>
           <Text variant="caption">{caption}</Text>
