@@ -1,5 +1,5 @@
 import type { Track } from '@/rules/spirit/tracks';
-import { DownloadsScreen } from '@/screens/Spirit/Library/DownloadsScreen';
+import { DownloadsScreen } from '@/screens/Spirit/Downloads/DownloadsScreen';
 import { PlayerScreen } from '@/screens/Spirit/Player/PlayerScreen';
 import { PracticeHistoryScreen } from '@/screens/Spirit/Practices/PracticeHistoryScreen';
 import { PracticeResultScreen } from '@/screens/Spirit/Practices/PracticeResultScreen';
