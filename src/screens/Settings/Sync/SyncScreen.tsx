@@ -8,12 +8,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatTime } from '@/rules/format';
+import { selectUploads } from '@/store/media/uploadsSlice';
 import type { RootState } from '@/store/rootReducer';
 import { requestSync } from '@/store/sync/synchronize';
 
+import { QueuedUploads } from './QueuedUploads';
 import { UnsyncedRow } from './UnsyncedRow';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -32,6 +35,7 @@ function describeConnection({ isOffline, hasFailed, lastSyncedAtMs }: RootState[
 export function SyncScreen() {
   const dispatch = useAppDispatch();
   const sync = useAppSelector((state) => state.sync);
+  const uploads = useAppSelector(selectUploads);
   const { icon, color, summary } = useSyncStatus();
   const [isSyncing, startSync] = useTransition();
   const runSync = () => dispatch(requestSync());
@@ -52,10 +56,12 @@ export function SyncScreen() {
         </RowGroupItem>
       )}
       ListEmptyComponent={
-        <EmptyView
-          title="Nothing waiting"
-          message="Everything you have saved is in your account."
-        />
+        uploads.length > 0 ? null : (
+          <EmptyView
+            title="Nothing waiting"
+            message="Everything you have saved is in your account."
+          />
+        )
       }
     >
       <ScreenTitle
@@ -76,6 +82,12 @@ export function SyncScreen() {
           onPress={() => startSync(runSync)}
         />
       </Card>
+      {uploads.length > 0 && <QueuedUploads uploads={uploads} />}
+      {records.length > 0 && (
+        <Text variant="overline" role="heading">
+          Records
+        </Text>
+      )}
     </ListScreen>
   );
 }

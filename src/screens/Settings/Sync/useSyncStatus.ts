@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/rules/format';
+import { selectUploads } from '@/store/media/uploadsSlice';
 import { selectIsSyncDelayed } from '@/store/sync/syncSlice';
 import type { ColorName } from '@/theme/colors';
 
@@ -12,14 +13,15 @@ interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const records = useAppSelector((state) => state.sync.unsyncedRecords);
+  const changes = [...records, ...useAppSelector(selectUploads)];
   const isDelayed = useAppSelector(selectIsSyncDelayed);
-  const rejectedCount = records.filter((record) => record.rejection).length;
+  const rejectedCount = changes.filter((change) => change.rejection).length;
   if (rejectedCount > 0) {
     const summary = `${formatCount(rejectedCount, 'change')} not accepted`;
     return { icon: 'alert-circle-outline', color: 'danger', summary };
   }
-  if (records.length > 0) {
-    const summary = `${formatCount(records.length, 'change')} waiting`;
+  if (changes.length > 0) {
+    const summary = `${formatCount(changes.length, 'change')} waiting`;
     return { icon: 'cloud-upload-outline', color: 'achievement', summary };
   }
   const summary = isDelayed ? 'No changes waiting' : 'Up to date';
