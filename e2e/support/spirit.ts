@@ -41,3 +41,24 @@ export async function completeSpiritPillar(phone: Phone): Promise<void> {
   await waitForCompletion(phone);
   await phone.pressButton('Done');
 }
+
+const getScrubber = (phone: Phone) => phone.getByRole('slider', 'Position');
+
+async function getPositionSec(phone: Phone): Promise<number> {
+  return Number(await getScrubber(phone).getAttribute('aria-valuenow'));
+}
+
+export function waitUntilPlayedPast(phone: Phone, positionSec: number): Promise<void> {
+  return expect.poll(() => getPositionSec(phone)).toBeGreaterThan(positionSec);
+}
+
+export async function dragScrubberTo(phone: Phone, positionSec: number): Promise<void> {
+  const scrubber = getScrubber(phone);
+  const durationSec = Number(await scrubber.getAttribute('aria-valuemax'));
+  const width = await scrubber.evaluate((element) => element.clientWidth);
+  await scrubber.dragTo(scrubber, {
+    sourcePosition: { x: 1, y: 20 },
+    targetPosition: { x: (positionSec / durationSec) * width, y: 20 },
+    steps: 5,
+  });
+}

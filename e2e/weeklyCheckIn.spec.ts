@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import { createTestMember } from '@testing/testMember';
+import { subHours } from 'date-fns';
+
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+
+test('a weekly check-in resumed from its draft puts its intention on Today', async ({ phone }) => {
+  const member = await createTestMember({ ageDays: 30 });
+  const loggedAt = subHours(new Date(), 7 * 24);
+  const answers = { mood: 3, energy: 3, soreness: 3, intention: 'Walk at lunch' };
+  await member.sendRequest('POST', '/checkins', {
+    id: randomUUID(),
+    kind: 'weekly',
+    loggedAt,
+    ...answers,
+  });
+  await phone.launchAs(member);
+  await phone.openTab('Mental');
+  await phone.pressButton(/^Weekly check-in/);
+  await expect(phone.getByText('Walk at lunch')).toBeVisible();
+  await captureScreen(phone, 'mental/weekly-review');
+
+  for (const rating of ['Mood 4: Good', 'Energy 3: Steady', 'Soreness 2: Slight']) {
+    await phone.getByRole('radio', rating).click();
+  }
+  await phone.fillField('Intention', 'Lights out by eleven');
+  await captureScreen(phone, 'mental/weekly-answers');
+  await phone.pressButton('Close');
+  await phone.pressButton(/Continue your draft/);
+  await phone.pressButton('Save check-in');
+  await phone.openTab('Today');
+
+  await expect(phone.getByText('Lights out by eleven')).toBeVisible();
+  await captureScreen(phone, 'today/intention');
+});
