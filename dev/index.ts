@@ -7,13 +7,17 @@ import type { Services } from '@/services/services';
 
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import { emulateFontScale } from './browser/emulateFontScale';
+import { readPreviewOptions } from './browser/previewOptions';
 import { FakeBilling } from './FakeBilling';
 import { FakePush } from './FakePush';
 import { FakeWearables } from './FakeWearables';
+import { InterruptibleSqlite } from './InterruptibleSqlite';
 import { lazyBluetoothSensors } from './lazyBluetoothSensors';
 
 // Without an address, requests go to the page's own origin, as they do in the Playwright flows.
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '');
+const sqlite = new InterruptibleSqlite(deviceServices.sqlite);
 
 const services: Services = {
   ...deviceServices,
@@ -23,9 +27,18 @@ const services: Services = {
     token: deviceServices.createUuid(),
     platform: Platform.OS === 'android' ? 'android' : 'ios',
   }),
+  sqlite,
   wearables: new FakeWearables(Platform.OS === 'android' ? 'healthConnect' : 'healthKit'),
   ...(Platform.OS === 'web' && createBrowserServices(deviceServices)),
 };
+
+const { fontScale, holdReads } = Platform.OS === 'web' ? readPreviewOptions() : {};
+if (fontScale) {
+  emulateFontScale(Number(fontScale));
+}
+if (holdReads) {
+  sqlite.holdReads(holdReads);
+}
 
 // Lets the debugger console and the Playwright flows drive the stand-ins.
 Object.assign(globalThis, { services });

@@ -96,6 +96,7 @@ test('a profile edit made offline waits on the Sync screen and then syncs', asyn
   await phone.pressButton(/^Your practice/);
   await phone.pressButton(/^Injuries/);
   await phone.getByRole('checkbox', 'Wrist').click();
+  await captureScreen(phone, 'settings/profile-editor');
   await phone.pressButton('Save');
   await expect(phone.getByRole('heading', 'Your practice')).toBeVisible();
   await phone.pressButton('Back');

@@ -46,7 +46,7 @@ test('the privacy page says what a coach sees', async ({ phone }) => {
   await openSetting(phone, 'Who sees what');
 
   await expect(phone.getByText('Your coach, while you’re on Elite')).toBeVisible();
-  await captureScreen(phone, 'settings/privacy');
+  await captureScreen(phone, 'settings/data-use');
 });
 
 test('a help question opens its answer', async ({ phone }) => {

@@ -10,6 +10,8 @@ import {
 
 import type { AuthSession } from '@/store/api/generated';
 
+import type { PreviewOptions } from '../../dev/browser/previewOptions';
+
 const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -36,8 +38,9 @@ export class Phone {
     );
   }
 
-  async launchApp(): Promise<void> {
-    await this.page.goto(getApiUrl());
+  async launchApp(options?: PreviewOptions): Promise<void> {
+    const query = new URLSearchParams({ fontScale: process.env.FONT_SCALE ?? '', ...options });
+    await this.page.goto(`${getApiUrl()}/?${query}`);
   }
 
   /** Ends the process and starts it again. Storage stays. */

@@ -3,6 +3,7 @@ import type { FakeHeartRateSensors } from '../../dev/FakeHeartRateSensors';
 import type { FakeLocalNotifications } from '../../dev/FakeLocalNotifications';
 import type { FakeSharing } from '../../dev/FakeSharing';
 import type { FakeWearables } from '../../dev/FakeWearables';
+import type { InterruptibleSqlite } from '../../dev/InterruptibleSqlite';
 import type { Phone } from './Phone';
 
 interface Fakes {
@@ -10,6 +11,7 @@ interface Fakes {
   localNotifications: FakeLocalNotifications;
   mediaPicker: BrowserMediaPicker;
   sharing: FakeSharing;
+  sqlite: InterruptibleSqlite;
   wearables: FakeWearables;
 }
 
@@ -34,6 +36,18 @@ export async function writeHealthReadings(
   readings: Parameters<FakeWearables['writeReadings']>[0],
 ): Promise<void> {
   await page.evaluate((argument) => services.wearables.writeReadings(argument), readings);
+}
+
+export function holdReads({ page }: Phone, pattern: string): Promise<void> {
+  return page.evaluate((argument) => services.sqlite.holdReads(argument), pattern);
+}
+
+export function failReads({ page }: Phone): Promise<void> {
+  return page.evaluate(() => services.sqlite.failReads());
+}
+
+export function restoreReads({ page }: Phone): Promise<void> {
+  return page.evaluate(() => services.sqlite.restoreReads());
 }
 
 export function listSharedTexts({ page }: Phone): Promise<string[]> {

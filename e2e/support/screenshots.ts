@@ -2,7 +2,12 @@ import path from 'node:path';
 
 import type { Phone } from './Phone';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const { FONT_SCALE } = process.env;
+const OUTPUT_DIRECTORY = path.resolve(
+  __dirname,
+  '../../screenshots',
+  FONT_SCALE ? `font-scale-${FONT_SCALE}` : '',
+);
 const LAYOUT_DELAY_MS = 250;
 
 /** The last size is the flows' own, so a capture leaves the page as it was. */
