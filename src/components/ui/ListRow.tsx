@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -22,6 +23,7 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
+/** With large text, `leading` and `trailing` move above the text, which takes the whole width. */
 export function ListRow({
   title,
   titleColor,
@@ -32,20 +34,34 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-forward" size={18} color="foregroundSubtle" />,
   children,
 }: ListRowProps) {
-  const content = (
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && Boolean(leading);
+  const lineCount = maxLineCount && (isLargeText ? maxLineCount * 2 : maxLineCount);
+  const text = (
+    <Column isFlexible={!isStacked} gap={2}>
+      <Text variant="row" color={titleColor} numberOfLines={lineCount}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" numberOfLines={lineCount}>
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+  const content = isStacked ? (
+    <Column isFlexible gap={8}>
+      <Row style={styles.accessories}>
+        {leading}
+        {trailing}
+      </Row>
+      {text}
+    </Column>
+  ) : (
     <>
       {leading}
-      <Column isFlexible gap={2}>
-        <Text variant="row" color={titleColor} numberOfLines={maxLineCount}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" numberOfLines={maxLineCount}>
-            {subtitle}
-          </Text>
-        )}
-        {children}
-      </Column>
+      {text}
       {trailing}
     </>
   );
@@ -60,4 +76,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 12 },
+  accessories: { justifyContent: 'space-between' },
 });
