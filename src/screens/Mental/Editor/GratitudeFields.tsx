@@ -11,7 +11,7 @@ import {
   type EntryText,
 } from '@/rules/journal';
 
-import { GratitudeLine } from '../GratitudeLine';
+import { GratitudeLine } from './GratitudeLine';
 
 const PLACEHOLDERS = ['Something small', 'Someone who helped', 'Something you did'];
 
