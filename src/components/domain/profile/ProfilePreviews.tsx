@@ -2,19 +2,24 @@ import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { BarbellFigure } from '@/components/domain/training/BarbellFigure';
+import { describePrescription } from '@/components/domain/training/descriptions';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { EMBLEM_SIZE, LandscapeCard } from '@/components/ui/LandscapeCard';
 import { Monogram } from '@/components/ui/Monogram';
 import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/useStore';
 import type { ProfileAnswers } from '@/rules/profile';
 import { computePlateLoad } from '@/rules/training/plates';
+import { prescribeExercise } from '@/rules/training/prescription';
 import { convertToKg, formatWeight } from '@/rules/units';
 import type { Voice, WeightUnit } from '@/store/api/generated';
+import { selectCatalog } from '@/store/member/selectors';
 import { ACCENT_SCENES, type Scene } from '@/theme/scenes';
 
 import { VOICE_CHOICES } from './choices';
 
+const EXAMPLE_EXERCISE_ID = 'back-squat';
 const EXAMPLE_WEIGHTS: Record<WeightUnit, number> = { kg: 85, lb: 195 };
 const VOICE_SCENES: Record<Voice, Scene> = {
   coach: ACCENT_SCENES.mental,
@@ -40,6 +45,27 @@ export function NamePreview({ control }: ProfilePreviewProps) {
       <Text variant="cardTitle" color={name ? 'foreground' : 'foregroundSubtle'} numberOfLines={2}>
         {name || 'Your name'}
       </Text>
+    </LandscapeCard>
+  );
+}
+
+export function ExperiencePreview({ control }: ProfilePreviewProps) {
+  const [goals, experience] = useWatch({ control, name: ['goals', 'experience'] });
+  const { exercises } = useAppSelector(selectCatalog);
+  const exercise = exercises.find(({ id }) => id === EXAMPLE_EXERCISE_ID);
+  if (!exercise) {
+    return null;
+  }
+  const prescription = prescribeExercise(exercise, ['strength'], { goals, experience });
+  return (
+    <LandscapeCard scene={ACCENT_SCENES.physical}>
+      <Text variant="overline" color="physical">
+        In a workout
+      </Text>
+      <Text variant="cardTitle">
+        {exercise.name}, {describePrescription(prescription, exercise)}
+      </Text>
+      <Text variant="caption">Sets, reps and the choice of exercises follow your level.</Text>
     </LandscapeCard>
   );
 }

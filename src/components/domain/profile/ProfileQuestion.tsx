@@ -16,6 +16,7 @@ import {
   type ProfileInputProps,
 } from './ProfileInputs';
 import {
+  ExperiencePreview,
   NamePreview,
   VoicePreview,
   WeightUnitPreview,
@@ -56,6 +57,7 @@ export const PROFILE_QUESTIONS: Record<ProfileField, Question> = {
     Input: (props) => (
       <SingleChoiceInput {...props} name="experience" choices={EXPERIENCE_CHOICES} />
     ),
+    Preview: ExperiencePreview,
   },
   injuries: {
     label: 'Injuries',
