@@ -22,6 +22,20 @@ export function emulateFontScale(fontScale: number): void {
 function createScaledStyle(props: TextProps, fontScale: number) {
   const { allowFontScaling = true, maxFontSizeMultiplier, style } = props;
   const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1;
-  const { fontSize, lineHeight } = StyleSheet.flatten([style]);
-  return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+  const {
+    fontSize,
+    lineHeight,
+    flex,
+    flexShrink,
+    minWidth = 0,
+    maxWidth = '100%',
+  } = StyleSheet.flatten([style]);
+  return {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+    // A phone's flex defaults. The browser's would hide text that overflows or collapses there.
+    minWidth,
+    maxWidth,
+    flexShrink: flexShrink ?? (flex ? 1 : 0),
+  };
 }
