@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -25,6 +26,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   cardTitle: 1.6,
 };
 
+/** Limits how far the text inside it grows, for a bar that cannot wrap. */
+export const MaxFontScaleContext = createContext(2);
+
 export function Text({
   variant = 'body',
   color,
@@ -34,9 +38,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant] ?? Infinity, use(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'foreground'] },

@@ -6,6 +6,9 @@ import { GUTTER } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { MaxFontScaleContext } from './Text';
+
+const MAX_FONT_SCALE = 1.3;
 
 const EXITS = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -26,13 +29,15 @@ interface TopBarProps {
 export function TopBar({ exit = 'back', onExit, actions, children }: TopBarProps) {
   const navigation = useNavigation();
   return (
-    <Row gap={8} style={styles.bar}>
-      <IconButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />
-      <Row isFlexible style={styles.center}>
-        {children}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <Row gap={8} style={styles.bar}>
+        <IconButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />
+        <Row isFlexible style={styles.center}>
+          {children}
+        </Row>
+        {actions}
       </Row>
-      {actions}
-    </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { AlignmentRing } from '@/components/domain/pillars/AlignmentRing';
 import { WeekRings } from '@/components/domain/pillars/WeekRings';
 import { Card } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { isPillarDone, listDonePillars, PILLARS } from '@/rules/pillarDay';
 import type { Pillar, PillarDay } from '@/store/api/generated';
@@ -33,21 +34,21 @@ function describeProgress(day: PillarDay): { title: string; message: string } {
 export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarDay[] }) {
   const navigation = useNavigation();
   const { title, message } = describeProgress(today);
+  const ring = (
+    <AlignmentRing size={104} score={today.score} donePillars={listDonePillars(today)} />
+  );
   return (
     <Card onPress={() => navigation.navigate('Insights')} style={styles.card}>
-      <Row gap={20}>
-        <AlignmentRing size={104} score={today.score} donePillars={listDonePillars(today)} />
-        <Column isFlexible gap={4}>
-          <Text variant="cardTitle">{title}</Text>
-          <Text variant="caption">{message}</Text>
-          <Row gap={2}>
-            <Text variant="captionStrong" color="brand">
-              Insights
-            </Text>
-            <Icon name="chevron-forward" size={14} color="brand" />
-          </Row>
-        </Column>
-      </Row>
+      <FigureRow figure={ring} gap={20} textGap={4}>
+        <Text variant="cardTitle">{title}</Text>
+        <Text variant="caption">{message}</Text>
+        <Row gap={2}>
+          <Text variant="captionStrong" color="brand">
+            Insights
+          </Text>
+          <Icon name="chevron-forward" size={14} color="brand" />
+        </Row>
+      </FigureRow>
       <WeekRings days={week} today={today.localDate} />
     </Card>
   );

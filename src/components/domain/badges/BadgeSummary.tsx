@@ -1,4 +1,4 @@
-import { Column, Row } from '@/components/ui/Layout';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Text } from '@/components/ui/Text';
 import type { BadgeDefinition } from '@/store/api/generated';
 
@@ -13,15 +13,12 @@ interface BadgeSummaryProps {
 /** A badge's emblem beside its name. */
 export function BadgeSummary({ badge, overline, caption = badge.description }: BadgeSummaryProps) {
   return (
-    <Row>
-      <BadgeEmblem badge={badge} size={64} />
-      <Column isFlexible gap={2}>
-        <Text variant="overline" color="achievement">
-          {overline}
-        </Text>
-        <Text variant="row">{badge.title}</Text>
-        <Text variant="caption">{caption}</Text>
-      </Column>
-    </Row>
+    <FigureRow figure={<BadgeEmblem badge={badge} size={64} />} textGap={2}>
+      <Text variant="overline" color="achievement">
+        {overline}
+      </Text>
+      <Text variant="row">{badge.title}</Text>
+      <Text variant="caption">{caption}</Text>
+    </FigureRow>
   );
 }

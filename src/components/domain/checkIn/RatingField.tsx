@@ -35,7 +35,7 @@ export function RatingField({ scale, value, error, onChange }: RatingFieldProps)
   const { label, icon, words } = RATING_SCALES[scale];
   return (
     <Column gap={8}>
-      <Row gap={8}>
+      <Row gap={8} style={styles.header}>
         <Icon name={icon} size={20} color="accent" />
         <Text variant="row" style={styles.label}>
           {label}
@@ -74,7 +74,8 @@ export function RatingField({ scale, value, error, onChange }: RatingFieldProps)
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  header: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexGrow: 1 },
   option: {
     flex: 1,
     minHeight: 48,

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TRACK_KIND_LABELS } from '@/components/domain/spirit/trackLabels';
@@ -8,6 +8,8 @@ import { useSave } from '@/components/domain/status/useSave';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { closePlayback } from '@/store/spirit/playback';
@@ -21,8 +23,6 @@ import { GuidedControls } from './GuidedControls';
 import { PlayerArt } from './PlayerArt';
 import { PlayerCaption } from './PlayerCaption';
 import { TimerControls } from './TimerControls';
-
-const MAX_COMPACT_HEIGHT = 700;
 
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
   const { runSave } = useSave();
@@ -50,7 +50,8 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
 
 function Player({ playback }: { playback: Playback }) {
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const { track } = playback;
   const Controls = track.kind === 'timer' ? TimerControls : GuidedControls;
   return (
@@ -74,8 +75,10 @@ function Player({ playback }: { playback: Playback }) {
             {track.title}
           </Text>
         </Column>
-        <PlayerCaption playback={playback} />
+        {!isLargeText && <PlayerCaption playback={playback} />}
         <Controls playback={playback} buttonSize={isCompact ? 60 : 80} />
+        {/* Above the controls, a large caption would push them off the screen. */}
+        {isLargeText && <PlayerCaption playback={playback} />}
       </Column>
     </>
   );
