@@ -43,7 +43,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Text variant="display" role="heading" style={styles.name}>
             Tercet
           </Text>
-          <Text variant="quote" style={styles.tagline}>
+          <Text variant="quote" maxFontSizeMultiplier={1.2} style={styles.tagline}>
             Train. Reflect. Be still.
           </Text>
         </Entrance>
@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             label="Sign in"
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Text variant="caption" color="surface" isCentered>
+          <Text variant="caption" maxFontSizeMultiplier={1.4} color="surface" isCentered>
             {reason ? REASON_MESSAGES[reason] : 'New here? The same button gets you started.'}
           </Text>
         </Column>

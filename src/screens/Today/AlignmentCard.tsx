@@ -8,6 +8,7 @@ import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { isPillarDone, listDonePillars, PILLARS } from '@/rules/pillarDay';
 import type { Pillar, PillarDay } from '@/store/api/generated';
 
@@ -34,12 +35,17 @@ function describeProgress(day: PillarDay): { title: string; message: string } {
 export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarDay[] }) {
   const navigation = useNavigation();
   const { title, message } = describeProgress(today);
+  const isShort = useIsShortWindow();
   const ring = (
-    <AlignmentRing size={104} score={today.score} donePillars={listDonePillars(today)} />
+    <AlignmentRing
+      size={isShort ? 84 : 104}
+      score={today.score}
+      donePillars={listDonePillars(today)}
+    />
   );
   return (
     <Card onPress={() => navigation.navigate('Insights')} style={styles.card}>
-      <FigureRow figure={ring} gap={20} textGap={4}>
+      <FigureRow figure={ring} gap={isShort ? 12 : 20} textGap={4}>
         <Text variant="cardTitle">{title}</Text>
         <Text variant="caption">{message}</Text>
         <Row gap={2}>

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useServices } from '@/hooks/useServices';
 import { useStreaks } from '@/hooks/useStreaks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,6 +21,7 @@ import { Confetti } from './Confetti';
 export function CelebrationScreen({ navigation, route }: ScreenProps<'Celebration'>) {
   const { haptics } = useServices();
   const streaks = useStreaks();
+  const isShort = useIsShortWindow();
   useEffect(() => haptics.playFeedback('success'), [haptics]);
 
   return (
@@ -30,8 +32,8 @@ export function CelebrationScreen({ navigation, route }: ScreenProps<'Celebratio
         }
       >
         <Confetti />
-        <Column isFlexible gap={28} style={styles.content}>
-          <AlignmentRing size={200} score={route.params.score} />
+        <Column isFlexible gap={isShort ? 16 : 28} style={styles.content}>
+          <AlignmentRing size={isShort ? 156 : 200} score={route.params.score} />
           <Entrance index={4} style={styles.headline}>
             <Text variant="display" role="heading" isCentered>
               All three

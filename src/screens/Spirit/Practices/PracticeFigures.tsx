@@ -22,7 +22,7 @@ export function PracticeFigures({ playedSec }: { playedSec: number }) {
       stats={[
         { label: 'Practised', value: formatPlayedTime(playedSec) },
         { label: 'Streak', value: formatCount(streak?.current ?? 0, 'day') },
-        { label: 'All time', value: formatPlayedTime(summary?.totalSec ?? 0) },
+        { label: 'All time', value: summary ? formatPlayedTime(summary.totalSec) : '–' },
       ]}
     />
   );
