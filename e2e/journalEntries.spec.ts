@@ -10,15 +10,22 @@ test('search works offline and ignores case, accents and word order', async ({ p
   await openJournalWithEntry(phone);
   await phone.setOffline(true);
   await phone.pressButton('Search journal');
-  await phone.fillField('Search your journal', 'tea');
-  await expect(phone.getByText('No entries match')).toBeVisible();
-  await captureScreen(phone, 'mental/search-empty');
 
   await phone.fillField('Search your journal', 'CAFE slow');
 
   await expect(phone.getByText('Slow morning')).toBeVisible();
   await expect(phone.getByText('Before the review')).toBeHidden();
   await captureScreen(phone, 'mental/search');
+});
+
+test('a search without a match says so', async ({ phone }) => {
+  await openJournalWithEntry(phone);
+  await phone.pressButton('Search journal');
+
+  await phone.fillField('Search your journal', 'tea');
+
+  await expect(phone.getByText('No entries match')).toBeVisible();
+  await captureScreen(phone, 'mental/search-empty');
 });
 
 test('Undo brings a deleted entry back on its date', async ({ phone }) => {

@@ -12,14 +12,13 @@ async function enableJournalLock(phone: Phone) {
 test('the lock hides entries after a restart until it is unlocked', async ({ phone }) => {
   await openJournalWithEntry(phone);
   await enableJournalLock(phone);
-  await phone.getByText(/^Tercet \d/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'settings/privacy');
+  await captureScreen(phone, 'settings/privacy', phone.getByText('Lock journal'));
 
   await phone.restartApp();
   await phone.openTab('Mental');
   await expect(phone.getByRole('button', 'Unlock')).toBeVisible();
   await expect(phone.page.getByText('Slow morning')).toHaveCount(0);
-  await captureScreen(phone, 'mental/locked');
+  await captureScreen(phone, 'mental/locked', phone.getByRole('button', 'Unlock'));
   await phone.pressButton('Unlock');
 
   await expect(phone.getByText('Slow morning')).toBeVisible();

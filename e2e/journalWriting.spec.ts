@@ -22,7 +22,7 @@ test('a draft of 200 words survives termination', async ({ phone }) => {
   const body = Array.from({ length: 200 }, (_, index) => `word${index}`).join(' ');
   await phone.launchAsNewMember();
   await phone.openTab('Mental');
-  await captureScreen(phone, 'mental/empty');
+  await captureScreen(phone, 'mental/empty', phone.getByText('A blank page'));
   await phone.pressButton('New entry');
   await phone.fillField('Entry', body);
   await expect(phone.getByText('Draft saved')).toBeVisible();
@@ -30,7 +30,7 @@ test('a draft of 200 words survives termination', async ({ phone }) => {
   await phone.restartApp();
   await phone.openTab('Mental');
   await expect(phone.getByRole('heading', 'Unfinished draft')).toBeVisible();
-  await captureScreen(phone, 'mental/draft');
+  await captureScreen(phone, 'mental/draft', phone.getByText('Untitled'));
   await phone.pressButton(/^Untitled/);
 
   await expect(phone.getByRole('textbox', 'Entry')).toHaveValue(body);
@@ -65,7 +65,7 @@ test('gratitude written offline syncs as three lines', async ({ phone }) => {
   await phone.pressButton('Save');
   await phone.pressButton('Done');
   await expect(phone.getByText('Waiting to sync')).toBeVisible();
-  await captureScreen(phone, 'mental/offline');
+  await captureScreen(phone, 'mental/offline', phone.getByText('Waiting to sync'));
   await phone.setOffline(false);
 
   await expect

@@ -52,6 +52,7 @@ test('a reflection’s answer is saved to the journal', async ({ phone }) => {
   await waitForCompletion(phone);
 
   await phone.fillField('Your answer', 'Tired legs. Clear head. Glad.');
+  await phone.getByLabel('Streak: 1 day').waitFor();
   await captureScreen(phone, 'spirit/reflection');
   await phone.pressButton('Save to journal');
 
@@ -72,6 +73,7 @@ test('the timer plays offline and appears in the history', async ({ phone }) => 
   await phone.pressButton('Begin');
   await captureScreen(phone, 'spirit/timer-running');
   await waitForCompletion(phone);
+  await phone.getByLabel('All time: 5 min').waitFor();
   await captureScreen(phone, 'spirit/result');
   await phone.pressButton('Done');
   await phone.pressButton(/^History/);

@@ -82,8 +82,8 @@ async function expectRecovery(phone: Phone, screenshotName: string, loadedText: 
   await captureScreen(phone, `states/${screenshotName}-loading`);
 
   await failReads(phone);
-  await errorMessage.scrollIntoViewIfNeeded();
-  await captureScreen(phone, `states/${screenshotName}-error`);
+  await expect(errorMessage).toBeVisible();
+  await captureScreen(phone, `states/${screenshotName}-error`, errorMessage);
 
   await restoreReads(phone);
   await phone.pressButton('Retry');

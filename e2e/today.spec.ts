@@ -59,7 +59,7 @@ test('a check-in saved offline survives a restart and then syncs', async ({ phon
   await phone.restartApp();
   await expect(phone.getByText('Waiting to sync')).toBeVisible();
   await expect(phone.getByText(/^You’re offline/)).toBeVisible();
-  await captureScreen(phone, 'today/offline');
+  await captureScreen(phone, 'today/offline', phone.getByText('Waiting to sync'));
   await phone.setOffline(false);
 
   await expect

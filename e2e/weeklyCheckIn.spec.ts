@@ -33,5 +33,5 @@ test('a weekly check-in resumed from its draft puts its intention on Today', asy
   await phone.openTab('Today');
 
   await expect(phone.getByText('Lights out by eleven')).toBeVisible();
-  await captureScreen(phone, 'today/intention');
+  await captureScreen(phone, 'today/intention', phone.getByText('Lights out by eleven'));
 });

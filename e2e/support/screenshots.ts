@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import type { Locator } from '@playwright/test';
+
 import type { Phone } from './Phone';
 
 const { FONT_SCALE } = process.env;
@@ -18,9 +20,13 @@ const PHONE_SIZES = [
 
 /**
  * Saves the current screen in both sizes and color schemes as `screenshots/<name>.<width>.<scheme>.png`.
- * It does nothing unless `npm run screenshots` started the run.
+ * `subject` is scrolled into view at each size. It does nothing unless `npm run screenshots` started the run.
  */
-export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+export async function captureScreen(
+  { page }: Phone,
+  name: string,
+  subject?: Locator,
+): Promise<void> {
   if (!process.env.CAPTURE_SCREENSHOTS) {
     return;
   }
@@ -31,6 +37,7 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
