@@ -39,7 +39,8 @@ export class Phone {
   }
 
   async launchApp(options?: PreviewOptions): Promise<void> {
-    const query = new URLSearchParams({ fontScale: process.env.FONT_SCALE ?? '', ...options });
+    const fontScale = String(process.env.FONT_SCALE ?? '');
+    const query = new URLSearchParams({ fontScale, ...options });
     await this.page.goto(`${getApiUrl()}/?${query}`);
   }
 

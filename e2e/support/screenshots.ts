@@ -4,7 +4,7 @@ import type { Locator } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
-const { FONT_SCALE } = process.env;
+const FONT_SCALE = String(process.env.FONT_SCALE ?? '');
 const OUTPUT_DIRECTORY = path.resolve(
   __dirname,
   '../../screenshots',

@@ -8,6 +8,7 @@ import { connectHealthStore } from '@/store/wearables/healthStore';
 import { PROVIDER_LINKS_KEY } from '@/store/wearables/providerLinks';
 import { syncWearables } from '@/store/wearables/watchWearables';
 
+import { InterruptibleSqlite } from '../../../dev/InterruptibleSqlite';
 import { EnergyCard } from './EnergyCard';
 
 const EARLIER_SAMPLE = {
@@ -63,4 +64,18 @@ test('a provider in error shows Reconnect', async () => {
   expect(await screen.findByRole('button', { name: /Reconnect/ })).toHaveTextContent(
     /Ring stopped syncing/,
   );
+});
+
+test('readings that cannot be read do not pass for a missing wearable', async () => {
+  const device = await connectDevice([EARLIER_SAMPLE]);
+  const sqlite = new InterruptibleSqlite(device.services.sqlite);
+  sqlite.holdReads('recovery_days');
+  sqlite.failReads();
+  device.services.sqlite = sqlite;
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  await renderOffline(device);
+
+  expect(await screen.findByText('Not loaded')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
