@@ -26,4 +26,6 @@ type Service struct {
 	Signer     *token.Signer
 	Mailer     Mailer
 	BcryptCost int
+
+	sessions sessionReader
 }

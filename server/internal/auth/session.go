@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -33,13 +34,15 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (member.
 	if err != nil {
 		return member.Member{}, err
 	}
-	row, err := s.Store.GetAuthSessionMember(ctx, sessionID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return member.Member{}, errUnauthenticated
-	}
+	rows, err := s.sessions.listSessions(ctx, s.Store.Queries, sessionID)
 	if err != nil {
 		return member.Member{}, fmt.Errorf("get member of session: %w", err)
 	}
+	index := slices.IndexFunc(rows, func(row db.ListAuthSessionMembersRow) bool { return row.SessionID == sessionID })
+	if index < 0 {
+		return member.Member{}, errUnauthenticated
+	}
+	row := rows[index]
 	zones, err := calendar.LoadZoneSchedule(row.TimeZone, row.NextTimeZone, row.NextTimeZoneAt)
 	if err != nil {
 		return member.Member{}, err

@@ -2,6 +2,7 @@ package auth_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -86,4 +87,31 @@ func TestSignOutRevokesOnlyItsOwnSession(t *testing.T) {
 
 	requireRevoked(server, member.AuthSession)
 	getUser(server, otherSession.AccessToken).RequireStatus(http.StatusOK)
+}
+
+func TestConcurrentRequestsEachActAsTheirOwnMember(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	var group sync.WaitGroup
+
+	for _, member := range []*apitest.Member{server.CreateMember(), server.CreateMember(), server.CreateMember()} {
+		for range 20 {
+			group.Go(func() { assert.Equal(t, member.User.ID, member.GetUser().ID) })
+		}
+	}
+	group.Wait()
+}
+
+func TestRevokedSessionIsRefusedAmongConcurrentRequests(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	active, revoked := server.CreateMember(), server.CreateMember()
+	server.Send(http.MethodPost, "/auth/sign-out", api.RefreshTokenRequest{RefreshToken: revoked.RefreshToken}).RequireStatus(http.StatusNoContent)
+	var group sync.WaitGroup
+
+	for range 20 {
+		group.Go(func() { getUser(server, active.AccessToken).RequireStatus(http.StatusOK) })
+		group.Go(func() { getUser(server, revoked.AccessToken).RequireStatus(http.StatusUnauthorized) })
+	}
+	group.Wait()
 }

@@ -6,10 +6,11 @@ WHERE users.id = @user_id AND users.password_hash = @password_hash
 FOR SHARE
 RETURNING id;
 
--- name: GetAuthSessionMember :one
-SELECT users.id, role, tier, time_zone, next_time_zone, next_time_zone_at, created_at
+-- name: ListAuthSessionMembers :many
+-- The subquery hides the number of ids from the planner, which would otherwise plan each call anew.
+SELECT auth_sessions.id AS session_id, users.id, role, tier, time_zone, next_time_zone, next_time_zone_at, created_at
 FROM auth_sessions JOIN users ON users.id = auth_sessions.user_id
-WHERE auth_sessions.id = $1;
+WHERE auth_sessions.id = ANY((SELECT sqlc.arg(session_ids)::uuid[])::uuid[]);
 
 -- name: RotateAuthSession :one
 UPDATE auth_sessions SET used_generation = @generation, expires_at = @expires_at
