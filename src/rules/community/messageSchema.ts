@@ -8,5 +8,3 @@ export const MAX_MESSAGE_LENGTH = 1_000;
 export const messageSchema = z.object({
   body: createTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a few words first'),
 });
-
-export type MessageValues = z.infer<typeof messageSchema>;

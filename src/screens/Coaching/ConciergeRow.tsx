@@ -8,14 +8,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useChatHistory } from '@/hooks/useChatHistory';
 import { useAppSelector } from '@/hooks/useStore';
 import { buildThread } from '@/rules/concierge/thread';
-import { selectOutbox } from '@/store/concierge/outboxSlice';
+import { chatOutbox } from '@/store/concierge/outbox';
 
 /** A member without the feature can still open a thread that they have. */
 export function ConciergeRow() {
   const navigation = useNavigation();
   const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('concierge');
   const { messages = [] } = useChatHistory();
-  const lastMessage = buildThread(messages, useAppSelector(selectOutbox))[0]?.message;
+  const lastMessage = buildThread(messages, useAppSelector(chatOutbox.selectItems))[0]?.message;
   const isLocked = !hasFeature && !lastMessage;
   const openConcierge = () => navigation.navigate('Concierge');
 

@@ -14,13 +14,16 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedPages } from '@/hooks/useCachedResponse';
+import { useAppSelector } from '@/hooks/useStore';
 import { FIRST_FEED_PAGE_KEY, useListFeedPagesInfiniteQuery } from '@/store/community/communityApi';
 import type { Content } from '@/store/community/moderation';
+import { postOutbox } from '@/store/community/postOutbox';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { ContentMenu } from './ContentMenu';
 import { PostCard } from './PostCard';
 import { PostDrafts } from './PostDrafts';
+import { QueuedPostCard } from './QueuedPostCard';
 
 /** `title` scrolls with the posts. */
 export function Feed({ title }: { title: ReactNode }) {
@@ -29,6 +32,9 @@ export function Feed({ title }: { title: ReactNode }) {
   const posts = useCachedPages(FIRST_FEED_PAGE_KEY, query.data?.pages)?.flatMap(
     ({ items }) => items,
   );
+  const queuedPosts = useAppSelector(postOutbox.selectItems)
+    .filter(({ id }) => !posts?.some((post) => post.id === id))
+    .reverse();
   const [menuContent, setMenuContent] = useState<Content | null>(null);
   const openComposer = () => navigation.navigate('NewPost', {});
   return (
@@ -51,8 +57,11 @@ export function Feed({ title }: { title: ReactNode }) {
         {title}
         <ComposerPrompt onPress={openComposer} />
         <PostDrafts />
+        {queuedPosts.map((post) => (
+          <QueuedPostCard key={post.id} post={post} />
+        ))}
         <QueryStatus query={query} hasContent={posts !== undefined} skeleton={<FeedSkeleton />} />
-        {posts?.length === 0 && (
+        {posts?.length === 0 && queuedPosts.length === 0 && (
           <EmptyView
             title="It’s quiet here"
             message="Start things off with a small win or a question."

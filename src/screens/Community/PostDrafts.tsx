@@ -12,7 +12,7 @@ export function PostDrafts() {
   const drafts = data.filter(({ body, photo }) => body.trim() || photo);
   return (
     drafts.length > 0 && (
-      <RowGroup label="Not posted yet">
+      <RowGroup label="Drafts">
         {drafts.map(({ subject, body }) => (
           <ListRow
             key={getPostDraftKey(subject).name}

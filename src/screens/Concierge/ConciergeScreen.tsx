@@ -16,8 +16,12 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { buildThread } from '@/rules/concierge/thread';
 import { CONCIERGE_KEY, useGetConciergeQuery } from '@/store/concierge/conciergeApi';
-import { enqueueChatMessage } from '@/store/concierge/outbox';
-import { selectIsAwaitingReply, selectOutbox } from '@/store/concierge/outboxSlice';
+import {
+  CHAT_DRAFT_KEY,
+  chatOutbox,
+  enqueueChatDraft,
+  enqueueChatMessage,
+} from '@/store/concierge/outbox';
 
 import { useRunChatAction } from './chatActions';
 import { ConciergeHeader } from './ConciergeHeader';
@@ -33,8 +37,8 @@ export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
   const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('concierge');
   const concierge = useCachedResponse(CONCIERGE_KEY, useGetConciergeQuery().data);
   const { query, messages } = useChatHistory();
-  const items = buildThread(messages ?? [], useAppSelector(selectOutbox));
-  const isAwaitingReply = useAppSelector(selectIsAwaitingReply);
+  const items = buildThread(messages ?? [], useAppSelector(chatOutbox.selectItems));
+  const isAwaitingReply = useAppSelector(chatOutbox.selectIsSending);
   const [reportedId, setReportedId] = useState<string | null>(null);
   const paging = createPagingProps(query);
   const canSuggest = items.length > 0 && items[0]?.message.responder !== 'safety';
@@ -52,9 +56,9 @@ export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
 
   const footer = hasFeature ? (
     <ChatComposer
-      draftName="concierge"
+      draftKey={CHAT_DRAFT_KEY}
       placeholder="Ask the concierge"
-      onSend={(input) => dispatch(enqueueChatMessage(input))}
+      onSend={(input) => dispatch(enqueueChatDraft(input))}
       suggestions={canSuggest && <QuestionStrip questions={questions} onSelect={sendQuestion} />}
     />
   ) : (

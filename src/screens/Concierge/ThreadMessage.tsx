@@ -12,8 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { QueuedMessage, ThreadItem } from '@/rules/concierge/thread';
 import type { ChatAction } from '@/store/api/generated';
 import { describeProblem } from '@/store/api/problems';
-import { enqueueChatMessage, removeQueuedMessage } from '@/store/concierge/outbox';
-import { selectIsAwaitingReply } from '@/store/concierge/outboxSlice';
+import { chatOutbox, enqueueChatMessage } from '@/store/concierge/outbox';
 import { selectIsOffline } from '@/store/sync/syncSlice';
 
 import { ACTION_ICONS } from './chatActions';
@@ -72,7 +71,7 @@ export function ThreadMessage({
 function DeliveryStatus({ queued }: { queued: QueuedMessage }) {
   const { runSave } = useSave();
   const isOffline = useAppSelector(selectIsOffline);
-  const isAwaitingReply = useAppSelector(selectIsAwaitingReply);
+  const isAwaitingReply = useAppSelector(chatOutbox.selectIsSending);
 
   if (queued.rejection) {
     return (
@@ -88,7 +87,7 @@ function DeliveryStatus({ queued }: { queued: QueuedMessage }) {
             variant="text"
             color="danger"
             label="Discard"
-            onPress={() => runSave(removeQueuedMessage(queued.id))}
+            onPress={() => runSave(chatOutbox.removeItem(queued.id))}
           />
         </Row>
       </>

@@ -5,7 +5,7 @@ import { generatedApi, type CommentPage, type PostPage } from '../api/generated'
 
 export const FIRST_FEED_PAGE_KEY: StoredValueKey<PostPage> = { scope: 'cache', name: 'feed' };
 
-const BLOCK_TAGS = ['blockedMembers', 'feed', 'post', 'comments'] as const;
+const BLOCK_TAGS = ['blockedMembers', 'feed', 'post', 'comments', 'teams', 'leaderboard'] as const;
 
 export const communityApi = generatedApi
   .enhanceEndpoints({

@@ -45,3 +45,11 @@ export const removeCachedPost = (postId: string) =>
       page.items = page.items.filter(({ id }) => id !== postId);
     }
   });
+
+/** Shows the member's new post before the feed is fetched again. */
+export const addCachedPost = (post: Post) =>
+  communityApi.util.updateQueryData('listFeedPages', undefined, ({ pages }) => {
+    if (!pages.some(({ items }) => items.some(({ id }) => id === post.id))) {
+      pages[0]?.items.unshift(post);
+    }
+  });

@@ -11,6 +11,8 @@ import { invalidateStoredValue, saveStoredValue } from '../storedValues';
 export interface PostSubject {
   workoutId?: string;
   badge?: BadgeDefinition;
+  /** Keeps a post that was taken back from the outbox apart from the subject's other draft. */
+  draftId?: string;
 }
 
 /** A copy of a picked photo in the app's own files. */
@@ -28,7 +30,7 @@ interface StoredPostDraft extends PostDraft {
   subject: PostSubject;
 }
 
-/** The last request that sent a draft, whose response can have been lost. */
+/** Stored by app versions without the outbox: a draft's last request, whose response can have been lost. */
 interface PostAttempt {
   postId: string;
   draft: PostDraft;
@@ -37,9 +39,10 @@ interface PostAttempt {
 export const getPostDraftKey = ({
   workoutId,
   badge,
+  draftId,
 }: PostSubject): StoredValueKey<StoredPostDraft> => ({
   scope: 'draft',
-  name: `post/${workoutId ?? badge?.type ?? 'text'}`,
+  name: `post/${draftId ?? workoutId ?? badge?.type ?? 'text'}`,
 });
 
 export const getPostAttemptKey = (subject: PostSubject): StoredValueKey<PostAttempt> => ({
@@ -58,11 +61,13 @@ const postDraftsApi = localApi.enhanceEndpoints({ addTagTypes: ['postDrafts'] })
 
 export const { useListPostDraftsQuery } = postDraftsApi;
 
+export const invalidatePostDrafts = () => postDraftsApi.util.invalidateTags(['postDrafts']);
+
 export const savePostDraft =
   (subject: PostSubject, draft: PostDraft): AppThunk =>
   async (dispatch) => {
     await dispatch(saveStoredValue(getPostDraftKey(subject), { ...draft, subject }));
-    dispatch(postDraftsApi.util.invalidateTags(['postDrafts']));
+    dispatch(invalidatePostDrafts());
   };
 
 /** Resolves to the draft's photo once that is on disk. */
@@ -99,7 +104,7 @@ export const deletePostDraft =
       await writeStoredValue(sql, getPostAttemptKey(subject), null);
     });
     dispatch(invalidateStoredValue(getPostDraftKey(subject)));
-    dispatch(postDraftsApi.util.invalidateTags(['postDrafts']));
+    dispatch(invalidatePostDrafts());
     if (photo) {
       await services.files.deleteFile(photo.path);
     }

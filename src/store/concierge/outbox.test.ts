@@ -5,15 +5,23 @@ import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 import { waitUntil } from '@testing/waitUntil';
 
-import { clearChatHistory, enqueueChatMessage } from './outbox';
-import { selectNextMessage, selectOutbox } from './outboxSlice';
+import { readStoredValue } from '@/database/storedValues';
+
+import { saveStoredValue } from '../storedValues';
+import {
+  CHAT_DRAFT_KEY,
+  chatOutbox,
+  clearChatHistory,
+  enqueueChatDraft,
+  enqueueChatMessage,
+} from './outbox';
 
 let member;
 let phone;
 let network;
 
 const queueText = (text) => phone.store.dispatch(enqueueChatMessage({ id: randomUUID(), text }));
-const getOutbox = () => selectOutbox(phone.store.getState());
+const getOutbox = () => chatOutbox.selectItems(phone.store.getState());
 const waitUntilSent = () => waitUntil(() => getOutbox().length === 0);
 
 /** Hands the next message request to `respond`, and lets everything else through. */
@@ -73,7 +81,7 @@ test('a rate-limited message does not hold back an emergency', async () => {
 
   await queueText('hello');
   await queueText('I have chest pain');
-  await waitUntil(() => !selectNextMessage(phone.store.getState()));
+  await waitUntil(() => !chatOutbox.selectNextItem(phone.store.getState()));
 
   expect(await listSentTexts(member)).toEqual(['I have chest pain']);
 });
@@ -87,4 +95,20 @@ test('clearing the history offline keeps the unsent message', async () => {
   });
 
   expect(getOutbox()).toMatchObject([{ text: 'hello' }]);
+});
+
+test('a sent draft is gone when the app is terminated at once', async () => {
+  const draft = { id: randomUUID(), text: 'hello' };
+  network.setOffline(true);
+  await phone.store.dispatch(saveStoredValue(CHAT_DRAFT_KEY, draft));
+
+  await phone.store.dispatch(enqueueChatDraft(draft));
+  phone.terminateApp();
+  await phone.sessionManager.restoreSession();
+
+  const storedDraft = await phone.store.dispatch((_dispatch, _getState, { database }) =>
+    database.runQuery((sql) => readStoredValue(sql, CHAT_DRAFT_KEY)),
+  );
+  expect(storedDraft).toBeNull();
+  expect(getOutbox()).toMatchObject([draft]);
 });

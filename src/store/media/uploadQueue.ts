@@ -13,7 +13,7 @@ import { progressChanged, selectUploads, type QueuedUpload } from './uploadsSlic
 /** A change in any of these starts an attempt. */
 const TRIGGER_SELECTORS = [selectUploads, selectIsOffline, selectIsInForeground];
 
-const MISSING_FILE_PROBLEM: Problem = {
+export const MISSING_FILE_PROBLEM: Problem = {
   title: 'Not Found',
   status: 404,
   code: 'notFound',

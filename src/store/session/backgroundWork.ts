@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
-import { startChatOutbox } from '../concierge/outbox';
+import { postOutbox } from '../community/postOutbox';
+import { chatOutbox } from '../concierge/outbox';
 import { watchLiveEvents } from '../live/liveConnection';
 import { UploadQueue } from '../media/uploadQueue';
 import { checkDeviceTimeZone } from '../member/profile';
@@ -26,7 +27,8 @@ export async function startBackgroundWork(
   watchLiveEvents(store, sessionSignal);
   watchPush(store, sessionSignal);
   await new UploadQueue(store, sessionSignal).start();
-  await startChatOutbox(store, sessionSignal);
+  await chatOutbox.start(store, sessionSignal);
+  await postOutbox.start(store, sessionSignal);
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
   // After a new sign-in, the profile to compare with arrives with the first sync.

@@ -1,10 +1,16 @@
 import { renderNavigator } from '@testing/renderScreen';
+import { TestDevice } from '@testing/TestDevice';
+import { createTestMember } from '@testing/testMember';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { saveStoredValue } from '@/store/storedValues';
 
 import { ChatComposer } from './ChatComposer';
 
+const DRAFT_KEY = { scope: 'draft', name: 'test' };
+
 async function renderComposer(onSend) {
-  await renderNavigator(<ChatComposer draftName="test" placeholder="Write" onSend={onSend} />);
+  await renderNavigator(<ChatComposer draftKey={DRAFT_KEY} placeholder="Write" onSend={onSend} />);
 }
 
 const typeText = (text) =>
@@ -31,4 +37,22 @@ test('a message over the limit cannot be sent', async () => {
 
   expect(screen.getByText(/^Keep it to 2.000 characters$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a stored draft that is already in the thread is not shown', async () => {
+  const message = { id: 'message-1', text: 'Rest today' };
+  const device = await TestDevice.createSignedIn(await createTestMember());
+  await device.store.dispatch(saveStoredValue(DRAFT_KEY, message));
+
+  await renderNavigator(
+    <ChatComposer
+      draftKey={DRAFT_KEY}
+      sentMessages={[message]}
+      placeholder="Write"
+      onSend={jest.fn()}
+    />,
+    device,
+  );
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });

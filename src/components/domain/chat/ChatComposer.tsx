@@ -15,7 +15,9 @@ import { MessageInput } from '../../ui/MessageInput';
 
 interface ChatComposerProps {
   /** Names the stored draft, which survives leaving the screen and a restart. */
-  draftName: string;
+  draftKey: StoredValueKey<ChatMessageInput>;
+  /** A stored draft with the id of one of these was sent just before the app ended, and is not shown. */
+  sentMessages?: ChatMessageInput[];
   placeholder: string;
   /** When it rejects, the text stays, and sending it unchanged repeats the id. */
   onSend: (input: ChatMessageInput) => Promise<unknown>;
@@ -23,16 +25,22 @@ interface ChatComposerProps {
   suggestions?: ReactNode;
 }
 
-export function ChatComposer({ draftName, placeholder, onSend, suggestions }: ChatComposerProps) {
+export function ChatComposer({
+  draftKey,
+  sentMessages = [],
+  placeholder,
+  onSend,
+  suggestions,
+}: ChatComposerProps) {
   const { createUuid } = useServices();
   const { runSave } = useSave();
-  const draftKey: StoredValueKey<ChatMessageInput> = { scope: 'draft', name: draftName };
   const storedDraft = useStoredValue(draftKey);
   const [editedDraft, setEditedDraft] = useState<ChatMessageInput>();
   const [isSending, setIsSending] = useState(false);
   const [sendError, setSendError] = useState<string>();
   const editCountRef = useRef(0);
-  const draft = editedDraft ?? storedDraft;
+  const isStoredDraftSent = sentMessages.some(({ id }) => id === storedDraft?.id);
+  const draft = editedDraft ?? (isStoredDraftSent ? null : storedDraft);
   const { data: validText, error } = chatTextSchema.safeParse(draft?.text ?? '');
 
   function changeText(text: string) {

@@ -110,7 +110,8 @@ function EscalationThread({ id, member, reason, messages }: Escalation) {
         beforeMessages={notice}
         footer={
           <ChatComposer
-            draftName={`coachReply/${member.id}`}
+            draftKey={{ scope: 'draft', name: `coachReply/${member.id}` }}
+            sentMessages={messages}
             placeholder="Write a reply"
             onSend={(chatMessageInput) => replyToEscalation({ id, chatMessageInput }).unwrap()}
           />

@@ -1,38 +1,31 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type Ref } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import type { Ref } from 'react';
+import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { MessageInput } from '@/components/ui/MessageInput';
-import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
-import { messageSchema } from '@/rules/community/messageSchema';
-import { publishComment } from '@/store/community/publishing';
+import { Notice } from '@/components/ui/Notice';
 
-import { usePublishing } from './usePublishing';
+import { useCommentForm } from './useCommentForm';
+import { useGuidelinesGate } from './useGuidelinesGate';
 
 export function CommentBar({ postId, inputRef }: { postId: string; inputRef: Ref<TextInput> }) {
-  const dispatch = useAppDispatch();
-  const { createUuid } = useServices();
-  const [commentId, setCommentId] = useState(createUuid);
-  const form = useForm({ resolver: zodResolver(messageSchema), defaultValues: { body: '' } });
-  const { field, fieldState } = useController({ control: form.control, name: 'body' });
-  const { submitForm, isSubmitting, status } = usePublishing(form, async (body) => {
-    const outcome = await dispatch(publishComment(postId, { id: commentId, body }));
-    setCommentId(createUuid());
-    if (outcome === 'published') {
-      form.setValue('body', '');
-    }
-    return outcome;
-  });
+  const { control, submitForm, isSubmitting, isWaiting, formError } = useCommentForm(postId);
+  const { field, fieldState } = useController({ control, name: 'body' });
+  const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(submitForm);
   const hasText = field.value.trim() !== '';
 
   return (
     <BottomBar>
-      {status}
+      {isWaiting && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="You’re offline. Stay here and this posts when you reconnect."
+        />
+      )}
+      <ErrorText message={formError} />
       {hasText && <ErrorText message={fieldState.error?.message} />}
       <MessageInput
         ref={inputRef}
@@ -43,8 +36,9 @@ export function CommentBar({ postId, inputRef }: { postId: string; inputRef: Ref
         onChangeText={field.onChange}
         sendLabel="Send comment"
         canSend={hasText && !isSubmitting}
-        onSend={submitForm}
+        onSend={runWithGuidelines}
       />
+      {guidelinesSheet}
       <DiscardGuard hasChanges={hasText} isSaved={false} />
     </BottomBar>
   );

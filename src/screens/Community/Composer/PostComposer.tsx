@@ -21,9 +21,10 @@ import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { MAX_MESSAGE_LENGTH, messageSchema } from '@/rules/community/messageSchema';
+import { describeError } from '@/store/api/problems';
 import {
   addDraftPhoto,
   deletePostDraft,
@@ -33,12 +34,13 @@ import {
   type PostDraft,
   type PostSubject,
 } from '@/store/community/postDrafts';
-import { publishPost } from '@/store/community/publishing';
+import { enqueuePost } from '@/store/community/postOutbox';
+import { selectIsOffline } from '@/store/sync/syncSlice';
 
 import { SharedBadgeCard } from '../SharedCards';
 import { DraftPhotoPreview } from './DraftPhotoPreview';
 import { GuidelinesSheet } from './GuidelinesSheet';
-import { usePublishing } from './usePublishing';
+import { useGuidelinesGate } from './useGuidelinesGate';
 import { WorkoutPreview } from './WorkoutPreview';
 
 interface PostComposerProps {
@@ -52,6 +54,9 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
   const showToast = useShowToast();
   const { mediaPicker } = useServices();
   const { runSave, isSaving } = useSave();
+  const isOffline = useAppSelector(selectIsOffline);
+  // It stays true while the screen closes, so that a second press cannot queue the post again.
+  const [isQueued, setIsQueued] = useState(false);
   const [photo, setPhoto] = useState(initialDraft.photo);
   const [sheet, setSheet] = useState<'photo' | 'guidelines' | 'discard' | null>(null);
   const form = useForm({
@@ -60,28 +65,32 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
   });
   const hasStoredDraft = Boolean(useStoredValue(getPostDraftKey(subject)));
 
-  const { submitForm, isSubmitting, status } = usePublishing(form, async (body) => {
-    const outcome = await dispatch(publishPost(subject, { body, photo }));
-    if (outcome === 'published') {
-      showToast({ message: 'Posted to the community' });
-      // The member can close the screen during a slow upload.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    }
-    return outcome;
-  });
   const autosaveStatus = useAutosave({
     subscribe: form.subscribe,
     saveDraft: ({ body }) => savePostDraft(subject, { body, photo }),
-    isEnabled: !isSubmitting,
+    isEnabled: !isQueued,
   });
   const closeSheet = () => setSheet(null);
 
-  // A suggested text has no draft until it is edited, and a post that is not sent needs one.
-  const submitPost = form.handleSubmit(({ body }) =>
-    runSave(savePostDraft(subject, { body, photo }), submitForm),
-  );
+  const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(() => {
+    const { body } = messageSchema.parse(form.getValues());
+    setIsQueued(true);
+    dispatch(enqueuePost(subject, { body, photo })).then(closeComposer, (error: unknown) => {
+      setIsQueued(false);
+      form.setError('body', { message: describeError(error) });
+    });
+  });
+
+  function closeComposer() {
+    showToast({
+      message: isOffline
+        ? 'You’re offline. This posts when you reconnect.'
+        : 'Posting to the community',
+    });
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   function togglePhoto() {
     if (photo) {
@@ -95,30 +104,27 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
     <IconButton
       icon="trash-outline"
       label="Discard draft"
-      isDisabled={isSubmitting}
+      isDisabled={isQueued}
       onPress={() => setSheet('discard')}
     />
   );
   const footer = (
-    <>
-      {status}
-      <Row gap={8} style={styles.actions}>
-        <Button
-          variant="outlined"
-          icon={photo ? 'close-circle-outline' : 'image-outline'}
-          label={photo ? 'Remove photo' : 'Add photo'}
-          isDisabled={isSubmitting}
-          onPress={togglePhoto}
-        />
-        <Button
-          label="Post"
-          isBusy={isSubmitting}
-          isDisabled={isSaving}
-          onPress={submitPost}
-          style={styles.submit}
-        />
-      </Row>
-    </>
+    <Row gap={8} style={styles.actions}>
+      <Button
+        variant="outlined"
+        icon={photo ? 'close-circle-outline' : 'image-outline'}
+        label={photo ? 'Remove photo' : 'Add photo'}
+        isDisabled={isQueued}
+        onPress={togglePhoto}
+      />
+      <Button
+        label="Post"
+        isBusy={isQueued}
+        isDisabled={isSaving}
+        onPress={form.handleSubmit(runWithGuidelines)}
+        style={styles.submit}
+      />
+    </Row>
   );
   return (
     <Screen
@@ -137,7 +143,7 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
         placeholder="A small win, a question or a word of support"
         multiline
         autoFocus={initialDraft.body === ''}
-        readOnly={isSubmitting}
+        readOnly={isQueued}
         maxCharacterCount={MAX_MESSAGE_LENGTH}
       />
       {subject.workoutId && <WorkoutPreview workoutId={subject.workoutId} />}
@@ -151,6 +157,7 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
           onPress={() => setSheet('guidelines')}
         />
       </RowGroup>
+      {guidelinesSheet}
       {sheet === 'guidelines' && <GuidelinesSheet onClose={closeSheet} />}
       {sheet === 'photo' && (
         <MediaSourceSheet
