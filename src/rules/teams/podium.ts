@@ -1,16 +1,29 @@
 import type { Leaderboard, LeaderboardRow, TeamStatus } from '@/store/api/generated';
 
-const PODIUM_SIZE = 3;
+const PODIUM_RANKS = [1, 2, 3];
 
-/** The podium holds the first three rows that have scored. A tie beyond it keeps its rank in the list. */
+/**
+ * The podium holds the first three rows that have scored. A tie beyond it keeps its rank in the list,
+ * and a row that a block hides leaves its position undefined.
+ */
 export function splitPodium<Entry extends LeaderboardRow>(
   rows: readonly Entry[],
   status: TeamStatus,
 ) {
+  const listRows = [...rows];
   // A member in an earlier time zone can score while the challenge is still upcoming here.
-  const podiumRows =
-    status === 'upcoming' ? [] : rows.slice(0, PODIUM_SIZE).filter(({ total }) => total > 0);
-  return { podiumRows, listRows: rows.slice(podiumRows.length) };
+  const podiumRows = PODIUM_RANKS.map((positionRank) => {
+    const [row] = listRows;
+    const hasPosition = status !== 'upcoming' && row && row.total > 0 && row.rank <= positionRank;
+    return hasPosition ? listRows.shift() : undefined;
+  });
+  return { podiumRows, listRows };
+}
+
+/** Splits a name into the podium's two lines: its first word, and the rest. */
+export function splitNameLines(displayName: string): string[] {
+  const [firstWord = '', ...otherWords] = displayName.trim().split(/\s+/);
+  return [firstWord, otherWords.join(' ')].filter(Boolean);
 }
 
 /** Joins the pages' rows, with the member's as their `id`. One that moved between pages is kept once. */

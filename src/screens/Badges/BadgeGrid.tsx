@@ -48,20 +48,27 @@ function BadgeTile({ badge }: { badge: Badge }) {
       style={styles.tile}
     >
       <BadgeEmblem badge={badge} size={68} isLocked={isLocked} />
-      <Text variant="captionStrong" color={isLocked ? 'foregroundMuted' : 'foreground'} isCentered>
+      <Text
+        variant="captionStrong"
+        color={isLocked ? 'foregroundMuted' : 'foreground'}
+        isCentered
+        style={styles.title}
+      >
         {badge.title}
       </Text>
-      <Text variant="caption" color={isLocked ? undefined : 'achievement'} isTabular>
-        {isLocked ? `${badge.progress} / ${badge.target}` : 'Earned'}
-      </Text>
-      {isLocked && (
-        <ProgressBar
-          label={badge.title}
-          fraction={getProgressFraction(badge)}
-          color="achievement"
-          style={styles.progress}
-        />
-      )}
+      <View style={styles.status}>
+        <Text variant="caption" color={isLocked ? undefined : 'achievement'} isTabular>
+          {isLocked ? `${badge.progress} / ${badge.target}` : 'Earned'}
+        </Text>
+        {isLocked && (
+          <ProgressBar
+            label={badge.title}
+            fraction={getProgressFraction(badge)}
+            color="achievement"
+            style={styles.progress}
+          />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -74,6 +81,9 @@ const styles = StyleSheet.create({
     rowGap: 16,
     paddingHorizontal: GRID_PADDING,
   },
-  tile: { alignItems: 'center', gap: 3, paddingHorizontal: 2 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 3, paddingHorizontal: 6 },
+  // A title can wrap, and the statuses of one row stay level.
+  title: { flexGrow: 1 },
+  status: { alignItems: 'center', gap: 3, minHeight: 27 },
   progress: { width: 52 },
 });

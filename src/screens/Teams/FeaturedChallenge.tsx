@@ -23,7 +23,7 @@ export function FeaturedChallenge({ teamId }: { teamId: string }) {
   const { podiumRows, listRows } = splitPodium(rows, team.status);
   const previewRows = listRows.slice(0, PREVIEW_ROW_COUNT);
   const isOwnRowShown = [...podiumRows, ...previewRows].some(
-    ({ member }) => member.id === ownRow?.member.id,
+    (row) => row?.member.id === ownRow?.member.id,
   );
   const openTeam = () => navigation.navigate('Team', { teamId });
   return (

@@ -4,6 +4,7 @@ import { Row } from '@/components/ui/Layout';
 import { Monogram } from '@/components/ui/Monogram';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
+import { splitNameLines } from '@/rules/teams/podium';
 import type { LeaderboardRow, TeamMetric } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';
 import { toTint } from '@/theme/colors';
@@ -21,7 +22,13 @@ const POSITIONS = [
   { color: 'spirit', left: 0 },
 ] as const;
 
-export function Podium({ rows, metric }: { rows: LeaderboardRow[]; metric: TeamMetric }) {
+interface PodiumProps {
+  /** By position. A vacant one is undefined. */
+  rows: (LeaderboardRow | undefined)[];
+  metric: TeamMetric;
+}
+
+export function Podium({ rows, metric }: PodiumProps) {
   const { colors } = useTheme();
   const userId = useAppSelector(selectUser).id;
   return (
@@ -38,15 +45,13 @@ export function Podium({ rows, metric }: { rows: LeaderboardRow[]; metric: TeamM
           <View
             key={color}
             accessible
-            aria-label={row ? describeRank(row, name, metric) : `Rank ${rank}, nobody`}
+            aria-label={row ? describeRank(row, name, metric) : `Rank ${rank}, nobody shown`}
             style={[styles.position, { left }]}
           >
             {row ? (
               <>
                 <Monogram name={row.member.displayName} size={44} color={color} />
-                <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} isCentered>
-                  {name}
-                </Text>
+                <PodiumName name={name} />
                 <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered>
                   {formatTeamTotal(row.total, metric)}
                 </Text>
@@ -66,9 +71,31 @@ export function Podium({ rows, metric }: { rows: LeaderboardRow[]; metric: TeamM
   );
 }
 
+/** Each line shrinks and then truncates, since wrapping would break a long name in the middle. */
+function PodiumName({ name }: { name: string }) {
+  return (
+    <View style={styles.name}>
+      {splitNameLines(name).map((line, index) => (
+        <Text
+          key={index}
+          variant="label"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          maxFontSizeMultiplier={1.3}
+          isCentered
+        >
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   podium: { alignItems: 'flex-end', marginHorizontal: -4 },
   position: { width: '33.33%', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
+  name: { alignSelf: 'stretch', marginHorizontal: -2 },
   vacancy: { width: 44, height: 44, borderRadius: 22, borderWidth: 1.5, borderStyle: 'dashed' },
   step: {
     alignSelf: 'stretch',

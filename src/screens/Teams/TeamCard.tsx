@@ -20,7 +20,7 @@ const ART_ASPECT_RATIO = 2.6;
 
 interface TeamCardProps {
   team: Team;
-  podiumRows: LeaderboardRow[];
+  podiumRows: (LeaderboardRow | undefined)[];
   onPress?: () => void;
 }
 

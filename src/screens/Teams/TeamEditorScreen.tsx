@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
@@ -11,17 +11,17 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useServerSubmit } from '@/hooks/useServerSubmit';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatCount } from '@/rules/format';
 import { addLocalDays } from '@/rules/localDate';
-import { countChallengeDays } from '@/rules/teams/schedule';
 import { MAX_TEAM_NAME_LENGTH, teamSchema } from '@/rules/teams/teamForms';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useSaveTeamMutation } from '@/store/teams/teamsApi';
 
+import { ChallengePreview } from './ChallengePreview';
 import { MetricField } from './MetricField';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -30,6 +30,7 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
   const { team } = route.params;
   const { createUuid } = useServices();
   const today = useAppSelector(selectLocalDate);
+  const isShortWindow = useIsShortWindow();
   const [teamId] = useState(() => team?.id ?? createUuid());
   const [saveTeam, { isSuccess: isSaved }] = useSaveTeamMutation();
   const form = useForm({
@@ -42,6 +43,7 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
     },
   });
   const { control, formState } = form;
+  const name = useWatch({ control, name: 'name' });
   const { field: metric } = useController({ control, name: 'metric' });
   const { field: startDate } = useController({
     control,
@@ -49,7 +51,6 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
     rules: { deps: 'endDate' },
   });
   const { field: endDate } = useController({ control, name: 'endDate' });
-  const dayCount = countChallengeDays({ startDate: startDate.value, endDate: endDate.value });
   const { submitForm, isSubmitting, formError } = useServerSubmit(form, async (values) => {
     await saveTeam({ teamInput: { ...values, id: teamId } }).unwrap();
   });
@@ -80,6 +81,14 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
             : 'You’ll get a code to share with your team.'
         }
       />
+      {!isShortWindow && (
+        <ChallengePreview
+          name={name}
+          metric={metric.value}
+          startDate={startDate.value}
+          endDate={endDate.value}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -99,11 +108,7 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
         error={formState.errors.endDate?.message}
         onChange={endDate.onChange}
       />
-      {dayCount > 0 && (
-        <Text variant="caption">
-          {formatCount(dayCount, 'day')}, in each member’s own time zone.
-        </Text>
-      )}
+      <Text variant="caption">Both dates count, in each member’s own time zone.</Text>
       <DiscardGuard hasChanges={formState.isDirty && !isSaved} isSaved={false} />
     </Screen>
   );
