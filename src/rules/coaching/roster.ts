@@ -52,13 +52,14 @@ export function describeHrv({ hrvMs, baselineHrvMs, localDate }: HrvReading, tod
     `on ${formatDate(localDate, 'short')}`;
   const reading = `HRV ${Math.round(hrvMs)} ms ${date}`;
   if (!baselineHrvMs) {
-    return { reading, comparison: 'No baseline yet', isLow: false };
+    return { reading, comparison: 'No baseline yet', changePct: null, isLow: false };
   }
   const changePct = Math.round((hrvMs / baselineHrvMs - 1) * 100);
   const direction = changePct < 0 ? 'below' : 'above';
   return {
     reading,
     comparison: changePct === 0 ? 'At baseline' : `${Math.abs(changePct)}% ${direction} baseline`,
+    changePct,
     isLow: hrvMs < baselineHrvMs * LOW_HRV_RATIO,
   };
 }

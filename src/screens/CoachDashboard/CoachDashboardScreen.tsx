@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
-import { PillarRing } from '@/components/domain/pillars/PillarRing';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -16,15 +13,19 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { ScreenProps } from '@/navigation/routes';
 import { searchMembers, summarizeRoster } from '@/rules/coaching/roster';
-import { listDonePillars } from '@/rules/pillarDay';
-import type { CoachedMember, PillarDay } from '@/store/api/generated';
+import type { CoachedMember, MemberNeed } from '@/store/api/generated';
 import { REFETCH_ON_MOUNT, useGetCoachDashboardQuery } from '@/store/coaching/dashboardApi';
 
-import { MemberSignals } from './MemberSignals';
 import { QueueTiles } from './QueueTiles';
+import { RosterRow } from './RosterRow';
 
-const getGroupLabel = (member?: CoachedMember) =>
-  member && (member.need === 'none' ? 'On track' : 'Needs you');
+const GROUP_LABELS: Record<MemberNeed, string> = {
+  escalation: 'To answer',
+  video: 'To review',
+  pain: 'Sore',
+  inactive: 'Inactive',
+  none: 'On track',
+};
 
 export function CoachDashboardScreen({ navigation }: ScreenProps<'CoachDashboard'>) {
   const query = useGetCoachDashboardQuery(undefined, REFETCH_ON_MOUNT);
@@ -34,30 +35,24 @@ export function CoachDashboardScreen({ navigation }: ScreenProps<'CoachDashboard
   const hasMembers = Boolean(dashboard?.members.length);
 
   function renderMember(member: CoachedMember, index: number) {
-    const groupLabel = getGroupLabel(member);
-    const isFirst = groupLabel !== getGroupLabel(matches[index - 1]);
+    const { need } = member;
+    const isFirst = need !== matches[index - 1]?.need;
     return (
       <>
         {isFirst && (
           <Row style={styles.group}>
             <Text variant="overline" role="heading">
-              {groupLabel}
+              {GROUP_LABELS[need]} · {matches.filter((match) => match.need === need).length}
             </Text>
-            <Text variant="overline" aria-hidden>
-              Score today
-            </Text>
+            {index === 0 && (
+              <Text variant="overline" aria-hidden>
+                Score today
+              </Text>
+            )}
           </Row>
         )}
-        <RowGroupItem isFirst={isFirst} isLast={groupLabel !== getGroupLabel(matches[index + 1])}>
-          <ListRow
-            leading={<MemberAvatar member={member} size={40} />}
-            title={member.displayName}
-            maxLineCount={2}
-            trailing={<ScoreRing day={member.today} />}
-            onPress={() => navigation.navigate('CoachedMember', { memberId: member.id })}
-          >
-            <MemberSignals member={member} />
-          </ListRow>
+        <RowGroupItem isFirst={isFirst} isLast={need !== matches[index + 1]?.need}>
+          <RosterRow member={member} />
         </RowGroupItem>
       </>
     );
@@ -102,20 +97,6 @@ export function CoachDashboardScreen({ navigation }: ScreenProps<'CoachDashboard
         />
       )}
     </ListScreen>
-  );
-}
-
-function ScoreRing({ day }: { day: PillarDay }) {
-  return (
-    <PillarRing
-      size={44}
-      donePillars={listDonePillars(day)}
-      label={`Alignment ${day.score} of 100`}
-    >
-      <Text variant="captionStrong" allowFontScaling={false}>
-        {day.score}
-      </Text>
-    </PillarRing>
   );
 }
 

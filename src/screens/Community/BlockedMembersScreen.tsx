@@ -43,8 +43,8 @@ export function BlockedMembersScreen() {
         >
           <Text variant="cardTitle">{formatCount(members.length, 'member')} blocked</Text>
           <Text variant="caption">
-            You and they don’t see each other’s posts or comments. Nobody is notified when you block
-            or unblock them.
+            You and they don’t see each other in the feed or on leaderboards. Nobody is notified
+            when you block or unblock them.
           </Text>
         </LandscapeCard>
       )}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { REPORT_REASON_LABELS } from '@/components/domain/community/reportLabels';
+import { ReportReasons } from '@/components/domain/community/ReportReasons';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
-import { listOptions } from '@/components/ui/Chips';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -67,7 +67,7 @@ function ModerationSheets({ content, onClose }: ContentMenuProps) {
     return (
       <ConfirmationSheet
         title={`Block ${displayName}?`}
-        message="You won’t see each other’s posts or comments. They aren’t told, and you can undo it in Settings."
+        message="You won’t see each other in the feed or on leaderboards. They aren’t told, and you can undo it in Settings."
         confirmLabel="Block"
         onConfirm={() =>
           runRequest(() => dispatch(blockMember(authorId)).unwrap(), `${displayName} is blocked`)
@@ -79,15 +79,7 @@ function ModerationSheets({ content, onClose }: ContentMenuProps) {
   return step === 'report' ? (
     <Sheet key={step} title={`Report this ${kind}`} onClose={onClose}>
       <Text color="foregroundMuted">Choose a reason. The author isn’t told who reported it.</Text>
-      <RowGroup>
-        {listOptions(REPORT_REASON_LABELS).map((reason) => (
-          <ListRow
-            key={reason}
-            title={REPORT_REASON_LABELS[reason]}
-            onPress={() => sendReport(reason)}
-          />
-        ))}
-      </RowGroup>
+      <ReportReasons labels={REPORT_REASON_LABELS} onSelect={sendReport} />
     </Sheet>
   ) : (
     <Sheet key={step} title={`${displayName}’s ${kind}`} onClose={onClose}>

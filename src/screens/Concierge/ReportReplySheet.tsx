@@ -1,7 +1,5 @@
+import { ReportReasons } from '@/components/domain/community/ReportReasons';
 import { useRequestToast } from '@/components/domain/status/useRequestToast';
-import { listOptions } from '@/components/ui/Chips';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -32,11 +30,7 @@ export function ReportReplySheet({
   return (
     <Sheet title="Report this reply" onClose={onClose}>
       <Text color="foregroundMuted">Your coach sees this reply, and nothing else of the chat.</Text>
-      <RowGroup>
-        {listOptions(REASON_LABELS).map((reason) => (
-          <ListRow key={reason} title={REASON_LABELS[reason]} onPress={() => sendReport(reason)} />
-        ))}
-      </RowGroup>
+      <ReportReasons labels={REASON_LABELS} onSelect={sendReport} />
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { BodyMetricsChart } from '@/components/domain/charts/BodyMetricsChart';
@@ -8,18 +7,13 @@ import { RemoteRecordScreen } from '@/components/domain/layout/RemoteRecordScree
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { EXPERIENCE_CHOICES } from '@/components/domain/profile/choices';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
-import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
-import { MODE_ICONS } from '@/components/domain/training/modeIcons';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceChips } from '@/components/ui/Chips';
 import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatDate } from '@/rules/format';
 import type { BodyMetric, CoachedMemberDetail } from '@/store/api/generated';
 import {
   REFETCH_ON_MOUNT,
@@ -29,6 +23,7 @@ import {
 
 import { MemberSignals } from '../MemberSignals';
 import { AssignRoutineSheet } from './AssignRoutineSheet';
+import { CoachedWorkoutRow } from './CoachedWorkoutRow';
 import { OverviewSection } from './OverviewSection';
 import { RecordsSection } from './RecordsSection';
 import { RecoverySection } from './RecoverySection';
@@ -62,7 +57,6 @@ interface MemberSectionsProps {
 
 function MemberSections({ detail, onRefresh }: MemberSectionsProps) {
   const { member, experience } = detail;
-  const navigation = useNavigation();
   const context = useMemberTrainingContext(detail.customExercises);
   const [section, setSection] = useState<keyof typeof SECTION_LABELS>('overview');
   const [isAssigning, setIsAssigning] = useState(false);
@@ -89,16 +83,7 @@ function MemberSections({ detail, onRefresh }: MemberSectionsProps) {
         />
       }
       data={(hasWorkoutList && workouts) || []}
-      renderRow={(workout) => (
-        <ListRow
-          leading={<IconTile icon={MODE_ICONS[workout.modes[0] ?? 'strength']} color="physical" />}
-          title={getWorkoutTitle(workout)}
-          subtitle={[formatDate(workout.localDate, 'medium'), describeModes(workout.modes)]
-            .filter(Boolean)
-            .join(' · ')}
-          onPress={() => navigation.navigate('CoachedWorkout', { member, workoutId: workout.id })}
-        />
-      )}
+      renderRow={(workout) => <CoachedWorkoutRow member={member} workout={workout} />}
       {...(hasWorkoutList ? createPagingProps(workoutsQuery) : { onRefresh })}
     >
       <Column gap={4}>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
@@ -34,6 +35,7 @@ export function VideoReviewScreen({ route }: ScreenProps<'VideoReview'>) {
 }
 
 function ReviewForm({ video, onReload }: { video: FormVideo; onReload: () => Promise<unknown> }) {
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const [saveFeedback, { isSuccess }] = useSaveFormFeedbackMutation();
   const form = useForm({
@@ -47,9 +49,19 @@ function ReviewForm({ video, onReload }: { video: FormVideo; onReload: () => Pro
     showToast({ message: isReviewed ? 'Feedback updated' : `Feedback sent to ${displayName}` });
   });
 
+  const memberButton = (
+    <Button
+      label="View member"
+      icon="person-outline"
+      variant="outlined"
+      isCompact
+      onPress={() => navigation.navigate('CoachedMember', { memberId: video.member.id })}
+    />
+  );
+
   return (
     <Screen
-      header={<OnlineTopBar />}
+      header={<OnlineTopBar actions={memberButton} />}
       footer={
         <>
           <ErrorText message={formError} />
