@@ -39,6 +39,7 @@ test('a message written offline survives a restart and is sent once', async ({ p
   await phone.restartApp();
   await openConcierge(phone);
   await expect(phone.getByText(/^Sends when you reconnect/)).toBeVisible();
+  await expect(phone.getByRole('textbox', 'Message')).toHaveValue('');
   await captureScreen(phone, 'concierge/offline');
   await phone.setOffline(false);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import type { Locator } from '@playwright/test';
 import { createTestMember, type MemberOptions, type TestMember } from '@testing/testMember';
@@ -6,6 +7,8 @@ import { createTestMember, type MemberOptions, type TestMember } from '@testing/
 import type { Post, PostPage } from '@/store/api/generated';
 
 import type { Phone } from './Phone';
+
+export const FEED_URL = /\/community\/posts\??$/;
 
 /** Creates a member who has accepted the guidelines. */
 export function createNamedMember(displayName: string, options?: MemberOptions) {
@@ -37,6 +40,12 @@ export function getPost(phone: Phone, body: string): Locator {
 export async function writePost(phone: Phone, body: string): Promise<void> {
   await phone.pressButton('Share how today went');
   await phone.fillField('Your post', body);
+}
+
+export async function addPhoto(phone: Phone): Promise<void> {
+  await phone.pressButton('Add photo');
+  await phone.chooseFile('Choose from library', path.resolve(__dirname, '../../assets/icon.png'));
+  await phone.getByRole('img', 'Your photo').waitFor();
 }
 
 /** Starts from the tabs. SQLite runs writes in order, so a saved draft follows every cached response. */
