@@ -40,6 +40,7 @@ test('a reminder opens its pillar, and skips a day on which that is done', async
   await phone.launchAsNewMember({ ageDays: 7 });
   await openNotificationSettings(phone);
   await phone.getByRole('switch', /^Mental/).click();
+  await phone.getByRole('button', /^Mental reminder/).waitFor();
   await captureScreen(phone, 'notifications/settings');
   await phone.pressButton(/^Mental reminder/);
   await phone.getByLabel('Time picker').fill('19:15');

@@ -1,6 +1,7 @@
 import type { Leaderboard, LeaderboardRow, TeamStatus } from '@/store/api/generated';
 
 const PODIUM_RANKS = [1, 2, 3];
+const MAX_SURNAME_LENGTH = 11;
 
 /**
  * The podium holds the first three rows that have scored. A tie beyond it keeps its rank in the list,
@@ -20,10 +21,12 @@ export function splitPodium<Entry extends LeaderboardRow>(
   return { podiumRows, listRows };
 }
 
-/** Splits a name into the podium's two lines: its first word, and the rest. */
+/** Splits a name into the podium's lines: its first word, then the rest or, if that is long, an initial. */
 export function splitNameLines(displayName: string): string[] {
   const [firstWord = '', ...otherWords] = displayName.trim().split(/\s+/);
-  return [firstWord, otherWords.join(' ')].filter(Boolean);
+  const surname = otherWords.join(' ');
+  const [initial] = otherWords.at(-1) ?? '';
+  return [firstWord, surname.length > MAX_SURNAME_LENGTH ? `${initial}.` : surname].filter(Boolean);
 }
 
 /** Joins the pages' rows, with the member's as their `id`. One that moved between pages is kept once. */

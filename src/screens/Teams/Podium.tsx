@@ -4,13 +4,13 @@ import { Row } from '@/components/ui/Layout';
 import { Monogram } from '@/components/ui/Monogram';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
-import { splitNameLines } from '@/rules/teams/podium';
 import type { LeaderboardRow, TeamMetric } from '@/store/api/generated';
 import { selectUser } from '@/store/member/selectors';
 import { toTint } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { describeRank, formatTeamTotal } from './labels';
+import { PodiumName } from './PodiumName';
 
 /** By rank, so that members who share a rank stand equally high. */
 const STEP_HEIGHTS = [88, 62, 44];
@@ -71,31 +71,9 @@ export function Podium({ rows, metric }: PodiumProps) {
   );
 }
 
-/** Each line shrinks and then truncates, since wrapping would break a long name in the middle. */
-function PodiumName({ name }: { name: string }) {
-  return (
-    <View style={styles.name}>
-      {splitNameLines(name).map((line, index) => (
-        <Text
-          key={index}
-          variant="label"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-          maxFontSizeMultiplier={1.3}
-          isCentered
-        >
-          {line}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   podium: { alignItems: 'flex-end', marginHorizontal: -4 },
   position: { width: '33.33%', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
-  name: { alignSelf: 'stretch', marginHorizontal: -2 },
   vacancy: { width: 44, height: 44, borderRadius: 22, borderWidth: 1.5, borderStyle: 'dashed' },
   step: {
     alignSelf: 'stretch',
