@@ -84,6 +84,6 @@ test('a coach opens the member during a review, and keeps the typed feedback', a
   await coachPhone.pressButton('View member');
 
   await expect(coachPhone.getByText('Injuries')).toBeVisible();
-  await coachPhone.pressButton('Back');
+  await coachPhone.pressButton(/Back squat/i);
   await expect(coachPhone.getByRole('textbox', 'Feedback')).toHaveValue('Good depth.');
 });

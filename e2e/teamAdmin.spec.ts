@@ -86,3 +86,13 @@ test('an admin removes a member who blocked them, without seeing the name', asyn
 
   await expect.poll(() => member.sendRequest('GET', '/teams')).toEqual([]);
 });
+
+test('a finished challenge offers no new invite code', async ({ phone }) => {
+  await launchOnTeams(phone, (await createTeam({ startOffset: -10, endOffset: -3 })).admin);
+  await phone.pressButton('Full leaderboard');
+
+  await phone.pressButton('Challenge options');
+
+  await expect(phone.getByRole('button', 'Manage members')).toBeVisible();
+  await expect(phone.getByRole('button', 'Replace invite code')).toBeHidden();
+});

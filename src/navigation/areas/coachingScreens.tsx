@@ -48,7 +48,11 @@ export const coachingScreens = (
     <Stack.Screen name="CoachedMember" component={CoachedMemberScreen} />
     <Stack.Screen name="CoachedWorkout" component={CoachedWorkoutScreen} />
     <Stack.Screen name="VideoQueue" component={VideoQueueScreen} />
-    <Stack.Screen name="VideoReview" component={VideoReviewScreen} />
+    <Stack.Screen
+      name="VideoReview"
+      component={VideoReviewScreen}
+      getId={({ params }) => params.videoId}
+    />
     <Stack.Screen name="Escalations" component={EscalationsScreen} />
     <Stack.Screen name="Escalation" component={EscalationScreen} />
     <Stack.Screen name="Moderation" component={ModerationScreen} />

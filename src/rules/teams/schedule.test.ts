@@ -1,4 +1,4 @@
-import { describeSchedule } from './schedule';
+import { describeSchedule, sortByStatus } from './schedule';
 
 const SCHEDULE = { startDate: '2027-01-10', endDate: '2027-01-16' };
 
@@ -10,4 +10,10 @@ test.each([
   ['2027-01-17', 'Finished'],
 ])('on %s it says %s', (today, expected) => {
   expect(describeSchedule(SCHEDULE, today)).toContain(expected);
+});
+
+test('a challenge that finished at midnight moves behind the one that started', () => {
+  const nextSchedule = { startDate: '2027-01-17', endDate: '2027-01-23' };
+
+  expect(sortByStatus([SCHEDULE, nextSchedule], '2027-01-17')).toEqual([nextSchedule, SCHEDULE]);
 });

@@ -5,6 +5,8 @@ import { countDaysBetween } from '../localDate';
 
 type Schedule = Pick<Team, 'startDate' | 'endDate'>;
 
+const STATUS_ORDER: TeamStatus[] = ['running', 'upcoming', 'finished'];
+
 /** Both dates count. */
 export function countChallengeDays({ startDate, endDate }: Schedule): number {
   return countDaysBetween(startDate, endDate) + 1;
@@ -16,6 +18,16 @@ export function getChallengeStatus({ startDate, endDate }: Schedule, today: Loca
     return 'upcoming';
   }
   return today > endDate ? 'finished' : 'running';
+}
+
+/** Puts running challenges first and finished ones last, and otherwise keeps the order. */
+export function sortByStatus<Entry extends Schedule>(
+  teams: readonly Entry[],
+  today: LocalDate,
+): Entry[] {
+  return STATUS_ORDER.flatMap((status) =>
+    teams.filter((team) => getChallengeStatus(team, today) === status),
+  );
 }
 
 /** Returns the share of the days that have begun. It is below 0 or above 1 outside the dates. */

@@ -82,11 +82,13 @@ export function TeamMenu({ team, onClose }: { team: Team; onClose: () => void })
             title="Manage members"
             onPress={() => openScreen('TeamMembers')}
           />
-          <ListRow
-            leading={<IconTile icon="key-outline" />}
-            title="Replace invite code"
-            onPress={() => setStep('replaceCode')}
-          />
+          {team.status !== 'finished' && (
+            <ListRow
+              leading={<IconTile icon="key-outline" />}
+              title="Replace invite code"
+              onPress={() => setStep('replaceCode')}
+            />
+          )}
         </RowGroup>
       )}
       {rejoinCode !== undefined && (

@@ -13,7 +13,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useCachedResponse } from '@/hooks/useCachedResponse';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { describeSchedule, getChallengeStatus } from '@/rules/teams/schedule';
+import { describeSchedule, getChallengeStatus, sortByStatus } from '@/rules/teams/schedule';
 import type { TeamStatus } from '@/store/api/generated';
 import { refetchStaleData } from '@/store/live/liveEvents';
 import { selectLocalDate, selectUser } from '@/store/member/selectors';
@@ -35,7 +35,7 @@ export function TeamsOverview({ title }: { title: ReactNode }) {
   const isAdmin = useAppSelector(selectUser).role === 'admin';
   const query = useListTeamsQuery();
   const teams = useCachedResponse(TEAMS_KEY, query.data);
-  const [featuredTeam, ...otherTeams] = teams ?? [];
+  const [featuredTeam, ...otherTeams] = sortByStatus(teams ?? [], today);
 
   function refreshTeams() {
     dispatch(refetchStaleData({ type: 'team' }));

@@ -18,7 +18,7 @@ const dashboardApi = generatedApi
       assignRoutine: MUTATION,
       saveFormFeedback: MUTATION,
       replyToEscalation: MUTATION,
-      resolveEscalation: MUTATION,
+      resolveEscalation: { invalidatesTags: ['dashboard', 'notifications'] },
       moderateContent: MUTATION,
     },
   })

@@ -23,7 +23,7 @@ export function OverviewSection({ detail }: { detail: CoachedMemberDetail }) {
         <FormVideoRow
           key={video.id}
           video={video}
-          onPress={() => navigation.navigate('VideoReview', { videoId: video.id })}
+          onPress={() => navigation.navigate('VideoReview', { videoId: video.id }, { pop: true })}
         />
       ));
   const pendingRows = renderVideos('pending');

@@ -17,12 +17,6 @@ export function RecoverySection({ detail }: { detail: CoachedMemberDetail }) {
 
   return (
     <>
-      {!member.isWearableDataShared && (
-        <EmptyView title="Not shared" message="They keep their wearable data private." />
-      )}
-      {member.isWearableDataShared && seriesList.length === 0 && (
-        <EmptyView title="No readings" message="No wearable has reported in the past two weeks." />
-      )}
       {seriesList.map((series) => (
         <RecoveryMetricCard key={series.metric} series={series} />
       ))}
@@ -36,6 +30,12 @@ export function RecoverySection({ detail }: { detail: CoachedMemberDetail }) {
             />
           ))}
         </RowGroup>
+      )}
+      {!member.isWearableDataShared && (
+        <EmptyView title="Not shared" message="They keep their wearable data private." />
+      )}
+      {member.isWearableDataShared && seriesList.length === 0 && (
+        <EmptyView title="No readings" message="No wearable has reported in the past two weeks." />
       )}
     </>
   );

@@ -72,15 +72,6 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
   });
   const closeSheet = () => setSheet(null);
 
-  const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(() => {
-    const { body } = messageSchema.parse(form.getValues());
-    setIsQueued(true);
-    dispatch(enqueuePost(subject, { body, photo })).then(closeComposer, (error: unknown) => {
-      setIsQueued(false);
-      form.setError('body', { message: describeError(error) });
-    });
-  });
-
   function closeComposer() {
     showToast({
       message: isOffline
@@ -91,6 +82,15 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
       navigation.goBack();
     }
   }
+
+  const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(() => {
+    const { body } = messageSchema.parse(form.getValues());
+    setIsQueued(true);
+    dispatch(enqueuePost(subject, { body, photo })).then(closeComposer, (error: unknown) => {
+      setIsQueued(false);
+      form.setError('body', { message: describeError(error) });
+    });
+  });
 
   function togglePhoto() {
     if (photo) {
