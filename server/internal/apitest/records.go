@@ -14,7 +14,7 @@ import (
 const PrivateText = "private-to-the-owner"
 
 // WorkoutFile is a FitNotes export of one set.
-const WorkoutFile = "Date,Exercise,Weight (kgs),Reps\n2026-03-02,Deadlift,100,5\n"
+const WorkoutFile = "Date,Exercise,Weight (kgs),Reps\n2026-10-25,Deadlift,100,5\n"
 
 // Records is an elite member with a row in every table, and the inputs that created them.
 type Records struct {
@@ -78,6 +78,8 @@ func (s *Server) CreateRecords() Records {
 
 func (s *Server) newRecords(owner, coach *Member) Records {
 	now := MustParseTime(StartTime)
+	importedSession := NewWatchWorkout("2026-10-25T06:00:00Z", "2026-10-25T06:30:00Z")
+	importedSession.Mode = new(api.ModeStrength)
 	r := Records{
 		Owner:          owner,
 		Coach:          coach,
@@ -93,7 +95,7 @@ func (s *Server) newRecords(owner, coach *Member) Records {
 		HealthBatch: api.HealthBatch{
 			Source:   api.HealthStoreHealthKit,
 			Samples:  &[]api.HealthSample{{ID: "sample", Kind: api.HealthSampleKindHrv, StartedAt: now, Value: new(50.0)}},
-			Workouts: &[]api.WatchWorkout{NewWatchWorkout("2026-10-26T06:00:00Z", "2026-10-26T06:30:00Z")},
+			Workouts: &[]api.WatchWorkout{NewWatchWorkout("2026-10-26T06:00:00Z", "2026-10-26T06:30:00Z"), importedSession},
 		},
 		Post:        api.PostInput{ID: uuid.New(), Body: "Good session"},
 		Comment:     api.CommentInput{ID: uuid.New(), Body: "Thank you"},

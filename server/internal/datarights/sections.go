@@ -31,6 +31,7 @@ var sections = []struct{ table, query string }{
 	{"recovery_readings", `SELECT * FROM recovery_readings WHERE user_id = $1 ORDER BY local_date`},
 	{"recovery_days", `SELECT * FROM recovery_days WHERE user_id = $1 AND source IS NOT NULL ORDER BY local_date`},
 	{"received_watch_workouts", `SELECT * FROM received_watch_workouts WHERE user_id = $1 ORDER BY started_at`},
+	{"linked_watch_workouts", `SELECT * FROM linked_watch_workouts WHERE user_id = $1 ORDER BY started_at`},
 	{"wearable_links", `SELECT provider, status, last_sync_at FROM wearable_links WHERE user_id = $1`},
 	{"posts", `SELECT * FROM posts WHERE user_id = $1 AND NOT is_deleted ORDER BY created_at`},
 	{"comments", `SELECT * FROM comments WHERE user_id = $1 AND NOT is_deleted ORDER BY created_at`},

@@ -16,8 +16,8 @@ import (
 	"tercet/internal/workout"
 )
 
-// UndoImport deletes the workouts and sets that one of owner's imports added, and archives the custom
-// exercises that it added and that no other workout uses.
+// UndoImport deletes the workouts and sets that one of owner's imports added, restores the watch workouts
+// that they replaced, and archives the custom exercises that it added and that no other workout uses.
 func UndoImport(ctx context.Context, store *record.Store, content *catalog.Catalog, owner member.Member, importID uuid.UUID) error {
 	return record.WriteWithoutResult(ctx, store, owner, nil, func(tx *record.Tx) error {
 		entries, err := tx.ListImportedWorkouts(ctx, owner.ID)
@@ -33,6 +33,10 @@ func UndoImport(ctx context.Context, store *record.Store, content *catalog.Catal
 			return fmt.Errorf("delete workouts of import %s: %w", importID, err)
 		}
 		personalrecord.RecountRecords(tx)
+		// Another import can hold the session of a restored watch workout.
+		if err := workout.LinkImportedWorkouts(ctx, tx); err != nil {
+			return err
+		}
 		return tx.ArchiveUnusedCustomExercises(ctx, db.ArchiveUnusedCustomExercisesParams{UserID: owner.ID, Ids: exerciseIDs, Revision: tx.Revision})
 	})
 }
@@ -51,6 +55,10 @@ func revertEntries(ctx context.Context, tx *record.Tx, content *catalog.Catalog,
 	firstRevision, err := tx.ReserveRevisions(ctx, len(workoutIDs))
 	if err != nil {
 		return err
+	}
+	err = tx.RestoreWatchWorkouts(ctx, db.RestoreWatchWorkoutsParams{UserID: tx.Member.ID, WorkoutIds: workoutIDs, FirstRevision: firstRevision})
+	if err != nil {
+		return fmt.Errorf("restore watch workouts: %w", err)
 	}
 	return tx.DeleteImportedWorkouts(ctx, db.DeleteImportedWorkoutsParams{UserID: tx.Member.ID, WorkoutIds: workoutIDs, FirstRevision: firstRevision})
 }

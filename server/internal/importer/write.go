@@ -34,6 +34,9 @@ func (p *plan) applyChanges(ctx context.Context, tx *record.Tx, content *catalog
 	if err := p.copyWorkouts(ctx, tx); err != nil {
 		return fmt.Errorf("copy workouts: %w", err)
 	}
+	if err := workout.LinkImportedWorkouts(ctx, tx); err != nil {
+		return err
+	}
 
 	importID, err := tx.CreateImport(ctx, db.CreateImportParams{
 		UserID:            p.owner.ID,

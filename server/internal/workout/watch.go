@@ -23,8 +23,8 @@ const (
 	maxBPM           = 250
 )
 
-// SaveWatchWorkouts adds each new workout to the history, or links it to the app workout of the
-// same session. It skips the impossible ones and those before firstDate, and returns their number.
+// SaveWatchWorkouts adds each new workout to the history, or links it to the app or imported workout
+// of the same session. It skips the impossible ones and those before firstDate, and returns their number.
 func SaveWatchWorkouts(
 	ctx context.Context, tx *record.Tx, source api.RecoverySource, firstDate calendar.Date, inputs []api.WatchWorkout,
 ) (skippedCount int, err error) {
@@ -35,7 +35,19 @@ func SaveWatchWorkouts(
 			return 0, fmt.Errorf("save watch workout: %w", err)
 		}
 	}
-	return skippedCount, nil
+	if len(inputs) == skippedCount {
+		return skippedCount, nil
+	}
+	return skippedCount, LinkImportedWorkouts(ctx, tx)
+}
+
+// LinkImportedWorkouts replaces each watch workout with the imported workout of the same session, which
+// then counts as the watch workout did.
+func LinkImportedWorkouts(ctx context.Context, tx *record.Tx) error {
+	if err := tx.LinkImportedWorkouts(ctx, db.LinkImportedWorkoutsParams{UserID: tx.Member.ID, Revision: tx.Revision}); err != nil {
+		return fmt.Errorf("link imported workouts: %w", err)
+	}
+	return nil
 }
 
 // isPossible also refuses U+0000, which PostgreSQL cannot store and which would fail every later sync.
