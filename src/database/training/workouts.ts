@@ -51,11 +51,11 @@ export function listWorkoutsInRange(sql: SqlConnection, range: DateRange): Promi
   ]);
 }
 
-/** Imported workouts do not count. */
+/** An imported workout counts only when a watch also recorded it. */
 export async function countFinishedWorkouts(sql: SqlConnection): Promise<number> {
   const row = await sql.getFirstAsync<{ workoutCount: number }>(
     `SELECT count(*) AS workoutCount FROM workouts
-     WHERE status = 'done' AND data ->> 'source' <> 'import'`,
+     WHERE status = 'done' AND (data ->> 'source' <> 'import' OR data ->> 'isWatchLinked')`,
     [],
   );
   return row?.workoutCount ?? 0;
