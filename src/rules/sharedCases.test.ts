@@ -1,16 +1,9 @@
 import cases from '../../server/testdata/rule-cases.json';
 import { getDailyItem, getLocalDate, getNextMidnight } from './localDate';
 import { computeScore } from './pillarDay';
-import { projectStreak } from './streak';
 
 test.each(cases.score)('score: $name', ({ doneCount, recoveryPct, expected }) => {
   expect(computeScore(doneCount, recoveryPct)).toBe(expected);
-});
-
-test.each(cases.streak)('streak: $name', ({ doneDates, today, expectedCurrent, expectedBest }) => {
-  const actual = projectStreak({ pillar: 'mental', current: 0, best: 0 }, doneDates, today);
-
-  expect(actual).toMatchObject({ current: expectedCurrent, best: expectedBest });
 });
 
 test.each(cases.localDate)('local date: $name', ({ instant, timeZone, expected }) => {

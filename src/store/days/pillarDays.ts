@@ -1,15 +1,20 @@
 import { listPillarDays } from '@/database/days/pillarDays';
+import { listStreaks } from '@/database/days/streaks';
 import { readRecord } from '@/database/records';
 import { computeScore, createEmptyPillarDay, listDonePillars } from '@/rules/pillarDay';
 
-import type { LocalDate, Pillar, PillarDayFlags } from '../api/generated';
+import type { LocalDate, Pillar, PillarDayFlags, Streak } from '../api/generated';
 import { createLocalQuery, localApi } from '../api/localApi';
 import { writeLocally, type LocalWrite } from '../sync/localWrite';
 
-export const { useListPillarDaysQuery } = localApi.injectEndpoints({
+export const { useListPillarDaysQuery, useListStreaksQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
     listPillarDays: build.query({
       queryFn: createLocalQuery(listPillarDays),
+      providesTags: ['pillarDays'],
+    }),
+    listStreaks: build.query<Streak[], void>({
+      queryFn: createLocalQuery(listStreaks),
       providesTags: ['pillarDays'],
     }),
   }),
