@@ -98,6 +98,14 @@ export const expireTimer: SessionEdit = (session, nowMs) => {
   return timer.kind === 'work' ? completeSet(timer.setId)(stopped, timer.deadlineMs) : stopped;
 };
 
+/** Lists the running timer and, when that times a set, the rest that will follow it. */
+export function listUpcomingTimers(session: WorkoutSession): WorkoutTimer[] {
+  const { timer } = session;
+  if (!timer) return [];
+  const nextTimer = expireTimer(session, timer.deadlineMs).timer;
+  return nextTimer ? [timer, nextTimer] : [timer];
+}
+
 export const adjustTimer =
   (offsetSec: number): SessionEdit =>
   (session, nowMs) => {

@@ -1,6 +1,6 @@
 import { createContext, getExercise } from '@/rules/training/testing/fixtures';
 import { enterSetValue, removeSet } from '@/rules/training/workoutEdits';
-import { completeSet, stopTimer } from '@/rules/training/workoutSession';
+import { completeSet, expireTimer, startTimer, stopTimer } from '@/rules/training/workoutSession';
 
 import { BENCH_PLAN, startBenchWorkout } from './testing/benchWorkout';
 import { deleteWorkout, finishWorkout, startWorkout, swapExercise } from './workouts';
@@ -107,6 +107,37 @@ describe('rest notification', () => {
   ])('is cancelled by %s', async (_, createThunk) => {
     await logSet(0);
     await dispatchThunk(createThunk());
+    expect(listNotifications()).toEqual([]);
+  });
+});
+
+describe('a set timed for 30 s', () => {
+  let startMs;
+
+  beforeEach(async () => {
+    startMs = Date.now();
+    jest.spyOn(Date, 'now').mockReturnValue(startMs);
+    await dispatchThunk(editSession(workout.id, startTimer('work', workout.sets[0].id, 30)));
+  });
+
+  test('schedules the end of its rest too, since a locked phone cannot do so later', () => {
+    expect(listNotifications()).toMatchObject([
+      { title: 'Time is up', deliveryTimeMs: startMs + 30_000 },
+      { title: 'Rest is over', deliveryTimeMs: startMs + 120_000 },
+    ]);
+  });
+
+  test('keeps one notification for its rest when the phone is unlocked during it', async () => {
+    Date.now.mockReturnValue(startMs + 50_000);
+
+    await dispatchThunk(editSession(workout.id, expireTimer));
+
+    expect(listNotifications()).toMatchObject([{ deliveryTimeMs: startMs + 120_000 }]);
+  });
+
+  test('cancels both notifications when it is stopped', async () => {
+    await dispatchThunk(editSession(workout.id, stopTimer));
+
     expect(listNotifications()).toEqual([]);
   });
 });

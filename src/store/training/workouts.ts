@@ -24,7 +24,7 @@ import type { AppThunk } from '../store';
 import { invalidateStoredValue } from '../storedValues';
 import { writeLocally, type LocalWrite } from '../sync/localWrite';
 import { addTemporaryInjury, TEMPORARY_INJURIES_KEY } from './temporaryInjuries';
-import { updateTimerNotification } from './timerNotification';
+import { updateTimerNotifications } from './timerNotification';
 import { refreshActiveSession, saveWorkout, writeSession } from './writeSession';
 
 async function buildHintedSets(
@@ -155,6 +155,6 @@ export const deleteWorkout =
       }),
     );
     if (hadTimer) {
-      await dispatch(updateTimerNotification(undefined));
+      await dispatch(updateTimerNotifications([]));
     }
   };

@@ -1,18 +1,24 @@
+import { shallowEqual } from 'react-redux';
+
 import { readRecord } from '@/database/records';
 import { writeStoredValue } from '@/database/storedValues';
 import { getProgressKey, readSession } from '@/database/training/workouts';
 import type { WorkoutEdit } from '@/rules/training/workoutEdits';
 import {
   getCurrentExercise,
+  listUpcomingTimers,
   type SessionEdit,
   type WorkoutSession,
+  type WorkoutTimer,
 } from '@/rules/training/workoutSession';
 
 import type { Workout, WorkoutInput } from '../api/generated';
 import type { AppThunk } from '../store';
 import { writeLocally, type LocalWrite } from '../sync/localWrite';
 import { trainingApi } from './queries';
-import { updateTimerNotification } from './timerNotification';
+import { updateTimerNotifications } from './timerNotification';
+
+const getDeadlineMs = ({ deadlineMs }: WorkoutTimer) => deadlineMs;
 
 export function saveWorkout(write: LocalWrite, workout: Workout): Promise<void> {
   const body: WorkoutInput = workout;
@@ -38,7 +44,7 @@ export const writeSession =
     ) => WorkoutSession | Promise<WorkoutSession>,
   ): AppThunk =>
   async (dispatch) => {
-    const { previousTimer, timer } = await dispatch(
+    const { previousTimers, timers } = await dispatch(
       writeLocally(async (write) => {
         const storedWorkout = await readRecord(write.sql, 'workouts', workoutId);
         if (storedWorkout === null) {
@@ -51,12 +57,15 @@ export const writeSession =
         }
         const isActive = workout.status === 'active';
         await writeStoredValue(write.sql, getProgressKey(workoutId), isActive ? progress : null);
-        return { previousTimer: previous.timer, timer: progress.timer };
+        return {
+          previousTimers: listUpcomingTimers(previous),
+          timers: listUpcomingTimers({ ...progress, workout }),
+        };
       }),
     );
     await dispatch(refreshActiveSession());
-    if (timer !== previousTimer) {
-      await dispatch(updateTimerNotification(timer));
+    if (!shallowEqual(timers.map(getDeadlineMs), previousTimers.map(getDeadlineMs))) {
+      await dispatch(updateTimerNotifications(timers));
     }
   };
 
