@@ -1,5 +1,5 @@
 import { renderScreen } from '@testing/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { useAppDispatch } from '@/hooks/useStore';
@@ -26,9 +26,9 @@ function ScreenWithDispatch(props) {
 }
 
 /** Renders offline with a stopped clock, so that the screen changes only when a test acts. */
-async function renderWorkout({ profile = {}, isPermissionGranted = true } = {}) {
+async function renderWorkout({ profile = {}, isPermissionGranted = true, openAlarmSettings } = {}) {
   const { device, getServerWorkout } = await startBenchWorkout({ profile });
-  device.services.localNotifications.isPermissionGranted = isPermissionGranted;
+  Object.assign(device.services.localNotifications, { isPermissionGranted, openAlarmSettings });
   device.services.connectivity.setOffline(true);
   const nowMs = Date.now();
   jest.spyOn(Date, 'now').mockReturnValue(nowMs);
@@ -147,4 +147,23 @@ test('the link to the system settings goes once notifications are allowed there'
   });
 
   expect(screen.queryByRole('button', { name: 'Open system settings' })).toBeNull();
+});
+
+describe('on a phone that restricts exact alarms', () => {
+  const openAlarmSettings = jest.fn();
+
+  beforeEach(() => renderWorkout({ openAlarmSettings }));
+
+  test('a notice links to that setting', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Open that setting' }));
+    await flushLocalWrites();
+
+    expect(openAlarmSettings).toHaveBeenCalled();
+  });
+
+  test('the notice can be dismissed', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+
+    await waitFor(() => expect(screen.queryByText(/Alarms and reminders/)).toBeNull());
+  });
 });

@@ -21,6 +21,7 @@ import { deleteWorkout, finishWorkout } from '@/store/training/workouts';
 import { ElapsedTime } from '../ElapsedTime';
 import { MissingWorkoutScreen } from '../MissingWorkoutScreen';
 import { EndWorkoutSheet, type EndAction } from './EndWorkoutSheet';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { ExercisePanel } from './ExercisePanel';
 import { ExerciseQueue } from './ExerciseQueue';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
@@ -98,6 +99,7 @@ export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>
       {isComplete && <Button label="Finish workout" isBusy={isSaving} onPress={requestFinish} />}
       {entry && <ExerciseQueue workout={workout} context={context} entry={entry} />}
       <NotificationPermissionNotice />
+      <ExactAlarmNotice />
       <Button
         variant="text"
         isCompact
