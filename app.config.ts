@@ -1,7 +1,11 @@
+// Expo compiles only this file, so its TypeScript imports need a loader.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
+import { withHealthPrivacyPolicy } from './plugins/withHealthPrivacyPolicy';
 
 const APPLICATION_ID = 'app.tercet';
 const LIGHT_BACKGROUND = '#F2E7DB';
@@ -62,7 +66,6 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-secure-store',
     'expo-sqlite',
-    'react-native-health-connect',
     // Health Connect's client library needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
@@ -121,4 +124,7 @@ const withLocationLimit: ConfigPlugin = (expoConfig) =>
     return manifestConfig;
   });
 
-export default withLocationLimit(config);
+export default withHealthPrivacyPolicy(
+  withLocationLimit(config),
+  process.env.PRIVACY_POLICY_URL as string | undefined,
+);
