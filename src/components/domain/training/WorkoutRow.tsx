@@ -3,9 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAppSelector } from '@/hooks/useStore';
-import { formatDate } from '@/rules/format';
-import { selectLocalDate } from '@/store/member/selectors';
+import { useDateLabel } from '@/hooks/useDateLabel';
 
 import { describeWorkout, getWorkoutTitle } from './descriptions';
 import { MODE_ICONS } from './modeIcons';
@@ -13,9 +11,7 @@ import type { WorkoutProps } from './workoutProps';
 
 export function WorkoutRow({ workout, context }: WorkoutProps) {
   const navigation = useNavigation();
-  const today = useAppSelector(selectLocalDate);
-  const isThisYear = workout.localDate.startsWith(today.slice(0, 4));
-  const date = formatDate(workout.localDate, isThisYear ? 'short' : 'medium');
+  const date = useDateLabel(workout.localDate);
   const icon =
     workout.source === 'watch' ? 'watch-outline' : MODE_ICONS[workout.modes[0] ?? 'strength'];
   return (

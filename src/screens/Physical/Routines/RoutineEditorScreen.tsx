@@ -4,7 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
+import { getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -17,12 +20,16 @@ import type { RoutineInput } from '@/store/api/generated';
 import { deleteRoutine, saveRoutine } from '@/store/training/library';
 
 import { PrescriptionList } from './PrescriptionList';
+import { RoutineOverview } from './RoutineOverview';
 
 export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineEditor'>) {
   const { routine, addedExerciseId } = route.params;
   const context = useTrainingContext();
   const form = useForm({ resolver: zodResolver(routineSchema), defaultValues: routine });
   const { field, fieldState } = useController({ control: form.control, name: 'prescriptions' });
+  const exercises = field.value.map(({ exerciseId }) => context.getExercise(exerciseId));
+  const muscles = listRoutineGroups(routine.muscles, exercises);
+  const modes = [...new Set(field.value.map(({ mode }) => mode))];
 
   const appendExercise = useEffectEvent((exerciseId: string) => {
     const prescription = prescribeExercise(context.getExercise(exerciseId), routine.modes, context);
@@ -44,9 +51,6 @@ export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineE
   }
 
   function createSave({ name, prescriptions }: Pick<RoutineInput, 'name' | 'prescriptions'>) {
-    const exercises = prescriptions.map(({ exerciseId }) => context.getExercise(exerciseId));
-    const muscles = listRoutineGroups(routine.muscles, exercises);
-    const modes = [...new Set(prescriptions.map(({ mode }) => mode))];
     return saveRoutine({ ...routine, name, prescriptions, muscles, modes });
   }
 
@@ -70,8 +74,23 @@ export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineE
         placeholder="Push day"
         selectTextOnFocus
       />
-      {field.value.length > 0 && (
-        <PrescriptionList prescriptions={field.value} context={context} onChange={field.onChange} />
+      {field.value.length > 0 ? (
+        <>
+          <Card>
+            <RoutineOverview
+              title={getWorkoutTitle({ muscles, modes })}
+              prescriptions={field.value}
+              context={context}
+            />
+          </Card>
+          <PrescriptionList
+            prescriptions={field.value}
+            context={context}
+            onChange={field.onChange}
+          />
+        </>
+      ) : (
+        <EmptyView title="No exercises yet" message="Add them in the order that you train." />
       )}
       <ErrorText message={fieldState.error?.message} />
       <Button variant="outlined" icon="add" label="Add Exercise" onPress={openPicker} />

@@ -1,18 +1,17 @@
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
-import { RowListScreen } from '@/components/domain/layout/RowListScreen';
-import { RoutineRow } from '@/components/domain/training/RoutineRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { StatusLabel } from '@/components/ui/StatusLabel';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
-import type { Routine } from '@/store/api/generated';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
+import { RoutineCard } from './RoutineCard';
+
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
+  const context = useTrainingContext();
   const query = useListRoutinesQuery();
   if (!query.data) {
     return <PendingScreen query={query} />;
@@ -23,29 +22,8 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
       routine: { name: '', muscles: [], modes: [], prescriptions: [] },
     });
 
-  function renderRoutine(routine: Routine) {
-    return (
-      <Row gap={0}>
-        <Column isFlexible>
-          <RoutineRow routine={routine} trailing={null}>
-            {routine.coachName !== undefined && (
-              <StatusLabel icon="person" label={`From ${routine.coachName}`} color="accent" />
-            )}
-          </RoutineRow>
-        </Column>
-        <IconButton
-          icon="create-outline"
-          label={`Edit ${routine.name}`}
-          color="foregroundSubtle"
-          onPress={() => navigation.navigate('RoutineEditor', { routine })}
-          style={{ marginRight: -8 }}
-        />
-      </Row>
-    );
-  }
-
   return (
-    <RowListScreen
+    <ListScreen
       header={
         <TopBar
           actions={
@@ -59,7 +37,8 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
         />
       }
       data={query.data}
-      renderRow={renderRoutine}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <RoutineCard routine={item} context={context} />}
       ListEmptyComponent={
         <EmptyView
           title="No routines yet"
@@ -69,6 +48,6 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
       }
     >
       <ScreenTitle overline="Saved workouts" title="Routines" />
-    </RowListScreen>
+    </ListScreen>
   );
 }
