@@ -5,6 +5,7 @@ import { CompletionHeader } from '@/components/ui/CompletionHeader';
 import { Screen } from '@/components/ui/Screen';
 import type { ImportResult } from '@/store/api/generated';
 
+import { ImportedRecords } from './ImportedRecords';
 import { ImportStats } from './ImportStats';
 import { SkippedRowsGroup } from './SkippedRows';
 
@@ -27,6 +28,7 @@ export function ImportResultView({ result }: { result: ImportResult }) {
         subtitle="Your next workout’s hints start from here."
       />
       <ImportStats result={result} />
+      <ImportedRecords result={result} />
       {result.skippedRows.length > 0 && <SkippedRowsGroup rows={result.skippedRows} />}
     </Screen>
   );

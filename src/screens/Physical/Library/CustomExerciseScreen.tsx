@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/domain/layout/EditorScreen';
+import { describeMuscles } from '@/components/domain/training/descriptions';
 import {
   BODY_PART_LABELS,
   EQUIPMENT_LABELS,
@@ -18,6 +19,7 @@ import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   BLANK_CUSTOM_EXERCISE,
+  convertCustomExercise,
   getDefaultLoadsParts,
   listPatternsForMuscles,
 } from '@/rules/training/customExercise';
@@ -25,6 +27,7 @@ import { customExerciseSchema } from '@/rules/training/forms';
 import type { MovementPattern } from '@/store/api/generated';
 import { saveCustomExercise } from '@/store/training/library';
 
+import { ExerciseSummaryCard } from '../ExerciseCards';
 import { EXERCISE_MODE_LABELS, LOAD_TYPE_LABELS, MOVEMENT_LABELS } from './customExerciseLabels';
 
 export function CustomExerciseScreen({ route }: ScreenProps<'CustomExercise'>) {
@@ -38,6 +41,13 @@ export function CustomExerciseScreen({ route }: ScreenProps<'CustomExercise'>) {
   const { field: movement } = useController({ control, name: 'movementPattern' });
   const { field: loadsParts } = useController({ control, name: 'loadsParts' });
   const { field: equipment } = useController({ control, name: 'equipment' });
+  const name = useWatch({ control, name: 'name' });
+  const draft = convertCustomExercise({
+    ...exercise,
+    id: exercise.id ?? '',
+    name: name.trim() || 'Your exercise',
+    muscles: muscles.field.value,
+  });
 
   const patterns = [
     ...listPatternsForMuscles(muscles.field.value, exercises),
@@ -67,6 +77,11 @@ export function CustomExerciseScreen({ route }: ScreenProps<'CustomExercise'>) {
     >
       <ScreenTitle title={exercise.id ? 'Edit exercise' : 'New exercise'} />
       <FormTextField control={control} name="name" label="Name" />
+      <ExerciseSummaryCard
+        exercise={draft}
+        overline={EXERCISE_MODE_LABELS[mode.value]}
+        caption={describeMuscles(draft.muscles) || 'No muscles chosen yet'}
+      />
       <ChoiceCard
         title="Muscles"
         hint="Choose the main one first."
