@@ -11,19 +11,24 @@ import {
 } from './support/training';
 import { openHeartRate } from './support/wearables';
 
-async function startWorkoutWithSensor(phone: Phone) {
+async function launchWithSensor(phone: Phone) {
   const member = await phone.launchAsNewMember({ tier: 'aligned' });
   await openHeartRate(phone);
   await phone.pressButton('Find a sensor');
   await phone.pressButton(/Chest strap.*Pair/);
   await phone.getByRole('button', 'Forget sensor').waitFor();
+  return member;
+}
+
+async function startWorkoutWithSensor(phone: Phone) {
+  const member = await launchWithSensor(phone);
   await phone.restartApp();
   await startChestWorkout(phone);
   await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
   return member;
 }
 
-test('a sensor is paired once Bluetooth is on, and can be forgotten', async ({ phone }) => {
+test('a sensor is paired once Bluetooth is on', async ({ phone }) => {
   await phone.launchAsNewMember({ tier: 'aligned' });
   await configureFake(phone, 'heartRateSensors', { access: 'off' });
   await openHeartRate(phone);
@@ -36,11 +41,28 @@ test('a sensor is paired once Bluetooth is on, and can be forgotten', async ({ p
   await phone.getByRole('heading', 'Nearby').waitFor();
   await captureScreen(phone, 'wearables/sensor-scan');
   await phone.pressButton(/Armband.*Pair/);
+
   await expect(phone.getByLabel('Heart rate 142, zone 3')).toBeVisible();
   await captureScreen(phone, 'wearables/sensor-paired');
+});
+
+test('a paired sensor can be forgotten', async ({ phone }) => {
+  await launchWithSensor(phone);
 
   await phone.pressButton('Forget sensor');
+
   await expect(phone.getByText('No sensor yet')).toBeVisible();
+});
+
+test('denied Bluetooth links to the system settings', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await configureFake(phone, 'heartRateSensors', { access: 'denied' });
+  await openHeartRate(phone);
+
+  await phone.pressButton('Find a sensor');
+
+  await expect(phone.getByRole('button', 'Open system settings')).toBeVisible();
+  await captureScreen(phone, 'wearables/sensor-denied');
 });
 
 test('the ring goes away when readings stop, and returns with them', async ({ phone }) => {

@@ -28,6 +28,8 @@ async function confirmImport(phone: Phone) {
 test('the empty history offers an import, which then feeds the next hint', async ({ phone }) => {
   await phone.launchAsNewMember();
   await phone.openTab('Physical');
+  await phone.getByText('No workouts yet').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'training/physical-empty');
   await phone.pressButton('Import workouts');
   await captureScreen(phone, 'import/start');
 
@@ -49,7 +51,29 @@ test('an import sets records', async ({ phone }) => {
   await phone.openTab('Physical');
   await phone.pressButton('Records');
 
-  await expect(phone.getByText(/60 kg × 8/)).toBeVisible();
+  await expect(phone.getByRole('button', /^Bench press 60 kg × 8/)).toBeVisible();
+});
+
+test('the result names the heaviest imported records', async ({ phone }) => {
+  await launchOnImportScreen(phone);
+  const sets = [{}, { exerciseName: 'Squat (Barbell)', weight: 100, reps: 5 }];
+  await pickFile(phone, createStrongCsv(sets));
+  await phone.getByRole('radio', 'Kilograms').click();
+
+  await confirmImport(phone);
+
+  await expect(phone.getByText(/estimated max/)).toHaveText([/^100 kg × 5/, /^60 kg × 8/]);
+  await captureScreen(phone, 'import/result');
+});
+
+test('a file chosen offline says so', async ({ phone }) => {
+  await launchOnImportScreen(phone);
+  await phone.setOffline(true);
+
+  await pickFile(phone, HEVY_CSV);
+
+  await expect(phone.getByText(/^You’re offline, or Tercet/)).toBeVisible();
+  await captureScreen(phone, 'import/offline');
 });
 
 test('the preview lists counts, new exercises and skipped rows', async ({ phone }) => {
@@ -83,7 +107,6 @@ test('a file without a unit is imported in the unit that the member gives', asyn
 
   await phone.getByRole('radio', 'Pounds').click();
   await confirmImport(phone);
-  await captureScreen(phone, 'import/result');
   await phone.pressButton('See your history');
   await phone.pressButton(/^Push day/);
 
@@ -121,9 +144,11 @@ test('Undo empties the history again', async ({ phone }) => {
   await pickFile(phone, HEVY_CSV);
   await confirmImport(phone);
   await phone.pressButton('Done');
+  await phone.getByText('1 workout from Hevy').waitFor();
   await captureScreen(phone, 'import/past');
 
   await phone.pressButton('Undo 1 workout from Hevy');
+  await captureScreen(phone, 'import/undo');
   await phone.pressButton('Undo import');
   await expect(phone.getByText('Import undone')).toBeVisible();
   await phone.restartApp();

@@ -12,6 +12,7 @@ import {
 } from './support/body';
 import { configureFake } from './support/fakes';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 
 const ANY_PHOTO = /^\w+ photo, /;
@@ -52,7 +53,9 @@ test('a large PNG is downsized before it is sent', async ({ phone }) => {
   await expect(phone.page.getByAltText('Your new photo')).toHaveJSProperty('naturalHeight', 2048);
 });
 
-test('an upload shows progress, and a refused one shows its cause', async ({ phone }) => {
+test('an upload that the server refuses shows the cause until it is discarded', async ({
+  phone,
+}) => {
   await phone.launchAsNewMember({ tier: 'aligned' });
   await openShortcut(phone, 'Photos');
   const heldRoute = holdRequest(phone, /\/media$/);
@@ -70,17 +73,26 @@ test('an upload shows progress, and a refused one shows its cause', async ({ pho
   await expect(phone.getByText('No photos yet')).toBeVisible();
 });
 
-test('adding needs the Aligned tier and then the camera permission', async ({ phone }) => {
+test('a free member upgrades and then adds a photo', async ({ phone }) => {
   await phone.launchAsNewMember();
-  await configureFake(phone, 'mediaPicker', { isCameraAllowed: false });
   await openShortcut(phone, 'Photos');
   await expect(phone.getByText('No photos yet')).toBeVisible();
 
   await phone.pressButton('Add photo');
   await captureScreen(phone, 'body/photos-locked');
   await phone.pressButton('Upgrade to Aligned');
+
   await expect(phone.getByRole('dialog', 'Add a photo')).toBeVisible();
   await captureScreen(phone, 'body/photo-source');
+});
+
+test('a denied camera links to the system settings', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'aligned' });
+  await configureFake(phone, 'mediaPicker', { isCameraAllowed: false });
+  await openShortcut(phone, 'Photos');
+  await phone.getByText('No photos yet').waitFor();
+
+  await phone.pressButton('Add photo');
   await phone.pressButton('Use the camera');
 
   await expect(phone.getByRole('button', 'Open system settings')).toBeVisible();
@@ -121,18 +133,29 @@ test('the comparison shows the weight on each date', async ({ phone }) => {
   await expect(before).toContainText(await alternative.innerText());
 });
 
-test('a photo is corrected and then deleted', async ({ phone }) => {
+async function launchOnOwnPhoto(phone: Phone) {
   const member = await phone.launchAsNewMember({ tier: 'aligned' });
   await openShortcut(phone, 'Photos');
   await choosePhoto(phone, await downloadSeededImage());
   await phone.pressButton('Save photo');
   await phone.pressButton(ANY_PHOTO);
+  return member;
+}
+
+test('a photo’s pose can be corrected', async ({ phone }) => {
+  await launchOnOwnPhoto(phone);
 
   await phone.pressButton('Edit');
   await phone.getByRole('radio', 'Back').click();
   await captureScreen(phone, 'body/edit-photo');
   await phone.pressButton('Save changes');
+
   await expect(phone.getByRole('img', /^Back photo, /)).toBeVisible();
+});
+
+test('a deleted photo leaves the timeline and the server', async ({ phone }) => {
+  const member = await launchOnOwnPhoto(phone);
+
   await phone.pressButton('Delete');
   await captureScreen(phone, 'body/delete-photo');
   await phone.pressButton('Delete photo');

@@ -1,3 +1,4 @@
+import { configureFake } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
 import {
@@ -82,7 +83,7 @@ test('a timed warm-up drill logs itself when its time is up', async ({ phone }) 
   await expect(phone.getByRole('checkbox', / done$/).first()).toBeChecked();
 });
 
-test('the next exercise follows the last set, and Summary shows the record', async ({ phone }) => {
+test('the next exercise follows the last set', async ({ phone }) => {
   await launchWithBenchHistory(phone);
   await startChestWorkout(phone);
 
@@ -91,8 +92,18 @@ test('the next exercise follows the last set, and Summary shows the record', asy
   await captureScreen(phone, 'training/active');
   await logSet(phone, 3);
   await logSet(phone, 4);
+
   await expect(phone.getByText(/^Exercise 2 of/)).toBeVisible();
-  await finishWorkout(phone);
+});
+
+test('Summary shows a new record', async ({ phone }) => {
+  await launchWithBenchHistory(phone);
+  await startChestWorkout(phone);
+  await logSet(phone, 1);
+
+  await phone.pressButton('Finish');
+  await captureScreen(phone, 'training/active-finish');
+  await phone.pressButton('Finish workout');
 
   await expect(phone.getByText('New record: Bench press')).toBeVisible();
   await captureScreen(phone, 'training/summary');
@@ -121,7 +132,7 @@ test('Hurts swaps the exercise and keeps its logged sets', async ({ phone }) => 
   ).toBeVisible();
 });
 
-test('an exercise can be swapped and given a note', async ({ phone }) => {
+test('an exercise can be swapped', async ({ phone }) => {
   await phone.launchAsNewMember();
   await startChestWorkout(phone);
 
@@ -130,7 +141,14 @@ test('an exercise can be swapped and given a note', async ({ phone }) => {
   await phone.pressButton('Swap exercise');
   await captureScreen(phone, 'training/active-swap');
   await phone.pressButton(/^Machine chest press/);
+
   await expect(phone.getByRole('heading', 'Machine chest press')).toBeVisible();
+});
+
+test('an exercise can be given a note', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+
   await phone.pressButton('Exercise options');
   await phone.pressButton('Note');
   await phone.fillField('Note', 'Seat on 4');
@@ -139,6 +157,41 @@ test('an exercise can be swapped and given a note', async ({ phone }) => {
 
   await expect(phone.getByRole('button', 'Finish')).toBeVisible();
   await expect(phone.getByText('Seat on 4')).toBeVisible();
+});
+
+test('a set can be made a warm-up set', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+
+  await phone.pressButton('Set 1 options');
+  await captureScreen(phone, 'training/active-set-options');
+  await phone.pressButton(/^Make it a warm-up set/);
+
+  await expect(phone.getByRole('checkbox', 'Warm-up set done')).toBeVisible();
+});
+
+test('a workout without a logged set is discarded instead of finished', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await startChestWorkout(phone);
+
+  await phone.pressButton('Finish');
+  await expect(phone.getByRole('dialog', 'Discard this workout?')).toBeVisible();
+  await captureScreen(phone, 'training/active-discard');
+  await phone.pressButton('Discard workout');
+
+  await expect(phone.getByText('No workouts yet')).toBeVisible();
+});
+
+test('denied notifications link to the system settings', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await configureFake(phone, 'localNotifications', { isPermissionGranted: false });
+
+  await startChestWorkout(phone);
+
+  const link = phone.getByRole('button', 'Open system settings');
+  await link.scrollIntoViewIfNeeded();
+  await expect(link).toBeInViewport();
+  await captureScreen(phone, 'training/active-notifications-denied');
 });
 
 test('exercises can be reordered', async ({ phone }) => {

@@ -1,8 +1,12 @@
 import { createTestMember, signInSeededMember } from '@testing/testMember';
 
+import { convertToKg } from '@/rules/units';
+
 import { expect, test } from './support/fixtures';
+import { rejectRequests } from './support/rejectRequests';
 import { captureScreen } from './support/screenshots';
 import {
+  completeWorkout,
   launchWithBenchHistory,
   listServerWorkouts,
   openLatestWorkout,
@@ -12,8 +16,10 @@ import {
 test('a day on the calendar leads to its workout', async ({ phone }) => {
   await phone.launchAs(await signInSeededMember('aligned'));
   await phone.openTab('Physical');
+  await phone.getByRole('button', 'Generate').waitFor();
   await captureScreen(phone, 'training/physical');
   await phone.pressButton('All workouts');
+  await phone.getByRole('heading', 'All workouts').waitFor();
   await captureScreen(phone, 'training/history');
 
   await phone.pressButton('Previous month');
@@ -45,10 +51,8 @@ test('the library finds an exercise and shows its chart', async ({ phone }) => {
   await phone.launchAs(await signInSeededMember('aligned'));
   await phone.openTab('Physical');
 
-  await phone.pressButton('Records');
-  await captureScreen(phone, 'training/records');
-  await phone.pressButton('Back');
   await phone.pressButton('Exercises');
+  await phone.getByRole('textbox', 'Search exercises').waitFor();
   await captureScreen(phone, 'training/library');
   await phone.fillField('Search exercises', 'bb bench');
   await phone.pressButton(/^Bench press/);
@@ -57,6 +61,37 @@ test('the library finds an exercise and shows its chart', async ({ phone }) => {
   await phone.getByRole('heading', 'Recent history').scrollIntoViewIfNeeded();
   await expect(phone.getByRole('img', /^Estimated max: /)).toBeVisible();
   await captureScreen(phone, 'training/exercise-chart');
+});
+
+test('Records filters its lifts by muscle', async ({ phone }) => {
+  await phone.launchAs(await signInSeededMember('aligned'));
+  await phone.openTab('Physical');
+  await phone.pressButton('Records');
+  await phone
+    .getByText(/^\+\d+ kg in /)
+    .first()
+    .waitFor();
+  await captureScreen(phone, 'training/records');
+
+  await phone.getByRole('radio', 'Chest').click();
+
+  await expect(phone.getByRole('button', /^Bench press/)).toBeVisible();
+  await expect(phone.getByRole('button', /squat/i)).toHaveCount(0);
+});
+
+test('a record shows its gain in pounds', async ({ phone }) => {
+  const member = await createTestMember({ ageDays: 30, profile: { weightUnit: 'lb' } });
+  await saveBenchWorkout(member, { ageDays: 14, weightKg: convertToKg(585, 'lb') });
+  await saveBenchWorkout(member, { ageDays: 7, weightKg: convertToKg(1002.5, 'lb') });
+  await phone.launchAs(member);
+  await phone.openTab('Physical');
+
+  await phone.pressButton('Records');
+
+  await expect(
+    phone.getByRole('button', /^Bench press 1002.5 lb × 8 .*\+529 lb in 7 days 1,270 lb/),
+  ).toBeVisible();
+  await captureScreen(phone, 'training/records-pounds');
 });
 
 test('correcting a set corrects the record', async ({ phone }) => {
@@ -71,7 +106,9 @@ test('correcting a set corrects the record', async ({ phone }) => {
   await phone.pressButton('Back');
   await phone.pressButton('Records');
 
-  await expect(phone.getByText('70 kg × 8 · estimated max 89 kg')).toBeVisible();
+  await expect(
+    phone.getByRole('button', /^Bench press 70 kg × 8 .* 89 kg Est. max$/),
+  ).toBeVisible();
 });
 
 test('Repeat previews the workout with its next weights', async ({ phone }) => {
@@ -88,10 +125,23 @@ test('deleting a workout removes it from the server and from Records', async ({ 
   await openLatestWorkout(phone);
 
   await phone.pressButton('Delete');
+  await captureScreen(phone, 'training/detail-delete');
   await phone.pressButton('Delete workout');
   await phone.pressButton('Records');
 
   await expect(phone.getByRole('heading', 'No records yet')).toBeVisible();
   await captureScreen(phone, 'training/records-empty');
   await expect.poll(() => listServerWorkouts(member)).toEqual([]);
+});
+
+test('a rejected workout keeps its sets and says why', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await rejectRequests(phone, '/workouts');
+
+  await completeWorkout(phone);
+  await openLatestWorkout(phone);
+
+  await expect(phone.getByText(/^Saved on this phone only/)).toBeVisible();
+  await expect(phone.getByLabel('Set 1: 40 kg × 8')).toBeVisible();
+  await captureScreen(phone, 'training/detail-rejected');
 });

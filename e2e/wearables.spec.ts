@@ -19,36 +19,54 @@ async function connectHealthStore(phone: Phone) {
   await phone.pressButton('Back');
 }
 
-test('a provider leads through each energy state to Reconnect and revoke', async ({ phone }) => {
+/** Leaves a new member on Integrations, with the provider connected. */
+async function launchWithProvider(phone: Phone): Promise<TestMember> {
   const member = await phone.launchAsNewMember({ tier: 'aligned' });
-  const devPath = `/dev/members/${member.user.id}`;
   await expect(phone.getByText('Connect a wearable')).toBeVisible();
   await pressEnergyCard(phone);
-  await phone.getByText('Adds a recovery score').waitFor();
-  await captureScreen(phone, 'wearables/integrations-empty');
   await phone.pressButton(/Adds a recovery score/);
   await expect(phone.getByText(/^Synced at/)).toBeVisible();
+  return member;
+}
 
-  for (const [recoveryPct, label, score] of [
-    [74, 'Push', 7],
-    [50, 'Train steady', 5],
-    [20, 'Recover: mobility day', 2],
-  ] as const) {
-    await member.sendRequest('PUT', `${devPath}/recovery`, {
-      recoveryPct,
-      hrvMs: recoveryPct - 6,
-      sleepMin: 400,
-    });
+function saveRecovery(member: TestMember, recoveryPct: number) {
+  const reading = { recoveryPct, hrvMs: recoveryPct - 6, sleepMin: 400 };
+  return member.sendRequest('PUT', `/dev/members/${member.user.id}/recovery`, reading);
+}
+
+for (const [recoveryPct, label, score] of [
+  [74, 'Push', 7],
+  [50, 'Train steady', 5],
+  [20, 'Recover: mobility day', 2],
+] as const) {
+  test(`a provider’s recovery of ${recoveryPct}% reads "${label}"`, async ({ phone }) => {
+    const member = await launchWithProvider(phone);
+
+    await saveRecovery(member, recoveryPct);
     await phone.restartApp();
+
     await expect(phone.getByLabel(`Alignment ${score} of 100`)).toBeVisible();
     await phone.getByRole('button', /^Today’s energy/).scrollIntoViewIfNeeded();
     await expect(phone.getByText(label)).toBeVisible();
     await captureScreen(phone, `wearables/card-${recoveryPct}`);
-  }
-  await expect(phone.getByRole('button', /^Physical, not done.*Mobility/)).toBeVisible();
+  });
+}
 
-  await member.sendRequest('DELETE', `${devPath}/wearable-token`);
+test('a low recovery suggests mobility', async ({ phone }) => {
+  const member = await launchWithProvider(phone);
+
+  await saveRecovery(member, 20);
   await phone.restartApp();
+
+  await expect(phone.getByRole('button', /^Physical, not done.*Mobility/)).toBeVisible();
+});
+
+test('a token error offers Reconnect, which resumes the sync', async ({ phone }) => {
+  const member = await launchWithProvider(phone);
+  await saveRecovery(member, 20);
+  await member.sendRequest('DELETE', `/dev/members/${member.user.id}/wearable-token`);
+  await phone.restartApp();
+
   await phone.pressButton(/^Today’s energy.*Reconnect/);
   await expect(phone.getByText(/^Your recovery is low, at 20%/)).toBeVisible();
   await captureScreen(phone, 'wearables/energy-error');
@@ -57,10 +75,22 @@ test('a provider leads through each energy state to Reconnect and revoke', async
   await captureScreen(phone, 'wearables/integrations-error');
   await phone.pressButton('Reconnect');
 
+  await expect(phone.getByRole('button', /Synced at/)).toBeVisible();
+});
+
+test('disconnecting revokes the link and keeps the readings', async ({ phone }) => {
+  const member = await launchWithProvider(phone);
+  await saveRecovery(member, 20);
+
   await phone.pressButton(/Synced at/);
+  await captureScreen(phone, 'wearables/integrations-source');
   await phone.pressButton('Disconnect');
+
   await expect(phone.getByText('Adds a recovery score')).toBeVisible();
   expect(await getProviderLink(member)).toMatchObject({ status: 'revoked' });
+  await phone.restartApp();
+  await phone.pressButton('Settings');
+  await phone.pressButton(/Integrations/);
   await phone.pressButton('Your readings');
   await expect(phone.getByRole('heading', 'Recover: mobility day')).toBeVisible();
 });
@@ -119,6 +149,7 @@ test('connecting a provider offline says so', async ({ phone }) => {
   await phone.launchAsNewMember({ tier: 'aligned' });
   await pressEnergyCard(phone);
   await phone.getByText('Adds a recovery score').waitFor();
+  await captureScreen(phone, 'wearables/integrations-empty');
   await phone.setOffline(true);
 
   await phone.pressButton(/Adds a recovery score/);
@@ -130,6 +161,7 @@ test('connecting a provider offline says so', async ({ phone }) => {
 test('a free member upgrades and then connects', async ({ phone }) => {
   await phone.launchAsNewMember();
   await pressEnergyCard(phone);
+  await phone.getByText('Adds a recovery score').waitFor();
   await captureScreen(phone, 'wearables/integrations-locked');
 
   await phone.pressButton(/Apple Health.*Connect/);
