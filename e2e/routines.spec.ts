@@ -119,3 +119,14 @@ test('a rejected routine says why in its editor', async ({ phone }) => {
   await expect(phone.getByText(/^Saved on this phone only/)).toBeVisible();
   await captureScreen(phone, 'training/routine-rejected');
 });
+
+test('a routine’s exercise takes its own rest', async ({ phone }) => {
+  await launchOnRoutines(phone);
+  await phone.pressButton('Edit Upper A');
+
+  await phone.pressButton(/^1 Bench press/);
+  await phone.getByRole('radio', '3:00').click();
+  await phone.pressButton('Close');
+
+  await expect(phone.getByRole('button', /^1 Bench press 4 × 8 · rest 3:00/)).toBeVisible();
+});

@@ -31,6 +31,20 @@ test('a day on the calendar leads to its workout', async ({ phone }) => {
   await captureScreen(phone, 'training/detail');
 });
 
+test('History totals the month', async ({ phone }) => {
+  const member = await createTestMember();
+  await saveBenchWorkout(member, { ageDays: 0, weightKg: 60 });
+  await saveBenchWorkout(member, { ageDays: 0, weightKg: 40 });
+  await phone.launchAs(member);
+  await phone.openTab('Physical');
+
+  await phone.pressButton('All workouts');
+
+  for (const label of ['Workouts: 2', 'Trained: 40 min', 'Volume: 2,400 kg']) {
+    await expect(phone.getByLabel(label)).toBeVisible();
+  }
+});
+
 test('scrolling the history loads pages back to the first workout', async ({ phone }) => {
   const member = await createTestMember({ ageDays: 60 });
   for (let ageDays = 1; ageDays <= 45; ageDays += 1) {

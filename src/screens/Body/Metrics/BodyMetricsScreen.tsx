@@ -5,13 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useAppDispatch } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { useListBodyMetricsQuery } from '@/store/body/metrics';
+import { requestSync } from '@/store/sync/synchronize';
 
 import { BodyHeader } from '../BodyHeader';
 import { MetricRow } from './MetricRow';
 
 export function BodyMetricsScreen({ navigation }: ScreenProps<'BodyMetrics'>) {
+  const dispatch = useAppDispatch();
   const query = useListBodyMetricsQuery();
   if (!query.data) {
     return <PendingScreen query={query} />;
@@ -23,6 +26,7 @@ export function BodyMetricsScreen({ navigation }: ScreenProps<'BodyMetrics'>) {
     <RowListScreen
       header={<BodyHeader addLabel="Add measurement" onAdd={hasMetrics ? addMetric : undefined} />}
       data={query.data}
+      onRefresh={() => dispatch(requestSync())}
       renderRow={(metric) => (
         <MetricRow
           metric={metric}

@@ -7,20 +7,18 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { NumberChips } from '@/components/ui/NumberChips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatClock, formatCount } from '@/rules/format';
+import { formatCount } from '@/rules/format';
 import { setRestDuration } from '@/rules/training/workoutEdits';
 import { getRemainingPrescription } from '@/rules/training/workoutExercises';
 import { skipExercises } from '@/rules/training/workoutSession';
 import { swapExercise } from '@/store/training/workouts';
 import { editSession, editWorkout } from '@/store/training/writeSession';
 
+import { RestChips } from '../RestChips';
 import { SwapSheet } from '../SwapSheet';
 import { ReorderSheet } from './ReorderSheet';
-
-const REST_OPTIONS_SEC = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300];
 
 /** The button that opens the current exercise's options, with the sheets that they lead to. */
 export function ExerciseMenu({ workout, context, entry }: ExerciseProps) {
@@ -74,11 +72,8 @@ export function ExerciseMenu({ workout, context, entry }: ExerciseProps) {
               />
             )}
           </RowGroup>
-          <NumberChips
-            label="Rest between sets"
-            options={REST_OPTIONS_SEC}
-            value={restSec}
-            formatOption={(option) => (option === 0 ? 'Off' : formatClock(option))}
+          <RestChips
+            restSec={restSec}
             onChange={(value) =>
               runSave(editWorkout(workoutId, setRestDuration(exerciseId, value)))
             }

@@ -53,7 +53,7 @@ export function SetCorrectionScreen({ route }: ScreenProps<'SetCorrection'>) {
       <ExerciseSummaryCard
         exercise={exercise}
         overline={setName}
-        caption={`Logged as ${describeSet(set, context)}`}
+        caption={`Was ${describeSet(set, context)}`}
       />
       <Row style={styles.fields}>
         {fields.map((name) => (

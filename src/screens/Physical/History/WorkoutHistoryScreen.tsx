@@ -21,6 +21,7 @@ import {
 
 import { ImportButton } from '../ImportButton';
 import { CalendarDay } from './CalendarDay';
+import { MonthTotals } from './MonthTotals';
 
 export function WorkoutHistoryScreen() {
   const dispatch = useAppDispatch();
@@ -79,6 +80,7 @@ export function WorkoutHistoryScreen() {
           />
         )}
       />
+      {monthWorkouts.length > 0 && <MonthTotals workouts={monthWorkouts} context={context} />}
       <Text variant="overline" role="heading">
         {filter?.label ?? 'All workouts'}
       </Text>

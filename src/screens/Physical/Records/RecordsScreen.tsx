@@ -9,13 +9,14 @@ import { EdgeScroller } from '@/components/ui/EdgeScroller';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/rules/format';
 import { countDaysBetween } from '@/rules/localDate';
 import { getPrimaryGroup, listPrimaryGroups } from '@/rules/training/muscles';
 import { selectLocalDate } from '@/store/member/selectors';
+import { requestSync } from '@/store/sync/synchronize';
 import { useListExerciseRecordsQuery } from '@/store/training/queries';
 
 import { LatestRecordCard } from './LatestRecordCard';
@@ -24,6 +25,7 @@ import { RecordRow } from './RecordRow';
 const RECENT_DAY_COUNT = 30;
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {
+  const dispatch = useAppDispatch();
   const context = useTrainingContext();
   const today = useAppSelector(selectLocalDate);
   const query = useListExerciseRecordsQuery();
@@ -49,6 +51,7 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {
     <RowListScreen
       header={<TopBar />}
       data={matches}
+      onRefresh={() => dispatch(requestSync())}
       renderRow={(record) => <RecordRow record={record} context={context} />}
       ListEmptyComponent={
         <EmptyView

@@ -1,21 +1,28 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { describePrescription } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { NumberChips } from '@/components/ui/NumberChips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatCount } from '@/rules/format';
+import { formatClock, formatCount } from '@/rules/format';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import type { Prescription } from '@/store/api/generated';
+
+import { RestChips } from '../RestChips';
 
 const TARGETS = [
   { name: 'setCount', label: 'Sets', values: [1, 2, 3, 4, 5, 6] },
   { name: 'targetReps', label: 'Reps', values: [1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20] },
   { name: 'durationSec', label: 'Seconds', values: [20, 30, 45, 60, 120, 300, 600, 1200] },
 ] as const;
+
+const describeRest = ({ restSec }: Prescription) =>
+  restSec > 0 ? `rest ${formatClock(restSec)}` : 'no rest';
 
 interface PrescriptionListProps {
   prescriptions: Prescription[];
@@ -51,7 +58,7 @@ export function PrescriptionList({
               key={exercise.id}
               leading={<IconTile text={String(index + 1)} />}
               title={exercise.name}
-              subtitle={describePrescription(prescription, exercise)}
+              subtitle={`${describePrescription(prescription, exercise)} · ${describeRest(prescription)}`}
               onPress={() => setEditedId(exercise.id)}
             />
           );
@@ -74,13 +81,30 @@ export function PrescriptionList({
                 />
               ),
           )}
-          <Button
-            variant="outlined"
-            icon="arrow-up"
-            label="Move up"
-            isDisabled={editedIndex === 0}
-            onPress={() => insertEdited(edited, editedIndex - 1)}
+          <RestChips
+            restSec={edited.restSec}
+            onChange={(restSec) => insertEdited({ ...edited, restSec }, editedIndex)}
           />
+          <Row gap={8}>
+            <Button
+              variant="outlined"
+              isCompact
+              icon="arrow-up"
+              label="Move up"
+              isDisabled={editedIndex === 0}
+              onPress={() => insertEdited(edited, editedIndex - 1)}
+              style={styles.move}
+            />
+            <Button
+              variant="outlined"
+              isCompact
+              icon="arrow-down"
+              label="Move down"
+              isDisabled={editedIndex === others.length}
+              onPress={() => insertEdited(edited, editedIndex + 1)}
+              style={styles.move}
+            />
+          </Row>
           <Button
             variant="text"
             color="danger"
@@ -92,3 +116,5 @@ export function PrescriptionList({
     </>
   );
 }
+
+const styles = StyleSheet.create({ move: { flex: 1, paddingHorizontal: 8 } });

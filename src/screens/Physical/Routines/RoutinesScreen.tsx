@@ -4,13 +4,16 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
+import { useAppDispatch } from '@/hooks/useStore';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
+import { requestSync } from '@/store/sync/synchronize';
 import { useListRoutinesQuery } from '@/store/training/queries';
 
 import { RoutineCard } from './RoutineCard';
 
 export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
+  const dispatch = useAppDispatch();
   const context = useTrainingContext();
   const query = useListRoutinesQuery();
   if (!query.data) {
@@ -37,6 +40,7 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>) {
         />
       }
       data={query.data}
+      onRefresh={() => dispatch(requestSync())}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <RoutineCard routine={item} context={context} />}
       ListEmptyComponent={
