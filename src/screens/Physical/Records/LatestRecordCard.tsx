@@ -6,10 +6,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseRecord } from '@/database/training/personalRecords';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 import { formatRoundedWeight } from '@/rules/units';
 
-import { useDateLabel } from '@/hooks/useDateLabel';
 import { ProgressChart } from './ProgressChart';
 import { RecordGain } from './RecordGain';
 import { useProgressPoints } from './useProgressPoints';

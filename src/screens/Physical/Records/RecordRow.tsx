@@ -6,10 +6,10 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseRecord } from '@/database/training/personalRecords';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import { getRecordValue } from '@/rules/training/progress';
 import type { TrainingContext } from '@/rules/training/workoutPlan';
 
-import { useDateLabel } from '@/hooks/useDateLabel';
 import { RecordGain } from './RecordGain';
 import { formatRecordValue, RECORD_VALUE_LABELS } from './recordLabels';
 import { Sparkline } from './Sparkline';
