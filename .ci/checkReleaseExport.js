@@ -1,7 +1,10 @@
-// Fails unless the export in the given directory is Hermes bytecode without dev code, within budget.
+// Fails unless the export in the given directory is Hermes bytecode without dev code, within budget,
+// and with the license text of every package in it.
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
+
+const packageLicenses = require('../src/screens/Settings/About/packageLicenses.json');
 
 const MAX_ANDROID_BYTES = 8_800_000;
 
@@ -16,6 +19,14 @@ for (const platform of ['ios', 'android']) {
   assert.ok(sources.includes('/App.tsx'), 'source map paths must start at the project root');
   const devSources = sources.filter((source) => /^\/(dev|testing|e2e|bench)\//.test(source));
   assert.deepEqual(devSources, [], `the ${platform} bundle contains ${devSources.join(', ')}`);
+
+  const bundledNames = sources.flatMap(
+    (source) => /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? [],
+  );
+  const unlistedNames = [...new Set(bundledNames)].filter(
+    (name) => !packageLicenses.some(({ id }) => id === name),
+  );
+  assert.deepEqual(unlistedNames, [], `no license is listed for ${unlistedNames.join(', ')}`);
 
   const filePaths = [...new Set([bundle, ...assets.map((asset) => asset.path)])];
   const byteCount = filePaths.reduce(

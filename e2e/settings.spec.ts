@@ -71,11 +71,21 @@ test('help offers the operator’s contact address', async ({ phone }) => {
   await expect(phone.getByRole('button', `Write to us ${contactEmail}`)).toBeVisible();
 });
 
-test('the licenses name fonts, voices and packages', async ({ phone }) => {
+test('the licenses name fonts and voices', async ({ phone }) => {
   await phone.launchAsNewMember();
 
   await openSetting(phone, 'Licences');
 
-  await expect(phone.getByText(/^(Lora|Coach voice.*|react-native)$/)).toHaveCount(3);
+  await expect(phone.getByText(/^(Lora|Coach voice.*)$/)).toHaveCount(2);
   await captureScreen(phone, 'settings/licenses');
+});
+
+test('a package opens its license text', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await openSetting(phone, 'Licences');
+
+  await phone.pressButton(/^@babel\/runtime/);
+
+  await expect(phone.getByText(/^Permission is hereby granted/)).toBeVisible();
+  await captureScreen(phone, 'settings/license-text');
 });
