@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { BarTextScope } from '@/components/ui/Text';
 import { CommunityScreen } from '@/screens/Community/CommunityScreen';
 import { MentalScreen } from '@/screens/Mental/MentalScreen';
 import { useNotificationTaps } from '@/screens/Notifications/useOpenNotification';
@@ -25,11 +26,11 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
-        <>
+        <BarTextScope>
           <ActiveWorkoutBar />
           <MiniPlayer />
           <TabBar {...props} />
-        </>
+        </BarTextScope>
       )}
     >
       <Tab.Screen name="Today" component={TodayScreen} layout={createScreenLayout('brand')} />

@@ -28,12 +28,15 @@ export function NumberChips({
   return (
     <Column gap={4} style={style}>
       <Text variant="overline">{label}</Text>
-      <SingleChoiceChips
-        label={label}
-        options={labels}
-        value={String(value)}
-        onChange={(option) => onChange(Number(option))}
-      />
+      {/* In a row, the chips would otherwise overflow instead of wrapping. */}
+      <Column style={{ maxWidth: '100%' }}>
+        <SingleChoiceChips
+          label={label}
+          options={labels}
+          value={String(value)}
+          onChange={(option) => onChange(Number(option))}
+        />
+      </Column>
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/ThemeScope';
 
 import { ScreenBanner } from './ScreenBanner';
 import { ScreenFrame } from './ScreenFrame';
+import { BarTextScope } from './Text';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps {
@@ -46,7 +47,7 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps) {
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, safePadding, { backgroundColor: colors.background }]}
           >
-            {footer}
+            <BarTextScope>{footer}</BarTextScope>
           </View>
         </KeyboardStickyView>
       ) : null}

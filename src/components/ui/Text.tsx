@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -26,8 +26,14 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   cardTitle: 1.6,
 };
 
-/** Limits how far the text inside it grows, for a bar that cannot wrap. */
-export const MaxFontScaleContext = createContext(2);
+const MAX_BAR_FONT_SCALE = 1.3;
+
+const MaxFontScaleContext = createContext(2);
+
+/** Limits the text size in a bar that stays on screen, which would otherwise crowd out the content. */
+export function BarTextScope({ children }: { children: ReactNode }) {
+  return <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export function Text({
   variant = 'body',

@@ -6,9 +6,7 @@ import { GUTTER } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { MaxFontScaleContext } from './Text';
-
-const MAX_FONT_SCALE = 1.3;
+import { BarTextScope } from './Text';
 
 const EXITS = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -29,7 +27,7 @@ interface TopBarProps {
 export function TopBar({ exit = 'back', onExit, actions, children }: TopBarProps) {
   const navigation = useNavigation();
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <BarTextScope>
       <Row gap={8} style={styles.bar}>
         <IconButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />
         <Row isFlexible style={styles.center}>
@@ -37,7 +35,7 @@ export function TopBar({ exit = 'back', onExit, actions, children }: TopBarProps
         </Row>
         {actions}
       </Row>
-    </MaxFontScaleContext>
+    </BarTextScope>
   );
 }
 

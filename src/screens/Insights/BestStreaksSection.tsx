@@ -25,7 +25,7 @@ export function BestStreaksSection() {
               <Text variant="screenTitle" color={pillar} style={styles.figure}>
                 {best.toLocaleString()}
               </Text>
-              <Text variant="caption" isCentered>
+              <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered>
                 {best > 0 && current === best ? 'Ongoing' : `Now ${current}`}
               </Text>
             </Column>

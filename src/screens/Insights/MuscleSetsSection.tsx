@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
 import { formatCount, formatDate } from '@/rules/format';
 import { countMuscleSets } from '@/rules/insights/muscleSets';
@@ -19,6 +20,7 @@ import { Section } from './Section';
 
 export function MuscleSetsSection({ today }: { today: LocalDate }) {
   const { getExercise } = useTrainingContext();
+  const isLargeText = useIsLargeText();
   const [weekOffset, setWeekOffset] = useState(0);
   const [firstDate = today] = listWeekDates(addLocalDays(today, weekOffset * 7));
   const lastDate = addLocalDays(firstDate, 6);
@@ -62,7 +64,7 @@ export function MuscleSetsSection({ today }: { today: LocalDate }) {
               accessible
               aria-label={`${MUSCLE_LABELS[item.muscle]}: ${formatCount(item.setCount, 'set')}`}
               gap={4}
-              style={styles.cell}
+              style={{ width: isLargeText ? '100%' : '46%' }}
             >
               <Row gap={4}>
                 <Text variant="caption" color="foregroundMuted" style={styles.name}>
@@ -89,6 +91,5 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 12, paddingBottom: 20 },
   pager: { marginHorizontal: -8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 12 },
-  cell: { width: '46%' },
   name: { flex: 1 },
 });

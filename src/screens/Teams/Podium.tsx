@@ -52,7 +52,7 @@ export function Podium({ rows, metric }: PodiumProps) {
               <>
                 <Monogram name={row.member.displayName} size={44} color={color} />
                 <PodiumName name={name} />
-                <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered>
+                <Text variant="caption" maxFontSizeMultiplier={1.15} isCentered>
                   {formatTeamTotal(row.total, metric)}
                 </Text>
               </>

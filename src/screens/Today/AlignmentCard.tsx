@@ -38,7 +38,7 @@ export function AlignmentCard({ today, week }: { today: PillarDay; week: PillarD
   const isShort = useIsShortWindow();
   const ring = (
     <AlignmentRing
-      size={isShort ? 84 : 104}
+      size={isShort ? 92 : 104}
       score={today.score}
       donePillars={listDonePillars(today)}
     />

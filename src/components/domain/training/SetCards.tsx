@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getWorkingIndex, splitWarmUp } from '@/rules/training/workoutExercises';
 import type { WorkoutSet } from '@/store/api/generated';
 import { TOUCH_TARGET } from '@/theme/metrics';
@@ -30,6 +31,7 @@ export function SetCards({
   onOpenExercise,
   onCorrectSet,
 }: SetCardsProps) {
+  const isLargeText = useIsLargeText();
   const isCorrecting = onCorrectSet !== undefined;
   const { warmUp, main } = splitWarmUp(workout.sets.filter(({ done }) => done));
 
@@ -42,9 +44,9 @@ export function SetCards({
         accessible
         aria-label={`${setName}: ${values}${isRecord ? ', record' : ''}`}
         gap={8}
-        style={isCorrecting ? styles.target : styles.line}
+        style={[isCorrecting ? styles.target : styles.line, isLargeText && styles.wrapping]}
       >
-        <Text color="foregroundMuted" style={styles.name}>
+        <Text color="foregroundMuted" style={isLargeText ? styles.unbrokenName : styles.name}>
           {setName}
         </Text>
         {isRecord && <Icon name="trophy" size={16} color="achievement" />}
@@ -97,5 +99,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: 4, paddingBottom: 12 },
   line: { paddingVertical: 4 },
   target: { minHeight: TOUCH_TARGET },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   name: { flex: 1 },
+  unbrokenName: { flexGrow: 1 },
 });

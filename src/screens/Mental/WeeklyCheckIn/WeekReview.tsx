@@ -38,7 +38,7 @@ export function WeekReview({ sunday }: { sunday: LocalDate }) {
         const doneCount = days.filter((day) => isPillarDone(day, pillar)).length;
         return (
           <Column key={pillar} gap={6}>
-            <Row gap={8}>
+            <Row gap={8} style={styles.header}>
               <Icon name={PILLAR_ICONS[pillar]} size={16} color={pillar} />
               <Text variant="label" style={styles.label}>
                 {PILLAR_LABELS[pillar]}
@@ -68,4 +68,8 @@ export function WeekReview({ sunday }: { sunday: LocalDate }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 16 }, label: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 16 },
+  header: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexGrow: 1 },
+});

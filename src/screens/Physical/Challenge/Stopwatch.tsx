@@ -15,8 +15,8 @@ export function Stopwatch() {
   useKeepAwake(isRunning);
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
+      <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+        <Column>
           <Text variant="overline">Stopwatch</Text>
           <Text variant="screenTitle" isTabular>
             {isRunning ? <ElapsedTime startedAtMs={startedAtMs} /> : formatClock(0)}
