@@ -5,6 +5,7 @@ import { JOURNAL_MIGRATION } from './004-journal';
 import { SPIRIT_MIGRATION } from './005-spirit';
 import { BODY_MIGRATION } from './006-body';
 import { RECOVERY_MIGRATION } from './007-recovery';
+import { STREAKS_MIGRATION } from './008-streaks';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   SPIRIT_MIGRATION,
   BODY_MIGRATION,
   RECOVERY_MIGRATION,
+  STREAKS_MIGRATION,
 ];
