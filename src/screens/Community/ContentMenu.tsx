@@ -70,7 +70,7 @@ function ModerationSheets({ content, onClose }: ContentMenuProps) {
         message="You won’t see each other in the feed or on leaderboards. They aren’t told, and you can undo it in Settings."
         confirmLabel="Block"
         onConfirm={() =>
-          runRequest(() => dispatch(blockMember(authorId)).unwrap(), `${displayName} is blocked`)
+          runRequest(() => dispatch(blockMember(authorId)), `${displayName} is blocked`)
         }
         onClose={onClose}
       />

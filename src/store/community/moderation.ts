@@ -1,6 +1,7 @@
 import type { Comment, ContentKind, Post, ReportInput, ReportReason } from '../api/generated';
 import { sendRequest } from '../api/sendRequest';
 import type { AppThunk } from '../store';
+import { deleteCachedLeaderboards } from '../teams/teamsApi';
 import { communityApi } from './communityApi';
 import { removeCachedPost } from './postCache';
 
@@ -29,8 +30,12 @@ export const reportContent =
     dispatch(hideContent(content));
   };
 
-export const blockMember = (id: string) =>
-  communityApi.endpoints.blockMember.initiate({ id }, { track: false });
+export const blockMember =
+  (id: string): AppThunk =>
+  async (dispatch) => {
+    await dispatch(communityApi.endpoints.blockMember.initiate({ id }, { track: false })).unwrap();
+    await dispatch(deleteCachedLeaderboards());
+  };
 
 const hideContent =
   (content: Content): AppThunk<void> =>

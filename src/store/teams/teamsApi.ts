@@ -1,6 +1,8 @@
-import type { StoredValueKey } from '@/database/storedValues';
+import { readStoredValue, type StoredValueKey } from '@/database/storedValues';
 
 import { generatedApi, type Leaderboard, type Team } from '../api/generated';
+import type { AppThunk } from '../store';
+import { saveStoredValue } from '../storedValues';
 
 const LEADERBOARD_PAGE_SIZE = 50;
 
@@ -10,6 +12,16 @@ export const getLeaderboardKey = (teamId: string): StoredValueKey<Leaderboard> =
   scope: 'cache',
   name: `leaderboard/${teamId}`,
 });
+
+/** After a block, an offline start must not show that member in a stored ranking. */
+export const deleteCachedLeaderboards =
+  (): AppThunk =>
+  async (dispatch, _getState, { database }) => {
+    const teams = await database.runQuery((sql) => readStoredValue(sql, TEAMS_KEY));
+    for (const { id } of teams ?? []) {
+      await dispatch(saveStoredValue(getLeaderboardKey(id), null));
+    }
+  };
 
 const TEAM_CHANGE = { invalidatesTags: ['teams', 'leaderboard'] } as const;
 
