@@ -82,6 +82,18 @@ test('each section says when a new member has nothing in it', async ({ phone }) 
   }
 });
 
+test('a coach without routines is led to build one', async ({ phone }) => {
+  await launchOnDashboard(phone, (await createCoachedMember()).coach);
+  await phone.pressButton(/^Inés Duarte/);
+  await phone.pressButton('Assign routine');
+  await phone.getByText('No routines yet').waitFor();
+  await captureScreen(phone, 'coach/assign-routine-empty');
+
+  await phone.pressButton('Open your routines');
+
+  await expect(phone.getByRole('heading', 'Routines')).toBeVisible();
+});
+
 test('after a downgrade the coach loses access', async ({ phone }) => {
   const { coach, member } = await createCoachedMember();
   await launchOnDashboard(phone, coach);

@@ -128,3 +128,14 @@ test('an assigned routine appears on Physical under the coach’s name', async (
   await phone.pressButton(/^Squat technique/);
   await expect(phone.getByRole('heading', 'Squat technique')).toBeVisible();
 });
+
+test('a member without a coach is told that they are waiting for one', async ({ phone }) => {
+  // The shared server always has a coach.
+  await phone.page.route(/\/coaching$/, (route) => route.fulfill({ json: { status: 'waiting' } }));
+  await phone.launchAsNewMember({ tier: 'elite' });
+
+  await openCoaching(phone);
+
+  await expect(phone.getByText('Waiting for a coach')).toBeVisible();
+  await captureScreen(phone, 'coaching/waiting');
+});

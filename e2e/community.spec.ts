@@ -24,7 +24,7 @@ test('the feed shows other members’ posts and their comments', async ({ phone 
   await expect(phone.getByRole('article').first()).toBeVisible();
   await captureScreen(phone, 'community/feed');
   await phone
-    .getByRole('button', /^Comment, /)
+    .getByRole('button', /^Comment, [1-9]/)
     .first()
     .click();
   await expect(phone.getByRole('heading', 'Comments')).toBeVisible();
@@ -93,6 +93,24 @@ test('an offline start shows the cached feed', async ({ phone }) => {
   await expect(getPost(phone, body)).toBeVisible();
   await expect(phone.getByText(/^You’re offline/)).toBeVisible();
   await captureScreen(phone, 'community/feed-offline');
+});
+
+test('a comment sent offline is posted on reconnecting', async ({ phone }) => {
+  const { body } = await savePost(await createNamedMember('Hana Sato'), 'Back after a week off.');
+  await launchOnFeed(phone, await createNamedMember('Ivo Marin'));
+  await getPost(phone, body)
+    .getByLabel(/^Comment, /)
+    .click();
+  await phone.getByText('No comments yet').waitFor();
+  await phone.setOffline(true);
+  await phone.fillField('Your comment', 'Welcome back.');
+  await phone.pressButton('Send comment');
+  await phone.getByText(/posts when you reconnect/).waitFor();
+  await captureScreen(phone, 'community/comments-offline');
+
+  await phone.setOffline(false);
+
+  await expect(getPost(phone, body)).toContainText('1 comment');
 });
 
 test('an empty feed offers the first post', async ({ phone }) => {

@@ -20,6 +20,7 @@ test('a clip over 60 seconds is refused before the upload', async ({ phone }) =>
   await captureScreen(phone, 'coaching/home');
 
   await phone.pressButton('New video');
+  await captureScreen(phone, 'coaching/video-source');
   await chooseClip(phone, LONG_CLIP_PATH);
 
   await expect(phone.getByText(/^That clip runs for 1:01/)).toBeVisible();

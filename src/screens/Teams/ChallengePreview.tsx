@@ -12,7 +12,7 @@ export function ChallengePreview({ name, metric, ...schedule }: Omit<TeamInput, 
   const dayCount = countChallengeDays(schedule);
   const hasName = name.trim() !== '';
   return (
-    <LandscapeCard scene={ACCENT_SCENES.brand} aspectRatio={6}>
+    <LandscapeCard scene={ACCENT_SCENES.brand} aspectRatio={8.5}>
       <Text
         variant="cardTitle"
         color={hasName ? 'foreground' : 'foregroundSubtle'}

@@ -52,7 +52,12 @@ export function Podium({ rows, metric }: PodiumProps) {
               <>
                 <Monogram name={row.member.displayName} size={44} color={color} />
                 <PodiumName name={name} />
-                <Text variant="caption" maxFontSizeMultiplier={1.15} isCentered>
+                <Text
+                  variant="caption"
+                  maxFontSizeMultiplier={1.15}
+                  isCentered
+                  style={styles.total}
+                >
                   {formatTeamTotal(row.total, metric)}
                 </Text>
               </>
@@ -74,6 +79,7 @@ export function Podium({ rows, metric }: PodiumProps) {
 const styles = StyleSheet.create({
   podium: { alignItems: 'flex-end', marginHorizontal: -4 },
   position: { width: '33.33%', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
+  total: { alignSelf: 'stretch', marginHorizontal: -4 },
   vacancy: { width: 44, height: 44, borderRadius: 22, borderWidth: 1.5, borderStyle: 'dashed' },
   step: {
     alignSelf: 'stretch',
