@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 
 import { SyncMarker } from '@/components/domain/status/SyncMarker';
 import { IconTile } from '@/components/ui/IconTile';
@@ -9,13 +8,11 @@ import type { Routine } from '@/store/api/generated';
 
 interface RoutineRowProps {
   routine: Routine;
-  trailing?: ReactNode;
   /** Defaults to opening the routine's preview. */
   onPress?: () => void;
-  children?: ReactNode;
 }
 
-export function RoutineRow({ routine, children, ...rowProps }: RoutineRowProps) {
+export function RoutineRow({ routine, onPress }: RoutineRowProps) {
   const navigation = useNavigation();
   const { getExercise } = useTrainingContext();
   const { id, name, muscles, modes, prescriptions } = routine;
@@ -27,10 +24,8 @@ export function RoutineRow({ routine, children, ...rowProps }: RoutineRowProps) 
       title={name}
       subtitle={prescriptions.map(({ exerciseId }) => getExercise(exerciseId).name).join(', ')}
       maxLineCount={2}
-      onPress={() => navigation.navigate('WorkoutPreview', { source })}
-      {...rowProps}
+      onPress={onPress ?? (() => navigation.navigate('WorkoutPreview', { source }))}
     >
-      {children}
       <SyncMarker collection="routines" recordId={id} />
     </ListRow>
   );

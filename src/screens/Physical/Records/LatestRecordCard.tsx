@@ -34,7 +34,7 @@ export function LatestRecordCard({ record, context }: LatestRecordCardProps) {
       </Row>
       <Column gap={2}>
         <Text variant="screenTitle">{describeSet(record, context)}</Text>
-        <Row style={styles.details}>
+        <Row gap={2} style={styles.details}>
           {exercise.loadType === 'external' && (
             <Text variant="caption">
               Estimated max {formatRoundedWeight(record.score, context.unit)}
@@ -52,4 +52,7 @@ export function LatestRecordCard({ record, context }: LatestRecordCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 12 }, details: { flexWrap: 'wrap', rowGap: 2 } });
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  details: { flexWrap: 'wrap', columnGap: 12 },
+});

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatZoneRange, ZONES, type Zone } from '@/rules/wearables/heartRateZones';
 
 const ZONE_DESCRIPTIONS: Record<Zone, string> = {
-  1: 'Warming up or cooling down',
+  1: 'Warm-up pace',
   2: 'You can chat freely',
   3: 'Short sentences',
   4: 'A few words at a time',
