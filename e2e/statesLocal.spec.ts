@@ -47,12 +47,7 @@ const LAUNCH_SCREENS_BY_TAB: Record<string, LocalScreen[]> = {
     ['check-in', 'check_ins', [/Check in/], 'How are you today?'],
     ['energy', 'recovery_days', [/^Today’s energy/], 'No readings yet'],
     ['integrations', 'healthConnection', ['Settings', /^Integrations/], 'Recovery and workouts'],
-    [
-      'heart-rate',
-      'pairedSensor',
-      ['Settings', /^Integrations/, /Live heart/],
-      'Maximum heart rate',
-    ],
+    ['heart-rate', 'pairedSensor', ['Settings', /^Integrations/, /Live heart/], 'Find a sensor'],
   ],
   Physical: [
     ['physical', 'FROM workouts', [], 'All workouts'],

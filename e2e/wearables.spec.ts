@@ -46,9 +46,8 @@ for (const [recoveryPct, label, score] of [
     await phone.restartApp();
 
     await expect(phone.getByLabel(`Alignment ${score} of 100`)).toBeVisible();
-    await phone.getByRole('button', /^Today’s energy/).scrollIntoViewIfNeeded();
     await expect(phone.getByText(label)).toBeVisible();
-    await captureScreen(phone, `wearables/card-${recoveryPct}`);
+    await captureScreen(phone, `wearables/card-${recoveryPct}`, phone.getByText(label));
   });
 }
 

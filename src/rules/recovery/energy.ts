@@ -5,7 +5,8 @@ import { formatList, formatMinutes } from '../format';
 export const ENERGY_LABELS: Record<EnergyState, string> = {
   push: 'Push',
   steady: 'Train steady',
-  recover: 'Recover: mobility day',
+  // The no-break space makes a narrow heading wrap after the colon.
+  recover: 'Recover: mobility\u00A0day',
 };
 
 const ADVICE: Record<EnergyState, string> = {
