@@ -81,5 +81,5 @@ export function EnergyCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 3, flexBasis: 190, gap: 1, paddingVertical: 8, justifyContent: 'center' },
+  card: { flexGrow: 3, flexBasis: 190, gap: 1, paddingVertical: 12, justifyContent: 'center' },
 });
