@@ -3,6 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { formatCount } from '@/rules/format';
 import { compareMeans, type Comparison } from '@/rules/insights/comparisons';
 import type { WeightUnit } from '@/store/api/generated';
@@ -11,6 +12,8 @@ import { COMPARISON_LABELS, SAMPLE_NAMES } from './comparisonLabels';
 
 export function ComparisonCard({ comparison, unit }: { comparison: Comparison; unit: WeightUnit }) {
   const labels = COMPARISON_LABELS[comparison.kind];
+  const isLargeText = useIsLargeText();
+  const SampleHeader = isLargeText ? Column : Row;
   const maxMean = Math.max(comparison.matching.mean, comparison.other.mean);
   return (
     <Card style={{ gap: 12 }}>
@@ -37,14 +40,14 @@ export function ComparisonCard({ comparison, unit }: { comparison: Comparison; u
             aria-label={`${labels[name]}: ${meanText}, over ${countText}`}
             gap={6}
           >
-            <Row>
-              <Text variant="caption" style={{ flex: 1 }}>
+            <SampleHeader gap={isLargeText ? 0 : 12}>
+              <Text variant="caption" style={!isLargeText && { flex: 1 }}>
                 <Text variant="captionStrong">{labels[name]}</Text> · {countText}
               </Text>
               <Text variant="row" color={color}>
                 {meanText}
               </Text>
-            </Row>
+            </SampleHeader>
             <ProgressBar
               label={labels[name]}
               fraction={mean / (labels.maxValue ?? maxMean)}
