@@ -52,6 +52,8 @@ const LAUNCH_SCREENS_BY_TAB: Record<string, LocalScreen[]> = {
   Physical: [
     ['physical', 'FROM workouts', [], 'All workouts'],
     ['routines', 'routines', ['Routines'], 'No routines yet'],
+    ['preview', 'temporaryInjuries', ['Generate'], 'Warm-up'],
+    ['challenge', 'temporaryInjuries', [/^Daily challenge/], 'Mark as done'],
   ],
   Mental: [
     ['journal', 'journal_entries', [], 'Slow morning'],

@@ -8,12 +8,17 @@ import { useListCustomExercisesQuery } from '@/store/training/queries';
 import { TEMPORARY_INJURIES_KEY } from '@/store/training/temporaryInjuries';
 
 import { useAppSelector } from './useStore';
-import { useStoredValue } from './useStoredValue';
+import { useStoredValueQuery } from './useStoredValue';
+
+/** A screen that proposes exercises waits for this, since the context lacks today's injuries until then. */
+export function useTemporaryInjuriesQuery() {
+  return useStoredValueQuery(TEMPORARY_INJURIES_KEY);
+}
 
 /** The parts reported with Hurts today. */
 export function useTemporaryInjuries(): BodyPart[] | undefined {
   const localDate = useAppSelector(selectLocalDate);
-  return useStoredValue(TEMPORARY_INJURIES_KEY)?.[localDate];
+  return useTemporaryInjuriesQuery().value?.[localDate];
 }
 
 export function useTrainingContext(): TrainingContext {

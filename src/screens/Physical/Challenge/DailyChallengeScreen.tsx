@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { StepList } from '@/components/ui/StepList';
 import { TopBar } from '@/components/ui/TopBar';
 import { useServices } from '@/hooks/useServices';
+import { useTemporaryInjuriesQuery } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatMinutes } from '@/rules/format';
 import { completeChallenge } from '@/store/training/challenges';
@@ -31,6 +33,10 @@ export function DailyChallengeScreen({ navigation }: ScreenProps<'DailyChallenge
   const { runSave, isSaving } = useSave();
   const [chosenVariant, setChosenVariant] = useState<keyof typeof VARIANT_LABELS>();
   const selection = useDailyChallenge();
+  const injuriesQuery = useTemporaryInjuriesQuery();
+  if (injuriesQuery.value === undefined) {
+    return <PendingScreen query={injuriesQuery} />;
+  }
   if (!selection) {
     return (
       <Screen header={<TopBar />}>

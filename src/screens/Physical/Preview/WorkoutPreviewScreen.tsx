@@ -1,3 +1,4 @@
+import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { describeModes, getWorkoutTitle } from '@/components/domain/training/descriptions';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -6,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
-import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { useTemporaryInjuriesQuery, useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { estimateTotalMinutes } from '@/rules/training/prescription';
 
@@ -20,6 +21,10 @@ export function WorkoutPreviewScreen({ navigation, route }: ScreenProps<'Workout
   const { source } = route.params;
   const context = useTrainingContext();
   const { plan, shufflePlan, swapPrescription } = useWorkoutPlan(source, context);
+  const injuriesQuery = useTemporaryInjuriesQuery();
+  if (injuriesQuery.value === undefined) {
+    return <PendingScreen query={injuriesQuery} />;
+  }
   const { muscles, modes, warmUp, main } = plan;
   const title = getWorkoutTitle(plan);
   const deviations = describeDeviations(plan, context);
