@@ -2147,7 +2147,7 @@ components:
         heartRate: { $ref: '#/components/schemas/HeartRateSummary' }
         isWatchLinked:
           type: boolean
-          description: Present when a watch also recorded this app workout.
+          description: Present when a watch also recorded this app or imported workout.
     WorkoutSummary:
       type: object
       required: [id, localDate, startedAt, source, muscles, modes]
@@ -2618,7 +2618,7 @@ components:
     WatchWorkout:
       type: object
       description: |
-        It enters the history once, with the source `watch`, unless a finished app workout covers the same
+        It enters the history once, with the source `watch`, unless a finished app or imported workout covers the same
         session. In either order of arrival that workout stays, and gets `isWatchLinked`.
       required: [id, startedAt, endedAt]
       properties:

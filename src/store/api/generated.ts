@@ -1441,7 +1441,7 @@ export type Workout = {
   removedSetIds: RemovedSetIds;
   revision: Revision;
   heartRate?: HeartRateSummary;
-  /** Present when a watch also recorded this app workout. */
+  /** Present when a watch also recorded this app or imported workout. */
   isWatchLinked?: boolean;
 };
 export type Prescription = {
