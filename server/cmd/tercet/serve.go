@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 	"net"
+	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -18,6 +20,10 @@ import (
 	"tercet/internal/postgres"
 )
 
+// defaultGCPercent spaces the collections out. The live heap is a few MiB, so at Go's default of 100
+// they run many times a second under load.
+const defaultGCPercent = 150
+
 type serveConfig struct {
 	App    app.Config
 	SMTP   smtp.Config
@@ -25,6 +31,9 @@ type serveConfig struct {
 }
 
 func serveAPI(ctx context.Context, _ *cli.Command) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	config, err := env.ParseAs[serveConfig]()
 	if err != nil {
 		return err
