@@ -25,8 +25,8 @@ type draft struct {
 	db.Workout
 	sets  []db.WorkoutSet
 	isNew bool
-	// wasFinished is true when the write edits a workout of the history.
-	wasFinished bool
+	// stored is the workout as it was before the write.
+	stored db.Workout
 	// editedSetIDs is nil for a write whose every set and removal is deliberate.
 	editedSetIDs *[]uuid.UUID
 }
@@ -107,12 +107,24 @@ func loadDraft(ctx context.Context, tx *record.Tx, workoutID uuid.UUID) (draft, 
 	case len(rows) == 0 || rows[0].UserID != tx.Member.ID:
 		return draft{}, problem.ErrNotFound
 	default:
-		return draft{Workout: rows[0], sets: sets, wasFinished: rows[0].Status == string(api.WorkoutStatusDone)}, nil
+		return draft{Workout: rows[0], sets: sets, stored: rows[0]}, nil
 	}
 }
 
 func (d *draft) isFinished() bool {
 	return d.Status == string(api.WorkoutStatusDone)
+}
+
+func (d *draft) wasFinished() bool {
+	return d.stored.Status == string(api.WorkoutStatusDone)
+}
+
+// getEarliestStart returns the time after which the write can change other workouts' records.
+func (d *draft) getEarliestStart() time.Time {
+	if d.wasFinished() && d.stored.StartedAt.Before(d.StartedAt) {
+		return d.stored.StartedAt
+	}
+	return d.StartedAt
 }
 
 func (d *draft) applyInput(tx *record.Tx, input api.WorkoutInput) error {

@@ -63,7 +63,7 @@ func storeDraft(
 		workout.Status, workout.Muscles, workout.Modes, workout.Title, workout.ExerciseNotes, workout.RemovedSetIds,
 		workout.HeartRate, workout.IsCounted, tx.Revision)
 	queueSetChanges(&batch, workout, changedSets)
-	if workout.wasFinished {
+	if workout.wasFinished() {
 		batch.Queue(db.DeleteWorkoutBestSets, workout.ID)
 	}
 	if workout.isFinished() {
@@ -71,7 +71,7 @@ func storeDraft(
 			return db.Workout{}, nil, err
 		}
 		postgres.QueueRows(&batch, &records, db.ListWorkoutRecords, workout.ID)
-		postgres.QueueValue(&batch, &hasLaterWorkout, db.HasLaterWorkout, workout.UserID, workout.StartedAt)
+		postgres.QueueValue(&batch, &hasLaterWorkout, db.HasLaterWorkout, workout.UserID, workout.getEarliestStart())
 	}
 	if isFinishedInApp && workout.EndedAt != nil {
 		postgres.QueueRows(&batch, &linkedRows, db.ReplaceWatchWorkouts, workout.UserID, workout.ID, workout.StartedAt, workout.EndedAt, tx.Revision)
@@ -84,7 +84,7 @@ func storeDraft(
 	if err != nil {
 		return db.Workout{}, nil, err
 	}
-	if workout.wasFinished || hasLaterWorkout {
+	if hasLaterWorkout {
 		personalrecord.RecountRecords(tx)
 	}
 	if len(linkedRows) > 0 {
