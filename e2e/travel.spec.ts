@@ -18,7 +18,7 @@ test('dates stay right when the zone moves east while the app is open', async ({
   await expect(phone.getByText(/^Wednesday,? 4 March$/)).toBeVisible();
 });
 
-test('a workout shared offline waits in the feed as a draft', async ({ phone }) => {
+test('a workout shared offline waits in the feed', async ({ phone }) => {
   await phone.launchAsNewMember({ profile: { hasAcceptedGuidelines: true } });
   await phone.setOffline(true);
   await startChestWorkout(phone);
@@ -29,10 +29,9 @@ test('a workout shared offline waits in the feed as a draft', async ({ phone }) 
   await phone.pressButton(/^Share with the community/);
   await phone.pressButton('Post');
   await phone.getByText(/posts when you reconnect/).waitFor();
-  await phone.pressButton('Close');
   await phone.pressButton('Done');
   await phone.openTab('Community');
 
-  await expect(phone.getByRole('button', /^Your draft/)).toContainText('Workout done.');
-  await captureScreen(phone, 'community/feed-draft');
+  await expect(phone.getByRole('group', 'Your unsent post')).toContainText('Workout done.');
+  await captureScreen(phone, 'community/feed-unsent-workout');
 });
