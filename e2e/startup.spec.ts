@@ -1,7 +1,7 @@
 import { createTestMember } from '@testing/testMember';
 
 import { holdRequest } from './support/body';
-import { failReads, restoreReads } from './support/fakes';
+import { failReads, restoreReadsOnNextPress } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
@@ -57,7 +57,7 @@ test('a database that fails to open at launch opens on Retry', async ({ phone })
   await expect(phone.getByRole('heading', 'This didn’t open')).toBeVisible();
   await captureScreen(phone, 'startup/failure');
 
-  await restoreReads(phone);
+  await restoreReadsOnNextPress(phone);
   await phone.pressButton('Retry');
 
   await expect(phone.getByRole('tab', 'Today')).toBeVisible();

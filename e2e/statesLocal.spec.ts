@@ -1,5 +1,5 @@
 import { createNamedMember } from './support/community';
-import { failReads, holdReads, restoreReads } from './support/fakes';
+import { failReads, holdReads, restoreReadsOnNextPress } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import { createEntry } from './support/mental';
 import type { Phone } from './support/Phone';
@@ -52,8 +52,6 @@ const LAUNCH_SCREENS_BY_TAB: Record<string, LocalScreen[]> = {
   Physical: [
     ['physical', 'FROM workouts', [], 'All workouts'],
     ['routines', 'routines', ['Routines'], 'No routines yet'],
-    ['preview', 'temporaryInjuries', ['Generate'], 'Warm-up'],
-    ['challenge', 'temporaryInjuries', [/^Daily challenge/], 'Mark as done'],
   ],
   Mental: [
     ['journal', 'journal_entries', [], 'Slow morning'],
@@ -74,15 +72,19 @@ async function launchWithHistory(phone: Phone) {
 
 /** Starts on a screen whose read is held: a skeleton, then the error, then the content on Retry. */
 async function expectRecovery(phone: Phone, screenshotName: string, loadedText: Name) {
-  const errorMessage = phone.getByText(/couldn’t read this from your phone/);
   await expect(phone.getByRole('progressbar', 'Loading').first()).toBeVisible();
   await captureScreen(phone, `states/${screenshotName}-loading`);
 
   await failReads(phone);
+  await expectRetryToLoad(phone, screenshotName, loadedText);
+}
+
+async function expectRetryToLoad(phone: Phone, screenshotName: string, loadedText: Name) {
+  const errorMessage = phone.getByText(/couldn’t read this from your phone/);
   await expect(errorMessage).toBeVisible();
   await captureScreen(phone, `states/${screenshotName}-error`, errorMessage);
 
-  await restoreReads(phone);
+  await restoreReadsOnNextPress(phone);
   await phone.pressButton('Retry');
   await expect(phone.getByText(loadedText).first()).toBeVisible();
   await expect(errorMessage.or(phone.getByText('Some records didn’t load.'))).toHaveCount(0);
@@ -129,6 +131,24 @@ for (const [tabName, screens] of Object.entries(LAUNCH_SCREENS_BY_TAB)) {
   });
 }
 
+for (const [screenshotName, buttonName, loadedText] of [
+  ['preview', 'Generate', /^Warm-up/],
+  ['challenge', /^Daily challenge/, 'Mark as done'],
+] as const) {
+  test(`the ${screenshotName} proposes nothing until today’s injuries are read`, async ({
+    phone,
+  }) => {
+    await launchWithHistory(phone);
+    await phone.launchApp({ holdReads: 'temporaryInjuries' });
+    await phone.openTab('Physical');
+    await failReads(phone);
+
+    await phone.pressButton(buttonName);
+
+    await expectRetryToLoad(phone, screenshotName, loadedText);
+  });
+}
+
 test('a failed read of one part shows a banner until Retry succeeds', async ({ phone }) => {
   const banner = phone.getByText('Some records didn’t load.');
   await launchWithHistory(phone);
@@ -138,7 +158,7 @@ test('a failed read of one part shows a banner until Retry succeeds', async ({ p
   await phone.openTab('Physical');
   await expect(banner).toBeVisible();
   await captureScreen(phone, 'states/partial-error');
-  await restoreReads(phone);
+  await restoreReadsOnNextPress(phone);
   await phone.pressButton('Retry loading records');
 
   await expect(banner).toBeHidden();

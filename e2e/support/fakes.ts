@@ -46,8 +46,14 @@ export function failReads({ page }: Phone): Promise<void> {
   return page.evaluate(() => services.sqlite.failReads());
 }
 
-export function restoreReads({ page }: Phone): Promise<void> {
-  return page.evaluate(() => services.sqlite.restoreReads());
+/** Reads keep failing until the press, so a sync that reads again cannot remove the Retry button first. */
+export function restoreReadsOnNextPress({ page }: Phone): Promise<void> {
+  return page.evaluate(() =>
+    addEventListener('pointerdown', () => services.sqlite.restoreReads(), {
+      once: true,
+      capture: true,
+    }),
+  );
 }
 
 export function listSharedTexts({ page }: Phone): Promise<string[]> {
