@@ -22,6 +22,8 @@ test('a draft with a photo survives a restart, and is not sent', async ({ phone 
 
   await phone.restartApp();
   await phone.openTab('Community');
+  await phone.getByRole('button', /^Your draft/).waitFor();
+  await captureScreen(phone, 'community/feed-draft');
   await phone.pressButton(/^Your draft/);
 
   await expect(phone.getByRole('img', 'Your photo')).toBeVisible();
