@@ -20,10 +20,12 @@ import { SensorCard } from './SensorCard';
 export function SensorSearch() {
   const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('wearables');
   const [isScanning, setIsScanning] = useState(false);
+  const access = useAppSelector(selectBluetoothAccess);
+  const isBlocked = access !== null && access !== 'granted';
   return isScanning ? (
     <>
       <SensorCard
-        title="Looking for sensors"
+        title={isBlocked ? 'Waiting for Bluetooth' : 'Looking for sensors'}
         message="Put yours on, and close other apps that use it."
       >
         <BluetoothNotice />
