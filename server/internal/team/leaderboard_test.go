@@ -43,6 +43,22 @@ func TestOwnRowIsPresentOutsideThePage(t *testing.T) {
 	assert.Nil(t, lastPage.NextOffset)
 }
 
+func TestPagesThatSplitATieListEachMemberOnce(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.TeamMetricWorkouts)
+	f.CreateMember().SendJoin(*f.Code).RequireStatus(http.StatusOK)
+	f.admin.FinishWorkouts(1, apitest.StartTime)
+	expected := f.getLeaderboard(f.teammate, "").Rows
+
+	var actual []api.LeaderboardRow
+	for offset := range 3 {
+		actual = append(actual, f.getLeaderboard(f.teammate, fmt.Sprint("limit=1&offset=", offset)).Rows...)
+	}
+
+	require.Len(t, actual, 3)
+	assert.Equal(t, expected, actual)
+}
+
 func TestLateJoinersWorkoutsCountOnTheirInclusiveLocalDates(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, api.TeamMetricWorkouts)

@@ -54,11 +54,18 @@ WITH totals AS (
     END::integer AS total
     FROM teams JOIN team_members ON team_members.team_id = teams.id
     WHERE teams.id = sqlc.arg(team_id)
+), ranks AS (
+    -- The members who share a rank fill the positions from rank to last_position.
+    SELECT totals.user_id, total,
+        rank() OVER (ORDER BY total DESC)::integer AS rank, count(*) OVER (ORDER BY total DESC)::integer AS last_position
+    FROM totals
 ), ranking AS (
-    SELECT totals.user_id, display_name, total,
-        rank() OVER (ORDER BY total DESC)::integer AS rank,
-        (row_number() OVER (ORDER BY total DESC, display_name, totals.user_id) - 1)::integer AS row_index
-    FROM totals JOIN users ON users.id = totals.user_id
+    -- Names order a tie, so they are read only for the ranks that reach the page.
+    SELECT ranks.user_id, display_name, total, ranks.rank,
+        (ranks.rank - 1 + row_number() OVER (PARTITION BY ranks.rank ORDER BY display_name, ranks.user_id) - 1)::integer AS row_index
+    FROM ranks JOIN users ON users.id = ranks.user_id
+    WHERE (ranks.rank <= sqlc.arg(end_index)::integer AND last_position > sqlc.arg(start_index)::integer)
+        OR ranks.user_id = sqlc.arg(viewer_id)::uuid
 )
 SELECT ranking.*, (ranking.user_id IN (
     SELECT blocked_id FROM blocks WHERE blocks.user_id = sqlc.arg(viewer_id)::uuid
