@@ -26,7 +26,7 @@ export function SensorSearch() {
     <>
       <SensorCard
         title={isBlocked ? 'Waiting for Bluetooth' : 'Looking for sensors'}
-        message="Put yours on, and close other apps that use it."
+        message="Put your sensor on, and close other apps that use it."
       >
         <BluetoothNotice />
         <Button
