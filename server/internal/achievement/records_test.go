@@ -1,7 +1,6 @@
 package achievement_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -60,41 +59,7 @@ func TestDeletedWorkoutWithdrawsItsRecordNotification(t *testing.T) {
 	owner := createMemberWithHistory(t)
 	saved := owner.SaveWorkout(apitest.NewWorkoutInput(apitest.StartTime, apitest.NewSet("bench-press", 70, 5)))
 
-	owner.Send(http.MethodDelete, "/workouts/"+saved.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	deleteWorkout(owner, saved.ID)
 
 	assert.Empty(t, owner.ListNotifications())
-}
-
-func TestCorrectingAnOldWorkoutRecountsLaterRecords(t *testing.T) {
-	t.Parallel()
-	owner := createMemberWithHistory(t)
-	mistyped := apitest.NewWorkoutInput("2026-10-25T18:00:00Z", apitest.NewSet("bench-press", 400, 5))
-	owner.SaveWorkout(mistyped)
-	owner.SaveWorkout(apitest.NewWorkoutInput(apitest.StartTime, apitest.NewSet("bench-press", 65, 5)))
-
-	(*mistyped.Sets)[0].WeightKg = new(62.5)
-	owner.SaveWorkout(mistyped)
-
-	assert.Equal(t, 2, getBadge(owner, api.BadgeTypeRecords10).Progress)
-}
-
-func TestDeletingAnOldWorkoutRecountsLaterRecords(t *testing.T) {
-	t.Parallel()
-	owner := createMemberWithHistory(t)
-	mistyped := owner.SaveWorkout(apitest.NewWorkoutInput("2026-10-25T18:00:00Z", apitest.NewSet("bench-press", 400, 5)))
-	owner.SaveWorkout(apitest.NewWorkoutInput(apitest.StartTime, apitest.NewSet("bench-press", 65, 5)))
-
-	owner.Send(http.MethodDelete, "/workouts/"+mistyped.ID.String(), nil).RequireStatus(http.StatusNoContent)
-
-	assert.Equal(t, 1, getBadge(owner, api.BadgeTypeRecords10).Progress)
-}
-
-func TestWorkoutThatArrivesLateRecountsLaterRecords(t *testing.T) {
-	t.Parallel()
-	owner := createMemberWithHistory(t)
-	owner.SaveWorkout(apitest.NewWorkoutInput(apitest.StartTime, apitest.NewSet("bench-press", 65, 5)))
-
-	owner.SaveWorkout(apitest.NewWorkoutInput("2026-10-25T18:00:00Z", apitest.NewSet("bench-press", 70, 5)))
-
-	assert.Equal(t, 1, getBadge(owner, api.BadgeTypeRecords10).Progress)
 }

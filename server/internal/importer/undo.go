@@ -32,7 +32,7 @@ func UndoImport(ctx context.Context, store *record.Store, content *catalog.Catal
 		if err := revertEntries(ctx, tx, content, entries); err != nil {
 			return fmt.Errorf("delete workouts of import %s: %w", importID, err)
 		}
-		personalrecord.RecountRecords(tx)
+		personalrecord.RecountAllRecords(tx)
 		// Another import can hold the session of a restored watch workout.
 		if err := workout.LinkImportedWorkouts(ctx, tx); err != nil {
 			return err

@@ -34,6 +34,7 @@ func (p *plan) applyChanges(ctx context.Context, tx *record.Tx, content *catalog
 	if err := p.copyWorkouts(ctx, tx); err != nil {
 		return fmt.Errorf("copy workouts: %w", err)
 	}
+	personalrecord.RecountAllRecords(tx)
 	if err := workout.LinkImportedWorkouts(ctx, tx); err != nil {
 		return err
 	}

@@ -57,22 +57,24 @@ func RecomputeExercise(ctx context.Context, tx *record.Tx, exerciseID string, lo
 		sets, startTimes[row.WorkoutSet.WorkoutID] = append(sets, row.WorkoutSet), row.StartedAt
 	}
 	tx.Defer(db.DeleteExerciseBestSets, tx.Member.ID, exerciseID)
-	return AddWorkouts(ctx, tx, sets, startTimes, map[string]api.LoadType{exerciseID: loadType})
-}
-
-// AddWorkouts stores the best sets of finished workouts that have none for these exercises. startTimes
-// is keyed by workout id, and loadTypes by exercise id.
-func AddWorkouts(
-	ctx context.Context, tx *record.Tx, sets []db.WorkoutSet, startTimes map[uuid.UUID]time.Time, loadTypes map[string]api.LoadType,
-) error {
 	if len(sets) == 0 {
 		return nil
 	}
+	if err := AddWorkouts(ctx, tx, sets, startTimes, map[string]api.LoadType{exerciseID: loadType}); err != nil {
+		return err
+	}
+	RecountAllRecords(tx)
+	return nil
+}
+
+// AddWorkouts stores the best sets of finished workouts that have none for these exercises. startTimes
+// is keyed by workout id, and loadTypes by exercise id. The caller recounts the records.
+func AddWorkouts(
+	ctx context.Context, tx *record.Tx, sets []db.WorkoutSet, startTimes map[uuid.UUID]time.Time, loadTypes map[string]api.LoadType,
+) error {
 	var batch pgx.Batch
 	queueBestSets(&batch, tx.Member.ID, selectBestSets(sets, loadTypes), startTimes)
-	err := tx.SendBatch(ctx, &batch)
-	RecountRecords(tx)
-	return err
+	return tx.SendBatch(ctx, &batch)
 }
 
 // resolveLoadTypes maps exercise ids to load types. It omits custom exercises that have not arrived.

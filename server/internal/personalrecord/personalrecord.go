@@ -5,6 +5,7 @@ package personalrecord
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"tercet/internal/api"
 	"tercet/internal/convert"
@@ -22,9 +23,14 @@ func ListRecords(ctx context.Context, store *record.Store, owner member.Member) 
 	return convert.Slice(rows, toRecord), nil
 }
 
-// RecountRecords corrects how many records each workout set, after a change to the member's earlier results.
-func RecountRecords(tx *record.Tx) {
-	tx.Defer(db.RecountRecords, tx.Member.ID)
+// RecountRecordsSince corrects how many records each workout set, after a change to the results at changedAt.
+func RecountRecordsSince(tx *record.Tx, changedAt time.Time) {
+	tx.Defer(db.RecountRecords, tx.Member.ID, changedAt)
+}
+
+// RecountAllRecords is RecountRecordsSince for changes throughout the member's history.
+func RecountAllRecords(tx *record.Tx) {
+	RecountRecordsSince(tx, time.Time{})
 }
 
 func toRecord(row db.ListPersonalRecordsRow) api.PersonalRecord {

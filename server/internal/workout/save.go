@@ -65,7 +65,8 @@ func SaveSets(
 	})
 }
 
-// AmendSets adds sets to a stored workout and removes others, within a larger write.
+// AmendSets adds sets to an imported workout and removes others, within a larger write. The caller
+// recounts the records.
 func AmendSets(
 	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workoutID uuid.UUID, addedSets []db.WorkoutSet, removedSetIDs []uuid.UUID,
 ) error {
@@ -76,7 +77,11 @@ func AmendSets(
 	if err := workout.addRemovedSetIDs(removedSetIDs); err != nil {
 		return err
 	}
-	_, err = writeDraft(ctx, tx, content, workout, convert.Slice(addedSets, toSet))
+	changedSets, err := workout.mergeSets(convert.Slice(addedSets, toSet))
+	if err != nil {
+		return err
+	}
+	_, err = storeDraft(ctx, tx, content, workout, changedSets)
 	return err
 }
 

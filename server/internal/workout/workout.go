@@ -54,9 +54,12 @@ func Delete(ctx context.Context, store *record.Store, owner member.Member, worko
 			return 0, err
 		}
 		tx.AddSignal(record.SignalActivityChanged, owner.ID)
-		rowCount, err := tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
-		personalrecord.RecountRecords(tx)
-		return rowCount, err
+		startedAt, err := tx.DeleteWorkout(ctx, db.DeleteWorkoutParams{ID: workoutID, UserID: owner.ID})
+		if err != nil {
+			return 0, err
+		}
+		personalrecord.RecountRecordsSince(tx, startedAt)
+		return 1, nil
 	})
 }
 

@@ -18,6 +18,13 @@ import (
 	"tercet/internal/record"
 )
 
+// writeResult is what storeDraft reads back.
+type writeResult struct {
+	row             db.Workout
+	records         []db.ListWorkoutRecordsRow
+	hasLaterWorkout bool
+}
+
 // writeDraft merges inputSets into workout and stores it. A finished one also updates the day,
 // the records and the badges, and an imported one only the records.
 func writeDraft(
@@ -30,24 +37,25 @@ func writeDraft(
 	if err != nil {
 		return api.Workout{}, err
 	}
-	row, records, err := storeDraft(ctx, tx, content, workout, changedSets)
+	result, err := storeDraft(ctx, tx, content, workout, changedSets)
 	if err != nil {
-		return api.Workout{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
-	}
-	if !workout.isFinished() || workout.Source == string(api.WorkoutSourceImport) {
-		return toWorkout(row, workout.sets), nil
-	}
-	if err := achievement.AnnounceRecords(ctx, tx, content, row, records); err != nil {
 		return api.Workout{}, err
 	}
-	return toWorkout(row, workout.sets), pillarday.CreditWorkout(ctx, tx, row)
+	if result.hasLaterWorkout {
+		personalrecord.RecountRecordsSince(tx, workout.getEarliestStart())
+	}
+	saved := toWorkout(result.row, workout.sets)
+	if !workout.isFinished() || workout.Source == string(api.WorkoutSourceImport) {
+		return saved, nil
+	}
+	if err := achievement.AnnounceRecords(ctx, tx, content, result.row, result.records); err != nil {
+		return api.Workout{}, err
+	}
+	return saved, pillarday.CreditWorkout(ctx, tx, result.row)
 }
 
-// storeDraft writes workout with its sets, best sets and watch link in one round trip, and returns
-// the stored row and the records that it set.
-func storeDraft(
-	ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, changedSets []db.WorkoutSet,
-) (db.Workout, []db.ListWorkoutRecordsRow, error) {
+// storeDraft writes workout with its sets, best sets and watch link in one round trip.
+func storeDraft(ctx context.Context, tx *record.Tx, content *catalog.Catalog, workout draft, changedSets []db.WorkoutSet) (writeResult, error) {
 	isFinishedInApp := workout.isFinished() && workout.Source == string(api.WorkoutSourceApp)
 	if isFinishedInApp {
 		workout.IsCounted = workout.IsWatchLinked || slices.ContainsFunc(workout.sets, personalrecord.IsDoneWorkingSet)
@@ -55,8 +63,7 @@ func storeDraft(
 	var (
 		batch            pgx.Batch
 		rows, linkedRows []db.Workout
-		records          []db.ListWorkoutRecordsRow
-		hasLaterWorkout  bool
+		result           writeResult
 	)
 	postgres.QueueRows(&batch, &rows, db.UpsertWorkout,
 		workout.ID, workout.UserID, workout.LocalDate, workout.StartedAt, workout.EndedAt, workout.TimeZone, workout.Source,
@@ -68,10 +75,10 @@ func storeDraft(
 	}
 	if workout.isFinished() {
 		if err := personalrecord.QueueWorkout(ctx, tx, &batch, content, workout.Workout, workout.sets); err != nil {
-			return db.Workout{}, nil, err
+			return writeResult{}, err
 		}
-		postgres.QueueRows(&batch, &records, db.ListWorkoutRecords, workout.ID)
-		postgres.QueueValue(&batch, &hasLaterWorkout, db.HasLaterWorkout, workout.UserID, workout.getEarliestStart())
+		postgres.QueueRows(&batch, &result.records, db.ListWorkoutRecords, workout.ID)
+		postgres.QueueValue(&batch, &result.hasLaterWorkout, db.HasLaterWorkout, workout.UserID, workout.getEarliestStart())
 	}
 	if isFinishedInApp && workout.EndedAt != nil {
 		postgres.QueueRows(&batch, &linkedRows, db.ReplaceWatchWorkouts, workout.UserID, workout.ID, workout.StartedAt, workout.EndedAt, tx.Revision)
@@ -82,13 +89,11 @@ func storeDraft(
 		err = problem.ErrNotFound
 	}
 	if err != nil {
-		return db.Workout{}, nil, err
+		return writeResult{}, fmt.Errorf("save workout %s: %w", workout.ID, err)
 	}
-	if hasLaterWorkout {
-		personalrecord.RecountRecords(tx)
-	}
+	result.row = rows[0]
 	if len(linkedRows) > 0 {
-		return linkedRows[0], records, nil
+		result.row = linkedRows[0]
 	}
-	return rows[0], records, nil
+	return result, nil
 }

@@ -49,16 +49,22 @@ WHERE best_sets.workout_id = $1 AND best_sets.score > (
 ORDER BY best_sets.exercise_id;
 
 -- name: RecountRecords :exec
+-- Applies the rule of ListWorkoutRecords, in one pass, to the workouts of user $1 that started at or after $2.
+WITH earlier_bests AS (
+    SELECT exercise_id, max(score) AS score FROM best_sets
+    WHERE best_sets.user_id = $1 AND best_sets.started_at < $2
+    GROUP BY exercise_id
+), later_results AS (
+    SELECT workouts.id, source, exercise_id, score, max(score) OVER (
+        PARTITION BY exercise_id ORDER BY workouts.started_at GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+    ) AS preceding_score
+    FROM workouts LEFT JOIN best_sets ON best_sets.workout_id = workouts.id
+    WHERE workouts.user_id = $1 AND status = 'done' AND workouts.started_at >= $2
+), counts AS (
+    SELECT id, count(*) FILTER (WHERE later_results.score > greatest(earlier_bests.score, preceding_score)) AS record_count
+    FROM later_results LEFT JOIN earlier_bests USING (exercise_id)
+    WHERE source = 'app'
+    GROUP BY id
+)
 UPDATE workouts SET record_count = counts.record_count
-FROM (
-    SELECT logged.id, count(*) FILTER (WHERE score > earlier_best) AS record_count
-    FROM workouts AS logged LEFT JOIN (
-        SELECT workout_id, score, max(score) OVER (
-            PARTITION BY exercise_id ORDER BY started_at GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
-        ) AS earlier_best
-        FROM best_sets WHERE best_sets.user_id = $1
-    ) AS results ON results.workout_id = logged.id
-    WHERE logged.user_id = $1 AND logged.source = 'app'
-    GROUP BY logged.id
-) AS counts
-WHERE workouts.id = counts.id AND workouts.record_count <> counts.record_count;
+FROM counts WHERE workouts.id = counts.id AND workouts.record_count <> counts.record_count;

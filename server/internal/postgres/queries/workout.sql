@@ -22,8 +22,8 @@ ON CONFLICT (id) DO UPDATE SET
 WHERE stored.user_id = excluded.user_id
 RETURNING *;
 
--- name: DeleteWorkout :execrows
-DELETE FROM workouts WHERE id = $1 AND user_id = $2;
+-- name: DeleteWorkout :one
+DELETE FROM workouts WHERE id = $1 AND user_id = $2 RETURNING started_at;
 
 -- name: ListFinishedWorkouts :many
 SELECT id, local_date, started_at, ended_at, source, muscles, modes, title FROM workouts
