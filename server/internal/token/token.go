@@ -9,9 +9,14 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	lru "github.com/hashicorp/golang-lru/v2"
 )
 
-const minSecretBytes = 32
+const (
+	minSecretBytes = 32
+	// verifiedTokenCapacity bounds the cache at about 2 MiB.
+	verifiedTokenCapacity = 4096
+)
 
 // Claims is the content of a token.
 type Claims struct {
@@ -32,7 +37,9 @@ type jwtClaims struct {
 type Signer struct {
 	signingKey       []byte
 	verificationKeys jwt.VerificationKeySet
-	now              func() time.Time
+	// verifiedClaims is keyed by the whole signed token, which a phone repeats with each request.
+	verifiedClaims *lru.Cache[string, Claims]
+	now            func() time.Time
 }
 
 // NewSigner requires at least one secret, each of at least 32 bytes.
@@ -40,7 +47,11 @@ func NewSigner(secrets []string, now func() time.Time) (*Signer, error) {
 	if len(secrets) == 0 {
 		return nil, errors.New("TOKEN_SECRETS must hold at least one secret")
 	}
-	signer := &Signer{signingKey: []byte(secrets[0]), now: now}
+	verifiedClaims, err := lru.New[string, Claims](verifiedTokenCapacity)
+	if err != nil {
+		return nil, fmt.Errorf("create token cache: %w", err)
+	}
+	signer := &Signer{signingKey: []byte(secrets[0]), verifiedClaims: verifiedClaims, now: now}
 	for index, secret := range secrets {
 		if len(secret) < minSecretBytes {
 			return nil, fmt.Errorf("TOKEN_SECRETS[%d] must have at least %d bytes, got %d", index, minSecretBytes, len(secret))
@@ -68,6 +79,18 @@ func (s *Signer) Sign(claims Claims) (string, error) {
 
 // Verify returns the claims of an unexpired token that was signed for audience.
 func (s *Signer) Verify(signed, audience string) (Claims, error) {
+	claims, isCached := s.verifiedClaims.Get(signed)
+	if isCached && claims.Audience == audience && s.now().Before(claims.ExpiresAt) {
+		return claims, nil
+	}
+	claims, err := s.parseToken(signed, audience)
+	if err == nil {
+		s.verifiedClaims.Add(signed, claims)
+	}
+	return claims, err
+}
+
+func (s *Signer) parseToken(signed, audience string) (Claims, error) {
 	var claims jwtClaims
 	_, err := jwt.ParseWithClaims(signed, &claims,
 		func(*jwt.Token) (any, error) { return s.verificationKeys, nil },
