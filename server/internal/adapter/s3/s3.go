@@ -67,9 +67,10 @@ func (s *ObjectStore) OpenObject(ctx context.Context, key string) (media.Object,
 	return media.Object{ReadSeekCloser: object, ContentType: info.ContentType, ModifiedAt: info.LastModified}, nil
 }
 
-// PutObject creates or replaces the object at key.
+// PutObject creates or replaces the object at key. It sends one request, because a multipart upload
+// buffers its parallel parts and leaves them in the bucket when it is interrupted.
 func (s *ObjectStore) PutObject(ctx context.Context, key, contentType string, content io.Reader, sizeBytes int64) error {
-	_, err := s.client.PutObject(ctx, s.bucket, key, content, sizeBytes, minio.PutObjectOptions{ContentType: contentType})
+	_, err := s.client.PutObject(ctx, s.bucket, key, content, sizeBytes, minio.PutObjectOptions{ContentType: contentType, DisableMultipart: true})
 	return err
 }
 
