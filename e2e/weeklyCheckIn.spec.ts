@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestMember } from '@testing/testMember';
 import { subHours } from 'date-fns';
 
+import { holdReads, restoreReads } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
 
@@ -34,4 +35,24 @@ test('a weekly check-in resumed from its draft puts its intention on Today', asy
 
   await expect(phone.getByText('Lights out by eleven')).toBeVisible();
   await captureScreen(phone, 'today/intention', phone.getByText('Lights out by eleven'));
+});
+
+test('a draft reopened while the phone is still storing it has the last words', async ({
+  phone,
+}) => {
+  await phone.launchAsNewMember({ ageDays: 30 });
+  await phone.openTab('Mental');
+  await phone.pressButton(/^Weekly check-in/);
+  await phone.fillField('Intention', 'Lights out');
+  await phone.pressButton('Close');
+  await phone.pressButton(/Continue your draft/);
+  await phone.getByRole('textbox', 'Intention').waitFor();
+  await holdReads(phone, 'weeklyCheckIn');
+  await phone.fillField('Intention', 'Lights out by eleven');
+  await phone.pressButton('Close');
+
+  await phone.pressButton(/Continue your draft/);
+  await restoreReads(phone);
+
+  await expect(phone.getByRole('textbox', 'Intention')).toHaveValue('Lights out by eleven');
 });

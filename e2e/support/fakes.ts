@@ -46,6 +46,10 @@ export function failReads({ page }: Phone): Promise<void> {
   return page.evaluate(() => services.sqlite.failReads());
 }
 
+export function restoreReads({ page }: Phone): Promise<void> {
+  return page.evaluate(() => services.sqlite.restoreReads());
+}
+
 /** Reads keep failing until the press, so a sync that reads again cannot remove the Retry button first. */
 export function restoreReadsOnNextPress({ page }: Phone): Promise<void> {
   return page.evaluate(() =>

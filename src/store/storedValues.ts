@@ -14,10 +14,15 @@ const storedValuesApi = localApi
         queryFn: createLocalQuery(readStoredValue),
         providesTags: (_value, _error, key) => [toTag(key)],
       }),
+      /** `formId` gives each opened form a read of its own, which runs after the queued writes. */
+      getInitialValue: build.query<unknown, StoredValueKey & { formId: string }>({
+        queryFn: createLocalQuery(readStoredValue),
+        keepUnusedDataFor: 0,
+      }),
     }),
   });
 
-export const { useGetStoredValueQuery } = storedValuesApi;
+export const { useGetStoredValueQuery, useGetInitialValueQuery } = storedValuesApi;
 
 /** Stores a draft, preference or cached value. Null deletes it. */
 export const saveStoredValue =

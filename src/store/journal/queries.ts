@@ -1,9 +1,4 @@
-import {
-  getDraftKey,
-  listJournalDrafts,
-  type DraftTarget,
-  type JournalDraft,
-} from '@/database/journal/journalDrafts';
+import { listJournalDrafts, type JournalDraft } from '@/database/journal/journalDrafts';
 import {
   ENTRY_PAGE_SIZE,
   listEntriesOnDate,
@@ -12,7 +7,6 @@ import {
   type MindsetResponse,
 } from '@/database/journal/journalEntries';
 import { readRecord } from '@/database/records';
-import { readStoredValue } from '@/database/storedValues';
 
 import type { JournalEntry, LocalDate } from '../api/generated';
 import { createLocalQuery, localApi } from '../api/localApi';
@@ -49,13 +43,6 @@ const journalApi = localApi.enhanceEndpoints({ addTagTypes: ['journalDrafts'] })
       queryFn: createLocalQuery(listJournalDrafts),
       providesTags: ['journalDrafts'],
     }),
-    /** Read once each time the editor opens, which from then on holds the newer text. */
-    getInitialDraft: build.query<JournalDraft | null, DraftTarget>({
-      queryFn: createLocalQuery((sql, target: DraftTarget) =>
-        readStoredValue(sql, getDraftKey(target)),
-      ),
-      keepUnusedDataFor: 0,
-    }),
   }),
 });
 
@@ -65,7 +52,6 @@ export const {
   useGetEntryQuery,
   useListMindsetResponsesQuery,
   useListDraftsQuery,
-  useGetInitialDraftQuery,
 } = journalApi;
 
 export const invalidateDrafts = () => journalApi.util.invalidateTags(['journalDrafts']);

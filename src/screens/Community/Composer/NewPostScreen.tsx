@@ -1,5 +1,5 @@
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
-import { useStoredValueQuery } from '@/hooks/useStoredValue';
+import { useInitialDraftQuery } from '@/hooks/useStoredValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPostDraftKey, type PostSubject } from '@/store/community/postDrafts';
 
@@ -14,8 +14,8 @@ function suggestBody({ workoutId, badge }: PostSubject): string {
 
 export function NewPostScreen({ route }: ScreenProps<'NewPost'>) {
   const subject = route.params;
-  const query = useStoredValueQuery(getPostDraftKey(subject));
-  const storedDraft = query.value;
+  const query = useInitialDraftQuery(getPostDraftKey(subject));
+  const storedDraft = query.draft;
   return storedDraft === undefined ? (
     <PendingScreen query={query} />
   ) : (

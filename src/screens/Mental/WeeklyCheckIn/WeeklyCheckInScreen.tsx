@@ -16,7 +16,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useShowToast } from '@/components/ui/ToastHost';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAutosave } from '@/hooks/useAutosave';
-import { useStoredValueQuery } from '@/hooks/useStoredValue';
+import { useInitialDraftQuery } from '@/hooks/useStoredValue';
 import { useWeeklyCheckIn } from '@/hooks/useWeeklyCheckIn';
 import {
   MAX_INTENTION_LENGTH,
@@ -36,8 +36,8 @@ const saveDraft = (answers: Partial<WeeklyAnswers>) => saveStoredValue(WEEKLY_DR
 
 export function WeeklyCheckInScreen() {
   const { sunday, query } = useWeeklyCheckIn();
-  const draftQuery = useStoredValueQuery(WEEKLY_DRAFT_KEY);
-  const draft = draftQuery.value;
+  const draftQuery = useInitialDraftQuery(WEEKLY_DRAFT_KEY);
+  const { draft } = draftQuery;
   return query.data === undefined || draft === undefined ? (
     <PendingScreen query={query.error ? query : draftQuery} />
   ) : (
