@@ -16,6 +16,7 @@ import { ThemeScope, useTheme } from '@/theme/ThemeScope';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useShowToast } from './ToastHost';
 
 type SheetMethods = ReturnType<typeof useBottomSheet>;
 
@@ -30,6 +31,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors, scheme, accent } = useTheme();
   const { operatingSystem } = useServices();
+  const showToast = useShowToast();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const sheetRef = useRef<SheetMethods>(null);
@@ -37,9 +39,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's buttons.
+    showToast(null);
     modalRef.current?.present();
     return operatingSystem.subscribeToBackButton(() => modalRef.current?.dismiss());
-  }, [operatingSystem]);
+  }, [operatingSystem, showToast]);
 
   return (
     <BottomSheetModal

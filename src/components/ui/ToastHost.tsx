@@ -20,10 +20,11 @@ interface ToastMessage {
   action?: { label: string; onPress: () => void };
 }
 
-const Context = createContext<(toast: ToastMessage) => void>(() => {
+const Context = createContext<(toast: ToastMessage | null) => void>(() => {
   throw new Error('useShowToast needs a ToastHost');
 });
 
+/** The returned function replaces the current toast. Null hides it. */
 export function useShowToast() {
   return use(Context);
 }
