@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { toTint, type ColorName } from '@/theme/colors';
@@ -6,13 +7,20 @@ import { useTheme } from '@/theme/ThemeScope';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+export const TILE_SIZE = 44;
+
+/** A tinted square that leads a row. */
+export function Tile({ color = 'accent', children }: { color?: ColorName; children: ReactNode }) {
+  const backgroundColor = toTint(useTheme().colors[color]);
+  return <View style={[styles.tile, { backgroundColor }]}>{children}</View>;
+}
+
 type IconTileProps = { color?: ColorName } & ({ icon: IconName } | { text: string });
 
-/** A tinted square that leads a row, with an icon or a short text such as a number. */
+/** A tile with an icon or a short text such as a number. */
 export function IconTile({ color = 'accent', ...content }: IconTileProps) {
-  const { colors } = useTheme();
   return (
-    <View style={[styles.tile, { backgroundColor: toTint(colors[color]) }]}>
+    <Tile color={color}>
       {'icon' in content ? (
         <Icon name={content.icon} color={color} />
       ) : (
@@ -20,10 +28,16 @@ export function IconTile({ color = 'accent', ...content }: IconTileProps) {
           {content.text}
         </Text>
       )}
-    </View>
+    </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 44, height: 44, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -60,3 +60,8 @@ export function searchExercises(exercises: readonly Exercise[], query: string): 
     .sort((left, right) => right.score - left.score)
     .map(({ exercise }) => exercise);
 }
+
+export function sortByName(exercises: readonly Exercise[]): Exercise[] {
+  const collator = new Intl.Collator();
+  return [...exercises].sort((left, right) => collator.compare(left.name, right.name));
+}

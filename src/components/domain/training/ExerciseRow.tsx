@@ -6,6 +6,7 @@ import type { Exercise } from '@/store/api/generated';
 
 import { describeMuscles } from './descriptions';
 import { MODE_ICONS } from './modeIcons';
+import { MuscleThumbnail } from './MuscleThumbnail';
 import { EQUIPMENT_LABELS } from './trainingLabels';
 
 interface ExerciseRowProps {
@@ -19,7 +20,13 @@ export function ExerciseRow({ exercise, actionIcon, onPress }: ExerciseRowProps)
   const [mainEquipment] = exercise.equipment;
   return (
     <ListRow
-      leading={<IconTile icon={MODE_ICONS[exercise.mode]} />}
+      leading={
+        exercise.mode !== 'cardio' && exercise.muscles.length > 0 ? (
+          <MuscleThumbnail muscles={exercise.muscles} />
+        ) : (
+          <IconTile icon={MODE_ICONS[exercise.mode]} />
+        )
+      }
       title={exercise.name}
       subtitle={[
         describeMuscles(exercise.muscles),
