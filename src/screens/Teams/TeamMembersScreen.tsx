@@ -26,7 +26,8 @@ export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
   const runRequest = useRequestToast();
   const userId = useAppSelector(selectUser).id;
   const today = useAppSelector(selectLocalDate);
-  const { query, rows, team = route.params.team } = useLeaderboard(route.params.team.id);
+  const { query, rows, team: loadedTeam } = useLeaderboard(route.params.team.id);
+  const team = loadedTeam ?? route.params.team;
   const [removeMember] = useRemoveTeamMemberMutation();
   const [selectedMember, setSelectedMember] = useState<Author | null>(null);
   const handleRemove = ({ id, displayName }: Author) =>
@@ -60,8 +61,8 @@ export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>) {
         {team.code && team.status !== 'finished' && (
           <InviteCard name={team.name} code={team.code} />
         )}
-        <QueryStatus query={query} hasContent />
-        {rows.length === 0 && (
+        <QueryStatus query={query} hasContent={loadedTeam !== undefined} />
+        {loadedTeam && rows.length === 0 && (
           <EmptyView
             title="Nobody has joined"
             message="Share the invite code to bring your team in."
