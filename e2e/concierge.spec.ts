@@ -3,6 +3,7 @@ import { signInSeededMember } from '@testing/testMember';
 
 import { openConcierge, sendMessage } from './support/coaching';
 import { expect, test } from './support/fixtures';
+import { rejectRequests } from './support/rejectRequests';
 import { captureScreen } from './support/screenshots';
 
 const PAGED_MESSAGE_COUNT = 30;
@@ -45,6 +46,20 @@ test('a message written offline survives a restart and is sent once', async ({ p
 
   await expect(phone.getByText('Built-in reply')).toBeVisible();
   expect(await listSentTexts(member)).toEqual(['My half marathon is on 3 May']);
+});
+
+test('a refused message keeps its text and is sent on Retry', async ({ phone }) => {
+  const member = await phone.launchAsNewMember({ tier: 'elite' });
+  await openConcierge(phone);
+  await rejectRequests(phone, '/concierge/messages');
+  await sendMessage(phone, 'My half marathon is on 3 May');
+  await phone.getByText(/^Not sent\. /).waitFor();
+  await captureScreen(phone, 'concierge/refused');
+  await phone.page.unroute('**/concierge/messages');
+
+  await phone.pressButton('Retry');
+
+  await expect.poll(() => listSentTexts(member)).toEqual(['My half marathon is on 3 May']);
 });
 
 test('an unsent draft is there after leaving the chat', async ({ phone }) => {

@@ -27,6 +27,21 @@ test('a clip over 60 seconds is refused before the upload', async ({ phone }) =>
   await captureScreen(phone, 'coaching/clip-refused');
 });
 
+test('a video’s exercise is chosen from the library', async ({ phone }) => {
+  await phone.launchAsNewMember({ tier: 'elite' });
+  await openCoaching(phone);
+  await phone.pressButton('New video');
+  await chooseClip(phone);
+  await phone.pressButton('Choose exercise');
+  await phone.getByRole('textbox', 'Search exercises').waitFor();
+  await captureScreen(phone, 'coaching/video-exercise');
+
+  await phone.pressButton(/^Arnold press/);
+
+  await expect(phone.getByRole('button', 'Send to coach')).toBeVisible();
+  await expect(phone.getByText('Arnold press')).toBeVisible();
+});
+
 test('a video sent offline survives a restart and uploads with progress', async ({ phone }) => {
   await phone.launchAsNewMember({ tier: 'elite' });
   await openCoaching(phone);

@@ -1,6 +1,7 @@
 import { createNamedMember } from './support/community';
 import { failReads, holdReads, restoreReadsOnNextPress } from './support/fakes';
 import { expect, test } from './support/fixtures';
+import { expectLocalRecovery, expectRetryToLoad } from './support/localStates';
 import { createEntry } from './support/mental';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
@@ -55,6 +56,7 @@ const LAUNCH_SCREENS_BY_TAB: Record<string, LocalScreen[]> = {
   ],
   Mental: [
     ['journal', 'journal_entries', [], 'Slow morning'],
+    ['journal-search', 'journal_entries', ['Search journal'], 'Slow morning'],
     ['journal-lock', 'isJournalLockEnabled', ['New entry'], 'Save'],
     ['mindset', 'prompt_id', [/^Mindset/], 'Next in Resilience'],
     ['weekly-check-in', 'weeklyCheckIn', [/^Weekly check-in/], 'Save check-in'],
@@ -68,26 +70,6 @@ async function launchWithHistory(phone: Phone) {
   await createEntry(member, 'Slow morning', 'Coffee on the steps.');
   await phone.launchAs(member);
   await phone.getByRole('button', /^Physical, not done/).waitFor();
-}
-
-/** Starts on a screen whose read is held: a skeleton, then the error, then the content on Retry. */
-async function expectRecovery(phone: Phone, screenshotName: string, loadedText: Name) {
-  await expect(phone.getByRole('progressbar', 'Loading').first()).toBeVisible();
-  await captureScreen(phone, `states/${screenshotName}-loading`);
-
-  await failReads(phone);
-  await expectRetryToLoad(phone, screenshotName, loadedText);
-}
-
-async function expectRetryToLoad(phone: Phone, screenshotName: string, loadedText: Name) {
-  const errorMessage = phone.getByText(/couldn’t read this from your phone/);
-  await expect(errorMessage).toBeVisible();
-  await captureScreen(phone, `states/${screenshotName}-error`, errorMessage);
-
-  await restoreReadsOnNextPress(phone);
-  await phone.pressButton('Retry');
-  await expect(phone.getByText(loadedText).first()).toBeVisible();
-  await expect(errorMessage.or(phone.getByText('Some records didn’t load.'))).toHaveCount(0);
 }
 
 for (const [tabName, screens] of Object.entries(SCREENS_BY_TAB)) {
@@ -105,7 +87,7 @@ for (const [tabName, screens] of Object.entries(SCREENS_BY_TAB)) {
           }
           await button.click();
         }
-        await expectRecovery(phone, screenshotName, loadedText);
+        await expectLocalRecovery(phone, screenshotName, loadedText);
         for (let depth = buttonNames.length; depth > 0; depth--) {
           await phone.pressButton(/^(Back|Close)$/);
         }
@@ -125,7 +107,7 @@ for (const [tabName, screens] of Object.entries(LAUNCH_SCREENS_BY_TAB)) {
         for (const name of buttonNames) {
           await phone.pressButton(name);
         }
-        await expectRecovery(phone, screenshotName, loadedText);
+        await expectLocalRecovery(phone, screenshotName, loadedText);
       });
     }
   });

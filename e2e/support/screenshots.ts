@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
@@ -18,6 +18,16 @@ const PHONE_SIZES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } },
 ];
 
+/** A tall sheet can keep its position when the window shrinks to the small size at once. */
+async function shrinkOpenSheet(page: Page): Promise<void> {
+  if ((await page.getByRole('dialog').count()) > 0) {
+    for (const height of [750, 660, 600]) {
+      await page.setViewportSize({ width: 390, height });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
+  }
+}
+
 /**
  * Saves the current screen in both sizes and color schemes as `screenshots/<name>.<width>.<scheme>.png`.
  * `subject` is scrolled into view at each size. It does nothing unless `npm run screenshots` started the run.
@@ -30,6 +40,8 @@ export async function captureScreen(
   if (!process.env.CAPTURE_SCREENSHOTS) {
     return;
   }
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await shrinkOpenSheet(page);
   const devTools = await page.context().newCDPSession(page);
   for (const { viewport, insets } of PHONE_SIZES) {
     // An open sheet reads the insets on resize, and a scheme change during a resize is missed.
