@@ -82,13 +82,14 @@ func (c *cluster) getDatabaseURL(databaseName string) string {
 }
 
 // startServer migrates one of the cluster's databases and runs the API on it.
-func (c *cluster) startServer(databaseName string) *apitest.Server {
+func (c *cluster) startServer(databaseName string, options ...apitest.Option) *apitest.Server {
 	c.t.Helper()
 	require.NoError(c.t, postgres.Migrate(c.getDatabaseURL(databaseName)))
 	database, err := postgres.Open(c.t.Context(), c.getDatabaseURL(databaseName))
 	require.NoError(c.t, err)
 	c.t.Cleanup(database.Close)
-	server := apitest.NewServer(c.t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.Database = database })
+	options = append(options, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.Database = database })
+	server := apitest.NewServer(c.t, options...)
 	server.Database = database
 	return server
 }

@@ -9,8 +9,11 @@ import (
 
 	"github.com/minio/minio-go/v7"
 	"github.com/minio/minio-go/v7/pkg/credentials"
+	"github.com/stretchr/testify/require"
 
+	"tercet/internal/adapter/s3"
 	"tercet/internal/apitest"
+	"tercet/internal/app"
 )
 
 func startRedis(t *testing.T) *service {
@@ -21,22 +24,43 @@ func startRedis(t *testing.T) *service {
 	})
 }
 
-// startMinio returns a MinIO with one empty bucket, and the server's settings for that bucket.
-func startMinio(t *testing.T) (*service, map[string]string) {
+const bucketName, accessKeyID, secretAccessKey = "tercet", "tercet-test", "tercet-test-secret"
+
+// minioServer is a MinIO with one bucket.
+type minioServer struct {
+	*service
+	client *minio.Client
+}
+
+func startMinio(t *testing.T) minioServer {
 	t.Helper()
-	const bucket, accessKeyID, secretAccessKey = "tercet", "tercet-test", "tercet-test-secret"
 	address, dataDirectory := "127.0.0.1:"+allocatePort(t), t.TempDir()
-	started := startService(t, address, func() *exec.Cmd {
+	started := minioServer{service: startService(t, address, func() *exec.Cmd {
 		command := exec.Command("minio", "server", "--quiet", "--address", address, dataDirectory)
 		command.Env = append(os.Environ(),
 			"MINIO_ROOT_USER="+accessKeyID, "MINIO_ROOT_PASSWORD="+secretAccessKey, "MINIO_UPDATE=off", "MINIO_BROWSER=off")
 		return command
-	})
+	})}
 	apitest.WaitUntil(t, func() bool {
-		client, err := minio.New(address, &minio.Options{Creds: credentials.NewStaticV4(accessKeyID, secretAccessKey, "")})
-		return err == nil && client.MakeBucket(t.Context(), bucket, minio.MakeBucketOptions{}) == nil
+		var err error
+		started.client, err = minio.New(address, &minio.Options{Creds: credentials.NewStaticV4(accessKeyID, secretAccessKey, "")})
+		return err == nil && started.client.MakeBucket(t.Context(), bucketName, minio.MakeBucketOptions{}) == nil
 	})
-	return started, map[string]string{
-		"S3_ENDPOINT": "http://" + address, "S3_BUCKET": bucket, "S3_ACCESS_KEY_ID": accessKeyID, "S3_SECRET_ACCESS_KEY": secretAccessKey,
+	return started
+}
+
+func (m minioServer) listSettings() []string {
+	return []string{
+		"S3_ENDPOINT=http://" + m.address, "S3_BUCKET=" + bucketName, "S3_ACCESS_KEY_ID=" + accessKeyID, "S3_SECRET_ACCESS_KEY=" + secretAccessKey,
 	}
+}
+
+// withBucket makes a test server store its objects in m.
+func withBucket(t *testing.T, m minioServer) apitest.Option {
+	t.Helper()
+	objects, err := s3.NewObjectStore(s3.Config{
+		Endpoint: *m.client.EndpointURL(), Bucket: bucketName, AccessKeyID: accessKeyID, SecretAccessKey: secretAccessKey,
+	})
+	require.NoError(t, err)
+	return func(_ *app.Config, dependencies *app.Dependencies) { dependencies.Objects = objects }
 }

@@ -13,6 +13,7 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
+	"slices"
 	"testing"
 
 	"github.com/emersion/go-smtp"
@@ -70,11 +71,7 @@ func deployRelease(t *testing.T, extraEnvironment ...string) *deployment {
 		"TOKEN_SECRETS=" + rand.Text() + rand.Text(),
 		"SMTP_HOST=127.0.0.1", "SMTP_PORT=" + startMailRelay(t, deployed.mailBodies), "SMTP_TLS=none", "MAIL_FROM=hello@tercet.test",
 	}
-	environment = append(environment, extraEnvironment...)
-	_, objectStoreSettings := startMinio(t)
-	for name, value := range objectStoreSettings {
-		environment = append(environment, name+"="+value)
-	}
+	environment = slices.Concat(environment, extraEnvironment, startMinio(t).listSettings())
 	newCommand := func(arguments ...string) *exec.Cmd {
 		command := exec.Command(filepath.Join(directory, "tercet"), arguments...)
 		command.Dir, command.Env = directory, environment

@@ -5,7 +5,6 @@ package faulttest_test
 import (
 	"io/fs"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/disintegration/imaging"
@@ -14,7 +13,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"tercet/internal/adapter/s3"
 	"tercet/internal/api"
 	"tercet/internal/apitest"
 	"tercet/internal/app"
@@ -112,21 +110,15 @@ func TestRedisOutageOnlyDelaysJobs(t *testing.T) {
 
 func TestObjectStoreOutageFailsOnlyMedia(t *testing.T) {
 	t.Parallel()
-	minioServer, settings := startMinio(t)
-	for name, value := range settings {
-		// t.Setenv forbids parallel tests, and no other test of this process reads these.
-		require.NoError(t, os.Setenv(name, value))
-	}
-	objects, err := s3.NewObjectStoreFromEnvironment()
-	require.NoError(t, err)
-	server := apitest.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.Objects = objects })
+	objectStore := startMinio(t)
+	server := apitest.NewServer(t, withBucket(t, objectStore))
 	photo, writes := createPhoto(server), startLoad(t, server)
 
-	minioServer.killProcess()
+	objectStore.killProcess()
 	photo.deleteRecord()
 	upload := photo.owner.SendUpload(api.MediaPurposeProgressPhoto, "image/jpeg", apitest.EncodeImage(t, imaging.JPEG, 30, 40))
 	writes.waitForWrites()
-	minioServer.startProcess()
+	objectStore.startProcess()
 
 	upload.RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeUnavailable)
 	writes.requireNothingLost()

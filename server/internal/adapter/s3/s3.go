@@ -16,8 +16,8 @@ import (
 	"tercet/internal/media"
 )
 
-// bucketConfig names an existing bucket and the credentials for it.
-type bucketConfig struct {
+// Config names an existing bucket and the credentials for it.
+type Config struct {
 	Endpoint        url.URL `env:"S3_ENDPOINT,notEmpty"`
 	Region          string  `env:"S3_REGION"`
 	Bucket          string  `env:"S3_BUCKET,notEmpty"`
@@ -31,12 +31,17 @@ type ObjectStore struct {
 	bucket string
 }
 
-// NewObjectStoreFromEnvironment validates the S3_* variables. It does not connect.
+// NewObjectStoreFromEnvironment is NewObjectStore with the S3_* variables.
 func NewObjectStoreFromEnvironment() (*ObjectStore, error) {
-	config, err := env.ParseAs[bucketConfig]()
+	config, err := env.ParseAs[Config]()
 	if err != nil {
 		return nil, err
 	}
+	return NewObjectStore(config)
+}
+
+// NewObjectStore validates config. It does not connect.
+func NewObjectStore(config Config) (*ObjectStore, error) {
 	if config.Endpoint.Scheme != "https" && config.Endpoint.Scheme != "http" {
 		return nil, fmt.Errorf("S3_ENDPOINT must start with https:// or http://, got %q", config.Endpoint.Redacted())
 	}
