@@ -3219,6 +3219,7 @@ components:
           experience,
           injuries,
           equipment,
+          weightUnit,
           streaks,
           pillarDays,
           recoveryDays,
@@ -3235,6 +3236,7 @@ components:
         experience: { $ref: '#/components/schemas/Experience' }
         injuries: { $ref: '#/components/schemas/BodyParts' }
         equipment: { $ref: '#/components/schemas/EquipmentList' }
+        weightUnit: { $ref: '#/components/schemas/WeightUnit' }
         streaks:
           type: array
           items: { $ref: '#/components/schemas/Streak' }

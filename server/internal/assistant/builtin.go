@@ -26,6 +26,7 @@ var (
 	liftPattern = compilePhrases(
 		`last`, `previous`, `best`, `records?`, `prs?`, `pbs?`, `max`, `e?1 ?rm`, `heaviest`, `how (?:much|many|heavy|strong)`,
 		`weights?`, `reps`, `numbers`, `progress\w*`, `history`, `(?:hows|how is|how are|whats|what is) my`, `did i`,
+		`next (?:time|session|workout)`,
 	)
 )
 

@@ -26,6 +26,7 @@ func TestBuiltInResponderAnswersEachPhrasing(t *testing.T) {
 		},
 		"Bench press, last done today: 62.5 kg × 8. Your record is 70 kg × 5, set on 20 October.": {
 			"What did I bench last time?", "bench PR", "what's my best bench press?", "how much can I bench", "When was my last bench?", "bench press",
+			"What should I bench next time?",
 		},
 		"Back squat, last done today":          {"squat max?", "how are my squats going"},
 		"Front squat is not in your history":   {"What is my front squat record?"},

@@ -128,6 +128,15 @@ func TestMemberDetailHoldsNoJournalNoteOrPhoto(t *testing.T) {
 	assert.NotRegexp(t, `private|/objects/|uploads/`, actual)
 }
 
+func TestMemberDetailNamesTheMembersWeightUnit(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+
+	owner.UpdateProfile(api.UserPatch{WeightUnit: new(api.WeightUnitLb)})
+
+	assert.Equal(t, api.WeightUnitLb, apitest.Get[api.CoachedMemberDetail](coach, getMemberPath(owner)).WeightUnit)
+}
+
 func TestCoachedWorkoutComesWithTheMembersCustomExercises(t *testing.T) {
 	t.Parallel()
 	owner, coach := apitest.NewServer(t).CreateCoachedMember()

@@ -66,6 +66,7 @@ func GetMemberDetail(ctx context.Context, store *record.Store, coach member.Memb
 		Experience:       api.Experience(coached.user.Experience),
 		Injuries:         convert.Strings[api.BodyPart](coached.user.Injuries),
 		Equipment:        convert.Strings[api.Equipment](coached.user.Equipment),
+		WeightUnit:       api.WeightUnit(coached.user.WeightUnit),
 		Streaks:          pillarday.ToStreaks(streaks, localDate),
 		PillarDays:       toVisibleDays(coached.user, days),
 		RecoveryDays:     convert.Slice(recoveryDays, recovery.ToRecoveryDay),

@@ -2167,6 +2167,7 @@ export type CoachedMemberDetail = {
   experience: Experience;
   injuries: BodyParts;
   equipment: EquipmentList;
+  weightUnit: WeightUnit;
   streaks: Streak[];
   pillarDays: PillarDay[];
   recoveryDays: RecoveryDay[];

@@ -83,7 +83,7 @@ export function MetricChartCard({ metrics, measure }: { metrics: BodyMetric[]; m
           <LegendItem label="Measured" opacity={0.4} />
         </Row>
       )}
-      {first && series.length === 1 && <Notice message="Log another day to see your trend." />}
+      {first && series.length === 1 && <Notice message="A second day will show the trend." />}
       <View style={styles.ranges}>
         <SingleChoiceChips
           label="Period"

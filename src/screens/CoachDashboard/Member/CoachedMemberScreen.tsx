@@ -56,7 +56,7 @@ interface MemberSectionsProps {
 }
 
 function MemberSections({ detail, onRefresh }: MemberSectionsProps) {
-  const { member, experience } = detail;
+  const { member, experience, weightUnit } = detail;
   const context = useMemberTrainingContext(detail.customExercises);
   const [section, setSection] = useState<keyof typeof SECTION_LABELS>('overview');
   const [isAssigning, setIsAssigning] = useState(false);
@@ -87,7 +87,10 @@ function MemberSections({ detail, onRefresh }: MemberSectionsProps) {
       {...(hasWorkoutList ? createPagingProps(workoutsQuery) : { onRefresh })}
     >
       <Column gap={4}>
-        <ScreenTitle overline={EXPERIENCE_CHOICES[experience].label} title={member.displayName} />
+        <ScreenTitle
+          overline={`${EXPERIENCE_CHOICES[experience].label} · Lifts in ${weightUnit}`}
+          title={member.displayName}
+        />
         <MemberSignals member={member} />
       </Column>
       <EdgeScroller>
