@@ -10,7 +10,7 @@ interface Readings {
 }
 
 /** One night's readings, which vary with the date, and a run on every fifth past day. */
-function createCannedDay(day: Date): Readings {
+function createSampleDay(day: Date): Readings {
   const date = format(day, 'yyyy-MM-dd');
   const variation = isToday(day) ? 4 : ((getDate(day) * 7) % 9) - 4;
   const wakeTime = new Date(Math.min(setHours(day, 7).getTime(), Date.now()));
@@ -46,8 +46,8 @@ function createCannedDay(day: Date): Readings {
 /** A health store in memory. Its cursor is the number of writes that were read. */
 export class FakeWearables implements Wearables {
   access: HealthAccess = 'granted';
-  /** Canned days are part of every read, so that each new date has readings. */
-  hasCannedData = true;
+  /** Sample days are part of every read, so that each new date has readings. */
+  hasSampleData = true;
   private readonly writes: Readings[] = [];
 
   constructor(readonly healthStore: HealthStore = 'healthKit') {}
@@ -65,10 +65,10 @@ export class FakeWearables implements Wearables {
     if (this.access !== 'granted') {
       throw new Error(`access to ${this.healthStore} is ${this.access}`);
     }
-    const cannedDays = this.hasCannedData
-      ? eachDayOfInterval({ start: backfillStart, end: new Date() }).map(createCannedDay)
+    const sampleDays = this.hasSampleData
+      ? eachDayOfInterval({ start: backfillStart, end: new Date() }).map(createSampleDay)
       : [];
-    const changes = [...cannedDays, ...this.writes.slice(Number(cursor ?? 0))];
+    const changes = [...sampleDays, ...this.writes.slice(Number(cursor ?? 0))];
     return {
       samples: changes.flatMap(({ samples = [] }) => samples),
       deletedSampleIds: changes.flatMap(({ deletedSampleIds = [] }) => deletedSampleIds),

@@ -135,7 +135,7 @@ test('a denied health store leaves the card at "Connect a wearable"', async ({ p
 
 test('an empty health store points to its permissions', async ({ phone }) => {
   await phone.launchAsNewMember({ tier: 'aligned' });
-  await configureFake(phone, 'wearables', { hasCannedData: false });
+  await configureFake(phone, 'wearables', { hasSampleData: false });
   await pressEnergyCard(phone);
 
   await phone.pressButton(/Apple Health.*Connect/);
@@ -187,7 +187,7 @@ test('a watch workout completes the pillar and appears in the history', async ({
   const startedAt = new Date(new Date().setUTCHours(0, 0, 0, 0));
   const endedAt = new Date(startedAt.getTime() + 34 * 60_000);
   const run = { id: 'run', title: 'Run', averageBpm: 148, maxBpm: 171 };
-  await configureFake(phone, 'wearables', { hasCannedData: false });
+  await configureFake(phone, 'wearables', { hasSampleData: false });
   await writeHealthReadings(phone, {
     workouts: [{ ...run, startedAt: startedAt.toISOString(), endedAt: endedAt.toISOString() }],
   });

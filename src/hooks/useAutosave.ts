@@ -37,5 +37,6 @@ export function useAutosave<Values extends FieldValues>({
       }),
     [dispatch, subscribe, saveDraft, isEnabled],
   );
-  return status;
+  // A form that is being saved no longer depends on its draft.
+  return status === 'failed' && !isEnabled ? 'idle' : status;
 }

@@ -32,6 +32,16 @@ export const saveStoredValue =
     dispatch(invalidateStoredValue(key));
   };
 
+/** Like `saveStoredValue`, for a value that depends on the stored one. */
+export const updateStoredValue =
+  <Value>(key: StoredValueKey<Value>, update: (stored: Value | null) => Value | null): AppThunk =>
+  async (dispatch, _getState, { database }) => {
+    await database.runTransaction(async (sql) =>
+      writeStoredValue(sql, key, update(await readStoredValue(sql, key))),
+    );
+    dispatch(invalidateStoredValue(key));
+  };
+
 /** Announces a value that was written within another transaction. */
 export const invalidateStoredValue = (key: StoredValueKey) =>
   storedValuesApi.util.invalidateTags([toTag(key)]);

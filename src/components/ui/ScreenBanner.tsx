@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 
-/** Holds what `Screen` and `ListScreen` show between their header and their content. */
+/** Holds what a screen shows between its header and its content. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
 export function ScreenBanner() {

@@ -1,7 +1,7 @@
 import { createOpenSets, createWorkout } from './testing/fixtures';
 import {
   addSet,
-  enterSetValue,
+  beginSetEntry,
   markSetDone,
   moveExercise,
   removeSet,
@@ -16,35 +16,33 @@ const workout = createWorkout([
 const listWeights = ({ sets }) => sets.map(({ weightKg }) => weightKg);
 const listIds = ({ sets }) => sets.map(({ id }) => id);
 
-describe('enterSetValue', () => {
+describe('beginSetEntry', () => {
   test('carries a weight to the later open sets of that exercise only', () => {
-    const edited = enterSetValue('bench-press/2', 'weightKg', 65)(workout);
+    const edited = beginSetEntry('bench-press/2', 'weightKg')(65)(workout);
     expect(listWeights(edited)).toEqual([60, 65, 65, undefined, undefined]);
   });
 
   test('keeps a later weight that was typed separately', () => {
-    const pyramid = enterSetValue('bench-press/3', 'weightKg', 80)(workout);
-    const edited = enterSetValue('bench-press/1', 'weightKg', 50)(pyramid);
+    const pyramid = beginSetEntry('bench-press/3', 'weightKg')(80)(workout);
+    const edited = beginSetEntry('bench-press/1', 'weightKg')(50)(pyramid);
     expect(listWeights(edited).slice(0, 3)).toEqual([50, 50, 80]);
   });
 
   test('keeps the weight of a later done set', () => {
-    const edited = enterSetValue(
-      'bench-press/1',
-      'weightKg',
-      50,
-    )(markSetDone('bench-press/2')(workout));
+    const edited = beginSetEntry('bench-press/1', 'weightKg')(50)(
+      markSetDone('bench-press/2')(workout),
+    );
     expect(listWeights(edited).slice(0, 3)).toEqual([50, 60, 50]);
   });
 
   test('does not carry reps', () => {
-    const edited = enterSetValue('bench-press/1', 'reps', 6)(workout);
+    const edited = beginSetEntry('bench-press/1', 'reps')(6)(workout);
     expect(edited.sets.slice(0, 3).map(({ reps }) => reps)).toEqual([6, 8, 8]);
   });
 });
 
 test('a done set fills the empty fields of the later sets', () => {
-  const edited = markSetDone('deadlift/1')(enterSetValue('deadlift/1', 'reps', 5)(workout));
+  const edited = markSetDone('deadlift/1')(beginSetEntry('deadlift/1', 'reps')(5)(workout));
   expect(edited.sets[4]).toMatchObject({ reps: 5, done: false });
 });
 

@@ -56,13 +56,22 @@ export const updateSet =
     return { ...workout, sets };
   };
 
-/** A weight carries to the later open sets, except those that were given a different one. */
-export const enterSetValue = (setId: string, field: SetFieldName, value: number | undefined) =>
-  updateSet(setId, { [field]: value }, ({ weightKg }, source) =>
-    field === 'weightKg' && (weightKg === undefined || weightKg === source.weightKg)
-      ? { weightKg: value }
-      : {},
-  );
+export type SetValueEntry = (value: number | undefined) => (workout: Workout) => Workout;
+
+/**
+ * Returns the edit for each keystroke in one field. A weight carries to the later open sets, except
+ * those that were given a different one, even when a keystroke passes through that weight.
+ */
+export function beginSetEntry(setId: string, field: SetFieldName): SetValueEntry {
+  const separateSetIds = new Set<string>();
+  return (value) =>
+    updateSet(setId, { [field]: value }, ({ id, weightKg }, source) => {
+      if (weightKg !== undefined && weightKg !== source.weightKg) {
+        separateSetIds.add(id);
+      }
+      return field === 'weightKg' && !separateSetIds.has(id) ? { weightKg: value } : {};
+    });
+}
 
 /** The set's values fill the empty fields of the later open sets. */
 export const markSetDone = (setId: string) =>

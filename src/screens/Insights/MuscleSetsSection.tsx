@@ -24,9 +24,10 @@ export function MuscleSetsSection({ today }: { today: LocalDate }) {
   const [weekOffset, setWeekOffset] = useState(0);
   const [firstDate = today] = listWeekDates(addLocalDays(today, weekOffset * 7));
   const lastDate = addLocalDays(firstDate, 6);
-  const { data: workouts = [] } = useListWorkoutsInRangeQuery({ firstDate, lastDate });
-  const { setCount, muscles } = countMuscleSets(workouts, getExercise);
+  const { currentData: workouts } = useListWorkoutsInRangeQuery({ firstDate, lastDate });
+  const { setCount, muscles } = countMuscleSets(workouts ?? [], getExercise);
   const dates = `${formatDate(firstDate, 'short')} – ${formatDate(lastDate, 'short')}`;
+  const summary = setCount === 0 ? 'No lifting logged' : formatCount(setCount, 'working set');
 
   return (
     <Section title="Sets per muscle">
@@ -42,7 +43,7 @@ export function MuscleSetsSection({ today }: { today: LocalDate }) {
               {weekOffset === 0 ? 'This week' : dates}
             </Text>
             <Text variant="caption" isCentered>
-              {setCount === 0 ? 'No lifting logged' : formatCount(setCount, 'working set')}
+              {workouts ? summary : '…'}
             </Text>
           </Column>
           <IconButton

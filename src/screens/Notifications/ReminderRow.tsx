@@ -13,7 +13,7 @@ import { formatTime } from '@/rules/format';
 import { DEFAULT_REMINDERS, getReminderTime, type Reminder } from '@/rules/notifications/reminders';
 import type { Pillar } from '@/store/api/generated';
 import { selectNowMs } from '@/store/member/deviceSlice';
-import { saveReminder } from '@/store/notifications/preferences';
+import { updateReminder } from '@/store/notifications/preferences';
 import { getReminderKey } from '@/store/notifications/reminders';
 import { useTheme } from '@/theme/ThemeScope';
 
@@ -33,8 +33,7 @@ export function ReminderRow({ pillar, isPermitted }: { pillar: Pillar; isPermitt
   const time = getReminderTime(reminder, new Date(useAppSelector(selectNowMs)));
   const formattedTime = formatTime(time.toISOString());
   const isOn = isPermitted && reminder.isEnabled;
-  const updateReminder = (changes: Partial<Reminder>) =>
-    runSave(saveReminder(pillar, { ...reminder, ...changes }));
+  const saveChanges = (changes: Partial<Reminder>) => runSave(updateReminder(pillar, changes));
 
   return (
     <>
@@ -43,7 +42,7 @@ export function ReminderRow({ pillar, isPermitted }: { pillar: Pillar; isPermitt
         title={PILLAR_LABELS[pillar]}
         subtitle={SUBTITLES[pillar]}
         isOn={isOn}
-        onChange={(isEnabled) => updateReminder({ isEnabled })}
+        onChange={(isEnabled) => saveChanges({ isEnabled })}
       />
       {isOn && (
         <Column gap={8} style={styles.time}>
@@ -62,7 +61,7 @@ export function ReminderRow({ pillar, isPermitted }: { pillar: Pillar; isPermitt
               value={time}
               accentColor={colors.accent}
               onChange={(date) =>
-                updateReminder({ hours: date.getHours(), minutes: date.getMinutes() })
+                saveChanges({ hours: date.getHours(), minutes: date.getMinutes() })
               }
               onClose={() => setIsPicking(false)}
             />

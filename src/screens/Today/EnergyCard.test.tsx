@@ -20,7 +20,7 @@ const EARLIER_SAMPLE = {
 
 async function connectDevice(samples) {
   const device = await TestDevice.createSignedIn(await createTestMember({ tier: 'aligned' }));
-  device.services.wearables.hasCannedData = false;
+  device.services.wearables.hasSampleData = false;
   device.services.wearables.writeReadings({ samples });
   await device.store.dispatch(connectHealthStore());
   await device.store.dispatch(syncWearables());

@@ -4,7 +4,7 @@ import { createTestMember } from '@testing/testMember';
 import { updateProfile } from './profile';
 import { selectUser } from './selectors';
 
-async function travelOffline(phone, timeZone) {
+async function changeTimeZoneOffline(phone, timeZone) {
   phone.services.connectivity.setOffline(true);
   phone.services.localization.timeZone = timeZone;
   phone.services.operatingSystem.setAppState('active');
@@ -14,7 +14,7 @@ async function travelOffline(phone, timeZone) {
 test('returning to the foreground in another zone schedules the change offline', async () => {
   const phone = await TestDevice.createSignedIn(await createTestMember());
 
-  const actual = await travelOffline(phone, 'Asia/Tokyo');
+  const actual = await changeTimeZoneOffline(phone, 'Asia/Tokyo');
 
   expect(actual).toMatchObject({ timeZone: 'UTC', timeZoneChange: { timeZone: 'Asia/Tokyo' } });
 });
@@ -22,7 +22,7 @@ test('returning to the foreground in another zone schedules the change offline',
 test('the server schedules the change for the same instant as the phone', async () => {
   const member = await createTestMember();
   const phone = await TestDevice.createSignedIn(member);
-  const expected = (await travelOffline(phone, 'Asia/Tokyo')).timeZoneChange;
+  const expected = (await changeTimeZoneOffline(phone, 'Asia/Tokyo')).timeZoneChange;
 
   phone.services.connectivity.setOffline(false);
   await phone.runSync();

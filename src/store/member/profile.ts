@@ -1,6 +1,6 @@
 import { getFinalTimeZone, scheduleTimeZoneChange } from '@/rules/timeZone';
 
-import type { User, UserPatch } from '../api/generated';
+import type { NotificationKind, User, UserPatch } from '../api/generated';
 import type { AppThunk } from '../store';
 import { writeLocally, type LocalWrite } from '../sync/localWrite';
 
@@ -12,6 +12,13 @@ function saveUser(write: LocalWrite, changes: Partial<User>, body: UserPatch): P
 /** Edits the profile. Pass `timeZone` during onboarding only, when it takes effect at once. */
 export const updateProfile = (patch: Omit<UserPatch, 'timeZoneObservedAt'>): AppThunk =>
   writeLocally((write) => saveUser(write, patch, patch));
+
+export const setKindMuted = (kind: NotificationKind, isMuted: boolean): AppThunk =>
+  writeLocally((write) => {
+    const otherKinds = (write.user.mutedNotificationKinds ?? []).filter((muted) => muted !== kind);
+    const patch = { mutedNotificationKinds: isMuted ? [...otherKinds, kind] : otherKinds };
+    return saveUser(write, patch, patch);
+  });
 
 /** Schedules the device's zone for the next midnight when the member has travelled. */
 export const checkDeviceTimeZone =

@@ -1,32 +1,30 @@
-import type { Reminder } from '@/rules/notifications/reminders';
+import { DEFAULT_REMINDERS, type Reminder } from '@/rules/notifications/reminders';
 
 import type { NotificationKind, Pillar } from '../api/generated';
-import { updateProfile } from '../member/profile';
-import { selectUser } from '../member/selectors';
+import { setKindMuted } from '../member/profile';
 import type { AppThunk } from '../store';
-import { saveStoredValue } from '../storedValues';
+import { updateStoredValue } from '../storedValues';
 import { requestNotificationPermission } from './permission';
 import { getReminderKey } from './reminders';
 
 /** Turning a kind on asks for permission first, and changes nothing when that is refused. */
 export const setKindEnabled =
   (kind: NotificationKind, isEnabled: boolean): AppThunk =>
-  async (dispatch, getState) => {
-    if (isEnabled && !(await dispatch(requestNotificationPermission()))) {
-      return;
+  async (dispatch) => {
+    if (!isEnabled || (await dispatch(requestNotificationPermission()))) {
+      await dispatch(setKindMuted(kind, !isEnabled));
     }
-    const { mutedNotificationKinds = [] } = selectUser(getState());
-    const otherKinds = mutedNotificationKinds.filter((mutedKind) => mutedKind !== kind);
-    await dispatch(
-      updateProfile({ mutedNotificationKinds: isEnabled ? otherKinds : [...otherKinds, kind] }),
-    );
   };
 
 /** Like `setKindEnabled`, for a reminder, which stays on this phone. */
-export const saveReminder =
-  (pillar: Pillar, reminder: Reminder): AppThunk =>
+export const updateReminder =
+  (pillar: Pillar, changes: Partial<Reminder>): AppThunk =>
   async (dispatch) => {
-    if (!reminder.isEnabled || (await dispatch(requestNotificationPermission()))) {
-      await dispatch(saveStoredValue(getReminderKey(pillar), reminder));
+    if (!changes.isEnabled || (await dispatch(requestNotificationPermission()))) {
+      const applyChanges = (stored: Reminder | null) => ({
+        ...(stored ?? DEFAULT_REMINDERS[pillar]),
+        ...changes,
+      });
+      await dispatch(updateStoredValue(getReminderKey(pillar), applyChanges));
     }
   };

@@ -1,7 +1,7 @@
 import { createProblemResponse } from '@testing/responses';
 
 import { createContext } from '@/rules/training/testing/fixtures';
-import { enterSetValue, removeSet, updateSet } from '@/rules/training/workoutEdits';
+import { beginSetEntry, removeSet, updateSet } from '@/rules/training/workoutEdits';
 
 import { sendRequest } from '../api/sendRequest';
 import { startBenchWorkout } from '../training/testing/benchWorkout';
@@ -70,7 +70,7 @@ test('renumbering keeps a set that this phone has not pulled yet', async () => {
 test('a carried weight does not replace one that another device logged', async () => {
   await logSetOnAnotherDevice(1);
 
-  await applyEdit(enterSetValue(workout.sets[0].id, 'weightKg', 50));
+  await applyEdit(beginSetEntry(workout.sets[0].id, 'weightKg')(50));
   await device.runSync();
 
   expect((await getServerWorkout()).sets.map(({ weightKg }) => weightKg)).toEqual([50, 80, 50]);

@@ -1,5 +1,5 @@
 import { createContext, getExercise } from '@/rules/training/testing/fixtures';
-import { enterSetValue, removeSet } from '@/rules/training/workoutEdits';
+import { beginSetEntry, removeSet } from '@/rules/training/workoutEdits';
 import { completeSet, expireTimer, startTimer, stopTimer } from '@/rules/training/workoutSession';
 
 import { BENCH_PLAN, startBenchWorkout } from './testing/benchWorkout';
@@ -11,7 +11,7 @@ let device, workout, getServerWorkout;
 
 beforeEach(async () => {
   ({ device, workout, getServerWorkout } = await startBenchWorkout());
-  await dispatchThunk(editWorkout(workout.id, enterSetValue(workout.sets[0].id, 'weightKg', 60)));
+  await dispatchThunk(editWorkout(workout.id, beginSetEntry(workout.sets[0].id, 'weightKg')(60)));
 });
 afterEach(() => {
   jest.restoreAllMocks();

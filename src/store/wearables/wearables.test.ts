@@ -42,7 +42,7 @@ test.each(['cancel', 'deny'])(
 
 describe('with an empty health store connected', () => {
   beforeEach(async () => {
-    wearables.hasCannedData = false;
+    wearables.hasSampleData = false;
     await device.store.dispatch(connectHealthStore());
   });
 

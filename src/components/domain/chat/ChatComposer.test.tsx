@@ -1,8 +1,10 @@
 import { renderNavigator } from '@testing/renderScreen';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { saveStoredValue } from '@/store/storedValues';
 
 import { ChatComposer } from './ChatComposer';
@@ -11,6 +13,21 @@ const DRAFT_KEY = { scope: 'draft', name: 'test' };
 
 async function renderComposer(onSend) {
   await renderNavigator(<ChatComposer draftKey={DRAFT_KEY} placeholder="Write" onSend={onSend} />);
+}
+
+function ReopenableComposer({ onSend }) {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <>
+      <Button label="Reopen" onPress={() => setOpenCount(openCount + 1)} />
+      <ChatComposer key={openCount} draftKey={DRAFT_KEY} placeholder="Write" onSend={onSend} />
+    </>
+  );
+}
+
+async function reopenComposer() {
+  await userEvent.press(screen.getByRole('button', { name: 'Reopen' }));
+  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveProp('readOnly', false));
 }
 
 const typeText = (text) =>
@@ -28,6 +45,21 @@ test('a failed message stays in the field and is sent again with the same id', a
 
   const expected = { id: onSend.mock.calls[0][0].id, text: 'Rest today' };
   expect(onSend.mock.calls).toEqual([[expected], [expected]]);
+});
+
+test('a slow send keeps the draft that was typed after reopening the chat', async () => {
+  let finishSend;
+  const onSend = () => new Promise((resolve) => (finishSend = resolve));
+  await renderNavigator(<ReopenableComposer onSend={onSend} />);
+  await typeText('Rest today');
+  await pressSend();
+  await reopenComposer();
+  await typeText('And tomorrow');
+
+  await act(async () => finishSend());
+
+  await reopenComposer();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('And tomorrow');
 });
 
 test('a message over the limit cannot be sent', async () => {

@@ -1,13 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useSave } from '@/components/domain/status/useSave';
 import type { StoredValueKey } from '@/database/storedValues';
 import { useServices } from '@/hooks/useServices';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useInitialDraftQuery } from '@/hooks/useStoredValue';
 import { chatTextSchema } from '@/rules/concierge/thread';
 import type { ChatMessageInput } from '@/store/api/generated';
 import { describeError } from '@/store/api/problems';
-import { saveStoredValue } from '@/store/storedValues';
+import { saveStoredValue, updateStoredValue } from '@/store/storedValues';
 
 import { BottomBar } from '../../ui/BottomBar';
 import { ErrorText } from '../../ui/ErrorText';
@@ -34,32 +34,31 @@ export function ChatComposer({
 }: ChatComposerProps) {
   const { createUuid } = useServices();
   const { runSave } = useSave();
-  const storedDraft = useStoredValue(draftKey);
-  const [editedDraft, setEditedDraft] = useState<ChatMessageInput>();
+  const storedDraft = useInitialDraftQuery(draftKey).draft;
+  const [editedDraft, setEditedDraft] = useState<ChatMessageInput | null>();
   const [isSending, setIsSending] = useState(false);
   const [sendError, setSendError] = useState<string>();
-  const editCountRef = useRef(0);
   const isStoredDraftSent = sentMessages.some(({ id }) => id === storedDraft?.id);
-  const draft = editedDraft ?? (isStoredDraftSent ? null : storedDraft);
+  const initialDraft = isStoredDraftSent ? null : storedDraft;
+  const draft = editedDraft === undefined ? initialDraft : editedDraft;
   const { data: validText, error } = chatTextSchema.safeParse(draft?.text ?? '');
 
   function changeText(text: string) {
     const newDraft = { id: createUuid(), text };
-    editCountRef.current += 1;
     setEditedDraft(newDraft);
     setSendError(undefined);
     runSave(saveStoredValue(draftKey, text === '' ? null : newDraft));
   }
 
   async function sendDraft(input: ChatMessageInput) {
-    const editCount = editCountRef.current;
     setIsSending(true);
     try {
       await onSend(input);
-      // The field stays editable, which keeps the keyboard open, so it may hold newer text.
-      if (editCountRef.current === editCount) {
-        changeText('');
-      }
+      // The field stays editable, and the screen can be reopened, so there may be a newer draft.
+      const omitSentDraft = (latest?: ChatMessageInput | null) =>
+        latest && latest.id !== input.id ? latest : null;
+      setEditedDraft(omitSentDraft);
+      runSave(updateStoredValue(draftKey, omitSentDraft));
     } catch (cause) {
       setSendError(`Not sent. ${describeError(cause)}`);
     }
@@ -73,6 +72,7 @@ export function ChatComposer({
       <MessageInput
         label="Message"
         placeholder={placeholder}
+        readOnly={storedDraft === undefined}
         value={draft?.text ?? ''}
         onChangeText={changeText}
         sendLabel="Send"

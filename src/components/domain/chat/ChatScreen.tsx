@@ -12,6 +12,7 @@ import { selectNowMs } from '@/store/member/deviceSlice';
 import { GUTTER } from '@/theme/metrics';
 
 import { Column } from '../../ui/Layout';
+import { ScreenBanner } from '../../ui/ScreenBanner';
 import { ScreenFrame } from '../../ui/ScreenFrame';
 import { Text } from '../../ui/Text';
 import { THREAD_PADDING, useChatScroll } from './useChatScroll';
@@ -51,6 +52,7 @@ export function ChatScreen({
     >
       <ScreenFrame>
         {header}
+        <ScreenBanner />
         {items.length === 0 ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {beforeMessages}

@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -17,7 +22,8 @@ export function DiscardGuard({ hasChanges, isSaved }: DiscardGuardProps) {
 
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      // With a target, the action closes this screen even when another has opened above it.
+      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
     }
   }, [isSaved, navigation]);
 

@@ -40,7 +40,9 @@ function ReviewForm({ video, onReload }: { video: FormVideo; onReload: () => Pro
   const [saveFeedback, { isSuccess }] = useSaveFormFeedbackMutation();
   const form = useForm({
     resolver: zodResolver(feedbackSchema),
-    defaultValues: { feedback: video.feedback ?? '' },
+    // The first `video` can be a cached one from before its feedback.
+    values: { feedback: video.feedback ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
   const { displayName } = video.member;
   const isReviewed = video.status === 'reviewed';

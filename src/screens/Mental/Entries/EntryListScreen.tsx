@@ -14,6 +14,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import { formatDate } from '@/rules/format';
 import { isSameMonth } from '@/rules/journal';
+import { retryFailedReads } from '@/store/api/failedReads';
 import { JOURNAL_LOCK_KEY } from '@/store/journal/lock';
 import { useListEntriesInfiniteQuery } from '@/store/journal/queries';
 import { requestSync } from '@/store/sync/synchronize';
@@ -34,8 +35,7 @@ export function EntryListScreen({
 }: EntryListScreenProps) {
   const dispatch = useAppDispatch();
   const access = useJournalAccess();
-  const { data, error, refetch, hasNextPage, fetchNextPage } =
-    useListEntriesInfiniteQuery(searchTerms);
+  const { data, error, hasNextPage, fetchNextPage } = useListEntriesInfiniteQuery(searchTerms);
   const lockQuery = useStoredValueQuery(JOURNAL_LOCK_KEY);
   const entries = access === 'open' && data ? data.pages.flat() : [];
 
@@ -44,7 +44,9 @@ export function EntryListScreen({
       return <LockedRow />;
     }
     if (error || lockQuery.error) {
-      return <ErrorView error={error ?? lockQuery.error} onRetry={refetch} />;
+      return (
+        <ErrorView error={error ?? lockQuery.error} onRetry={() => dispatch(retryFailedReads())} />
+      );
     }
     return access === 'open' && data ? emptyView : <SkeletonRows />;
   }

@@ -48,7 +48,7 @@ async function renderWorkout({ profile = {}, isPermissionGranted = true, openAla
 
 afterEach(() => Date.now.mockRestore());
 
-const getFirstTick = () => screen.getByRole('checkbox', { name: 'Set 1 done' });
+const getFirstCheckbox = () => screen.getByRole('checkbox', { name: 'Set 1 done' });
 const flushLocalWrites = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 const listRenderedOrders = () => [...new Set(useSetFields.mock.calls.map(([, set]) => set.order))];
 
@@ -57,8 +57,8 @@ async function fillField(label, text) {
   await flushLocalWrites();
 }
 
-async function pressFirstTick() {
-  fireEvent.press(getFirstTick());
+async function pressFirstCheckbox() {
+  fireEvent.press(getFirstCheckbox());
   await flushLocalWrites();
 }
 
@@ -79,21 +79,21 @@ describe('with 60 kg typed', () => {
   });
 
   test('a tick shows before it is stored', async () => {
-    const saving = pressFirstTick();
+    const saving = pressFirstCheckbox();
 
-    expect(getFirstTick()).toBeChecked();
+    expect(getFirstCheckbox()).toBeChecked();
     await saving;
   });
 
   test('ticking a set and syncing it re-renders no other row', async () => {
-    await pressFirstTick();
+    await pressFirstCheckbox();
     await syncWorkout();
 
     expect(listRenderedOrders()).toEqual([0]);
   });
 
   test('a timer tick re-renders no row', async () => {
-    await pressFirstTick();
+    await pressFirstCheckbox();
     useSetFields.mockClear();
 
     Date.now.mockReturnValue(Date.now() + 1_000);
@@ -108,11 +108,22 @@ describe('with 60 kg typed', () => {
     ['Set 1 reps', '101', 'Enter whole reps from 1 to 100'],
   ])('%s "%s" stays in its field and blocks the tick', async (label, text, expectedMessage) => {
     await fillField(label, text);
-    await pressFirstTick();
+    await pressFirstCheckbox();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
-    expect(getFirstTick()).not.toBeChecked();
+    expect(getFirstCheckbox()).not.toBeChecked();
+  });
+
+  test('typing 62.5 keeps a later set’s own 62', async () => {
+    await fillField('Set 3 weight', '62');
+
+    await fillField('Set 1 weight', '62');
+    await fillField('Set 1 weight', '62.5');
+
+    expect(screen.getByLabelText('Set 2 weight')).toHaveDisplayValue('62.5');
+    fireEvent(screen.getByLabelText('Set 3 weight'), 'blur');
+    expect(screen.getByLabelText('Set 3 weight')).toHaveDisplayValue('62');
   });
 
   test('typing on to 600 does not leave 60 in the later sets', async () => {

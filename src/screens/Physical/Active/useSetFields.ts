@@ -7,7 +7,7 @@ import {
   parseSetField,
   type SetFieldName,
 } from '@/rules/training/setFields';
-import { enterSetValue } from '@/rules/training/workoutEdits';
+import { beginSetEntry, type SetValueEntry } from '@/rules/training/workoutEdits';
 import type { LoadType, WeightUnit, WorkoutSet } from '@/store/api/generated';
 import { editWorkout } from '@/store/training/writeSession';
 
@@ -15,6 +15,7 @@ import { editWorkout } from '@/store/training/writeSession';
 interface FieldDraft {
   text: string;
   originalValue: number | undefined;
+  enterValue: SetValueEntry;
 }
 
 export interface SetFieldState {
@@ -55,11 +56,12 @@ export function useSetFields(
       error: !result.isValid && (text !== '' || isSubmitted) ? result.message : undefined,
       onChangeText(newText) {
         const originalValue = draft ? draft.originalValue : set[name];
+        const enterValue = draft?.enterValue ?? beginSetEntry(set.id, name);
         const newResult = parseText(newText);
         const value = newResult.isValid ? newResult.value : originalValue;
         setEditedField(name);
-        setDrafts({ ...drafts, [name]: { text: newText, originalValue } });
-        runSave(editWorkout(workoutId, enterSetValue(set.id, name, value)));
+        setDrafts({ ...drafts, [name]: { text: newText, originalValue, enterValue } });
+        runSave(editWorkout(workoutId, enterValue(value)));
       },
       onBlur: () => setEditedField(null),
     };

@@ -25,6 +25,11 @@ import { WorkedMusclesCard } from '../WorkedMusclesCard';
 import { LoggedSets } from './LoggedSets';
 import { WatchNote } from './WatchNote';
 
+const MISSING = {
+  title: 'Not on this phone',
+  message: 'A workout from another device appears here once it has synced, unless it was deleted.',
+};
+
 export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutDetail'>) {
   const { workoutId } = route.params;
   const context = useTrainingContext();
@@ -34,7 +39,7 @@ export function WorkoutDetailScreen({ navigation, route }: ScreenProps<'WorkoutD
   const [isConfirming, setIsConfirming] = useState(false);
   const workout = query.data;
   if (!workout) {
-    return <MissingWorkoutScreen query={query} />;
+    return <MissingWorkoutScreen query={query} missing={MISSING} />;
   }
 
   const { muscles, modes } = workout;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { WorkoutRow } from '@/components/domain/training/WorkoutRow';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { getMonthRange, MonthCalendar } from '@/components/ui/MonthCalendar';
@@ -31,7 +32,8 @@ export function WorkoutHistoryScreen() {
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const monthRange = getMonthRange(month);
   const history = useListWorkoutHistoryInfiniteQuery();
-  const { data: monthWorkouts = [] } = useListWorkoutsInRangeQuery(monthRange);
+  const monthQuery = useListWorkoutsInRangeQuery(monthRange);
+  const monthWorkouts = monthQuery.currentData ?? [];
   if (!history.data) {
     return <PendingScreen query={history} />;
   }
@@ -54,11 +56,15 @@ export function WorkoutHistoryScreen() {
       onEndReached={!filter && history.hasNextPage ? history.fetchNextPage : undefined}
       onRefresh={() => dispatch(requestSync())}
       ListEmptyComponent={
-        <EmptyView
-          title="No workouts here"
-          message="Finished workouts are marked on the calendar."
-          action={<ImportButton />}
-        />
+        monthQuery.currentData ? (
+          <EmptyView
+            title="No workouts here"
+            message="Finished workouts are marked on the calendar."
+            action={<ImportButton />}
+          />
+        ) : (
+          <QueryStatus query={monthQuery} hasContent={false} />
+        )
       }
     >
       <ScreenTitle title="History" />

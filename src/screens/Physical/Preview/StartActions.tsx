@@ -15,7 +15,7 @@ interface StartActionsProps {
 export function StartActions({ plan, context, onStarted }: StartActionsProps) {
   const { data: session } = useFindActiveSessionQuery();
   const { runSave, isSaving } = useSave();
-  const startWith = (warmUp: Prescription[]) =>
+  const startPlan = (warmUp: Prescription[]) =>
     runSave(startWorkout({ ...plan, warmUp }, context), onStarted);
 
   if (session && !isSaving) {
@@ -30,14 +30,14 @@ export function StartActions({ plan, context, onStarted }: StartActionsProps) {
   }
   return (
     <>
-      <Button label="Start" isBusy={isSaving} onPress={() => startWith(plan.warmUp)} />
+      <Button label="Start" isBusy={isSaving} onPress={() => startPlan(plan.warmUp)} />
       {plan.warmUp.length > 0 && (
         <Button
           variant="text"
           isCompact
           label="Start without warm-up"
           isDisabled={isSaving}
-          onPress={() => startWith([])}
+          onPress={() => startPlan([])}
           style={{ marginTop: -4, marginBottom: -12 }}
         />
       )}

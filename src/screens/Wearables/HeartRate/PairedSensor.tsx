@@ -22,7 +22,7 @@ export function PairedSensor({ sensor }: { sensor: HeartRateSensor }) {
   // An active workout already holds the connection.
   useHeartRateMonitor(session === null);
 
-  const forgetSensor = () =>
+  const unpairSensor = () =>
     runSave(saveStoredValue(PAIRED_SENSOR_KEY, null), () =>
       showToast({
         message: 'Sensor forgotten.',
@@ -44,7 +44,7 @@ export function PairedSensor({ sensor }: { sensor: HeartRateSensor }) {
       bpm={bpm}
     >
       <BluetoothNotice />
-      <Button variant="outlined" isCompact label="Forget sensor" onPress={forgetSensor} />
+      <Button variant="outlined" isCompact label="Forget sensor" onPress={unpairSensor} />
     </SensorCard>
   );
 }
