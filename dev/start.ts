@@ -27,10 +27,10 @@ async function startDevelopment(): Promise<void> {
       ...process.env,
     },
   });
-  const stopBoth = () => [server, metro].forEach((child) => child.kill());
-  process.on('SIGINT', stopBoth).on('SIGTERM', stopBoth);
+  const stopProcesses = () => [server, metro].forEach((child) => child.kill());
+  process.on('SIGINT', stopProcesses).on('SIGTERM', stopProcesses);
   await Promise.race([once(server, 'exit'), once(metro, 'exit')]);
-  stopBoth();
+  stopProcesses();
 }
 
 void startDevelopment();

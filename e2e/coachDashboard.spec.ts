@@ -107,6 +107,8 @@ test('after a downgrade the coach loses access', async ({ phone }) => {
 });
 
 test('a dashboard that failed to load recovers with Retry', async ({ phone }) => {
+  // A live event from another flow would refetch the screen before Retry does.
+  await phone.page.routeWebSocket(/\/live/, () => undefined);
   await phone.page.route(/\/coach\/members$/, (route) => route.abort());
   await phone.launchAsNewMember({ role: 'coach' });
   await openDashboard(phone);

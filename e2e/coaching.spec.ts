@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sendConciergeMessage } from '@testing/coaching';
 
 import {
-  launchSideBySide,
+  launchMemberAndCoach,
   openCoaching,
   openConcierge,
   openDashboard,
@@ -18,7 +18,7 @@ test('acceptance 10: feedback notifies the member and marks the video as reviewe
   otherPhone: coachPhone,
 }) => {
   const feedback = 'Good depth. Keep your chest up out of the hole.';
-  await launchSideBySide(phone, coachPhone);
+  await launchMemberAndCoach(phone, coachPhone);
   await openCoaching(phone);
   await prepareVideo(phone);
   await captureScreen(phone, 'coaching/new-video');
@@ -52,7 +52,7 @@ test('Ask coach shares one message, and the reply arrives under the coach’s na
   phone,
   otherPhone: coachPhone,
 }) => {
-  const { member } = await launchSideBySide(phone, coachPhone);
+  const { member } = await launchMemberAndCoach(phone, coachPhone);
   await sendConciergeMessage(member, 'My half marathon is on 3 May');
   await sendConciergeMessage(member, 'Should I buy lifting shoes?');
   await openConcierge(phone);
@@ -86,7 +86,7 @@ test('chest pain gets safety guidance and alerts the coach on Today', async ({
   phone,
   otherPhone: coachPhone,
 }) => {
-  await launchSideBySide(phone, coachPhone);
+  await launchMemberAndCoach(phone, coachPhone);
   await openConcierge(phone);
 
   await sendMessage(phone, 'I have chest pain after that set');
@@ -102,7 +102,7 @@ test('an assigned routine appears on Physical under the coach’s name', async (
   phone,
   otherPhone: coachPhone,
 }) => {
-  const { coach } = await launchSideBySide(phone, coachPhone);
+  const { coach } = await launchMemberAndCoach(phone, coachPhone);
   await coach.sendRequest('POST', '/routines', {
     id: randomUUID(),
     name: 'Squat technique',

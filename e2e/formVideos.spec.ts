@@ -4,7 +4,7 @@ import { signInSeededMember } from '@testing/testMember';
 import { holdRequest } from './support/body';
 import {
   chooseClip,
-  launchSideBySide,
+  launchMemberAndCoach,
   LONG_CLIP_PATH,
   openCoaching,
   openDashboard,
@@ -88,7 +88,7 @@ test('a coach opens the member during a review, and keeps the typed feedback', a
   phone,
   otherPhone: coachPhone,
 }) => {
-  await launchSideBySide(phone, coachPhone);
+  await launchMemberAndCoach(phone, coachPhone);
   await openCoaching(phone);
   await prepareVideo(phone);
   await phone.pressButton('Send to coach');

@@ -2,7 +2,7 @@ import type { TestMember } from '@testing/testMember';
 
 import type { PostPage } from '@/store/api/generated';
 
-import { launchSideBySide, openConcierge, openDashboard } from './support/coaching';
+import { launchMemberAndCoach, openConcierge, openDashboard } from './support/coaching';
 import {
   createNamedMember,
   FEED_URL,
@@ -115,7 +115,7 @@ for (const { decision, buttons, expectedReplyCount } of [
   { decision: 'removes', buttons: ['Remove', 'Remove for good'], expectedReplyCount: 0 },
 ]) {
   test(`the coach ${decision} a reported reply`, async ({ phone, otherPhone: coachPhone }) => {
-    await launchSideBySide(phone, coachPhone);
+    await launchMemberAndCoach(phone, coachPhone);
     await openConcierge(phone);
     await phone.pressButton('How are my streaks?');
     await phone.pressButton('Report this reply');

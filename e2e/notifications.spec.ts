@@ -2,7 +2,11 @@ import type { User } from '@/store/api/generated';
 
 import type { FakePush } from '../dev/FakePush';
 import { expect, test } from './support/fixtures';
-import { createMemberWithWorkouts, launchRegistered, listPushes } from './support/notifications';
+import {
+  createMemberWithWorkouts,
+  launchWithDeviceToken,
+  listPushes,
+} from './support/notifications';
 import { captureScreen } from './support/screenshots';
 import { finishWorkout, logSet, saveBenchWorkout, startChestWorkout } from './support/training';
 
@@ -10,7 +14,7 @@ declare const services: { push: FakePush };
 
 test('acceptance 11: workout 10 brings its notification and badge once', async ({ phone }) => {
   const member = await createMemberWithWorkouts(9);
-  await launchRegistered(phone, member);
+  await launchWithDeviceToken(phone, member);
 
   await startChestWorkout(phone);
   await phone.fillField('Set 1 weight', '60');
@@ -52,7 +56,7 @@ test('a record from another device reaches the bell live, and its push opens the
   phone,
 }) => {
   const member = await createMemberWithWorkouts(1);
-  await launchRegistered(phone, member);
+  await launchWithDeviceToken(phone, member);
 
   await saveBenchWorkout(member, { ageDays: 1, weightKg: 70 });
 
@@ -67,7 +71,7 @@ test('a record from another device reaches the bell live, and its push opens the
 
 test('a muted kind reaches the inbox without a push', async ({ phone }) => {
   const member = await createMemberWithWorkouts(9);
-  await launchRegistered(phone, member);
+  await launchWithDeviceToken(phone, member);
   await phone.pressButton('Inbox');
   await phone.getByText('Nothing new').waitFor();
   await captureScreen(phone, 'notifications/inbox-empty');

@@ -62,6 +62,7 @@ test('a post that waits for the connection can be discarded', async ({ phone }) 
   await phone.pressButton('Edit or discard');
   await expect(phone.getByRole('textbox', 'Your post')).toHaveValue('On second thoughts.');
   await phone.pressButton('Discard draft');
+  await phone.getByRole('dialog', 'Discard this draft?').waitFor();
   await captureScreen(phone, 'community/discard');
   await phone.pressButton('Discard draft');
 

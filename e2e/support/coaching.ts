@@ -9,7 +9,7 @@ const SHORT_CLIP_PATH = path.join(SERVER_DIRECTORY, 'dev/seed/squat.mp4');
 export const LONG_CLIP_PATH = path.join(SERVER_DIRECTORY, 'internal/media/testdata/61-seconds.mp4');
 
 /** Starts a new member on `memberPhone` and their coach on `coachPhone`. */
-export async function launchSideBySide(memberPhone: Phone, coachPhone: Phone) {
+export async function launchMemberAndCoach(memberPhone: Phone, coachPhone: Phone) {
   const accounts = await createCoachedMember();
   await Promise.all([memberPhone.launchAs(accounts.member), coachPhone.launchAs(accounts.coach)]);
   return accounts;

@@ -10,7 +10,7 @@ import { saveBenchWorkout } from './training';
 declare const services: { push: FakePush };
 
 /** Starts the app and waits until the server holds its device token. */
-export async function launchRegistered(phone: Phone, member: TestMember) {
+export async function launchWithDeviceToken(phone: Phone, member: TestMember) {
   await Promise.all([phone.page.waitForResponse('**/device-token'), phone.launchAs(member)]);
 }
 

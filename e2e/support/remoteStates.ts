@@ -18,14 +18,17 @@ export interface RemoteScreen {
 
 /** Holds each request whose path matches `pathPattern`, until `failRequests` answers it with 503. */
 async function holdRequests({ page }: Phone, pathPattern: RegExp) {
-  const gate = new EventEmitter();
-  const failure = once(gate, 'fail');
+  const failureEmitter = new EventEmitter();
+  const failure = once(failureEmitter, 'fail');
   const matchesUrl = ({ pathname }: URL) => pathPattern.test(pathname);
   await page.route(matchesUrl, async (route) => {
     await failure;
     await route.fulfill({ status: 503, json: { status: 503, code: 'unavailable' } });
   });
-  return { failRequests: () => gate.emit('fail'), restoreRequests: () => page.unroute(matchesUrl) };
+  return {
+    failRequests: () => failureEmitter.emit('fail'),
+    restoreRequests: () => page.unroute(matchesUrl),
+  };
 }
 
 /** Opens `screen` as a new member: a skeleton, then the error, then the content on Retry. */

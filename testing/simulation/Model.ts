@@ -40,15 +40,15 @@ export class Model {
   /** Checks `cells`, the state after everything has synced. */
   listViolations(cells: Cell[]): string[] {
     const cellsByIdentity = new Map(cells.map((cell) => [getIdentity(cell), cell]));
-    const isAccountedFor = (write: Write): boolean =>
+    const isStoredOrSuperseded = (write: Write): boolean =>
       cellsByIdentity.has(getIdentity(write)) ||
       this.listDeletions(write).length > 0 ||
-      this.listReplacements(write).some(isAccountedFor);
+      this.listReplacements(write).some(isStoredOrSuperseded);
     const savedWrites = [...this.initialCells, ...this.writes.filter(({ isSaved }) => isSaved)];
     const initialValues = new Set(this.initialCells.map(formatWrite));
 
     return Object.entries({
-      lost: savedWrites.filter((write) => !isAccountedFor(write)),
+      lost: savedWrites.filter((write) => !isStoredOrSuperseded(write)),
       duplicated: cells.filter((cell) => cellsByIdentity.get(getIdentity(cell)) !== cell),
       undeleted: cells.filter((cell) => this.isDeleted(cell)),
       outdated: cells.filter(

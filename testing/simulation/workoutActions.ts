@@ -67,7 +67,7 @@ const startOrEndWorkout: Action = async (context) => {
   return dispatch(finishWorkout(workout.id, trainingContext));
 };
 
-function drawEdit(
+function generateRandomEdit(
   { random, uniqueWeightKg: weightKg }: ActionContext,
   { sets }: Workout,
 ): WorkoutEdit {
@@ -83,7 +83,7 @@ const changeSets: Action = async (context) => {
   if (!workout?.sets.length) {
     return startOrEndWorkout(context);
   }
-  const applyEdit = drawEdit(context, workout);
+  const applyEdit = generateRandomEdit(context, workout);
   return context.dispatch(
     editWorkout(workout.id, (previous, createId) => {
       const next = applyEdit(previous, createId);

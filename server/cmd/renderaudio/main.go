@@ -23,12 +23,12 @@ const (
 
 func main() {
 	log.SetFlags(0)
-	if err := renderAll(os.Args[1:]); err != nil {
+	if err := renderTitles(os.Args[1:]); err != nil {
 		log.Fatal(err)
 	}
 }
 
-func renderAll(ids []string) error {
+func renderTitles(ids []string) error {
 	entries, err := os.ReadDir(audioDirectory)
 	if err != nil {
 		return fmt.Errorf("the working directory must be the server directory: %w", err)

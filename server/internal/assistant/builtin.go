@@ -39,7 +39,7 @@ var intents = []struct {
 	answer  answerFunc
 }{
 	{recallPattern, inquiry.recallMessage},
-	{compilePhrases(`hurts?`, `hurting`, `pains?`, `painful`, `injur\w+`, `aches?`, `aching`, `twinge`, `niggle`, `tweaked`, `swollen`, `dizzy`), inquiry.referPain},
+	{compilePhrases(`hurts?`, `hurting`, `pains?`, `painful`, `injur\w+`, `aches?`, `aching`, `twinge`, `niggle`, `tweaked`, `swollen`, `dizzy`), inquiry.composePainReply},
 	{notePattern, inquiry.acknowledgeNote},
 	{compilePhrases(`form`, `technique`, `videos?`), inquiry.offerFormReview},
 	{compilePhrases(`coach`, `human`, `real person`, `trainer`), inquiry.offerCoach},
@@ -63,8 +63,8 @@ var intents = []struct {
 		`pillars?`, `score`, `alignment`, `my day`, `the plan`, `what (?:should|shall|can) i (?:do|train)`, `where (?:do|should) i start`, `am i done`,
 	), inquiry.describeToday},
 	{compilePhrases(`^\w+(?: \w+){0,2}$`, `^(?:and|what about|how about)`), inquiry.describeNamedLift},
-	{compilePhrases(`^(?:thanks|thank you|thx|cheers|ok|okay|great|got it|perfect)(?: \w+){0,2}$`), replyWith("Any time.")},
-	{compilePhrases(`^(?:hi|hello|hey|good (?:morning|afternoon|evening)|help)(?: \w+)?$`, `what (?:can|do) you do`, `(?:who|what) are you`), replyWith("Hello. " + capabilities)},
+	{compilePhrases(`^(?:thanks|thank you|thx|cheers|ok|okay|great|got it|perfect)(?: \w+){0,2}$`), newFixedAnswer("Any time.")},
+	{compilePhrases(`^(?:hi|hello|hey|good (?:morning|afternoon|evening)|help)(?: \w+)?$`, `what (?:can|do) you do`, `(?:who|what) are you`), newFixedAnswer("Hello. " + capabilities)},
 }
 
 func (q inquiry) askBuiltInResponder(ctx context.Context) (Reply, error) {
@@ -99,7 +99,7 @@ func (inquiry) acknowledgeNote(_ context.Context, text string) (Reply, error) {
 	return newReply("Noted. Ask me about it whenever you need it."), nil
 }
 
-func (q inquiry) referPain(context.Context, string) (Reply, error) {
+func (q inquiry) composePainReply(context.Context, string) (Reply, error) {
 	return newReply("Stop anything that hurts. During a workout, tap Hurts to swap the exercise. "+
 		"I cannot give medical advice, so see a doctor or physiotherapist if it lasts or gets worse. Your coach can adjust your training.",
 		q.newCoachAction()), nil
@@ -115,6 +115,6 @@ func (q inquiry) offerCoach(context.Context, string) (Reply, error) {
 		q.newCoachAction()), nil
 }
 
-func replyWith(text string) answerFunc {
+func newFixedAnswer(text string) answerFunc {
 	return func(inquiry, context.Context, string) (Reply, error) { return newReply(text), nil }
 }

@@ -23,8 +23,8 @@ import (
 const placeholder = "replaced-by-a-bad-value"
 
 var (
-	badValuesOfAnyType = []string{`null`, `true`, `[null]`, `{"\u0000":"\u0000"}`}
-	badValuesByType    = map[string][]string{
+	invalidValuesOfAnyType = []string{`null`, `true`, `[null]`, `{"\u0000":"\u0000"}`}
+	invalidValuesByType    = map[string][]string{
 		"string":    {`1`, `""`, `" "`, `"password\u0000"`, `"\ud800"`, `"` + strings.Repeat("é", 3000) + `"`},
 		"uuid":      {`"\u0000"`, `"` + uuid.Nil.String() + `"`},
 		"date":      {`"0000-01-01"`, `"9999-12-31"`, `"2026-02-30"`},
@@ -34,7 +34,7 @@ var (
 		"array":     {`[]`, strings.Repeat("[", 20_000) + strings.Repeat("]", 20_000)},
 		"object":    {`{}`, `{`, strings.Repeat(`{"a":`, 5000) + "1" + strings.Repeat("}", 5000)},
 	}
-	badParameters = []string{
+	invalidParameters = []string{
 		"a", "\x00", "\xff", "-1", "1e99", "2147483648", "9223372036854775807", "9223372036854775808", "0000-01-01", "9999-12-31",
 		uuid.Nil.String(), strings.Repeat("a", 3000), base64.RawURLEncoding.EncodeToString([]byte(`{"time":"0000-01-01T00:00:00+23:59"}`)),
 	}
@@ -61,7 +61,7 @@ func visitPositions(schema *openapi3.Schema, value any, visit func(position *ope
 	}
 }
 
-func listBadBodies(t *testing.T, c operationCase) (bodies []string) {
+func listInvalidBodies(t *testing.T, c operationCase) (bodies []string) {
 	t.Helper()
 	if upload, isUpload := c.body.([]byte); isUpload {
 		return []string{"", "{}", strings.ReplaceAll(string(upload), "name=file", "name=other"), string(apitest.EncodeFilePart("\x00"))}
@@ -78,16 +78,16 @@ func listBadBodies(t *testing.T, c operationCase) (bodies []string) {
 	require.NoError(t, json.Unmarshal(encodeJSON(c.body), &validBody))
 
 	visitPositions(c.getBodySchema(), validBody, func(position *openapi3.Schema, marked any) {
-		for _, badValue := range slices.Concat(badValuesOfAnyType, badValuesByType[strings.Join(position.Type.Slice(), "")], badValuesByType[position.Format]) {
+		for _, invalidValue := range slices.Concat(invalidValuesOfAnyType, invalidValuesByType[strings.Join(position.Type.Slice(), "")], invalidValuesByType[position.Format]) {
 			// New ids keep the request from being answered as a replay.
 			body := idPropertyPattern.ReplaceAllStringFunc(string(encodeJSON(marked)), func(string) string { return `"id":"` + uuid.NewString() + `"` })
-			bodies = append(bodies, strings.Replace(body, strconv.Quote(placeholder), badValue, 1))
+			bodies = append(bodies, strings.Replace(body, strconv.Quote(placeholder), invalidValue, 1))
 		}
 	})
 	return bodies
 }
 
-func TestNoBadBodyGivesAServerError(t *testing.T) {
+func TestNoInvalidBodyGivesAServerError(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	records := server.CreateRecords()
@@ -96,7 +96,7 @@ func TestNoBadBodyGivesAServerError(t *testing.T) {
 		if isLastCase := c.operationID == "deleteAccount"; isLastCase {
 			requireReadable(records.Owner)
 		}
-		for _, body := range listBadBodies(t, c) {
+		for _, body := range listInvalidBodies(t, c) {
 			c.body = []byte(body)
 			status := c.sendRequest(c.selectAuthorizedCaller(records).Send, nil).Status
 			assert.True(t, status < 500 && status != http.StatusTooManyRequests, "%s answered %d to %.600s", c.operationID, status, body)
@@ -111,16 +111,16 @@ func requireReadable(owner *apitest.Member) {
 	}
 }
 
-func TestNoBadParameterGivesAServerError(t *testing.T) {
+func TestNoInvalidParameterGivesAServerError(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	records := server.CreateRecords()
 
 	for _, c := range loadCases(t, server, records) {
 		for _, parameter := range c.parameters {
-			for _, badValue := range badParameters {
-				status := sendWithParameter(c, c.selectAuthorizedCaller(records).Send, parameter.Value, badValue).Status
-				assert.Less(t, status, 500, "%s with %s=%.40q", c.operationID, parameter.Value.Name, badValue)
+			for _, invalidValue := range invalidParameters {
+				status := sendWithParameter(c, c.selectAuthorizedCaller(records).Send, parameter.Value, invalidValue).Status
+				assert.Less(t, status, 500, "%s with %s=%.40q", c.operationID, parameter.Value.Name, invalidValue)
 			}
 		}
 	}

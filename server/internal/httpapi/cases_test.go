@@ -24,14 +24,14 @@ func listCases(t *testing.T, server *apitest.Server, r apitest.Records) []operat
 }
 
 func listPublicCases(r apitest.Records) []operationCase {
-	guess := api.CredentialsWithCode{Email: "nobody@example.com", Password: apitest.Password, Code: "123456"}
+	invalidCredentials := api.CredentialsWithCode{Email: "nobody@example.com", Password: apitest.Password, Code: "123456"}
 	misusedToken := api.RefreshTokenRequest{RefreshToken: r.Owner.AccessToken}
 	return []operationCase{
 		newCase("getHealth", expectOfEveryone(200), nil),
 		newCase("getReadiness", expectOfEveryone(200), nil),
 		newCase("sendVerificationCode", expectOfEveryone(204), api.VerificationCodeRequest{Email: "new@example.com", Purpose: api.CodePurposeSignUp}),
-		newCase("createAccount", expectOfEveryone(400), guess),
-		newCase("resetPassword", expectOfEveryone(400), guess),
+		newCase("createAccount", expectOfEveryone(400), invalidCredentials),
+		newCase("resetPassword", expectOfEveryone(400), invalidCredentials),
 		newCase("createAuthSession", expectOfEveryone(401), api.Credentials{Email: r.Owner.User.Email, Password: apitest.Password}),
 		newCase("refreshAuthSession", expectOfEveryone(401), misusedToken),
 		newCase("revokeAuthSession", expectOfEveryone(401), misusedToken),

@@ -21,7 +21,7 @@ var pillars = []api.Pillar{api.PillarPhysical, api.PillarMental, api.PillarSpiri
 
 // MarkDone completes pillar on localDate, within the transaction that saves the activity.
 func MarkDone(ctx context.Context, tx *record.Tx, pillar api.Pillar, localDate calendar.Date) error {
-	return mergeAndAward(ctx, tx, db.PillarDay{
+	return mergeDayAndAwardBadges(ctx, tx, db.PillarDay{
 		LocalDate:    localDate,
 		PhysicalDone: pillar == api.PillarPhysical,
 		MentalDone:   pillar == api.PillarMental,
@@ -51,7 +51,7 @@ func MergeFlags(
 			return api.PillarDay{}, err
 		}
 		if !tx.IsReplay {
-			err := mergeAndAward(ctx, tx, db.PillarDay{
+			err := mergeDayAndAwardBadges(ctx, tx, db.PillarDay{
 				LocalDate:    localDate,
 				PhysicalDone: convert.ValueOrZero(flags.PhysicalDone),
 				MentalDone:   convert.ValueOrZero(flags.MentalDone),
@@ -87,7 +87,7 @@ func ToPillarDay(row db.PillarDay) api.PillarDay {
 	}
 }
 
-func mergeAndAward(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
+func mergeDayAndAwardBadges(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
 	if isChanged, err := mergeDay(ctx, tx, day); err != nil || !isChanged {
 		return err
 	}

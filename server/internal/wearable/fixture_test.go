@@ -41,7 +41,7 @@ func (f fixture) getLink() api.WearableLink {
 	return apitest.Decode[api.WearableLinks](f.owner.Send(http.MethodGet, "/wearable-links", nil))[0]
 }
 
-func (f fixture) syncAfter(duration time.Duration) api.WearableLink {
+func (f fixture) syncLinkAfter(duration time.Duration) api.WearableLink {
 	f.Clock.Advance(duration)
 	return apitest.Decode[api.WearableLink](f.owner.Send(http.MethodPost, linkPath+"/sync", nil))
 }

@@ -111,6 +111,6 @@ func TestRevokedLinkStopsSyncingAndKeepsItsDays(t *testing.T) {
 
 	f.owner.Send(http.MethodDelete, linkPath, nil).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, api.WearableLinkStatusRevoked, *f.syncAfter(48 * time.Hour).Status)
+	assert.Equal(t, api.WearableLinkStatusRevoked, *f.syncLinkAfter(48 * time.Hour).Status)
 	assert.ElementsMatch(t, expected, f.owner.ListChanges(0).Records.RecoveryDays)
 }

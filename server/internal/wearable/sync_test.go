@@ -73,7 +73,7 @@ func TestProviderWorkoutAppearsOnce(t *testing.T) {
 	})
 
 	f.connectLink()
-	f.syncAfter(time.Hour)
+	f.syncLinkAfter(time.Hour)
 
 	assert.Len(t, f.owner.ListChanges(0).Records.Workouts, 1)
 }
@@ -86,10 +86,10 @@ func TestConcurrentSyncsRefreshTheTokenOnce(t *testing.T) {
 
 	var group sync.WaitGroup
 	for range 4 {
-		group.Go(func() { f.syncAfter(0) })
+		group.Go(func() { f.syncLinkAfter(0) })
 	}
 	group.Wait()
-	f.syncAfter(time.Hour)
+	f.syncLinkAfter(time.Hour)
 
 	assert.True(t, f.isSyncedNow())
 	f.accessAccount(func(state *fake.WearableAccount) { assert.Equal(t, 2, state.TokenGeneration) })
@@ -100,7 +100,7 @@ func TestRefusedRefreshNeedsAReconnect(t *testing.T) {
 	f := newConnectedFixture(t)
 	f.accessAccount(func(state *fake.WearableAccount) { state.IsRevoked = true })
 
-	assert.Equal(t, api.WearableLinkStatusError, *f.syncAfter(time.Hour).Status)
+	assert.Equal(t, api.WearableLinkStatusError, *f.syncLinkAfter(time.Hour).Status)
 	assert.Equal(t, api.WearableLinkStatusConnected, *f.connectLink().Status)
 }
 
@@ -109,7 +109,7 @@ func TestForbiddenDataSetsTheLinkToError(t *testing.T) {
 	f := newConnectedFixture(t)
 	f.accessAccount(func(state *fake.WearableAccount) { state.FailureStatus = http.StatusForbidden })
 
-	assert.Equal(t, api.WearableLinkStatusError, *f.syncAfter(time.Hour).Status)
+	assert.Equal(t, api.WearableLinkStatusError, *f.syncLinkAfter(time.Hour).Status)
 }
 
 func TestFifthConsecutiveFailureSetsTheLinkToError(t *testing.T) {
@@ -118,19 +118,19 @@ func TestFifthConsecutiveFailureSetsTheLinkToError(t *testing.T) {
 	f.accessAccount(func(state *fake.WearableAccount) { state.FailureStatus = http.StatusBadGateway })
 
 	for range 4 {
-		assert.Equal(t, api.WearableLinkStatusConnected, *f.syncAfter(2 * time.Hour).Status)
+		assert.Equal(t, api.WearableLinkStatusConnected, *f.syncLinkAfter(2 * time.Hour).Status)
 	}
-	assert.Equal(t, api.WearableLinkStatusError, *f.syncAfter(2 * time.Hour).Status)
+	assert.Equal(t, api.WearableLinkStatusError, *f.syncLinkAfter(2 * time.Hour).Status)
 }
 
 func TestSyncWaitsForRetryAfter(t *testing.T) {
 	t.Parallel()
 	f := newConnectedFixture(t)
 	f.accessAccount(func(state *fake.WearableAccount) { state.FailureStatus = http.StatusTooManyRequests })
-	f.syncAfter(time.Hour)
+	f.syncLinkAfter(time.Hour)
 	f.accessAccount(func(state *fake.WearableAccount) { state.FailureStatus = 0 })
 
-	f.syncAfter(59 * time.Minute)
+	f.syncLinkAfter(59 * time.Minute)
 	assert.False(t, f.isSyncedNow())
 
 	f.Clock.Advance(time.Minute)
@@ -158,7 +158,7 @@ func TestDowngradeStopsSyncing(t *testing.T) {
 	f := newConnectedFixture(t)
 	f.owner.PurchaseTier(api.TierFree)
 
-	f.syncAfter(24 * time.Hour)
+	f.syncLinkAfter(24 * time.Hour)
 
 	assert.False(t, f.isSyncedNow())
 }
