@@ -1,7 +1,7 @@
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
-import { closePlayback, resumePlayback } from './playback';
+import { closePlayback, pausePlayback, resumePlayback } from './playback';
 import { selectPlayback } from './playbackSlice';
 import { playTitle } from './testing/playTitle';
 
@@ -73,6 +73,28 @@ test('a completed title starts from the beginning', async () => {
   player.advanceBy(session.durationSec * 0.8 - 90);
 
   await closeAndPlayAgain();
+
+  expect(player.track.startSec).toBe(0);
+});
+
+test('a title left paused after 80% starts a new practice on the next day', async () => {
+  player.advanceBy(session.durationSec * 0.8 - 90);
+  phone.store.dispatch(pausePlayback());
+  jest.setSystemTime(Date.now() + 86_400_000);
+
+  await playTitle(phone, session.id);
+
+  expect(getPlayback()).toMatchObject({ playedSec: 0, positionSec: 0 });
+});
+
+test('a continued title that ended before a restart starts from the beginning', async () => {
+  await closeAndPlayAgain();
+  player.advanceBy(session.durationSec - 90);
+  player.reportState('ended');
+  await phone.listRecords('spiritPractices');
+  await phone.restartApp();
+
+  await playTitle(phone, session.id);
 
   expect(player.track.startSec).toBe(0);
 });

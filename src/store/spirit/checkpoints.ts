@@ -26,9 +26,10 @@ function createCheckpoint(playback: Playback): PlaybackCheckpoint | null {
 export const storeOpenPlayback =
   (playback: Playback): AppThunk =>
   (_dispatch, _getState, { database }) =>
-    database.runTransaction((sql) =>
-      writeStoredValue(sql, OPEN_PLAYBACK_KEY, createCheckpoint(playback)),
-    );
+    database.runTransaction(async (sql) => {
+      await writeStoredValue(sql, OPEN_PLAYBACK_KEY, createCheckpoint(playback));
+      await writeStoredValue(sql, getClosedPlaybackKey(playback.track.id), null);
+    });
 
 /** Brings back, paused, the playback that was open when the app was terminated. */
 export const restoreOpenPlayback =

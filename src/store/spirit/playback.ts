@@ -1,30 +1,43 @@
+import { isPracticeComplete } from '@/rules/spirit/practice';
 import type { Track } from '@/rules/spirit/tracks';
 import { createLocalTimestamp } from '@/rules/timeZone';
 
-import type { Voice } from '../api/generated';
+import type { LocalDate, Voice } from '../api/generated';
 import { updateProfile } from '../member/profile';
 import { selectUser } from '../member/selectors';
 import type { AppThunk } from '../store';
 import { findClosedPlayback, storeClosedPlayback } from './checkpoints';
-import { playbackChanged, playbackClosed, playbackStarted, selectPlayback } from './playbackSlice';
+import {
+  playbackChanged,
+  playbackClosed,
+  playbackStarted,
+  selectPlayback,
+  type Playback,
+} from './playbackSlice';
 import { saveCurrentPractice } from './practices';
 import { loadTrack, loadVoice } from './trackLoading';
 
 /** A seek stops this far before the end, so that the track still ends by playing. */
 const SEEK_END_MARGIN_SEC = 1;
 
+/** A practice that completed an earlier day keeps that date, so resuming it would not count for `today`. */
+function canResumeOn({ state, startedAt, playedSec, track }: Playback, today: LocalDate): boolean {
+  const isComplete = isPracticeComplete(playedSec, track.durationSec);
+  return state !== 'ended' && (!isComplete || startedAt.localDate === today);
+}
+
 /** Plays `track`, from where it was left earlier today. Resolves before the audio has loaded. */
 export const startPlayback =
   (track: Track): AppThunk =>
   async (dispatch, getState, { services }) => {
     const current = selectPlayback(getState());
-    if (current?.track.id === track.id && current.state !== 'ended') {
+    const user = selectUser(getState());
+    const startedAt = createLocalTimestamp(user, new Date());
+    if (current?.track.id === track.id && canResumeOn(current, startedAt.localDate)) {
       dispatch(resumePlayback());
       return;
     }
     await dispatch(closePlayback());
-    const user = selectUser(getState());
-    const startedAt = createLocalTimestamp(user, new Date());
     const checkpoint = await dispatch(findClosedPlayback(track.id, startedAt.localDate));
     const start = {
       practiceId: services.createUuid(),

@@ -39,15 +39,15 @@ const isComplete = ({ playedSec, track }: Playback) =>
 export const loadVoice =
   ({ practiceId, track }: PlaybackStart, voice: Voice): AppThunk =>
   async (dispatch, getState, { services, sessionSignal }) => {
-    function findWaitingPlayback(): Playback | null {
+    function findPendingPlayback(): Playback | null {
       const playback = selectPlayback(getState());
-      const isWaiting = playback?.practiceId === practiceId && playback.voice === voice;
-      return isWaiting && playback.state !== 'ended' && !sessionSignal.aborted ? playback : null;
+      const isPending = playback?.practiceId === practiceId && playback.voice === voice;
+      return isPending && playback.state !== 'ended' && !sessionSignal.aborted ? playback : null;
     }
 
     try {
       const { source, timeline } = await dispatch(resolveAudioSource(track, voice));
-      const playback = findWaitingPlayback();
+      const playback = findPendingPlayback();
       if (playback) {
         const shouldPlay = playback.state !== 'paused';
         dispatch(
@@ -62,7 +62,7 @@ export const loadVoice =
         });
       }
     } catch (error) {
-      if (findWaitingPlayback()) {
+      if (findPendingPlayback()) {
         throw error;
       }
     }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -27,16 +28,18 @@ import { TimerControls } from './TimerControls';
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
   const { runSave } = useSave();
   const playback = useAppSelector(selectPlayback);
+  // `replace` acts on the top screen, which a notification can have opened above the player.
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (playback?.state === 'ended') {
+    if (isFocused && playback?.state === 'ended') {
       navigation.replace('PracticeResult', {
         track: playback.track,
         playedSec: playback.playedSec,
       });
       runSave(closePlayback());
     }
-  }, [playback, navigation, runSave]);
+  }, [isFocused, playback, navigation, runSave]);
 
   return (
     <ThemeScope scheme="dark">
