@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { JournalLockGuard } from '@/components/domain/journal/JournalLockGuard';
 import type { DraftTarget } from '@/database/journal/journalDrafts';
 import { JournalEditorScreen } from '@/screens/Mental/Editor/JournalEditorScreen';
 import { MentalCompleteScreen } from '@/screens/Mental/Editor/MentalCompleteScreen';
 import { EntryDetailScreen } from '@/screens/Mental/Entries/EntryDetailScreen';
 import { JournalSearchScreen } from '@/screens/Mental/Entries/JournalSearchScreen';
-import { JournalLockGuard } from '@/screens/Mental/JournalLockGuard';
 import { MindsetScreen } from '@/screens/Mental/MindsetScreen';
 import { WeeklyCheckInScreen } from '@/screens/Mental/WeeklyCheckIn/WeeklyCheckInScreen';
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { CheckInRatings } from '@/components/domain/checkIn/CheckInRatings';
+import { JournalLockGuard } from '@/components/domain/journal/JournalLockGuard';
 import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
 import { RejectionNotice } from '@/components/domain/status/RejectionNotice';
@@ -23,8 +24,15 @@ export function DailyCheckInScreen() {
   return query.data === undefined ? (
     <PendingScreen query={query} />
   ) : (
-    <CheckInForm checkIn={query.data} />
+    <GuardedCheckInForm checkIn={query.data} />
   );
+}
+
+/** The journal lock covers a note that was stored before the screen opened. */
+function GuardedCheckInForm({ checkIn }: { checkIn: CheckIn | null }) {
+  const [hadNote] = useState(Boolean(checkIn?.note));
+  const form = <CheckInForm checkIn={checkIn} />;
+  return hadNote ? <JournalLockGuard>{form}</JournalLockGuard> : form;
 }
 
 function CheckInForm({ checkIn }: { checkIn: CheckIn | null }) {
