@@ -1,4 +1,5 @@
 import { choosePhoto, downloadSeededImage, openShortcut } from './support/body';
+import { writePost } from './support/community';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
@@ -54,4 +55,21 @@ test('a photo taken offline waits on the Sync screen until it has uploaded', asy
   await phone.setOffline(false);
 
   await expect(phone.getByText('Nothing waiting')).toBeVisible();
+});
+
+test('the Sync screen leads to a post that was written offline', async ({ phone }) => {
+  await phone.launchAsNewMember({ profile: { hasAcceptedGuidelines: true } });
+  await phone.openTab('Community');
+  await phone.setOffline(true);
+  await writePost(phone, 'From the tunnel.');
+  await phone.pressButton('Post');
+  await phone.openTab('Today');
+
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Sync.*1 change waiting/);
+  await phone.getByRole('button', /^1 post/).waitFor();
+  await captureScreen(phone, 'settings/sync-unsent');
+  await phone.pressButton(/^1 post/);
+
+  await expect(phone.getByRole('group', 'Your unsent post')).toContainText('From the tunnel.');
 });

@@ -17,6 +17,7 @@ import type { RootState } from '@/store/rootReducer';
 import { requestSync } from '@/store/sync/synchronize';
 
 import { QueuedUploads } from './QueuedUploads';
+import { UnsentMessages } from './UnsentMessages';
 import { UnsyncedRow } from './UnsyncedRow';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -36,7 +37,7 @@ export function SyncScreen() {
   const dispatch = useAppDispatch();
   const sync = useAppSelector((state) => state.sync);
   const uploads = useAppSelector(selectUploads);
-  const { icon, color, summary } = useSyncStatus();
+  const { icon, color, summary, hasChanges } = useSyncStatus();
   const [isSyncing, startSync] = useTransition();
   const runSync = () => dispatch(requestSync());
   const records = [
@@ -56,7 +57,7 @@ export function SyncScreen() {
         </RowGroupItem>
       )}
       ListEmptyComponent={
-        uploads.length > 0 ? null : (
+        hasChanges ? null : (
           <EmptyView
             title="Nothing waiting"
             message="Everything you have saved is in your account."
@@ -83,6 +84,7 @@ export function SyncScreen() {
         />
       </Card>
       {uploads.length > 0 && <QueuedUploads uploads={uploads} />}
+      <UnsentMessages />
       {records.length > 0 && (
         <Text variant="overline" role="heading">
           Records

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatCount } from '@/rules/format';
+import { postOutbox } from '@/store/community/postOutbox';
+import { chatOutbox } from '@/store/concierge/outbox';
+
+/** Leads to the screens on which unsent posts and messages can be retried or discarded. */
+export function UnsentMessages() {
+  const navigation = useNavigation();
+  const postCount = useAppSelector(postOutbox.selectItems).length;
+  const messageCount = useAppSelector(chatOutbox.selectItems).length;
+  return (
+    postCount + messageCount > 0 && (
+      <RowGroup label="Not sent yet">
+        {postCount > 0 && (
+          <ListRow
+            leading={<IconTile icon="people-outline" />}
+            title={formatCount(postCount, 'post')}
+            subtitle="In Community"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Community' }, { pop: true })}
+          />
+        )}
+        {messageCount > 0 && (
+          <ListRow
+            leading={<IconTile icon="chatbubbles-outline" />}
+            title={formatCount(messageCount, 'message')}
+            subtitle="To the concierge"
+            onPress={() => navigation.navigate('Concierge')}
+          />
+        )}
+      </RowGroup>
+    )
+  );
+}
