@@ -28,7 +28,7 @@ test('acceptance 10: feedback notifies the member and marks the video as reviewe
 
   await openDashboard(coachPhone);
   await expect(coachPhone.getByRole('button', /^Inés Duarte 1 video waiting/)).toBeVisible();
-  await coachPhone.pressButton('1 Videos');
+  await coachPhone.pressButton('1 Video');
   await captureScreen(coachPhone, 'coach/video-queue');
   await coachPhone.pressButton(/Back squat Inés Duarte/i);
   await coachPhone.getByRole('radio', '0.25×').click();
@@ -64,7 +64,7 @@ test('Ask coach shares one message, and the reply arrives under the coach’s na
   await expect(phone.getByText('Flagged for Noor Haddad')).toBeVisible();
 
   await openDashboard(coachPhone);
-  await coachPhone.pressButton('1 Escalations');
+  await coachPhone.pressButton('1 Escalation');
   await captureScreen(coachPhone, 'coach/escalations');
   await coachPhone.pressButton(/^Inés Duarte My heels/);
   await expect(coachPhone.getByText('Should I buy lifting shoes?')).toBeVisible();

@@ -93,7 +93,7 @@ test('a coach opens the member during a review, and keeps the typed feedback', a
   await prepareVideo(phone);
   await phone.pressButton('Send to coach');
   await openDashboard(coachPhone);
-  await coachPhone.pressButton('1 Videos');
+  await coachPhone.pressButton('1 Video');
   await coachPhone.pressButton(/Back squat Inés Duarte/i);
   await coachPhone.fillField('Feedback', 'Good depth.');
 

@@ -103,7 +103,7 @@ test('the preview lists counts, new exercises and skipped rows', async ({ phone 
 test('a file without a unit is imported in the unit that the member gives', async ({ phone }) => {
   await launchOnImportScreen(phone);
   await pickFile(phone, createStrongCsv([{ weight: 135 }]));
-  await expect(phone.getByRole('button', 'Choose a unit to import')).toBeDisabled();
+  await expect(phone.getByRole('button', 'Import 2 workouts')).toBeDisabled();
 
   await phone.getByRole('radio', 'Pounds').click();
   await confirmImport(phone);
@@ -145,7 +145,7 @@ test('Undo empties the history again', async ({ phone }) => {
   await confirmImport(phone);
   await phone.pressButton('Done');
   await phone.getByText('1 workout from Hevy').waitFor();
-  await captureScreen(phone, 'import/past');
+  await captureScreen(phone, 'import/past', phone.getByText('1 workout from Hevy'));
 
   await phone.pressButton('Undo 1 workout from Hevy');
   await captureScreen(phone, 'import/undo');

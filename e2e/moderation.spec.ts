@@ -124,7 +124,7 @@ for (const { decision, buttons, expectedReplyCount } of [
     await expect(phone.getByText('Reported')).toBeVisible();
 
     await openDashboard(coachPhone);
-    await coachPhone.pressButton(/ Reports$/);
+    await coachPhone.pressButton(/ Reports?$/);
     // Every coach's queue also holds the reported posts of parallel tests.
     const report = coachPhone.getByRole('group', 'Concierge reply to Inés Duarte');
     await expect(async () => {

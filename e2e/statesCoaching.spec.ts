@@ -27,9 +27,9 @@ const COACHING_SCREENS: Record<string, RemoteScreen> = {
     openScreen: openDashboard,
     loadedText: 'Escalations',
   },
-  escalations: defineQueue(/\/coach\/escalations$/, / Escalations$/),
-  videos: defineQueue(/\/coach\/form-videos$/, / Videos$/),
-  reports: defineQueue(/\/coach\/reports$/, / Reports$/),
+  escalations: defineQueue(/\/coach\/escalations$/, / Escalations?$/),
+  videos: defineQueue(/\/coach\/form-videos$/, / Videos?$/),
+  reports: defineQueue(/\/coach\/reports$/, / Reports?$/),
   'coached-member': {
     pathPattern: /\/coach\/members\/[^/]+$/,
     memberOptions: { role: 'coach' },
@@ -56,7 +56,7 @@ const COACHING_SCREENS: Record<string, RemoteScreen> = {
     async openScreen(phone, coach) {
       await sendConciergeMessage(await assignMember(coach), 'I have chest pain');
       await openDashboard(phone);
-      await phone.pressButton(/ Escalations$/);
+      await phone.pressButton(/ Escalations?$/);
       await phone.pressButton(/^Inés Duarte.*chest pain/);
     },
     loadedText: 'Resolve',

@@ -23,7 +23,7 @@ const REMOTE_SCREENS: Record<string, RemoteScreen> = {
     openScreen: (phone, member) => openTeams(phone, member, 0),
     loadedText: 'Practise together',
   },
-  challenge: {
+  'team-challenge': {
     pathPattern: /\/leaderboard$/,
     openScreen: (phone, member) => openTeams(phone, member, 1),
     loadedText: 'Full leaderboard',

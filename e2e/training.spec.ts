@@ -191,7 +191,7 @@ test('denied notifications link to the system settings', async ({ phone }) => {
   const link = phone.getByRole('button', 'Open system settings');
   await link.scrollIntoViewIfNeeded();
   await expect(link).toBeInViewport();
-  await captureScreen(phone, 'training/active-notifications-denied');
+  await captureScreen(phone, 'training/active-notifications-denied', link);
 });
 
 test('exercises can be reordered', async ({ phone }) => {

@@ -43,11 +43,11 @@ export async function expectRemoteRecovery(phone: Phone, name: string, screen: R
 
   await screen.openScreen(phone, member);
   await expect(skeleton).toBeVisible();
-  await captureScreen(phone, `states/${name}-loading`);
+  await captureScreen(phone, `states/${name}-loading`, skeleton.first());
 
   failRequests();
   await expect(errorMessage).toBeVisible();
-  await captureScreen(phone, `states/${name}-error`);
+  await captureScreen(phone, `states/${name}-error`, errorMessage);
 
   await restoreRequests();
   await phone.pressButton('Retry');

@@ -56,7 +56,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessible={false}
       topInset={insets.top + SECTION_GAP}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: CARD_RADIUS }}
+      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
       handleIndicatorStyle={{ backgroundColor: colors.foregroundSubtle, opacity: 0.4, width: 40 }}
     >
       <SheetMethodsHandle ref={sheetRef} />
@@ -102,6 +102,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  background: { borderRadius: CARD_RADIUS, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { marginRight: -12, marginBottom: -8 },
   title: { flex: 1, minWidth: 0 },
 });

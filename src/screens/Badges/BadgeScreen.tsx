@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BadgeEmblem } from '@/components/domain/badges/BadgeEmblem';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { PendingScreen } from '@/components/domain/layout/PendingScreen';
+import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Column } from '@/components/ui/Layout';
@@ -26,10 +28,14 @@ import { BADGE_CATEGORIES, describeBadgeProgress } from './labels';
 export function BadgeScreen({ route }: ScreenProps<'Badge'>) {
   const { badges, query } = useBadges();
   const badge = badges?.find(({ type }) => type === route.params.badgeType);
-  return badge ? <BadgeDetail badge={badge} /> : <PendingScreen query={query} />;
+  return badge ? (
+    <BadgeDetail badge={badge} status={<QueryStatus query={query} hasContent />} />
+  ) : (
+    <PendingScreen query={query} />
+  );
 }
 
-function BadgeDetail({ badge }: { badge: Badge }) {
+function BadgeDetail({ badge, status }: { badge: Badge; status: ReactNode }) {
   const navigation = useNavigation();
   const { timeZone } = useAppSelector(selectUser);
   const { colors } = useTheme();
@@ -52,6 +58,7 @@ function BadgeDetail({ badge }: { badge: Badge }) {
   );
   return (
     <Screen header={<OnlineTopBar />} footer={footer}>
+      {status}
       <Entrance style={styles.content}>
         <View style={[styles.halo, { backgroundColor: toTint(colors.achievement, 0.1) }]}>
           <View style={[styles.halo, { backgroundColor: colors.surface }]}>

@@ -9,21 +9,21 @@ import type { CoachDashboard } from '@/store/api/generated';
 
 const QUEUES = [
   {
-    label: 'Escalations',
+    noun: 'Escalation',
     icon: 'chatbubble',
     color: 'mental',
     countField: 'escalationCount',
     route: 'Escalations',
   },
   {
-    label: 'Videos',
+    noun: 'Video',
     icon: 'videocam',
     color: 'spirit',
     countField: 'pendingVideoCount',
     route: 'VideoQueue',
   },
   {
-    label: 'Reports',
+    noun: 'Report',
     icon: 'flag',
     color: 'achievement',
     countField: 'reportCount',
@@ -35,7 +35,7 @@ export function QueueTiles({ dashboard }: { dashboard: CoachDashboard }) {
   const navigation = useNavigation();
   return (
     <Row gap={8} style={styles.tiles}>
-      {QUEUES.map(({ label, icon, color, countField, route }) => {
+      {QUEUES.map(({ noun, icon, color, countField, route }) => {
         const count = dashboard[countField];
         const countColor = count > 0 ? color : 'foregroundSubtle';
         return (
@@ -46,7 +46,7 @@ export function QueueTiles({ dashboard }: { dashboard: CoachDashboard }) {
                 {count}
               </Text>
             </Row>
-            <Text variant="captionStrong">{label}</Text>
+            <Text variant="captionStrong">{count === 1 ? noun : `${noun}s`}</Text>
           </Card>
         );
       })}

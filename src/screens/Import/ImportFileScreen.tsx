@@ -4,6 +4,7 @@ import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useRequest } from '@/hooks/useRequest';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/rules/format';
@@ -45,12 +46,13 @@ export function ImportFileScreen({ navigation, route }: ScreenProps<'ImportFile'
     ) : (
       <>
         <ErrorText message={errorMessage} />
+        {isUnitMissing && (
+          <Text variant="caption" isCentered>
+            Choose kilograms or pounds first.
+          </Text>
+        )}
         <Button
-          label={
-            isUnitMissing
-              ? 'Choose a unit to import'
-              : `Import ${formatCount(preview.workoutCount, 'workout')}`
-          }
+          label={`Import ${formatCount(preview.workoutCount, 'workout')}`}
           isBusy={isFetching}
           isDisabled={isUnitMissing}
           onPress={() =>

@@ -52,7 +52,10 @@ export function getWorkoutTitle({ title, muscles, modes }: WorkoutHeading): stri
     return title;
   }
   if (muscles.length === 0 || muscles.length > MAX_NAMED_GROUP_COUNT) {
-    return modes.some(isResistanceMode) ? 'Full body' : describeModes(modes) || 'Workout';
+    const isUpperBody =
+      muscles.length > 0 && !muscles.includes('legs') && !muscles.includes('glutes');
+    const region = isUpperBody ? 'Upper body' : 'Full body';
+    return modes.some(isResistanceMode) ? region : describeModes(modes) || 'Workout';
   }
   const groups = MUSCLE_GROUPS.filter((group) => muscles.includes(group));
   return joinLabels(groups.map((group) => MUSCLE_GROUP_LABELS[group]));

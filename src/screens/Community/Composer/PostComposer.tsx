@@ -73,11 +73,12 @@ export function PostComposer({ subject, initialDraft }: PostComposerProps) {
   const closeSheet = () => setSheet(null);
 
   function closeComposer() {
-    showToast({
-      message: isOffline
-        ? 'You’re offline. This posts when you reconnect.'
-        : 'Posting to the community',
-    });
+    if (isOffline) {
+      showToast({ message: 'You’re offline. This posts when you reconnect.' });
+    } else if (subject.workoutId || subject.badge) {
+      // A text post returns to the feed, whose card shows its progress.
+      showToast({ message: 'Posting to the community' });
+    }
     if (navigation.isFocused()) {
       navigation.goBack();
     }

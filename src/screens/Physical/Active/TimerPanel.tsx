@@ -43,8 +43,10 @@ export function TimerPanel({ workout, context, timer }: WorkoutProps & { timer: 
   const isRest = timer.kind === 'rest';
   const fraction = remainingSec / timer.durationSec;
   const set = workout.sets.find(({ id }) => id === timer.setId);
-  const sideLabel = fraction > 0.5 ? 'First side' : 'Second side';
-  const workLabel = set && context.getExercise(set.exerciseId).isUnilateral ? sideLabel : 'Go';
+  const hasSides = !isRest && set !== undefined && context.getExercise(set.exerciseId).isUnilateral;
+  const isFirstSide = hasSides && fraction > 0.5;
+  const sideLabel = isFirstSide ? 'First side' : 'Second side';
+  const workLabel = hasSides ? sideLabel : 'Go';
 
   return (
     <Card style={styles.card}>
@@ -54,7 +56,7 @@ export function TimerPanel({ workout, context, timer }: WorkoutProps & { timer: 
             {isRest ? 'Rest' : workLabel}
           </Text>
           <Text variant="screenTitle" role="timer" isTabular>
-            {formatClock(remainingSec)}
+            {formatClock(isFirstSide ? remainingSec - timer.durationSec / 2 : remainingSec)}
           </Text>
         </Column>
         {isRest &&

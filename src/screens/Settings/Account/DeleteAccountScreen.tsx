@@ -51,6 +51,14 @@ export function DeleteAccountScreen() {
         title="Delete account"
         description="This happens at once and cannot be undone. Export first if you want to keep a copy."
       />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint="To confirm that it’s you"
+        autoComplete="current-password"
+        enterKeyHint="done"
+      />
       <Card style={{ gap: 12 }}>
         <Text variant="overline" role="heading">
           What is deleted
@@ -62,14 +70,6 @@ export function DeleteAccountScreen() {
           </Row>
         ))}
       </Card>
-      <FormPasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        hint="To confirm that it’s you"
-        autoComplete="current-password"
-        enterKeyHint="done"
-      />
     </Screen>
   );
 }
