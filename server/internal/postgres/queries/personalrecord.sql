@@ -58,7 +58,7 @@ WITH earlier_bests AS (
     SELECT workouts.id, source, exercise_id, score, max(score) OVER (
         PARTITION BY exercise_id ORDER BY workouts.started_at GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
     ) AS preceding_score
-    FROM workouts LEFT JOIN best_sets ON best_sets.workout_id = workouts.id
+    FROM workouts LEFT JOIN best_sets ON best_sets.workout_id = workouts.id AND best_sets.user_id = $1
     WHERE workouts.user_id = $1 AND status = 'done' AND workouts.started_at >= $2
 ), counts AS (
     SELECT id, count(*) FILTER (WHERE later_results.score > greatest(earlier_bests.score, preceding_score)) AS record_count
