@@ -21,6 +21,19 @@ export const journalEntriesTable: Table<JournalEntry> = {
   }),
 };
 
+/** Bases an entry's unsent text on `revision`, which its next edit then sends as `baseRevision`. */
+export async function rebaseJournalEntry(
+  sql: SqlConnection,
+  entryId: string,
+  revision: number,
+): Promise<void> {
+  await sql.runAsync(
+    `UPDATE journal_entries SET data = json_set(data, '$.revision', CAST(? AS INTEGER))
+     WHERE id = ? AND id IN (SELECT record_id FROM operations)`,
+    [revision, entryId],
+  );
+}
+
 /** Returns one page of the entries that contain every normalized term in `terms`, newest first. */
 export function listJournalEntries(
   sql: SqlConnection,

@@ -1,6 +1,7 @@
 import type { SqlConnection } from '@/services/sqlite';
 import type { Problem } from '@/store/api/generated';
 
+import { rebaseJournalEntry } from '../journal/journalEntries';
 import { getRecordKey, type CollectionName, type RecordOf } from '../records';
 import { readSyncCursor } from './changePages';
 import { deleteOperation, rebaseOperations, type Operation } from './operations';
@@ -33,6 +34,9 @@ export async function completeOperation(
     }
     if (key.recordId === operation.recordId) {
       await rebaseOperations(sql, key, record.revision);
+      if (key.collection === 'journalEntries') {
+        await rebaseJournalEntry(sql, key.recordId, record.revision);
+      }
     }
   }
   if (operation.method !== 'PATCH') {

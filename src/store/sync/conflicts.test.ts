@@ -59,6 +59,25 @@ test('an edit that arrives while the editor is open survives', async () => {
   expect(await listLocalBodies(phone)).toEqual(['phone', 'tablet']);
 });
 
+test('an edit that replaces a queued edit does not conflict with the one sent before', async () => {
+  const { connectivity } = phone.services;
+  interceptRequests(phone, 'first', () => createProblemResponse(503, 'unavailable'));
+  const first = { ...entry, body: 'first' };
+  await editEntry(phone, entry, 'first');
+  await phone.runSync();
+  await editEntry(phone, first, 'second');
+  await phone.runSync();
+  interceptRequests(phone, 'first', (forwardRequest) =>
+    forwardRequest().finally(() => connectivity.setOffline(true)),
+  );
+  await phone.runSync();
+
+  await editEntry(phone, { ...entry, body: 'second' }, 'third');
+  await syncWithoutFaults(phone);
+
+  expect(await listLocalBodies(phone)).toEqual(['third']);
+});
+
 test('a deletion arrives', async () => {
   await tablet.store.dispatch(deleteJournalEntry(entry.id));
   await tablet.runSync();
