@@ -7,6 +7,17 @@ import { buildDevServer, spawnDevServer } from '../dev/devServer';
 
 const ADMIN_URL = process.env.TEST_DATABASE_URL ?? 'postgres:///postgres';
 
+/**
+ * The port of each server that is restarted. It is free meanwhile, so no two users share one, and all
+ * lie below the ephemeral range, where no outgoing connection can take them.
+ */
+export const RESTART_PORTS = {
+  longSimulation: 18200,
+  shortSimulation: 18201,
+  restore: 18202,
+  outages: 18203,
+};
+
 /** The dev server on a database of its own. */
 export class ApiServer {
   private process: ChildProcess | null = null;
@@ -18,7 +29,7 @@ export class ApiServer {
 
   /**
    * Starts a server and publishes its address as `TEST_API_URL`. One that will be restarted needs a
-   * `preferredPort` below the ephemeral range, where no outgoing connection can take it meanwhile.
+   * `preferredPort` of its own from `RESTART_PORTS`.
    */
   static async create(preferredPort?: number): Promise<ApiServer> {
     buildDevServer();

@@ -2,11 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { ApiServer } from '../apiServer';
+import { ApiServer, RESTART_PORTS } from '../apiServer';
 import { TestDevice } from '../TestDevice';
 import { Simulation } from './Simulation';
-
-const PREFERRED_PORT = 18200;
 
 const optionsSchema = z.object({
   seed: z.string().default('1'),
@@ -18,7 +16,7 @@ async function runSimulation(): Promise<void> {
     options: { seed: { type: 'string' }, operations: { type: 'string' } },
   });
   const { seed, operations } = optionsSchema.parse(values);
-  const server = await ApiServer.create(PREFERRED_PORT);
+  const server = await ApiServer.create(RESTART_PORTS.longSimulation);
   try {
     const simulation = new Simulation(server, seed);
     const violations = await simulation.runOperations(operations);

@@ -2,14 +2,13 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 
-import { ApiServer } from '@testing/apiServer';
+import { ApiServer, RESTART_PORTS } from '@testing/apiServer';
 import { TestDevice } from '@testing/TestDevice';
 import { createTestMember } from '@testing/testMember';
 
 import { downloadAudioSession } from './downloads';
 import { playTitle } from './testing/playTitle';
 
-const PREFERRED_PORT = 18202;
 const TITLE_ID = 'steady-breath';
 const EXPECTED_TRACK = readFileSync(`server/content/audio/${TITLE_ID}/coach.m4a`);
 
@@ -21,7 +20,7 @@ let phone;
 
 beforeAll(async () => {
   await once(failedService.listen(0, '127.0.0.1'), 'listening');
-  server = await ApiServer.create(PREFERRED_PORT);
+  server = await ApiServer.create(RESTART_PORTS.outages);
 });
 
 afterAll(async () => {

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { ApiServer } from '@testing/apiServer';
+import { ApiServer, RESTART_PORTS } from '@testing/apiServer';
 import { createJournalEntry, editJournalEntry } from '@testing/journalEntries';
 import { TestDevice } from '@testing/TestDevice';
 import { createSession, createTestMember } from '@testing/testMember';
@@ -16,7 +16,6 @@ import { BENCH_PLAN } from '../training/testing/benchWorkout';
 import { startWorkout } from '../training/workouts';
 import { editWorkout } from '../training/writeSession';
 
-const PREFERRED_PORT = 18202;
 /** The set-up compiles the release binary. */
 const SETUP_TIMEOUT_MS = 300_000;
 
@@ -49,7 +48,7 @@ describe('after the server is restored from a backup', () => {
   }
 
   beforeAll(async () => {
-    server = await ApiServer.create(PREFERRED_PORT);
+    server = await ApiServer.create(RESTART_PORTS.restore);
     const member = await createTestMember();
     const phone = await TestDevice.createSignedIn(member);
     const createEntry = (body) =>

@@ -1,12 +1,10 @@
-import { ApiServer } from '@testing/apiServer';
+import { ApiServer, RESTART_PORTS } from '@testing/apiServer';
 import { Simulation } from '@testing/simulation/Simulation';
-
-const PREFERRED_PORT = 18201;
 
 let server;
 
 beforeAll(async () => {
-  server = await ApiServer.create(PREFERRED_PORT);
+  server = await ApiServer.create(RESTART_PORTS.shortSimulation);
 });
 afterAll(() => server.close());
 
