@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/navigation/Stack';
 
 import { DiscardGuard } from './DiscardGuard';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function HomeScreen() {
   const navigation = useNavigation();

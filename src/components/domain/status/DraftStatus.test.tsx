@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/navigation/Stack';
 
 import { DraftStatus } from './DraftStatus';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function HomeScreen() {
   const navigation = useNavigation();
