@@ -19,26 +19,17 @@ import (
 	"tercet/internal/streak"
 )
 
-// AwardBadges stores the badges that tx's member has newly earned. The member's row lock makes each
-// fire once. workoutID is nil unless a workout caused the write.
-func AwardBadges(ctx context.Context, tx *record.Tx, workoutID *uuid.UUID) error {
-	var (
-		batch, totalsBatch pgx.Batch
-		earnedTypes        []string
-		streaks            []db.Streak
-	)
-	postgres.QueueValue(&batch, &earnedTypes, db.ListBadgeTypes, tx.Member.ID)
-	postgres.QueueRows(&batch, &streaks, db.ListStreaks, tx.Member.ID)
-	if err := tx.SendBatch(ctx, &batch); err != nil {
-		return fmt.Errorf("list earned badges: %w", err)
-	}
+// AwardBadges stores the badges that tx's member has earned besides earnedTypes. The member's row lock
+// makes each fire once. workoutID is nil unless a workout caused the write.
+func AwardBadges(ctx context.Context, tx *record.Tx, earnedTypes []string, streaks map[api.Pillar]streak.Streak, workoutID *uuid.UUID) error {
 	lockedBadges := slices.DeleteFunc(slices.Clone(definitions), func(badge api.BadgeDefinition) bool {
 		return slices.Contains(earnedTypes, string(badge.Type))
 	})
+	var batch pgx.Batch
 	figures := progress{}
-	figures.addStreaks(streaks, func(row db.Streak) int { return row.Best })
-	figures.queueTotals(&totalsBatch, tx.Member.ID, lockedBadges)
-	if err := tx.SendBatch(ctx, &totalsBatch); err != nil {
+	figures.addStreaks(streaks, func(state streak.Streak) int { return state.Best })
+	figures.queueTotals(&batch, tx.Member.ID, lockedBadges)
+	if err := tx.SendBatch(ctx, &batch); err != nil {
 		return fmt.Errorf("read badge progress: %w", err)
 	}
 	for _, badge := range lockedBadges {
@@ -69,7 +60,7 @@ func ListBadges(ctx context.Context, store *record.Store, owner member.Member) (
 		return nil, fmt.Errorf("read badge progress: %w", err)
 	}
 	localDate := owner.Zones.DateAt(store.Now())
-	figures.addStreaks(streaks, func(row db.Streak) int { return streak.FromRow(row).CurrentOn(localDate) })
+	figures.addStreaks(streak.GroupByPillar(streaks), func(state streak.Streak) int { return state.CurrentOn(localDate) })
 	return convert.Slice(definitions, func(definition api.BadgeDefinition) api.Badge {
 		badge := api.Badge{
 			Type:        definition.Type,

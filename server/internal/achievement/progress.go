@@ -8,6 +8,7 @@ import (
 
 	"tercet/internal/api"
 	"tercet/internal/postgres/db"
+	"tercet/internal/streak"
 )
 
 var streakCategoryByPillar = map[api.Pillar]api.BadgeCategory{
@@ -42,8 +43,8 @@ func (p progress) queueTotals(batch *pgx.Batch, userID uuid.UUID, badges []api.B
 	}
 }
 
-func (p progress) addStreaks(rows []db.Streak, measureStreak func(db.Streak) int) {
-	for _, row := range rows {
-		p[streakCategoryByPillar[api.Pillar(row.Pillar)]] = measureStreak(row)
+func (p progress) addStreaks(streaks map[api.Pillar]streak.Streak, measureStreak func(streak.Streak) int) {
+	for pillar, state := range streaks {
+		p[streakCategoryByPillar[pillar]] = measureStreak(state)
 	}
 }

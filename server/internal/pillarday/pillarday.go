@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/achievement"
@@ -15,18 +16,19 @@ import (
 	"tercet/internal/postgres"
 	"tercet/internal/postgres/db"
 	"tercet/internal/record"
+	"tercet/internal/streak"
 )
 
 var pillars = []api.Pillar{api.PillarPhysical, api.PillarMental, api.PillarSpirit}
 
 // MarkDone completes pillar on localDate, within the transaction that saves the activity.
 func MarkDone(ctx context.Context, tx *record.Tx, pillar api.Pillar, localDate calendar.Date) error {
-	return mergeDayAndAwardBadges(ctx, tx, db.PillarDay{
+	return mergeDay(ctx, tx, db.PillarDay{
 		LocalDate:    localDate,
 		PhysicalDone: pillar == api.PillarPhysical,
 		MentalDone:   pillar == api.PillarMental,
 		SpiritDone:   pillar == api.PillarSpirit,
-	})
+	}, nil)
 }
 
 // CreditWorkout completes the physical pillar and awards the badges of a workout that counts.
@@ -35,10 +37,7 @@ func CreditWorkout(ctx context.Context, tx *record.Tx, row db.Workout) error {
 	if !row.IsCounted {
 		return nil
 	}
-	if _, err := mergeDay(ctx, tx, db.PillarDay{LocalDate: row.LocalDate, PhysicalDone: true}); err != nil {
-		return err
-	}
-	return achievement.AwardBadges(ctx, tx, &row.ID)
+	return mergeDay(ctx, tx, db.PillarDay{LocalDate: row.LocalDate, PhysicalDone: true}, &row.ID)
 }
 
 // MergeFlags sets the flags that are true and leaves the others as they are.
@@ -51,13 +50,13 @@ func MergeFlags(
 			return api.PillarDay{}, err
 		}
 		if !tx.IsReplay {
-			err := mergeDayAndAwardBadges(ctx, tx, db.PillarDay{
+			err := mergeDay(ctx, tx, db.PillarDay{
 				LocalDate:    localDate,
 				PhysicalDone: convert.ValueOrZero(flags.PhysicalDone),
 				MentalDone:   convert.ValueOrZero(flags.MentalDone),
 				SpiritDone:   convert.ValueOrZero(flags.SpiritDone),
 				Celebrated:   convert.ValueOrZero(flags.Celebrated),
-			})
+			}, nil)
 			if err != nil {
 				return api.PillarDay{}, err
 			}
@@ -87,35 +86,36 @@ func ToPillarDay(row db.PillarDay) api.PillarDay {
 	}
 }
 
-func mergeDayAndAwardBadges(ctx context.Context, tx *record.Tx, day db.PillarDay) error {
-	if isChanged, err := mergeDay(ctx, tx, day); err != nil || !isChanged {
-		return err
-	}
-	tx.AddSignal(record.SignalActivityChanged, tx.Member.ID)
-	return achievement.AwardBadges(ctx, tx, nil)
-}
-
-func mergeDay(ctx context.Context, tx *record.Tx, day db.PillarDay) (isChanged bool, err error) {
+// mergeDay stores the done flags of day, and updates the streaks and badges. workoutID is nil unless a
+// workout caused the write; a workout can earn a badge on a day that is already done.
+func mergeDay(ctx context.Context, tx *record.Tx, day db.PillarDay, workoutID *uuid.UUID) error {
 	var (
-		batch       pgx.Batch
-		changedDays []db.PillarDay
-		streaks     []db.Streak
+		batch            pgx.Batch
+		changedDays      []db.PillarDay
+		streakRows       []db.Streak
+		earnedBadgeTypes []string
 	)
 	postgres.QueueRows(&batch, &changedDays, db.MergePillarDay,
 		tx.Member.ID, day.LocalDate, day.PhysicalDone, day.MentalDone, day.SpiritDone, day.Celebrated, tx.Revision)
-	postgres.QueueRows(&batch, &streaks, db.ListStreaks, tx.Member.ID)
+	postgres.QueueRows(&batch, &streakRows, db.ListStreaks, tx.Member.ID)
+	postgres.QueueValue(&batch, &earnedBadgeTypes, db.ListBadgeTypes, tx.Member.ID)
 	if err := tx.SendBatch(ctx, &batch); err != nil {
-		return false, fmt.Errorf("merge pillar day %s: %w", day.LocalDate, err)
+		return fmt.Errorf("merge pillar day %s: %w", day.LocalDate, err)
 	}
-	if len(changedDays) == 0 {
-		return false, nil
-	}
-	for _, pillar := range listDonePillars(day) {
-		if err := updateStreak(ctx, tx, pillar, findStreak(streaks, pillar), day.LocalDate); err != nil {
-			return false, err
+	streaks := streak.GroupByPillar(streakRows)
+	if len(changedDays) > 0 {
+		tx.AddSignal(record.SignalActivityChanged, tx.Member.ID)
+		for _, pillar := range listDonePillars(day) {
+			updated, err := updateStreak(ctx, tx, pillar, streaks[pillar], day.LocalDate)
+			if err != nil {
+				return err
+			}
+			streaks[pillar] = updated
 		}
+	} else if workoutID == nil {
+		return nil
 	}
-	return true, nil
+	return achievement.AwardBadges(ctx, tx, earnedBadgeTypes, streaks, workoutID)
 }
 
 func listDonePillars(day db.PillarDay) []api.Pillar {

@@ -5,9 +5,12 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"tercet/internal/api"
 	"tercet/internal/member"
+	"tercet/internal/postgres"
+	"tercet/internal/postgres/db"
 )
 
 // Upsert is the save of one record whose last write wins.
@@ -22,9 +25,14 @@ type Upsert[Row any] struct {
 
 // Save runs upsert in a Write and returns the stored row. A deleted record is ErrDeleted.
 func Save[Row any](ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, upsert Upsert[Row]) (Row, error) {
-	row, err := Write(ctx, store, owner, idempotencyKey, func(tx *Tx) (row Row, err error) {
-		if err := tx.CheckNotDeleted(ctx, upsert.Collection, upsert.RecordID); err != nil {
-			return row, err
+	var (
+		reads     pgx.Batch
+		isDeleted bool
+	)
+	postgres.QueueValue(&reads, &isDeleted, db.IsRecordDeleted, owner.ID, upsert.RecordID, string(upsert.Collection))
+	row, err := ReadAndWrite(ctx, store, owner, idempotencyKey, &reads, func(tx *Tx) (row Row, err error) {
+		if isDeleted {
+			return row, ErrDeleted
 		}
 		if tx.IsReplay {
 			return upsert.GetRow(tx)

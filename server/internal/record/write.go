@@ -69,6 +69,14 @@ type RevisionRange struct {
 func Write[T any](
 	ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, apply func(tx *Tx) (T, error),
 ) (T, error) {
+	return ReadAndWrite(ctx, store, owner, idempotencyKey, &pgx.Batch{}, apply)
+}
+
+// ReadAndWrite is Write for an apply that needs the results of reads. They run once the lock is held, in
+// the round trip that takes it.
+func ReadAndWrite[T any](
+	ctx context.Context, store *Store, owner member.Member, idempotencyKey *string, reads *pgx.Batch, apply func(tx *Tx) (T, error),
+) (T, error) {
 	var zero T
 	transaction, err := store.Begin(ctx)
 	if err != nil {
@@ -77,14 +85,11 @@ func Write[T any](
 	defer transaction.Close(ctx)
 
 	tx := &Tx{Queries: db.New(transaction), Member: owner, Now: store.Now(), transaction: transaction}
-	var (
-		batch        pgx.Batch
-		nextRevision int64
-	)
-	batch.Queue(db.StartWrite, owner.ID, idempotencyKey, tx.Now).
+	var nextRevision int64
+	tx.Defer(db.StartWrite, owner.ID, idempotencyKey, tx.Now).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&nextRevision, &tx.Revision) })
-	if err := tx.SendBatch(ctx, &batch); err != nil {
-		return zero, fmt.Errorf("lock user %s: %w", owner.ID, err)
+	if err := tx.SendBatch(ctx, reads); err != nil {
+		return zero, fmt.Errorf("start write of user %s: %w", owner.ID, err)
 	}
 	tx.IsReplay = tx.Revision != nextRevision
 

@@ -2,6 +2,7 @@
 package streak
 
 import (
+	"tercet/internal/api"
 	"tercet/internal/calendar"
 	"tercet/internal/postgres/db"
 )
@@ -40,7 +41,11 @@ func (s Streak) AppendDate(date calendar.Date) Streak {
 	return Streak{RunLength: runLength, Best: max(s.Best, runLength), LastDate: date}
 }
 
-// FromRow converts a stored streak.
-func FromRow(row db.Streak) Streak {
-	return Streak{RunLength: row.RunLength, Best: row.Best, LastDate: row.LastDate}
+// GroupByPillar converts a member's stored streaks. A pillar without a row has the zero Streak.
+func GroupByPillar(rows []db.Streak) map[api.Pillar]Streak {
+	streaks := make(map[api.Pillar]Streak, len(rows))
+	for _, row := range rows {
+		streaks[api.Pillar(row.Pillar)] = Streak{RunLength: row.RunLength, Best: row.Best, LastDate: row.LastDate}
+	}
+	return streaks
 }
