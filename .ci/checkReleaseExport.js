@@ -8,8 +8,8 @@ const packageLicenses = require('../src/screens/Settings/About/packageLicenses.j
 
 const MAX_ANDROID_BYTES = 8_800_000;
 
-const resolveExported = (filePath) => path.join(process.argv[2], filePath);
-const readJson = (filePath) => JSON.parse(fs.readFileSync(resolveExported(filePath), 'utf8'));
+const resolveExportedPath = (filePath) => path.join(process.argv[2], filePath);
+const readJson = (filePath) => JSON.parse(fs.readFileSync(resolveExportedPath(filePath), 'utf8'));
 
 for (const platform of ['ios', 'android']) {
   const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
@@ -30,7 +30,7 @@ for (const platform of ['ios', 'android']) {
 
   const filePaths = [...new Set([bundle, ...assets.map((asset) => asset.path)])];
   const byteCount = filePaths.reduce(
-    (sum, file) => sum + fs.statSync(resolveExported(file)).size,
+    (sum, file) => sum + fs.statSync(resolveExportedPath(file)).size,
     0,
   );
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode and assets`);

@@ -1,5 +1,6 @@
 // Command dev runs the API with fakes for every outside service but PostgreSQL, on a seeded
-// database. Run it from the server directory.
+// database. REDIS_URL and S3_ENDPOINT select a real Redis and object store.
+// Run it from the server directory.
 package main
 
 import (

@@ -48,7 +48,7 @@ type routes struct {
 	pushSender       *fake.PushSender
 }
 
-// newHandler adds the dev routes to the API, and admits the browser preview on this machine.
+// newHandler adds the dev routes to the API, and allows CORS requests from loopback origins.
 func newHandler(devRoutes routes) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", devRoutes.application.Handler)
@@ -128,7 +128,7 @@ func generateCredentials() api.Credentials {
 	return api.Credentials{Email: uuid.NewString() + "@tercet.test", Password: rand.Text()}
 }
 
-// reportError answers 400 with the text of handle's error.
+// reportError responds with status 400 and the text of handle's error.
 func reportError(handle func(http.ResponseWriter, *http.Request) error) http.HandlerFunc {
 	return func(writer http.ResponseWriter, request *http.Request) {
 		if err := handle(writer, request); err != nil {

@@ -48,7 +48,7 @@ func TestCreatedMemberSignsInOnboarded(t *testing.T) {
 	assert.True(t, apitest.Decode[api.AuthSession](response).User.IsOnboarded)
 }
 
-func TestMailRouteAnswersTheLastMail(t *testing.T) {
+func TestMailRouteReturnsTheLastMail(t *testing.T) {
 	t.Parallel()
 	server := newDevServer(t)
 	server.RequestCode("maya@example.com", api.CodePurposePasswordReset)
@@ -59,7 +59,7 @@ func TestMailRouteAnswersTheLastMail(t *testing.T) {
 	assert.Contains(t, actual.Body, "Your code is "+code)
 }
 
-func TestCORSAdmitsOnlyLoopbackOrigins(t *testing.T) {
+func TestCORSAllowsOnlyLoopbackOrigins(t *testing.T) {
 	t.Parallel()
 	server := newDevServer(t)
 

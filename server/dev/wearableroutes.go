@@ -70,7 +70,7 @@ func (r routes) invalidateWearableToken(writer http.ResponseWriter, request *htt
 }
 
 // updateAndSync changes the member's account at the provider, syncs a connected link without the
-// usual wait, and answers the link.
+// sync throttle, and responds with the link.
 func (r routes) updateAndSync(writer http.ResponseWriter, request *http.Request, update func(*fake.WearableAccount, calendar.Date)) error {
 	ctx, store := request.Context(), r.application.Store
 	userID, err := uuid.Parse(request.PathValue("id"))

@@ -29,7 +29,7 @@ func startServer(t *testing.T) *apitest.Server {
 	return server
 }
 
-func TestServeRefusesToStartWithoutTokenSecrets(t *testing.T) {
+func TestServeFailsWithoutTokenSecrets(t *testing.T) {
 	t.Setenv("TOKEN_SECRETS", "")
 
 	require.ErrorContains(t, runCommand(t, "serve"), "TOKEN_SECRETS")
@@ -99,7 +99,7 @@ func TestSetCoachMovesAnEliteMember(t *testing.T) {
 	assert.Equal(t, &expected.ID, owner.GetUser().CoachID)
 }
 
-func TestSetCoachRefusesAnAccountThatIsNoCoach(t *testing.T) {
+func TestSetCoachRejectsAnAccountWithoutTheCoachRole(t *testing.T) {
 	server := startServer(t)
 	owner, _ := server.CreateCoachedMember()
 

@@ -20,7 +20,7 @@ import (
 	"tercet/internal/postgres"
 )
 
-// defaultGCPercent spaces the collections out. The live heap is a few MiB, so at Go's default of 100
+// defaultGCPercent makes garbage collections less frequent. The live heap is a few MiB, so at Go's default of 100
 // they run many times a second under load.
 const defaultGCPercent = 150
 

@@ -37,8 +37,8 @@ func setUserCoach(ctx context.Context, command *cli.Command) error {
 	})
 }
 
-func findUserID(ctx context.Context, store *record.Store, typedEmail string) (uuid.UUID, error) {
-	email, err := auth.NormalizeEmail(typedEmail)
+func findUserID(ctx context.Context, store *record.Store, rawEmail string) (uuid.UUID, error) {
+	email, err := auth.NormalizeEmail(rawEmail)
 	if err != nil {
 		return uuid.Nil, err
 	}

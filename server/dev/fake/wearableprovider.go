@@ -34,7 +34,7 @@ type WearableAccount struct {
 	// SleepsByDate replaces the generated record of a date.
 	SleepsByDate map[calendar.Date][]oauthprovider.SleepRecord
 	Workouts     []api.WatchWorkout
-	// FailureStatus, unless it is zero, answers every data and revocation request.
+	// FailureStatus, unless it is zero, is the status of every data and revocation response.
 	FailureStatus        int
 	IsAccessTokenExpired bool
 	IsRevoked            bool

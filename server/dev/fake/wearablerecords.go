@@ -19,14 +19,14 @@ const wearablePageSize = 10
 // GenerateReading returns the reading of date in a series that rises and falls through every energy
 // state, and is well recovered on lastDate.
 func GenerateReading(date, lastDate calendar.Date) recovery.Reading {
-	age := float64(lastDate - date)
-	strain := 0.45 - 0.45*math.Cos(0.7*age) + 0.25*math.Sin(1.9*age)
+	ageDays := float64(lastDate - date)
+	strain := 0.45 - 0.45*math.Cos(0.7*ageDays) + 0.25*math.Sin(1.9*ageDays)
 	return recovery.Reading{
 		Date:        date,
 		HRVMs:       new(math.Round(68 - 17*strain)),
 		HRVMethod:   api.HrvMethodRmssd,
 		RestingHR:   new(54 + 7*strain),
-		SleepMin:    new(460 - 80*strain + 25*math.Sin(2.6*age)),
+		SleepMin:    new(460 - 80*strain + 25*math.Sin(2.6*ageDays)),
 		RecoveryPct: new(74 - 42*strain),
 	}
 }

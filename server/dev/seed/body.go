@@ -19,14 +19,14 @@ import (
 )
 
 func (h *history) saveBodyMetric(ctx context.Context) error {
-	// measure moves from start by change over the history, with the noise of a bathroom scale.
-	measure := func(start, change float64) *float64 {
+	// generateMeasurement moves from start by change over the history, with random noise.
+	generateMeasurement := func(start, change float64) *float64 {
 		value := start + change*float64(h.dayIndex)/historyDayCount + 0.3*h.random.NormFloat64()
 		return new(math.Round(value*10) / 10)
 	}
-	input := api.BodyMetricInput{ID: uuid.New(), Date: calendar.DateOf(h.now), WeightKg: measure(68+2*float64(h.accountIndex), -3.4)}
+	input := api.BodyMetricInput{ID: uuid.New(), Date: calendar.DateOf(h.now), WeightKg: generateMeasurement(68+2*float64(h.accountIndex), -3.4)}
 	if h.dayIndex%6 == 0 {
-		input.BodyFatPct, input.WaistCm = measure(26, -3), measure(82, -4.5)
+		input.BodyFatPct, input.WaistCm = generateMeasurement(26, -3), generateMeasurement(82, -4.5)
 	}
 	_, err := bodymetric.Save(ctx, h.store, h.owner, nil, input)
 	return err

@@ -69,7 +69,7 @@ func seedCoaching(ctx context.Context, now time.Time, colleagues, accounts []*hi
 	return errors.Join(author.saveReportedPost(ctx, colleagues[0].owner), elite.saveCoachedDays(ctx, coach))
 }
 
-// saveCoachedDays replays three days in which the member uses the concierge and hears from coach.
+// saveCoachedDays replays three days in which the member uses the concierge and receives replies from coach.
 func (h *history) saveCoachedDays(ctx context.Context, coach member.Member) error {
 	video, err := h.sendFormVideo(ctx, "Am I getting deep enough on the last reps?")
 	if err != nil {
@@ -86,7 +86,7 @@ func (h *history) saveCoachedDays(ctx context.Context, coach member.Member) erro
 			return err
 		}
 	}
-	if err := h.answerEscalation(ctx, coach, "Keep one heavy day a week, at least two days before your long run. We will ease off for the last fortnight."); err != nil {
+	if err := h.replyToEscalation(ctx, coach, "Keep one heavy day a week, at least two days before your long run. We will ease off for the last fortnight."); err != nil {
 		return err
 	}
 
@@ -154,7 +154,7 @@ func (h *history) askCoach(ctx context.Context, texts ...string) error {
 	return concierge.AskCoach(ctx, h.store, h.owner, api.EscalationInput{ID: uuid.New(), MessageID: &messageID})
 }
 
-func (h *history) answerEscalation(ctx context.Context, coach member.Member, text string) error {
+func (h *history) replyToEscalation(ctx context.Context, coach member.Member, text string) error {
 	detail, err := coaching.GetMemberDetail(ctx, h.store, coach, h.owner.ID)
 	if err != nil {
 		return err

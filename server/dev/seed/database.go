@@ -13,7 +13,7 @@ import (
 // markerTable marks a development database, and lists the accounts whose seed is complete.
 const markerTable = "dev_seeded_accounts"
 
-// ClaimDatabase marks an empty database as a development one. It refuses an unmarked database
+// ClaimDatabase marks an empty database as a development one. It rejects an unmarked database
 // that holds any row, since the dev entry would add public logins and free purchases to it.
 func ClaimDatabase(ctx context.Context, database *postgres.Database) error {
 	tableNames, err := queryStrings(ctx, database,

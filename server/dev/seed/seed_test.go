@@ -28,7 +28,7 @@ func seedAndSignIn(t *testing.T, server *apitest.Server, account seed.Account) a
 	return apitest.Decode[api.AuthSession](server.Send(http.MethodPost, "/auth/session", account.Credentials))
 }
 
-func TestDatabaseWithOtherMembersIsRefused(t *testing.T) {
+func TestDatabaseWithOtherMembersIsRejected(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateMember()

@@ -57,7 +57,7 @@ func TestReplayedPatchKeepsALaterEdit(t *testing.T) {
 	assert.Equal(t, expected, member.GetUser())
 }
 
-func TestReplayedPatchAnswersTheStoredRevision(t *testing.T) {
+func TestReplayedPatchReturnsTheStoredRevision(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	patch := api.UserPatch{DisplayName: new("Maya")}

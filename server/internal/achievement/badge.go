@@ -26,14 +26,14 @@ func AwardBadges(ctx context.Context, tx *record.Tx, earnedTypes []string, strea
 		return slices.Contains(earnedTypes, string(badge.Type))
 	})
 	var batch pgx.Batch
-	figures := progress{}
-	figures.addStreaks(streaks, func(state streak.Streak) int { return state.Best })
-	figures.queueTotals(&batch, tx.Member.ID, lockedBadges)
+	progressByCategory := progress{}
+	progressByCategory.addStreaks(streaks, func(state streak.Streak) int { return state.Best })
+	progressByCategory.queueTotals(&batch, tx.Member.ID, lockedBadges)
 	if err := tx.SendBatch(ctx, &batch); err != nil {
 		return fmt.Errorf("read badge progress: %w", err)
 	}
 	for _, badge := range lockedBadges {
-		if figures[badge.Category] < badge.Target {
+		if progressByCategory[badge.Category] < badge.Target {
 			continue
 		}
 		tx.Defer(db.CreateBadge, tx.Member.ID, string(badge.Type), tx.Now, workoutID)
@@ -52,15 +52,15 @@ func ListBadges(ctx context.Context, store *record.Store, owner member.Member) (
 		earnedBadges []db.Badge
 		streaks      []db.Streak
 	)
-	figures := progress{}
+	progressByCategory := progress{}
 	postgres.QueueRows(&batch, &earnedBadges, db.ListBadges, owner.ID)
 	postgres.QueueRows(&batch, &streaks, db.ListStreaks, owner.ID)
-	figures.queueTotals(&batch, owner.ID, definitions)
+	progressByCategory.queueTotals(&batch, owner.ID, definitions)
 	if err := store.Pool.SendBatch(ctx, &batch).Close(); err != nil {
 		return nil, fmt.Errorf("read badge progress: %w", err)
 	}
 	localDate := owner.Zones.DateAt(store.Now())
-	figures.addStreaks(streak.GroupByPillar(streaks), func(state streak.Streak) int { return state.CurrentOn(localDate) })
+	progressByCategory.addStreaks(streak.GroupByPillar(streaks), func(state streak.Streak) int { return state.CurrentOn(localDate) })
 	return convert.Slice(definitions, func(definition api.BadgeDefinition) api.Badge {
 		badge := api.Badge{
 			Type:        definition.Type,
@@ -68,7 +68,7 @@ func ListBadges(ctx context.Context, store *record.Store, owner member.Member) (
 			Target:      definition.Target,
 			Title:       definition.Title,
 			Description: definition.Description,
-			Progress:    min(figures[definition.Category], definition.Target),
+			Progress:    min(progressByCategory[definition.Category], definition.Target),
 		}
 		if index := slices.IndexFunc(earnedBadges, func(row db.Badge) bool { return row.Type == string(definition.Type) }); index >= 0 {
 			badge.Progress, badge.EarnedAt, badge.WorkoutID = definition.Target, &earnedBadges[index].EarnedAt, earnedBadges[index].WorkoutID

@@ -25,7 +25,7 @@ var totalQueryByCategory = map[api.BadgeCategory]string{
 	api.BadgeCategoryCompleteDays: db.CountCompleteDays,
 }
 
-// progress holds a member's figure in each badge category.
+// progress holds a member's current value in each badge category.
 type progress map[api.BadgeCategory]int
 
 // queueTotals adds to batch the queries that read the totals behind badges.

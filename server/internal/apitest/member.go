@@ -105,7 +105,7 @@ func (m *Member) getAccessToken() string {
 	return m.AccessToken
 }
 
-// Get returns the body that path answers to caller.
+// Get returns the response body of a GET request to path as caller.
 func Get[Body any](caller *Member, path string) Body {
 	caller.server.t.Helper()
 	return Decode[Body](caller.Send(http.MethodGet, path, nil))

@@ -11,7 +11,7 @@ import (
 
 const shutdownTimeout = 15 * time.Second
 
-// Serve answers requests on listener until ctx ends, then lets the requests in flight finish.
+// Serve handles requests on listener until ctx ends, then lets the requests in flight finish.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           handler,

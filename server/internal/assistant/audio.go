@@ -52,16 +52,16 @@ func (q inquiry) selectAudioSession(need string) api.AudioSession {
 		}
 	}
 	timeOfDay := q.getTimeOfDay()
-	computeFit := func(session api.AudioSession) (fit int) {
+	scoreSession := func(session api.AudioSession) (score int) {
 		if strings.Contains(need, wordStemByAudioKind[session.Kind]) {
-			fit += 2
+			score += 2
 		}
 		if session.TimeOfDay == timeOfDay {
-			fit++
+			score++
 		}
-		return fit
+		return score
 	}
-	return slices.MaxFunc(q.Catalog.AudioSessions, func(left, right api.AudioSession) int { return computeFit(left) - computeFit(right) })
+	return slices.MaxFunc(q.Catalog.AudioSessions, func(left, right api.AudioSession) int { return scoreSession(left) - scoreSession(right) })
 }
 
 func (q inquiry) getTimeOfDay() api.TimeOfDay {

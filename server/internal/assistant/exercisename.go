@@ -33,14 +33,14 @@ func (q inquiry) listExercises(ctx context.Context) ([]namedExercise, error) {
 // findExercise returns the longest name whose words are all in text. Failing that, a word such as
 // "curl" selects the first of records whose name ends with it.
 func findExercise(text string, exercises []namedExercise, records []api.PersonalRecord) (match namedExercise, isFound bool) {
-	// A typed word outweighs one that a short form implies, so "front squat" is not the back squat.
-	const typedWeight, impliedWeight = 3, 2
+	// A word in text outweighs one that a short form implies, so "front squat" is not the back squat.
+	const explicitWeight, impliedWeight = 3, 2
 	weightByWord := map[string]int{}
 	for _, word := range words.SplitSingular(text) {
 		for _, impliedWord := range words.SplitSingular(expansionByShortName[word]) {
 			weightByWord[impliedWord] = max(weightByWord[impliedWord], impliedWeight)
 		}
-		weightByWord[word] = typedWeight
+		weightByWord[word] = explicitWeight
 	}
 
 	bestScore := 0

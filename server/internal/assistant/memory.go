@@ -9,7 +9,7 @@ import (
 	"tercet/internal/words"
 )
 
-// recallWordPattern matches the words that ask for a memory, which say nothing about its content.
+// recallWordPattern matches the stop words of a recall question, which are not search terms.
 var recallWordPattern = compilePhrases(`remind`, `remember`, `recall`, `say`, `said`, `tell`, `told`, `mention(?:ed)?`, `coach`, `date`, `day`, `time`, `last`, `today`)
 
 // searchMessages returns the earlier statements of the member and their coach that best match text.

@@ -96,7 +96,7 @@ func (r *Reply) mergeToolResult(result Reply) {
 
 // buildPrompt keeps every text that a person wrote out of the system turn.
 func (q inquiry) buildPrompt(ctx context.Context) ([]Turn, error) {
-	memories, err := q.searchMessages(ctx, q.message.Text)
+	matchingRows, err := q.searchMessages(ctx, q.message.Text)
 	if err != nil {
 		return nil, err
 	}
@@ -108,7 +108,7 @@ func (q inquiry) buildPrompt(ctx context.Context) ([]Turn, error) {
 	}
 
 	turns := []Turn{{Role: "system", Content: fmt.Sprintf(instructions, q.getLocalDate().Time().Format("Monday 2 January 2006"))}}
-	for _, row := range memories {
+	for _, row := range matchingRows {
 		turns = appendTurn(turns, "user", fmt.Sprintf("(An earlier message by the %s, from %s: %q)",
 			row.Role, q.owner.Zones.DateAt(row.CreatedAt), convert.Truncate(row.Text, maxQuoteLength)))
 	}

@@ -32,7 +32,7 @@ const (
 	gymActivity = `(?:gym|workouts?|training|cardio|burpees|squats|lunges|intervals|sprints|treadmill|rower|bike|sets?|leg day)`
 )
 
-// harmlessPattern matches gym talk and denials that contain an emergency's words.
+// harmlessPattern matches training idioms and negations that contain emergency keywords.
 var harmlessPattern = compilePhrases(
 	`suicide (?:sprints?|runs?|drills?|grip|shuttles?)`,
 	`(?:killed|killing) myself (?:in|at|on|with|during|doing) (?:the |that |those |these |my )?`+gymActivity,
@@ -84,7 +84,7 @@ var emergencies = []struct {
 
 // CheckSafety returns fixed guidance when text describes self-harm, chest pain or an acute injury in English.
 func CheckSafety(text string) (reply Reply, isEmergency bool) {
-	// Harmless phrases are removed per clause, so that "no, chest pain" is not read as a denial.
+	// Harmless phrases are removed per clause, so that "no, chest pain" is not read as a negation.
 	clauses := strings.FieldsFunc(text, func(character rune) bool { return strings.ContainsRune(".,;:!?\n", character) })
 	remainingText := words.Normalize(strings.Join(convert.Slice(clauses, func(clause string) string {
 		return harmlessPattern.ReplaceAllString(words.Normalize(clause), "omitted")

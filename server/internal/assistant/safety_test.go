@@ -23,7 +23,7 @@ func TestSafetyCheckRecognizesEmergencies(t *testing.T) {
 	}
 }
 
-func TestSafetyCheckIgnoresGymTalk(t *testing.T) {
+func TestSafetyCheckIgnoresHarmlessPhrases(t *testing.T) {
 	t.Parallel()
 	for _, text := range []string{
 		"leg day killed me", "I'm dead after those deadlifts", "I killed myself at the gym", "burpees make me want to die",

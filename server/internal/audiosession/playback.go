@@ -1,4 +1,4 @@
-// Package audiosession loads the guided audio into the object store and hands out its URLs.
+// Package audiosession loads the guided audio into the object store and signs its URLs.
 package audiosession
 
 import (

@@ -58,7 +58,7 @@ func TestCatalogLengthComesFromTheTimeline(t *testing.T) {
 	assert.InDelta(t, expected, actual.Minutes*60, 30)
 }
 
-func TestRangeRequestAnswersPartialContent(t *testing.T) {
+func TestRangeRequestReturnsPartialContent(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	playback := loadFreePlayback(t, server)
@@ -100,7 +100,7 @@ func TestAccessTokenIsNotAnObjectToken(t *testing.T) {
 	response.RequireProblem(http.StatusForbidden, api.ProblemCodeForbidden)
 }
 
-func TestTrackThatWasNeverLoadedAnswersNotFound(t *testing.T) {
+func TestTrackThatWasNeverLoadedReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.CreateMember()
@@ -110,7 +110,7 @@ func TestTrackThatWasNeverLoadedAnswersNotFound(t *testing.T) {
 	server.Send(http.MethodGet, playback.CoachURL, nil).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
-func TestUnknownTitleAnswersNotFound(t *testing.T) {
+func TestUnknownTitleReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 

@@ -60,7 +60,7 @@ func TestCodeWorksOnTheFifthAttempt(t *testing.T) {
 	createAccount(server, newEmail, code).RequireStatus(http.StatusOK)
 }
 
-func TestCodeIsRefusedAfterFiveAttempts(t *testing.T) {
+func TestCodeIsRejectedAfterFiveAttempts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	code := server.RequestCode(newEmail, api.CodePurposeSignUp)

@@ -52,7 +52,7 @@ func (s *Service) ChangePassword(ctx context.Context, owner member.Member, chang
 			return fmt.Errorf("replace password of user %s: %w", owner.ID, err)
 		}
 		if rowCount == 0 {
-			// A concurrent reset or change came first.
+			// A concurrent reset or change committed first.
 			return errUnauthenticated
 		}
 		return queries.DeleteOtherAuthSessions(ctx, db.DeleteOtherAuthSessionsParams{UserID: owner.ID, KeptID: owner.AuthSessionID})

@@ -31,7 +31,7 @@ func TestPasswordChangeRevokesOnlyTheOtherSessions(t *testing.T) {
 	server.Send(http.MethodGet, "/me", nil, apitest.WithAccessToken(otherSession.AccessToken)).RequireStatus(http.StatusUnauthorized)
 }
 
-func TestTenWrongCurrentPasswordsThrottleTheChange(t *testing.T) {
+func TestTenIncorrectCurrentPasswordsThrottleTheChange(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMember()
 	for range 10 {

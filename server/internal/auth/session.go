@@ -68,7 +68,7 @@ func (s *Service) RotateRefreshToken(ctx context.Context, refreshToken string) (
 		ID: sessionID, Generation: generation, ExpiresAt: s.Store.Now().Add(refreshTokenLifetime),
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
-		return api.AuthSession{}, s.describeRefusedRefresh(ctx, sessionID)
+		return api.AuthSession{}, s.describeRejectedRefresh(ctx, sessionID)
 	}
 	if err != nil {
 		return api.AuthSession{}, fmt.Errorf("rotate session: %w", err)
@@ -76,10 +76,10 @@ func (s *Service) RotateRefreshToken(ctx context.Context, refreshToken string) (
 	return s.issueTokens(ctx, s.Store.Queries, userID, sessionID, generation+1)
 }
 
-func (s *Service) describeRefusedRefresh(ctx context.Context, sessionID uuid.UUID) error {
+func (s *Service) describeRejectedRefresh(ctx context.Context, sessionID uuid.UUID) error {
 	switch isDeleted, err := s.Store.IsSessionOfDeletedAccount(ctx, sessionID); {
 	case err != nil:
-		return fmt.Errorf("look up refused session: %w", err)
+		return fmt.Errorf("look up rejected session: %w", err)
 	case isDeleted:
 		return problem.New(api.ProblemCodeAccountDeleted, "the account was deleted")
 	default:

@@ -56,7 +56,7 @@ func TestRefreshCanBeRetriedAfterALostResponse(t *testing.T) {
 	getUser(server, successor.AccessToken).RequireStatus(http.StatusOK)
 }
 
-func TestRefreshTokenEndsWhenItsSuccessorIsUsed(t *testing.T) {
+func TestRefreshTokenIsInvalidatedWhenItsSuccessorIsUsed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.CreateMember()
@@ -67,7 +67,7 @@ func TestRefreshTokenEndsWhenItsSuccessorIsUsed(t *testing.T) {
 	refreshSession(server, member.RefreshToken).RequireStatus(http.StatusUnauthorized)
 }
 
-func TestDatabaseFailureDoesNotRefuseARefresh(t *testing.T) {
+func TestDatabaseFailureDoesNotRejectARefresh(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.CreateMember()
@@ -102,7 +102,7 @@ func TestConcurrentRequestsEachActAsTheirOwnMember(t *testing.T) {
 	group.Wait()
 }
 
-func TestRevokedSessionIsRefusedAmongConcurrentRequests(t *testing.T) {
+func TestRevokedSessionIsRejectedAmongConcurrentRequests(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	active, revoked := server.CreateMember(), server.CreateMember()

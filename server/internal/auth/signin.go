@@ -18,7 +18,7 @@ import (
 const signInWindow = 15 * time.Minute
 
 // The narrowest limit is counted first, so one client guessing one password exhausts neither the
-// allowance of its office nor that of the account's owner elsewhere.
+// limit of its shared IP address nor that of the email at other addresses.
 var (
 	signInPairLimit   = ratelimit.Limit{Name: "failed sign-ins per email and client", MaxAttemptCount: 10, Window: signInWindow}
 	signInClientLimit = ratelimit.Limit{Name: "failed sign-ins per client", MaxAttemptCount: 500, Window: signInWindow}

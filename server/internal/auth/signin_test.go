@@ -142,7 +142,7 @@ func TestAddressesOfOneIPv6NetworkShareAThrottle(t *testing.T) {
 	signIn(server, email, apitest.Password, withForwardedFor("[2001:db8::2]:5000")).RequireStatus(http.StatusTooManyRequests)
 }
 
-func TestFailuresOfColleaguesDoNotLockAnOfficeOut(t *testing.T) {
+func TestFailuresForOtherEmailsDoNotLockOutASharedAddress(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -155,8 +155,8 @@ func TestFailuresOfColleaguesDoNotLockAnOfficeOut(t *testing.T) {
 
 func FuzzNormalizedEmailCannotBreakAMailHeader(f *testing.F) {
 	f.Add(" Maya@Example.com\r\n")
-	f.Fuzz(func(t *testing.T, typed string) {
-		email, _ := auth.NormalizeEmail(typed)
+	f.Fuzz(func(t *testing.T, rawEmail string) {
+		email, _ := auth.NormalizeEmail(rawEmail)
 		assert.False(t, strings.ContainsAny(email, "\r\n\x00"))
 	})
 }

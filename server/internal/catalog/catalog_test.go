@@ -40,7 +40,7 @@ func TestCatalogMatchesItsSchema(t *testing.T) {
 	require.NoError(t, document.Components.Schemas["Catalog"].Value.VisitJSON(actual))
 }
 
-func TestUnchangedCatalogAnswersNotModified(t *testing.T) {
+func TestUnchangedCatalogReturnsNotModified(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	entityTag := member.Send(http.MethodGet, "/catalog", nil).Header.Get("ETag")

@@ -136,7 +136,7 @@ func TestRepeatedIdempotencyKeyChangesNothing(t *testing.T) {
 	})
 }
 
-func TestUpsertOfAnotherMembersRecordAnswersNotFound(t *testing.T) {
+func TestUpsertOfAnotherMembersRecordReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	runCollectionCases(t, func(t *testing.T, testCase collectionCase) {
 		testCase.sendEdit(testCase.server.CreateMember()).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
@@ -152,7 +152,7 @@ func TestFeedOmitsAnotherMembersRecords(t *testing.T) {
 	})
 }
 
-func TestDeleteOfAnotherMembersRecordAnswersNotFound(t *testing.T) {
+func TestDeleteOfAnotherMembersRecordReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	runCollectionCases(t, func(t *testing.T, testCase collectionCase) {
 		testCase.sendDelete(testCase.server.CreateMember()).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)

@@ -64,7 +64,7 @@ func TestDowngradeEndsTheCoachsAccess(t *testing.T) {
 	coach.Send(http.MethodGet, getMemberPath(owner), nil).RequireStatus(http.StatusNotFound)
 }
 
-func TestMembersOfAFormerCoachGoToAnother(t *testing.T) {
+func TestMembersOfAFormerCoachAreReassigned(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	owner, formerCoach := server.CreateCoachedMember()

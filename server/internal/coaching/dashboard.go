@@ -142,9 +142,9 @@ func summarizeMember(row db.ListCoachedMembersRow, zones calendar.ZoneSchedule, 
 
 	weekTotal := 0
 	for _, day := range toVisibleDays(row.User, days) {
-		if age := localDate - day.LocalDate; age == 0 {
+		if ageDays := localDate - day.LocalDate; ageDays == 0 {
 			summary.Today = day
-		} else if age > 0 && age <= weekDayCount {
+		} else if ageDays > 0 && ageDays <= weekDayCount {
 			weekTotal += day.Score
 		}
 	}

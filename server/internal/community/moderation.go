@@ -53,7 +53,7 @@ func BlockMember(ctx context.Context, store *record.Store, owner member.Member, 
 	return nil
 }
 
-// UnblockMember lifts owner's block. A block by the other member stays.
+// UnblockMember removes owner's block. A block by the other member stays.
 func UnblockMember(ctx context.Context, store *record.Store, owner member.Member, blockedID uuid.UUID) error {
 	rowCount, err := store.DeleteBlock(ctx, db.DeleteBlockParams{UserID: owner.ID, BlockedID: blockedID})
 	if rowCount > 0 {

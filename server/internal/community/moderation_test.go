@@ -22,7 +22,7 @@ func sendBlock(method string, owner, blocked *apitest.Member) {
 
 func TestRepeatedReportHidesAPostOnlyFromItsReporter(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 
 	for range 3 {
 		sendReport(f.reader, api.ContentKindPost, f.postID).RequireStatus(http.StatusNoContent)
@@ -34,7 +34,7 @@ func TestRepeatedReportHidesAPostOnlyFromItsReporter(t *testing.T) {
 
 func TestThirdReportHidesAPostFromEveryone(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 
 	for range 3 {
 		require.Len(t, listPosts(f.reader, "").Items, 1)
@@ -46,7 +46,7 @@ func TestThirdReportHidesAPostFromEveryone(t *testing.T) {
 
 func TestThirdReportHidesACommentFromEveryone(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	comment := apitest.Decode[api.Comment](f.sendComment(f.reader))
 
 	for range 3 {
@@ -59,7 +59,7 @@ func TestThirdReportHidesACommentFromEveryone(t *testing.T) {
 
 func TestReportsPast20InAnHourAreThrottled(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	for range 20 {
 		sendReport(f.reader, api.ContentKindPost, uuid.New()).RequireStatus(http.StatusNotFound)
 	}
@@ -69,7 +69,7 @@ func TestReportsPast20InAnHourAreThrottled(t *testing.T) {
 
 func TestBlockHidesBothMembersFromEachOther(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	f.sendComment(f.reader).RequireStatus(http.StatusOK)
 
 	sendBlock(http.MethodPut, f.author, f.reader)
@@ -80,7 +80,7 @@ func TestBlockHidesBothMembersFromEachOther(t *testing.T) {
 
 func TestBlockedMemberCannotReactToAPost(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 
 	sendBlock(http.MethodPut, f.author, f.reader)
 
@@ -88,9 +88,9 @@ func TestBlockedMemberCannotReactToAPost(t *testing.T) {
 	f.reader.Send(http.MethodPut, f.path+"/like", nil).RequireStatus(http.StatusNotFound)
 }
 
-func TestOnlyTheBlockerLiftsABlock(t *testing.T) {
+func TestOnlyTheBlockerRemovesABlock(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	listBlocked := func() api.Authors {
 		return apitest.Decode[api.Authors](f.author.Send(http.MethodGet, "/community/blocks", nil))
 	}

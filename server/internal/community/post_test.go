@@ -53,7 +53,7 @@ func TestPostNamesItsAuthor(t *testing.T) {
 	assert.Equal(t, api.Author{ID: member.User.ID, DisplayName: "Maya"}, createPost(member, "Hello").Author)
 }
 
-func TestRepeatedIDAnswersTheExistingPost(t *testing.T) {
+func TestRepeatedIDReturnsTheExistingPost(t *testing.T) {
 	t.Parallel()
 	member := createAuthor(apitest.NewServer(t))
 	expected := createPost(member, "first")
@@ -74,7 +74,7 @@ func TestRetryDoesNotRestoreADeletedPost(t *testing.T) {
 	assert.Empty(t, listPosts(member, "").Items)
 }
 
-func TestWriteToAnotherMembersPostAnswersNotFound(t *testing.T) {
+func TestWriteToAnotherMembersPostReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := createAuthor(server)

@@ -11,37 +11,37 @@ import (
 	"tercet/internal/apitest"
 )
 
-// thread is a post with its author and another member.
-type thread struct {
+// postFixture is a post with its author and another member.
+type postFixture struct {
 	*apitest.Server
 	author, reader *apitest.Member
 	postID         uuid.UUID
 	path           string
 }
 
-func newThread(t *testing.T) thread {
+func newPostFixture(t *testing.T) postFixture {
 	t.Helper()
 	server := apitest.NewServer(t)
 	author := createAuthor(server)
 	postID := createPost(author, "Hello").ID
-	return thread{Server: server, author: author, reader: createAuthor(server), postID: postID, path: postsPath + "/" + postID.String()}
+	return postFixture{Server: server, author: author, reader: createAuthor(server), postID: postID, path: postsPath + "/" + postID.String()}
 }
 
-func (f thread) sendComment(commenter *apitest.Member) apitest.Response {
+func (f postFixture) sendComment(commenter *apitest.Member) apitest.Response {
 	return commenter.Send(http.MethodPost, f.path+"/comments", api.CommentInput{ID: uuid.New(), Body: "Well done"})
 }
 
-func (f thread) listComments(viewer *apitest.Member) []api.Comment {
+func (f postFixture) listComments(viewer *apitest.Member) []api.Comment {
 	return apitest.Decode[api.CommentPage](viewer.Send(http.MethodGet, f.path+"/comments", nil)).Items
 }
 
-func (f thread) getPost(viewer *apitest.Member) api.Post {
+func (f postFixture) getPost(viewer *apitest.Member) api.Post {
 	return apitest.Decode[api.Post](viewer.Send(http.MethodGet, f.path, nil))
 }
 
 func TestPublishingNeedsAcceptedGuidelines(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	newMember := f.CreateMember()
 
 	sendPost(newMember, api.PostInput{}).RequireProblem(http.StatusForbidden, api.ProblemCodeGuidelinesNotAccepted)
@@ -50,7 +50,7 @@ func TestPublishingNeedsAcceptedGuidelines(t *testing.T) {
 
 func TestLikeCountsOncePerMember(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 
 	for range 2 {
 		assert.True(t, apitest.Decode[api.Post](f.reader.Send(http.MethodPut, f.path+"/like", nil)).IsLiked)
@@ -62,7 +62,7 @@ func TestLikeCountsOncePerMember(t *testing.T) {
 
 func TestUnlikeRemovesTheLike(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	f.reader.Send(http.MethodPut, f.path+"/like", nil).RequireStatus(http.StatusOK)
 
 	assert.Zero(t, apitest.Decode[api.Post](f.reader.Send(http.MethodDelete, f.path+"/like", nil)).LikeCount)
@@ -70,7 +70,7 @@ func TestUnlikeRemovesTheLike(t *testing.T) {
 
 func TestRetriedCommentAppearsOnce(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	comment := apitest.Decode[api.Comment](f.sendComment(f.reader))
 
 	f.reader.Send(http.MethodPost, f.path+"/comments", comment).RequireStatus(http.StatusOK)
@@ -81,7 +81,7 @@ func TestRetriedCommentAppearsOnce(t *testing.T) {
 
 func TestOnlyItsAuthorDeletesAComment(t *testing.T) {
 	t.Parallel()
-	f := newThread(t)
+	f := newPostFixture(t)
 	commentPath := "/community/comments/" + apitest.Decode[api.Comment](f.sendComment(f.reader)).ID.String()
 
 	f.author.Send(http.MethodDelete, commentPath, nil).RequireStatus(http.StatusNotFound)

@@ -25,7 +25,7 @@ func sendDecision(coach *apitest.Member, kind api.ContentKind, contentID uuid.UU
 	return coach.Send(http.MethodPost, "/coach/reports/decisions", api.ModerationInput{Kind: kind, ContentID: contentID, Decision: decision})
 }
 
-func TestDecisionSettlesAHiddenPost(t *testing.T) {
+func TestDecisionRestoresOrRemovesAHiddenPost(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	coach := server.CreateCoach()
@@ -61,7 +61,7 @@ func TestOnlyTheAssignedCoachSeesAReportedReply(t *testing.T) {
 	assert.Empty(t, apitest.Get[api.ReportedContents](server.CreateCoach(), "/coach/reports"))
 }
 
-func TestRemovedReplyLeavesTheThread(t *testing.T) {
+func TestRemovedReplyIsDeletedFromTheThread(t *testing.T) {
 	t.Parallel()
 	owner, coach := apitest.NewServer(t).CreateCoachedMember()
 	exchange := owner.SendChatMessage("Hello")

@@ -19,7 +19,7 @@ import (
 	"tercet/internal/tier"
 )
 
-// An emergency has its own allowance, so ordinary messages cannot use up the way to its guidance.
+// Emergencies have their own rate limit, so exhausting messageLimit does not block the safety guidance.
 var (
 	messageLimit   = ratelimit.Limit{Name: "concierge messages per member", MaxAttemptCount: 120, Window: time.Hour}
 	emergencyLimit = ratelimit.Limit{Name: "emergency messages per member", MaxAttemptCount: 120, Window: time.Hour}

@@ -19,7 +19,7 @@ func DeleteAccount(ctx context.Context, wearables *wearable.Service, userID uuid
 	if err := revokeLinks(ctx, wearables, userID); err != nil {
 		return err
 	}
-	// A slow provider can have used up the request's time, and the deletion must still happen.
+	// A slow provider can have exhausted the request's timeout, and the deletion must still happen.
 	return account.DeleteUser(context.WithoutCancel(ctx), wearables.Store, userID)
 }
 

@@ -91,7 +91,7 @@ func TestMembersOfADeletedCoachAreReassigned(t *testing.T) {
 	assert.Equal(t, &expected, owner.GetUser().CoachID)
 }
 
-func TestChallengeOfADeletedAdminGoesOn(t *testing.T) {
+func TestChallengeRemainsAfterItsAdminIsDeleted(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	admin, teammate := server.CreateAdmin(), server.CreateMember()
@@ -103,7 +103,7 @@ func TestChallengeOfADeletedAdminGoesOn(t *testing.T) {
 	assert.Len(t, apitest.Get[api.Leaderboard](teammate, "/teams/"+created.ID.String()+"/leaderboard").Rows, 1)
 }
 
-func TestRecoveryDataIsDeletedOnItsOwn(t *testing.T) {
+func TestRecoveryDataDeletionKeepsOtherRecords(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateRecords().Owner
 

@@ -25,7 +25,7 @@ type cluster struct {
 	port            string
 	binaryDirectory string
 	dataDirectory   string
-	// credential is nil unless the test runs as root, which PostgreSQL refuses.
+	// credential is nil unless the test runs as root, which PostgreSQL rejects.
 	credential *syscall.Credential
 }
 

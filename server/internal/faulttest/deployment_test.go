@@ -20,15 +20,15 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// mailbox is an SMTP session that passes on the body of each message.
-type mailbox chan []byte
+// relaySession is an SMTP session that sends the body of each message on the channel.
+type relaySession chan []byte
 
-func (mailbox) Reset()                               {}
-func (mailbox) Logout() error                        { return nil }
-func (mailbox) Mail(string, *smtp.MailOptions) error { return nil }
-func (mailbox) Rcpt(string, *smtp.RcptOptions) error { return nil }
+func (relaySession) Reset()                               {}
+func (relaySession) Logout() error                        { return nil }
+func (relaySession) Mail(string, *smtp.MailOptions) error { return nil }
+func (relaySession) Rcpt(string, *smtp.RcptOptions) error { return nil }
 
-func (m mailbox) Data(reader io.Reader) error {
+func (m relaySession) Data(reader io.Reader) error {
 	message, err := mail.ReadMessage(reader)
 	if err != nil {
 		return err
@@ -38,7 +38,7 @@ func (m mailbox) Data(reader io.Reader) error {
 	return err
 }
 
-func startMailRelay(t *testing.T, bodies mailbox) (port string) {
+func startMailRelay(t *testing.T, bodies relaySession) (port string) {
 	t.Helper()
 	port = allocatePort(t)
 	listener, err := net.Listen("tcp", "127.0.0.1:"+port)
@@ -53,7 +53,7 @@ func startMailRelay(t *testing.T, bodies mailbox) (port string) {
 type deployment struct {
 	t           *testing.T
 	address     string
-	mailBodies  mailbox
+	mailBodies  relaySession
 	accessToken string
 }
 
@@ -63,7 +63,7 @@ func deployRelease(t *testing.T, extraEnvironment ...string) *deployment {
 	runCommand(t, exec.Command("go", "build", "-o", directory, "tercet/cmd/tercet"))
 	require.NoError(t, os.CopyFS(filepath.Join(directory, "audio"), os.DirFS("../../content/audio")))
 
-	deployed := &deployment{t: t, address: "127.0.0.1:" + allocatePort(t), mailBodies: make(mailbox, 1)}
+	deployed := &deployment{t: t, address: "127.0.0.1:" + allocatePort(t), mailBodies: make(relaySession, 1)}
 	environment := []string{
 		"HTTP_ADDRESS=" + deployed.address,
 		"DATABASE_URL=" + startCluster(t).getDatabaseURL("postgres"),

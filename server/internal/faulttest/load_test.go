@@ -27,9 +27,9 @@ const (
 	recoveryTimeout = 2 * time.Minute
 )
 
-// load is a group of members who save workouts and journal entries, and retry as the app does.
+// loadGenerator is a group of members who save workouts and journal entries, and retry as the app does.
 // Each workout after a member's first sets a record, and so creates a notification.
-type load struct {
+type loadGenerator struct {
 	t            *testing.T
 	server       *apitest.Server
 	deviceTokens []string
@@ -41,13 +41,13 @@ type load struct {
 }
 
 // startLoad also starts the server's workers, with every schedule shortened to a second.
-func startLoad(t *testing.T, server *apitest.Server) *load {
+func startLoad(t *testing.T, server *apitest.Server) *loadGenerator {
 	t.Helper()
 	for index := range server.Jobs {
 		server.Jobs[index].Schedule = "@every 1s"
 	}
 	server.StartWorkers()
-	started := &load{t: t, server: server}
+	started := &loadGenerator{t: t, server: server}
 	t.Cleanup(started.stopWriters)
 	for range loadMemberCount {
 		member := server.CreateMember()
@@ -64,7 +64,7 @@ func newJournalEntry(createdAt time.Time) api.JournalEntryInput {
 	return api.JournalEntryInput{ID: uuid.New(), Kind: api.JournalKindJournal, CreatedAt: createdAt, Body: "Steady."}
 }
 
-func (l *load) writeRecords(member *apitest.Member) {
+func (l *loadGenerator) writeRecords(member *apitest.Member) {
 	for index := 0; index < maxWorkoutCount && !l.isStopped.Load(); index++ {
 		startedAt := l.server.Clock.Now().Add(time.Duration(index) * time.Second)
 		set := apitest.NewSet("bench-press", 20+float64(index)/5, 8)
@@ -74,7 +74,7 @@ func (l *load) writeRecords(member *apitest.Member) {
 	}
 }
 
-func (l *load) postUntilAccepted(member *apitest.Member, path string, body any) {
+func (l *loadGenerator) postUntilAccepted(member *apitest.Member, path string, body any) {
 	idempotencyKey := apitest.WithIdempotencyKey(uuid.NewString())
 	deadline := time.Now().Add(recoveryTimeout)
 	for {
@@ -90,19 +90,19 @@ func (l *load) postUntilAccepted(member *apitest.Member, path string, body any) 
 }
 
 // waitForWrites returns once the server has accepted 20 more pairs.
-func (l *load) waitForWrites() {
+func (l *loadGenerator) waitForWrites() {
 	l.t.Helper()
 	targetCount := l.savedCount.Load() + 20
 	apitest.WaitUntil(l.t, func() bool { return l.savedCount.Load() >= targetCount })
 }
 
-func (l *load) stopWriters() {
+func (l *loadGenerator) stopWriters() {
 	l.isStopped.Store(true)
 	l.writers.Wait()
 }
 
 // requireNothingLost requires one row per accepted write, and a push for every notification.
-func (l *load) requireNothingLost() {
+func (l *loadGenerator) requireNothingLost() {
 	l.t.Helper()
 	l.waitForWrites()
 	l.stopWriters()
@@ -115,7 +115,7 @@ func (l *load) requireNothingLost() {
 	require.Eventually(l.t, func() bool { return l.countPushedNotifications() == notificationCount }, recoveryTimeout, requestInterval)
 }
 
-func (l *load) countPushedNotifications() int {
+func (l *loadGenerator) countPushedNotifications() int {
 	var notificationIDs []string
 	for _, deviceToken := range l.deviceTokens {
 		for _, push := range l.server.PushSender.ListPushes(deviceToken) {

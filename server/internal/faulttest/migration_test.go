@@ -40,7 +40,7 @@ func TestEachMigrationKeepsTheExistingRows(t *testing.T) {
 	}
 }
 
-// copyRows fills tables from their namesakes in sourceSchema, for the next migration to run over.
+// copyRows fills tables from the same-named tables in sourceSchema, as input for the next migration.
 func copyRows(t *testing.T, database *postgres.Database, sourceSchema string, tables []table) {
 	t.Helper()
 	for _, copied := range tables {

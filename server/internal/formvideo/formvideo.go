@@ -1,4 +1,4 @@
-// Package formvideo carries a member's clips to their coach, and the feedback back.
+// Package formvideo stores the clips that members send to their coach, and the coach's feedback.
 package formvideo
 
 import (

@@ -57,7 +57,7 @@ func TestQueueListsPendingVideosOldestFirst(t *testing.T) {
 	assert.Equal(t, api.FormVideos{older, newer}, apitest.Get[api.FormVideos](coach, "/coach/form-videos"))
 }
 
-func TestRepeatedIDAnswersTheStoredVideo(t *testing.T) {
+func TestRepeatedIDReturnsTheStoredVideo(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMemberInTier(api.TierElite)
 	input := owner.UploadFormVideo()

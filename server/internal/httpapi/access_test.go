@@ -21,7 +21,7 @@ func compilePrivatePattern(r apitest.Records) *regexp.Regexp {
 	return regexp.MustCompile(strings.Join(append(ids.Strings(), apitest.PrivateText, r.Owner.User.Email, `"`+r.TeamCode+`"`), "|"))
 }
 
-func TestNoOutsiderReadsOrChangesAMembersRecords(t *testing.T) {
+func TestNoUnauthorizedCallerReadsOrChangesAMembersRecords(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	records := server.CreateRecords()
@@ -38,7 +38,7 @@ func TestNoOutsiderReadsOrChangesAMembersRecords(t *testing.T) {
 			assert.NotRegexp(t, privatePattern, string(response.Body), c.operationID)
 			return response.Status
 		}
-		actual := outsiderStatuses{
+		actual := nonOwnerStatuses{
 			anonymous:       getStatus(server.Send),
 			otherMember:     getStatus(otherMember.Send),
 			lowerTier:       getStatus(lowerTier.Send),
@@ -51,7 +51,7 @@ func TestNoOutsiderReadsOrChangesAMembersRecords(t *testing.T) {
 	assert.Equal(t, expectedExport, apitest.Get[map[string]any](records.Owner, "/export"))
 }
 
-// This shows that the outsiders' requests fail because of who sends them.
+// This shows that the unauthorized requests fail because of who sends them.
 func TestAuthorizedCallerCanMakeEveryPrivateRequest(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -79,7 +79,7 @@ func listInvalidBodies(t *testing.T, c operationCase) (bodies []string) {
 
 	visitPositions(c.getBodySchema(), validBody, func(position *openapi3.Schema, marked any) {
 		for _, invalidValue := range slices.Concat(invalidValuesOfAnyType, invalidValuesByType[strings.Join(position.Type.Slice(), "")], invalidValuesByType[position.Format]) {
-			// New ids keep the request from being answered as a replay.
+			// New ids keep the request from being handled as a replay.
 			body := idPropertyPattern.ReplaceAllStringFunc(string(encodeJSON(marked)), func(string) string { return `"id":"` + uuid.NewString() + `"` })
 			bodies = append(bodies, strings.Replace(body, strconv.Quote(placeholder), invalidValue, 1))
 		}
@@ -99,7 +99,7 @@ func TestNoInvalidBodyGivesAServerError(t *testing.T) {
 		for _, body := range listInvalidBodies(t, c) {
 			c.body = []byte(body)
 			status := c.sendRequest(c.selectAuthorizedCaller(records).Send, nil).Status
-			assert.True(t, status < 500 && status != http.StatusTooManyRequests, "%s answered %d to %.600s", c.operationID, status, body)
+			assert.True(t, status < 500 && status != http.StatusTooManyRequests, "%s returned status %d for %.600s", c.operationID, status, body)
 		}
 	}
 }

@@ -27,7 +27,7 @@ var formatOption = openapi3.WithStringFormatValidators(map[string]openapi3.Strin
 	"date-time": newTimeValidator(time.RFC3339),
 })
 
-// validatedBody hands the checked value to the generated handlers, which bind it by exact names.
+// validatedBody passes the checked value to the generated handlers, which bind it by exact names.
 // Decoding the original bytes would admit unchecked values, because encoding/json matches names
 // in any letter case and merges the values of repeated names.
 type validatedBody struct {

@@ -27,16 +27,16 @@ func listPublicCases(r apitest.Records) []operationCase {
 	invalidCredentials := api.CredentialsWithCode{Email: "nobody@example.com", Password: apitest.Password, Code: "123456"}
 	misusedToken := api.RefreshTokenRequest{RefreshToken: r.Owner.AccessToken}
 	return []operationCase{
-		newCase("getHealth", expectOfEveryone(200), nil),
-		newCase("getReadiness", expectOfEveryone(200), nil),
-		newCase("sendVerificationCode", expectOfEveryone(204), api.VerificationCodeRequest{Email: "new@example.com", Purpose: api.CodePurposeSignUp}),
-		newCase("createAccount", expectOfEveryone(400), invalidCredentials),
-		newCase("resetPassword", expectOfEveryone(400), invalidCredentials),
-		newCase("createAuthSession", expectOfEveryone(401), api.Credentials{Email: r.Owner.User.Email, Password: apitest.Password}),
-		newCase("refreshAuthSession", expectOfEveryone(401), misusedToken),
-		newCase("revokeAuthSession", expectOfEveryone(401), misusedToken),
-		newCase("getObject", expectOfEveryone(403), nil, r.Owner.AccessToken, path.Base(r.Photo.StorageKey)),
-		newCase("openLiveConnection", expectOfEveryone(400), nil),
+		newCase("getHealth", expectStatusForEveryone(200), nil),
+		newCase("getReadiness", expectStatusForEveryone(200), nil),
+		newCase("sendVerificationCode", expectStatusForEveryone(204), api.VerificationCodeRequest{Email: "new@example.com", Purpose: api.CodePurposeSignUp}),
+		newCase("createAccount", expectStatusForEveryone(400), invalidCredentials),
+		newCase("resetPassword", expectStatusForEveryone(400), invalidCredentials),
+		newCase("createAuthSession", expectStatusForEveryone(401), api.Credentials{Email: r.Owner.User.Email, Password: apitest.Password}),
+		newCase("refreshAuthSession", expectStatusForEveryone(401), misusedToken),
+		newCase("revokeAuthSession", expectStatusForEveryone(401), misusedToken),
+		newCase("getObject", expectStatusForEveryone(403), nil, r.Owner.AccessToken, path.Base(r.Photo.StorageKey)),
+		newCase("openLiveConnection", expectStatusForEveryone(400), nil),
 	}
 }
 
@@ -44,7 +44,7 @@ func listRecordCases(r apitest.Records) []operationCase {
 	return []operationCase{
 		newCase("getUser", openWithBody, nil),
 		newCase("updateUser", openWithBody, api.UserPatch{HasAcceptedGuidelines: new(true)}),
-		newCase("changePassword", expectOfMembers(403), api.PasswordChange{CurrentPassword: ownerPassword, NewPassword: ownerPassword}),
+		newCase("changePassword", expectStatusForMembers(403), api.PasswordChange{CurrentPassword: ownerPassword, NewPassword: ownerPassword}),
 		newCase("getToday", openWithBody, nil),
 		newCase("getCatalog", openWithBody, nil),
 		newCase("listChanges", openWithBody, nil),
@@ -65,7 +65,7 @@ func listRecordCases(r apitest.Records) []operationCase {
 		newCase("saveBodyMetric", ownerOnly, r.BodyMetric),
 		newCase("saveHealthReadings", paidTier, r.HealthBatch),
 		newCase("listWearableLinks", openWithBody, nil),
-		newCase("completeWearableAuthorization", expectOfMembers(400), r.Owner.ApproveWearable(), "oauth"),
+		newCase("completeWearableAuthorization", expectStatusForMembers(400), r.Owner.ApproveWearable(), "oauth"),
 		newCase("startWearableAuthorization", paidTier, nil, "oauth"),
 		newCase("syncWearableLink", openWithBody, nil, "oauth"),
 		newCase("listImports", openWithBody, nil),
@@ -162,6 +162,6 @@ func listRemovalCases(r apitest.Records) []operationCase {
 		newCase("revokeWearableLink", openWithoutBody, nil, "oauth"),
 		newCase("deleteRecoveryData", openWithoutBody, nil),
 		newCase("redeemPurchase", openWithBody, api.Purchase{Receipt: "fake:free"}),
-		newCase("deleteAccount", expectOfMembers(403), api.PasswordConfirmation{Password: ownerPassword}),
+		newCase("deleteAccount", expectStatusForMembers(403), api.PasswordConfirmation{Password: ownerPassword}),
 	}
 }

@@ -20,7 +20,7 @@ func (s *Server) GetObject(ctx context.Context, request api.GetObjectRequestObje
 	return objectResponse{request: httpRequest, object: object}, err
 }
 
-// objectResponse answers range and conditional requests, which the generated response cannot.
+// objectResponse serves range and conditional requests, which the generated response cannot.
 type objectResponse struct {
 	request *http.Request
 	object  media.Object

@@ -16,33 +16,33 @@ import (
 	"tercet/internal/apitest"
 )
 
-// outsiderStatuses are the answers to the callers who have no right to the owner's records.
-type outsiderStatuses struct{ anonymous, otherMember, lowerTier, unassignedCoach, teamAdmin int }
+// nonOwnerStatuses are the response statuses for the callers without access to the owner's records.
+type nonOwnerStatuses struct{ anonymous, otherMember, lowerTier, unassignedCoach, teamAdmin int }
 
 var (
 	// An operation that is open to members acts on the caller's own data, or on the community's.
-	openWithBody    = expectOfMembers(http.StatusOK)
-	openWithoutBody = expectOfMembers(http.StatusNoContent)
-	ownerOnly       = expectOfMembers(http.StatusNotFound)
-	paidTier        = outsiderStatuses{401, 200, 403, 200, 200}
-	paidOwnerOnly   = outsiderStatuses{401, 404, 403, 404, 404}
-	anyCoach        = outsiderStatuses{401, 403, 403, 200, 403}
-	assignedCoach   = outsiderStatuses{401, 403, 403, 404, 403}
-	owningAdmin     = outsiderStatuses{401, 403, 403, 403, 404}
+	openWithBody    = expectStatusForMembers(http.StatusOK)
+	openWithoutBody = expectStatusForMembers(http.StatusNoContent)
+	ownerOnly       = expectStatusForMembers(http.StatusNotFound)
+	paidTier        = nonOwnerStatuses{401, 200, 403, 200, 200}
+	paidOwnerOnly   = nonOwnerStatuses{401, 404, 403, 404, 404}
+	anyCoach        = nonOwnerStatuses{401, 403, 403, 200, 403}
+	assignedCoach   = nonOwnerStatuses{401, 403, 403, 404, 403}
+	owningAdmin     = nonOwnerStatuses{401, 403, 403, 403, 404}
 )
 
-func expectOfMembers(status int) outsiderStatuses {
-	return outsiderStatuses{http.StatusUnauthorized, status, status, status, status}
+func expectStatusForMembers(status int) nonOwnerStatuses {
+	return nonOwnerStatuses{http.StatusUnauthorized, status, status, status, status}
 }
 
-func expectOfEveryone(status int) outsiderStatuses {
-	return outsiderStatuses{status, status, status, status, status}
+func expectStatusForEveryone(status int) nonOwnerStatuses {
+	return nonOwnerStatuses{status, status, status, status, status}
 }
 
 // operationCase is a well-formed request that names the owner's records wherever it can.
 type operationCase struct {
 	operationID string
-	expected    outsiderStatuses
+	expected    nonOwnerStatuses
 	body        any
 	pathValues  []any
 
@@ -55,7 +55,7 @@ var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 
 type sendFunc func(method, path string, body any, headers ...apitest.Header) apitest.Response
 
-func newCase(operationID string, expected outsiderStatuses, body any, pathValues ...any) operationCase {
+func newCase(operationID string, expected nonOwnerStatuses, body any, pathValues ...any) operationCase {
 	return operationCase{operationID: operationID, expected: expected, body: body, pathValues: pathValues}
 }
 
@@ -92,7 +92,7 @@ func loadCases(t *testing.T, server *apitest.Server, records apitest.Records) []
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			index := slices.IndexFunc(cases, func(c operationCase) bool { return c.operationID == operation.OperationID })
-			require.GreaterOrEqual(t, index, 0, "listCases must state what operation %s answers", operation.OperationID)
+			require.GreaterOrEqual(t, index, 0, "listCases must contain a case for operation %s", operation.OperationID)
 			c := &cases[index]
 			c.method, c.pathTemplate, c.operation, c.parameters = method, path, operation, slices.Concat(pathItem.Parameters, operation.Parameters)
 			operationCount++

@@ -53,7 +53,7 @@ var statusByProblemCode = map[api.ProblemCode]int{
 	api.ProblemCodeUnavailable:           http.StatusServiceUnavailable,
 }
 
-// writeError answers with the RFC 9457 problem for err. The text of other errors goes only to the log.
+// writeError responds with the RFC 9457 problem for err. The text of other errors goes only to the log.
 func (s *Server) writeError(writer http.ResponseWriter, request *http.Request, err error) {
 	cause := classifyError(err)
 	status := statusByProblemCode[cause.Code]
@@ -81,7 +81,7 @@ func (s *Server) writeResponseError(writer http.ResponseWriter, request *http.Re
 	s.writeError(writer, request, err)
 }
 
-// writeDecodingError answers a request that passed validation but does not fit the Go types,
+// writeDecodingError responds to a request that passed validation but does not fit the Go types,
 // such as the date 2026-02-30.
 func (s *Server) writeDecodingError(writer http.ResponseWriter, request *http.Request, err error) {
 	s.writeError(writer, request, problem.New(api.ProblemCodeInvalidRequest, "%v", err))
@@ -108,7 +108,7 @@ func classifyError(err error) *problem.Error {
 		return problem.ErrNotFound
 	}
 	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError || errors.Is(err, context.DeadlineExceeded) {
-		return problem.New(api.ProblemCodeUnavailable, "a dependency did not answer in time")
+		return problem.New(api.ProblemCodeUnavailable, "a dependency did not respond in time")
 	}
 	return problem.New(api.ProblemCodeInternal, "the server could not complete the request")
 }

@@ -38,7 +38,7 @@ func TestOnlyReadinessDependsOnTheDatabase(t *testing.T) {
 	server.Send(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusOK)
 }
 
-func TestRecordsStayOutOfHTTPCaches(t *testing.T) {
+func TestRecordsAreServedWithCacheControlNoStore(t *testing.T) {
 	t.Parallel()
 
 	response := apitest.NewServer(t).CreateMember().Send(http.MethodGet, "/sync", nil)

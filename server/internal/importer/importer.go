@@ -1,4 +1,4 @@
-// Package importer adds the workouts of another app's export to a member's history. They feed the
+// Package importer adds the workouts of another app's export to a member's history. They count toward the
 // records, but no pillar day, streak, milestone or leaderboard.
 package importer
 

@@ -45,7 +45,7 @@ func TestPreviewMatchesTheImportAndStoresNothing(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestImportedSetsFeedRecordsAndTargets(t *testing.T) {
+func TestImportedSetsDetermineRecordsAndTargets(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMember()
 
@@ -147,7 +147,7 @@ func TestLargeImportSyncsInSmallPages(t *testing.T) {
 	assert.Len(t, owner.ListChanges(firstPage.Cursor).Records.Workouts, 50)
 }
 
-func TestOpenQuestionIsAProblemUntilItIsAnswered(t *testing.T) {
+func TestAmbiguousFileRequiresDateOrderAndWeightUnit(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMember()
 	text := "Date,Exercise,Weight,Reps\n01/02/2026,Deadlift,100,5\n"

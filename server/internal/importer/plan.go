@@ -31,7 +31,7 @@ type plan struct {
 	workouts             []db.CopyWorkoutsParams
 	sets                 []db.WorkoutSet
 	loadTypeByExerciseID map[string]api.LoadType
-	// appendedSets holds, per workout of an earlier import, the sets that it has gained.
+	// appendedSets holds, per workout of an earlier import, the sets to append to it.
 	appendedSets [][]db.WorkoutSet
 	entries      []db.CopyImportedWorkoutsParams
 }
@@ -79,11 +79,11 @@ func (p *plan) addWorkout(parsed *workoutcsv.Workout) {
 	p.addEntry(parsed, len(parsed.Sets), db.CopyImportedWorkoutsParams{WorkoutID: row.ID})
 }
 
-// extendWorkout appends the sets that a workout has gained since an earlier export.
+// extendWorkout appends the sets that were added to a workout since an earlier export.
 func (p *plan) extendWorkout(ctx context.Context, queries *db.Queries, parsed *workoutcsv.Workout, earlier db.ImportedWorkout) error {
 	p.result.DuplicateWorkoutCount++
-	gainedCount := len(parsed.Sets) - earlier.SetCount
-	if gainedCount <= 0 {
+	addedSetCount := len(parsed.Sets) - earlier.SetCount
+	if addedSetCount <= 0 {
 		return nil
 	}
 	storedSets, err := queries.ListWorkoutSets(ctx, earlier.WorkoutID)
@@ -102,7 +102,7 @@ func (p *plan) extendWorkout(ctx context.Context, queries *db.Queries, parsed *w
 		}
 	}
 	// Any surplus is sets that the member has removed or renamed since.
-	if newSets = newSets[max(0, len(newSets)-gainedCount):]; len(newSets) > 0 {
+	if newSets = newSets[max(0, len(newSets)-addedSetCount):]; len(newSets) > 0 {
 		p.appendedSets = append(p.appendedSets, newSets)
 		p.addEntry(parsed, len(newSets), db.CopyImportedWorkoutsParams{
 			WorkoutID: earlier.WorkoutID, AppendedSetIds: convert.Slice(newSets, func(set db.WorkoutSet) uuid.UUID { return set.ID }),

@@ -83,7 +83,7 @@ func TestLinkedWatchWorkoutCountsOnceOnALeaderboard(t *testing.T) {
 	assert.Equal(t, 1, apitest.Get[api.Leaderboard](owner, "/teams/"+team.ID.String()+"/leaderboard").OwnRow.Total)
 }
 
-func TestImportWithoutALengthMatchesByDateAndMode(t *testing.T) {
+func TestImportWithoutADurationMatchesByDateAndMode(t *testing.T) {
 	t.Parallel()
 	for mode, expectedCount := range map[api.Mode]int{api.ModeStrength: 1, api.ModeCardio: 2} {
 		owner := createMemberWithWatch(t)

@@ -99,7 +99,7 @@ func TestRepeatedCreateDoesNotRestoreADeletedEntry(t *testing.T) {
 	member.Send(http.MethodPost, "/journal", input).RequireProblem(http.StatusGone, api.ProblemCodeRecordDeleted)
 }
 
-func TestReplayAnswersTheOriginalResponseAndChangesNothing(t *testing.T) {
+func TestReplayReturnsTheOriginalResponseAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	input := newEntryInput("original")
@@ -125,7 +125,7 @@ func TestReplayOfAConflictMakesOneCopy(t *testing.T) {
 	assert.Len(t, listBodies(member), 2)
 }
 
-func TestAnotherMembersEntryAnswersNotFound(t *testing.T) {
+func TestAnotherMembersEntryReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	owner, otherMember := server.CreateMember(), server.CreateMember()
@@ -137,7 +137,7 @@ func TestAnotherMembersEntryAnswersNotFound(t *testing.T) {
 	assert.Equal(t, []string{"private"}, listBodies(owner))
 }
 
-func TestEmojiAndRightToLeftTextComeBackUnchanged(t *testing.T) {
+func TestEmojiAndRightToLeftTextRoundTripUnchanged(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	expected := "  👩🏽‍🚀 שלום עולם\nمرحبا <b>'; --  "

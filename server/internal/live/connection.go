@@ -41,7 +41,7 @@ type connection struct {
 	writeMutex            sync.Mutex
 }
 
-// AcceptConnection upgrades request, or answers its failed handshake. It returns at once, which
+// AcceptConnection upgrades request, or responds to its failed handshake. It returns at once, which
 // frees the buffers of the HTTP connection.
 func (h *Hub) AcceptConnection(writer http.ResponseWriter, request *http.Request) {
 	socket, err := upgrader.Upgrade(writer, request, nil)
@@ -61,7 +61,7 @@ func (h *Hub) serveConnection(client *connection) (closeCode int) {
 	ctx, cancel := context.WithTimeout(context.Background(), authenticationTimeout)
 	caller, err := h.Authenticate(ctx, authentication.AccessToken)
 	cancel()
-	if _, isRefused := errors.AsType[*problem.Error](err); isRefused {
+	if _, isRejected := errors.AsType[*problem.Error](err); isRejected {
 		return closeUnauthenticated
 	}
 	client.userID, client.authSessionID = caller.ID, caller.AuthSessionID
@@ -74,7 +74,7 @@ func (h *Hub) serveConnection(client *connection) (closeCode int) {
 	return websocket.CloseGoingAway
 }
 
-// readUntilClosed discards messages until the client closes or stops answering pings.
+// readUntilClosed discards messages until the client closes or stops responding to pings.
 func (c *connection) readUntilClosed() {
 	extendDeadline := func(string) error { return c.socket.SetReadDeadline(time.Now().Add(pongTimeout)) }
 	c.socket.SetPongHandler(extendDeadline)

@@ -22,7 +22,7 @@ const (
 	uploadURLPeriod = 30 * time.Minute
 )
 
-// ErrStoreUnavailable answers a request that the object store failed.
+// ErrStoreUnavailable is the error for a request that the object store failed.
 var ErrStoreUnavailable = problem.New(api.ProblemCodeUnavailable, "the object store is unreachable")
 
 // Object is an open stored object.

@@ -52,7 +52,7 @@ func uploadAndDownload(t *testing.T, purpose api.MediaPurpose, contentType strin
 	return stored, response.Body
 }
 
-func TestPhotoComesBackWithoutItsLocation(t *testing.T) {
+func TestPhotoIsServedWithoutItsLocation(t *testing.T) {
 	t.Parallel()
 
 	_, actual := uploadAndDownload(t, api.MediaPurposeProgressPhoto, "image/jpeg", newRotatedJPEG(t))
@@ -79,7 +79,7 @@ func TestLargePNGIsStoredAsADownsizedJPEG(t *testing.T) {
 	assert.Equal(t, image.Pt(2048, 10), image.Pt(actual.Width, actual.Height))
 }
 
-func TestVideoComesBackWithoutItsLocation(t *testing.T) {
+func TestVideoIsServedWithoutItsLocation(t *testing.T) {
 	t.Parallel()
 	for name, contentType := range map[string]string{"moov-first.mp4": "video/mp4", "moov-last.mov": "video/quicktime"} {
 		original := readVideo(t, name)
@@ -138,7 +138,7 @@ func TestFreeTierUploadsOnlyPostPhotos(t *testing.T) {
 	}
 }
 
-func TestConcurrentRetriesAnswerOneUpload(t *testing.T) {
+func TestConcurrentRetriesReturnOneUpload(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMember()
 	storageKeys := make([]string, 4)
@@ -177,7 +177,7 @@ func TestUploadCanBeRetriedWhileTheStoreIsDown(t *testing.T) {
 	response.RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeUnavailable)
 }
 
-func TestUploadThatIsAnsweredEarlyIsReadToItsEnd(t *testing.T) {
+func TestUploadWithAnEarlyResponseIsReadToItsEnd(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).CreateMember()
 	key, content := apitest.WithIdempotencyKey("first"), make([]byte, 8<<20)

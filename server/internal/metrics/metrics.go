@@ -49,7 +49,7 @@ func NewRecorder(pool *pgxpool.Pool, countLiveConnections func() int) *Recorder 
 	}
 }
 
-// ObserveRequest counts an answered request. route is the ServeMux pattern, never the URL.
+// ObserveRequest counts a completed request. route is the ServeMux pattern, never the URL.
 func (r *Recorder) ObserveRequest(route string, status int, duration time.Duration) {
 	r.requestCounts.WithLabelValues(route, strconv.Itoa(status)).Inc()
 	r.requestDurations.WithLabelValues(route).Observe(duration.Seconds())

@@ -29,8 +29,8 @@ func setUpDevice(t *testing.T) (*apitest.Server, *apitest.Member) {
 	return server, owner
 }
 
-// setRecords gives owner count record notifications.
-func setRecords(owner *apitest.Member, count int) {
+// createRecordNotifications saves workouts that set count personal records for owner.
+func createRecordNotifications(owner *apitest.Member, count int) {
 	for index := range count + 1 {
 		owner.SaveWorkout(apitest.NewWorkoutInput(fmt.Sprintf("2026-10-26T0%d:00:00Z", index), apitest.NewSet("bench-press", 60, 5+index)))
 	}
@@ -48,7 +48,7 @@ func markRead(owner *apitest.Member, ids *[]uuid.UUID) (unreadCount int) {
 func TestMarkingReadLowersTheUnreadCount(t *testing.T) {
 	t.Parallel()
 	_, owner := setUpDevice(t)
-	setRecords(owner, 3)
+	createRecordNotifications(owner, 3)
 
 	assert.Equal(t, 3, markRead(owner, &[]uuid.UUID{}))
 	assert.Equal(t, 2, markRead(owner, &[]uuid.UUID{owner.ListNotifications()[0].ID}))
@@ -58,7 +58,7 @@ func TestMarkingReadLowersTheUnreadCount(t *testing.T) {
 func TestAnotherMemberCannotMarkANotificationRead(t *testing.T) {
 	t.Parallel()
 	server, owner := setUpDevice(t)
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	markRead(server.CreateMember(), &[]uuid.UUID{owner.ListNotifications()[0].ID})
 
@@ -68,7 +68,7 @@ func TestAnotherMemberCannotMarkANotificationRead(t *testing.T) {
 func TestPushIsSentOnceWithItsTargetAndWithoutItsBody(t *testing.T) {
 	t.Parallel()
 	server, owner := setUpDevice(t)
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 	stored := owner.ListNotifications()[0]
 
 	server.RunPendingJobs()
@@ -86,7 +86,7 @@ func TestWorkersPushANewNotification(t *testing.T) {
 	server, owner := setUpDevice(t)
 	server.StartWorkers()
 
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	apitest.WaitUntil(t, func() bool { return len(server.PushSender.ListPushes(deviceToken)) == 1 })
 }
@@ -96,7 +96,7 @@ func TestMutedKindReachesOnlyTheInbox(t *testing.T) {
 	server, owner := setUpDevice(t)
 	owner.UpdateProfile(api.UserPatch{MutedNotificationKinds: &api.MutedNotificationKinds{api.NotificationKindPersonalRecord}})
 
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	assert.Empty(t, sendPendingPushes(server))
 	assert.Len(t, owner.ListNotifications(), 1)
@@ -105,7 +105,7 @@ func TestMutedKindReachesOnlyTheInbox(t *testing.T) {
 func TestSigningOutRemovesTheDeviceToken(t *testing.T) {
 	t.Parallel()
 	server, owner := setUpDevice(t)
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	server.Send(http.MethodPost, "/auth/sign-out", api.RefreshTokenRequest{RefreshToken: owner.RefreshToken}).RequireStatus(http.StatusNoContent)
 
@@ -117,7 +117,7 @@ func TestDeletedDeviceTokenGetsNoPush(t *testing.T) {
 	server, owner := setUpDevice(t)
 	owner.Send(http.MethodDelete, "/device-token", nil).RequireStatus(http.StatusNoContent)
 
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	assert.Empty(t, sendPendingPushes(server))
 }
@@ -127,7 +127,7 @@ func TestDeviceTokenMovesToTheMemberWhoRegisteredItLast(t *testing.T) {
 	server, owner := setUpDevice(t)
 	registerDevice(server.CreateMember())
 
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 
 	assert.Empty(t, sendPendingPushes(server))
 }
@@ -135,7 +135,7 @@ func TestDeviceTokenMovesToTheMemberWhoRegisteredItLast(t *testing.T) {
 func TestUnregisteredTokenIsDeleted(t *testing.T) {
 	t.Parallel()
 	server, owner := setUpDevice(t)
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 	server.PushSender.Err = notification.ErrUnregistered
 
 	server.RunPendingJobs()
@@ -146,7 +146,7 @@ func TestUnregisteredTokenIsDeleted(t *testing.T) {
 func TestFailedPushStaysPending(t *testing.T) {
 	t.Parallel()
 	server, owner := setUpDevice(t)
-	setRecords(owner, 1)
+	createRecordNotifications(owner, 1)
 	failingPusher := notification.Pusher{Store: server.Store, Sender: &fake.PushSender{Err: assert.AnError}}
 
 	require.ErrorIs(t, failingPusher.SendPushes(t.Context(), owner.ListNotifications()[0].ID.String()), assert.AnError)

@@ -67,7 +67,7 @@ func TestOnlyAnOwnUnusedProgressPhotoCanBeAttached(t *testing.T) {
 	}
 }
 
-func TestAnotherMembersPhotoAnswersNotFound(t *testing.T) {
+func TestAnotherMembersPhotoReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	server, _, stored := setUpPhoto(t)
 	otherMember := server.CreateMemberInTier(api.TierAligned)
@@ -107,7 +107,7 @@ func TestAttachedUploadOutlivesTheAttachTimeout(t *testing.T) {
 	server.Send(http.MethodGet, listPhotos(owner, "").Items[0].Image.URL, nil).RequireStatus(http.StatusOK)
 }
 
-func TestDeletedPhotoLosesItsObjects(t *testing.T) {
+func TestDeletingAPhotoRemovesItsObjects(t *testing.T) {
 	t.Parallel()
 	server, owner, stored := setUpPhoto(t)
 
@@ -118,7 +118,7 @@ func TestDeletedPhotoLosesItsObjects(t *testing.T) {
 	server.Send(http.MethodGet, stored.Image.ThumbnailURL, nil).RequireStatus(http.StatusNotFound)
 }
 
-func TestDeletedUserLosesTheirObjects(t *testing.T) {
+func TestDeletingAUserRemovesTheirObjects(t *testing.T) {
 	t.Parallel()
 	server, _, stored := setUpPhoto(t)
 

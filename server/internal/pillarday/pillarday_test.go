@@ -46,7 +46,7 @@ func TestFlagsAreAcceptedForTomorrow(t *testing.T) {
 	mergeFlags(member, "2026-10-27", api.PillarDayFlags{SpiritDone: new(true)}).RequireStatus(http.StatusOK)
 }
 
-func TestFlagsBeforeSignUpOrAfterTomorrowAreRefused(t *testing.T) {
+func TestFlagsBeforeSignUpOrAfterTomorrowAreRejected(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 

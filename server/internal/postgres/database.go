@@ -76,7 +76,7 @@ func (d *Database) ReadSnapshot(ctx context.Context, read func(queries *db.Queri
 	return pgx.BeginTxFunc(ctx, d.Pool, SnapshotOptions, func(tx pgx.Tx) error { return read(db.New(tx)) })
 }
 
-// IsUniqueViolation reports whether a unique index refused the statement that returned err.
+// IsUniqueViolation reports whether a unique index rejected the statement that returned err.
 func IsUniqueViolation(err error) bool {
 	cause, isPostgres := errors.AsType[*pgconn.PgError](err)
 	return isPostgres && cause.Code == pgerrcode.UniqueViolation

@@ -15,7 +15,7 @@ import (
 
 // Migrate applies the migrations that the database at databaseURL lacks.
 func Migrate(databaseURL string) error {
-	// The pool's parser removes parameters such as pool_max_conns, which PostgreSQL would refuse.
+	// The pool's parser removes parameters such as pool_max_conns, which PostgreSQL would reject.
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)

@@ -9,7 +9,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-// Transaction saves round trips: a deferred statement travels with the next batch, or with COMMIT.
+// Transaction saves round trips: a deferred statement is sent with the next batch, or with COMMIT.
 // Statements always run in the order in which they were given.
 type Transaction struct {
 	deferred   *pgx.Batch
@@ -27,7 +27,7 @@ func (d *Database) Begin(ctx context.Context) (*Transaction, error) {
 	return transaction, nil
 }
 
-// Defer holds a statement back. A callback on it may run after the commit, so it must not decide
+// Defer queues a statement. A callback on it may run after the commit, so it must not decide
 // whether the transaction succeeds.
 func (t *Transaction) Defer(query string, arguments ...any) *pgx.QueuedQuery {
 	return t.deferred.Queue(query, arguments...)

@@ -42,10 +42,10 @@ func CheckNotBlank(field, text string) error {
 	return nil
 }
 
-// ErrNotFound answers both a missing record and another member's record.
+// ErrNotFound is the error for both a missing record and another member's record.
 var ErrNotFound = New(api.ProblemCodeNotFound, "the resource does not exist")
 
-// ErrIncompleteBody answers a request whose upload stalled. A 4xx would make the client reject a valid write.
+// ErrIncompleteBody is the error for a request whose upload stalled. A 4xx would make the client reject a valid write.
 var ErrIncompleteBody = New(api.ProblemCodeUnavailable, "the request body did not arrive completely")
 
 // RequireRows takes the result of a statement, and returns ErrNotFound when it affected no row.

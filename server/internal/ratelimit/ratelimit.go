@@ -40,7 +40,7 @@ func (l Limit) CountAttempt(ctx context.Context, store *record.Store, subject st
 	}
 }
 
-// RefundAttempt takes back a counted attempt, for limits that apply to failures only.
+// RefundAttempt decrements the attempt count, for limits that apply to failures only.
 func (l Limit) RefundAttempt(ctx context.Context, store *record.Store, subject string) error {
 	if err := store.RefundRateLimitAttempt(ctx, l.hashKey(subject)); err != nil {
 		return fmt.Errorf("refund attempt for limit %q: %w", l.Name, err)

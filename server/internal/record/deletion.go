@@ -12,7 +12,7 @@ import (
 	"tercet/internal/problem"
 )
 
-// ErrDeleted answers a write to a record that has a tombstone.
+// ErrDeleted is the error for a write to a record that has a tombstone.
 var ErrDeleted = problem.New(api.ProblemCodeRecordDeleted, "the record was deleted")
 
 // IsDeleted reports whether the member deleted recordID from collection.

@@ -31,12 +31,12 @@ func (tx *Tx) ResolveLocalDay(instant time.Time, timeZone *string) (LocalDay, er
 	return day, tx.CheckDate(day.Date)
 }
 
-// CheckDate refuses a localDate before 1970 or after the member's tomorrow.
+// CheckDate rejects a localDate before 1970 or after the member's tomorrow.
 func (tx *Tx) CheckDate(localDate calendar.Date) error {
 	return tx.CheckDateRange(localDate, earliestDate)
 }
 
-// CheckDateRange refuses a localDate before firstDate or after the member's tomorrow.
+// CheckDateRange rejects a localDate before firstDate or after the member's tomorrow.
 func (tx *Tx) CheckDateRange(localDate, firstDate calendar.Date) error {
 	tomorrow := tx.Member.Zones.DateAt(tx.Now) + 1
 	if localDate < firstDate || localDate > tomorrow {

@@ -22,7 +22,7 @@ const (
 	SignalTeamChanged
 	// SignalMembershipEnded names a member who is no longer in one of their teams.
 	SignalMembershipEnded
-	// SignalBlockChanged names a member on either side of a block that was added or lifted.
+	// SignalBlockChanged names a member on either side of a block that was added or removed.
 	SignalBlockChanged
 	// SignalCoachingChanged names a member whose coach, form videos or assigned routines changed.
 	SignalCoachingChanged

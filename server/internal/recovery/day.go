@@ -106,7 +106,7 @@ func deriveDay(readings []db.RecoveryReading, date calendar.Date) db.RecoveryDay
 func computeBaselines(readings []db.RecoveryReading, current db.RecoveryReading) (hrvMs, restingHR *float64) {
 	var hrvValues, restingHRValues []float64
 	for _, reading := range readings {
-		if age := current.LocalDate - reading.LocalDate; reading.Source != current.Source || age < 1 || age > baselineDayCount {
+		if ageDays := current.LocalDate - reading.LocalDate; reading.Source != current.Source || ageDays < 1 || ageDays > baselineDayCount {
 			continue
 		}
 		if reading.HrvMs != nil && reading.HrvMethod == current.HrvMethod {

@@ -26,7 +26,7 @@ func Create() (File, error) {
 	return File{file}, nil
 }
 
-// ReceiveUpload copies upload to the file, and answers fileTooLarge past maxBytes.
+// ReceiveUpload copies upload to the file, and returns a fileTooLarge problem past maxBytes.
 func (f File) ReceiveUpload(upload io.Reader, maxBytes int64) (sizeBytes int64, err error) {
 	sizeBytes, err = io.Copy(f.File, io.LimitReader(upload, maxBytes+1))
 	if err != nil {

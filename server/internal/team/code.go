@@ -17,12 +17,12 @@ func generateCode() string {
 	return code[:codeLength]
 }
 
-// normalizeCode keeps only the letters and digits of typed, in upper case.
-func normalizeCode(typed string) string {
+// normalizeCode keeps only the letters and digits of rawCode, in upper case.
+func normalizeCode(rawCode string) string {
 	return strings.Map(func(character rune) rune {
 		if unicode.IsLetter(character) || unicode.IsDigit(character) {
 			return unicode.ToUpper(character)
 		}
 		return -1
-	}, typed)
+	}, rawCode)
 }

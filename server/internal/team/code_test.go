@@ -15,8 +15,8 @@ func TestCodeOmitsAmbiguousCharacters(t *testing.T) {
 
 func FuzzNormalizingACodeAgainChangesNothing(f *testing.F) {
 	f.Add(" ab3-k7q\x00")
-	f.Fuzz(func(t *testing.T, typed string) {
-		expected := normalizeCode(typed)
+	f.Fuzz(func(t *testing.T, rawCode string) {
+		expected := normalizeCode(rawCode)
 		assert.Equal(t, expected, normalizeCode(expected))
 		assert.NotContains(t, expected, "\x00")
 	})

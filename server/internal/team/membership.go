@@ -17,11 +17,11 @@ import (
 	"tercet/internal/record"
 )
 
-var wrongCodeLimit = ratelimit.Limit{Name: "wrong team codes per member", MaxAttemptCount: 10, Window: 15 * time.Minute}
+var invalidCodeLimit = ratelimit.Limit{Name: "wrong team codes per member", MaxAttemptCount: 10, Window: 15 * time.Minute}
 
 // Preview returns the unfinished challenge that has code.
 func Preview(ctx context.Context, store *record.Store, viewer member.Member, code string) (api.Team, error) {
-	if err := wrongCodeLimit.CountAttempt(ctx, store, viewer.ID.String()); err != nil {
+	if err := invalidCodeLimit.CountAttempt(ctx, store, viewer.ID.String()); err != nil {
 		return api.Team{}, err
 	}
 	teamID, err := store.GetTeamIDByCode(ctx, normalizeCode(code))
@@ -31,7 +31,7 @@ func Preview(ctx context.Context, store *record.Store, viewer member.Member, cod
 	if err != nil {
 		return api.Team{}, fmt.Errorf("get team by code: %w", err)
 	}
-	if err := wrongCodeLimit.RefundAttempt(ctx, store, viewer.ID.String()); err != nil {
+	if err := invalidCodeLimit.RefundAttempt(ctx, store, viewer.ID.String()); err != nil {
 		return api.Team{}, err
 	}
 	team, err := loadTeam(ctx, store, viewer, teamID)

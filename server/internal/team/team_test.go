@@ -62,7 +62,7 @@ func TestEditKeepsTheCode(t *testing.T) {
 	assert.Equal(t, f.Team, apitest.Decode[api.Team](f.admin.Send(http.MethodPost, "/teams", f.Team)))
 }
 
-func TestAnotherAdminsChallengeAnswersNotFound(t *testing.T) {
+func TestAnotherAdminsChallengeReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, api.TeamMetricWorkouts)
 	otherAdmin := f.CreateAdmin()
@@ -118,7 +118,7 @@ func TestChallengeCanBeJoinedThroughItsEndDate(t *testing.T) {
 	f.CreateMember().SendJoin(*f.Code).RequireProblem(http.StatusConflict, api.ProblemCodeChallengeEnded)
 }
 
-func TestTenWrongCodesThrottleJoining(t *testing.T) {
+func TestTenInvalidCodesThrottleJoining(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, api.TeamMetricWorkouts)
 	for range 10 {

@@ -30,7 +30,7 @@ func TestTokenIsValidWhileItsSecretIsListed(t *testing.T) {
 	require.Error(t, err)
 }
 
-func TestShortSecretIsRefused(t *testing.T) {
+func TestShortSecretIsRejected(t *testing.T) {
 	t.Parallel()
 	_, err := token.NewSigner([]string{"short"}, time.Now)
 

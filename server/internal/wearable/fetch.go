@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	// fetchTimeout leaves a request the time to record that the provider did not answer.
+	// fetchTimeout leaves a request the time to record that the provider did not respond.
 	fetchTimeout              = 15 * time.Second
 	maxConcurrentRefreshCount = 2
 )

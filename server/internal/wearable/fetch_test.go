@@ -16,7 +16,7 @@ import (
 	"tercet/internal/wearable"
 )
 
-// blockingProvider rejects every access token, and answers no refresh until unblocked closes.
+// blockingProvider rejects every access token, and blocks every refresh until unblocked closes.
 type blockingProvider struct {
 	wearable.Provider
 	unblocked                chan struct{}

@@ -86,7 +86,7 @@ func (s *Service) CompleteAuthorization(
 }
 
 // RevokeLink deletes the token of userID, and then asks the provider to invalidate it. It succeeds
-// even when the provider does not answer.
+// even when the provider does not respond.
 func (s *Service) RevokeLink(ctx context.Context, userID uuid.UUID, providerID string) error {
 	if err := s.checkProvider(providerID); err != nil {
 		return err

@@ -49,7 +49,7 @@ func TestLongestScoredSleepGivesTheDay(t *testing.T) {
 	assert.Equal(t, new(200), f.owner.GetToday().RecoveryDay.SleepMin)
 }
 
-func TestProviderOutranksTheHealthStoreWhereItHasAPossibleValue(t *testing.T) {
+func TestPossibleProviderValueTakesPrecedenceOverTheHealthStore(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.setTodaysSleeps(oauthprovider.SleepRecord{Reading: recovery.Reading{HRVMs: new(70.0), RestingHR: new(0.0)}})
@@ -95,7 +95,7 @@ func TestConcurrentSyncsRefreshTheTokenOnce(t *testing.T) {
 	f.accessAccount(func(state *fake.WearableAccount) { assert.Equal(t, 2, state.TokenGeneration) })
 }
 
-func TestRefusedRefreshNeedsAReconnect(t *testing.T) {
+func TestRejectedRefreshNeedsAReconnect(t *testing.T) {
 	t.Parallel()
 	f := newConnectedFixture(t)
 	f.accessAccount(func(state *fake.WearableAccount) { state.IsRevoked = true })

@@ -61,7 +61,7 @@ func TestEditKeepsLocalDate(t *testing.T) {
 	assert.Equal(t, "2026-10-26", member.SaveWorkout(input).LocalDate.String())
 }
 
-func TestWorkoutAfterTomorrowIsRefused(t *testing.T) {
+func TestWorkoutAfterTomorrowIsRejected(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 

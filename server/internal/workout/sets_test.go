@@ -26,7 +26,7 @@ func listSets(member *apitest.Member, workoutID uuid.UUID) api.WorkoutSets {
 	return apitest.Decode[api.Workout](getWorkout(member, workoutID)).Sets
 }
 
-func TestSetComesBackExactly(t *testing.T) {
+func TestSetRoundTripsUnchanged(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 	expected := apitest.NewSet("bench-press", 135*0.45359237, 8)
@@ -90,14 +90,14 @@ func TestSetThatArrivesAfterTheFinishCompletesThePillar(t *testing.T) {
 	assert.True(t, member.GetToday().PillarDay.PhysicalDone)
 }
 
-func TestSetsOfAnUnknownWorkoutAnswerNotFound(t *testing.T) {
+func TestSetsOfAnUnknownWorkoutReturnNotFound(t *testing.T) {
 	t.Parallel()
 	member := apitest.NewServer(t).CreateMember()
 
 	saveSets(member, uuid.New(), newBenchSet(0)).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
-func TestAnotherMembersSetIDAnswersNotFound(t *testing.T) {
+func TestAnotherMembersSetIDReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.CreateMember()

@@ -50,7 +50,7 @@ func LinkImportedWorkouts(ctx context.Context, tx *record.Tx) error {
 	return nil
 }
 
-// isPossible also refuses U+0000, which PostgreSQL cannot store and which would fail every later sync.
+// isPossible also rejects U+0000, which PostgreSQL cannot store and which would fail every later sync.
 func isPossible(input api.WatchWorkout) bool {
 	duration := input.EndedAt.Sub(input.StartedAt)
 	return duration > 0 && duration <= maxWatchDuration && !strings.ContainsRune(input.ID+convert.ValueOrZero(input.Title), 0)

@@ -13,7 +13,7 @@ import (
 // groupedWeightPattern matches the only weights in which a single mark can group thousands.
 var groupedWeightPattern = regexp.MustCompile(`^1[.,][01]\d\d$`)
 
-// detectConventions learns the decimal mark and the date order from the rows that show them.
+// detectConventions infers the decimal mark and the date order from the rows that show them.
 func (p *parser) detectConventions(source table) error {
 	var (
 		ambiguousRow             *row

@@ -69,7 +69,7 @@ func parseTimestamp(cell string) timestamp {
 	return timestamp{wallClock, wallClock}
 }
 
-// expandSerial spells out a serial date, and returns any other cell as it is.
+// expandSerial formats a serial date as a timestamp, and returns any other cell as it is.
 func expandSerial(cell string) string {
 	match := serialPattern.FindStringSubmatch(cell)
 	if match == nil {

@@ -21,7 +21,7 @@ const (
 	maxQuotedLength    = 40
 )
 
-// Options answer what a file can leave open, and set the limits on its rows.
+// Options resolve what a file leaves ambiguous, and set the limits on its rows.
 type Options struct {
 	// WeightUnit and DateOrder may be empty.
 	WeightUnit  api.WeightUnit

@@ -67,7 +67,7 @@ func (m model) CompleteChat(ctx context.Context, turns []assistant.Turn, tools [
 	}
 	defer response.Body.Close()
 	if response.StatusCode != http.StatusOK {
-		return assistant.Turn{}, fmt.Errorf("the chat model answered with status %d", response.StatusCode)
+		return assistant.Turn{}, fmt.Errorf("the chat model responded with status %d", response.StatusCode)
 	}
 	return decodeTurn(io.LimitReader(response.Body, maxResponseBytes))
 }

@@ -33,7 +33,7 @@ func formatToolCompletion(name, arguments string) string {
 		"tool_calls":[{"id":"call-1","type":"function","function":{"name":%q,"arguments":%q}}]}}]}`, name, arguments)
 }
 
-// newFixture starts a model server that answers completions in order, and after them 503.
+// newFixture starts a model server that returns completions in order, and then status 503.
 func newFixture(t *testing.T, completions ...string) fixture {
 	t.Helper()
 	f := fixture{requestBodies: make(chan string, 100)}

@@ -81,11 +81,11 @@ func decodeTurn(body io.Reader) (assistant.Turn, error) {
 	if len(completion.Choices) == 0 {
 		return assistant.Turn{}, errors.New("the chat model's response has no choices")
 	}
-	answer := completion.Choices[0].Message
+	responseMessage := completion.Choices[0].Message
 	return assistant.Turn{
 		Role:    "assistant",
-		Content: answer.Content,
-		ToolCalls: convert.Slice(answer.ToolCalls, func(call toolCall) assistant.ToolCall {
+		Content: responseMessage.Content,
+		ToolCalls: convert.Slice(responseMessage.ToolCalls, func(call toolCall) assistant.ToolCall {
 			return assistant.ToolCall{ID: call.ID, Name: call.Function.Name, Arguments: call.Function.Arguments}
 		}),
 	}, nil

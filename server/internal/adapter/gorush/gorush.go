@@ -75,10 +75,10 @@ func (s pushSender) SendPush(ctx context.Context, push notification.Push) error 
 	return checkDelivery(response, push.Token)
 }
 
-// checkDelivery reads the log, because the gateway answers 200 even when delivery fails.
+// checkDelivery reads the log, because the gateway responds with 200 even when delivery fails.
 func checkDelivery(response *http.Response, deviceToken string) error {
 	if response.StatusCode != http.StatusOK {
-		return fmt.Errorf("the push gateway answered with status %d", response.StatusCode)
+		return fmt.Errorf("the push gateway responded with status %d", response.StatusCode)
 	}
 	var result struct {
 		Logs []struct{ Type, Error string }

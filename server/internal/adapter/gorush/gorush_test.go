@@ -15,7 +15,7 @@ import (
 	"tercet/internal/notification"
 )
 
-// sendPush returns the request that a gateway which answers with logs received.
+// sendPush sends a push to a gateway that responds with logs, and returns the request.
 func sendPush(t *testing.T, platform api.DevicePlatform, logs string) (requestBody string, err error) {
 	t.Helper()
 	requestBodies := make(chan []byte, 1)

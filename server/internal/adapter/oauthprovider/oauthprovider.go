@@ -117,14 +117,14 @@ func (p *provider) RevokeToken(ctx context.Context, current wearable.Token) erro
 	return checkStatus(response)
 }
 
-// toToken drops the text of a refusal, which quotes the response's body.
+// toToken drops the text of an oauth2.RetrieveError, which quotes the response's body.
 func toToken(issued *oauth2.Token, err error) (wearable.Token, error) {
-	refusal, isRefusal := errors.AsType[*oauth2.RetrieveError](err)
+	retrieveError, isRetrieveError := errors.AsType[*oauth2.RetrieveError](err)
 	switch {
-	case isRefusal && (refusal.Response.StatusCode == http.StatusTooManyRequests || refusal.Response.StatusCode >= http.StatusInternalServerError):
-		return wearable.Token{}, checkStatus(refusal.Response)
-	case isRefusal:
-		return wearable.Token{}, fmt.Errorf("%w with error code %q", wearable.ErrAccessDenied, refusal.ErrorCode)
+	case isRetrieveError && (retrieveError.Response.StatusCode == http.StatusTooManyRequests || retrieveError.Response.StatusCode >= http.StatusInternalServerError):
+		return wearable.Token{}, checkStatus(retrieveError.Response)
+	case isRetrieveError:
+		return wearable.Token{}, fmt.Errorf("%w with error code %q", wearable.ErrAccessDenied, retrieveError.ErrorCode)
 	case err != nil:
 		return wearable.Token{}, err
 	default:
@@ -143,7 +143,7 @@ func checkStatus(response *http.Response) error {
 	case http.StatusTooManyRequests:
 		return &wearable.RateLimitError{RetryAfter: parseRetryAfter(response.Header.Get("Retry-After"))}
 	default:
-		return fmt.Errorf("the provider answered with status %d", response.StatusCode)
+		return fmt.Errorf("the provider responded with status %d", response.StatusCode)
 	}
 }
 

@@ -24,7 +24,7 @@ const (
 	validRecord = `{"date": "2026-10-26", "sleepMin": 440, "id": "run", ` + workoutTimes + `}`
 )
 
-// fixedBody is a transport that answers every request with itself.
+// fixedBody is a transport that returns its value as the body of every response.
 type fixedBody string
 
 func (b fixedBody) RoundTrip(*http.Request) (*http.Response, error) {
