@@ -72,21 +72,35 @@ func TestCORSAllowsOnlyLoopbackOrigins(t *testing.T) {
 	}
 }
 
-func TestWearableRoutesDriveALinkFromApprovalToError(t *testing.T) {
-	t.Parallel()
-	server := newDevServer(t)
+// createLinkedMember links a new member to the fake provider through the approval route.
+func createLinkedMember(t *testing.T, server *apitest.Server) *apitest.Member {
+	t.Helper()
 	owner := server.CreateMemberInTier(api.TierAligned)
-	memberPath := "/dev/members/" + owner.User.ID.String()
 	authorization := owner.Send(http.MethodPost, "/wearable-links/oauth/authorization", nil).Body
 	redirectURL, err := url.Parse(apitest.Decode[api.WearableAuthorization](server.Send(http.MethodPost, "/dev/wearable/approvals", authorization)).RedirectURL)
 	require.NoError(t, err)
 	result := api.WearableAuthorizationResult{Code: redirectURL.Query().Get("code"), State: redirectURL.Query().Get("state")}
 	owner.Send(http.MethodPut, "/wearable-links/oauth", result).RequireStatus(http.StatusOK)
+	return owner
+}
 
-	server.Send(http.MethodPut, memberPath+"/recovery", []byte(`{"recoveryPct":20}`)).RequireStatus(http.StatusOK)
-	link := apitest.Decode[api.WearableLink](server.Send(http.MethodDelete, memberPath+"/wearable-token", nil))
+func TestRecoveryRouteSetsTheEnergyState(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	owner := createLinkedMember(t, server)
+
+	server.Send(http.MethodPut, "/dev/members/"+owner.User.ID.String()+"/recovery", []byte(`{"recoveryPct":20}`)).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, api.EnergyStateRecover, owner.GetToday().RecoveryDay.Energy.State)
+}
+
+func TestDeletedWearableTokenPutsTheLinkInError(t *testing.T) {
+	t.Parallel()
+	server := newDevServer(t)
+	owner := createLinkedMember(t, server)
+
+	link := apitest.Decode[api.WearableLink](server.Send(http.MethodDelete, "/dev/members/"+owner.User.ID.String()+"/wearable-token", nil))
+
 	assert.Equal(t, api.WearableLinkStatusError, *link.Status)
 }
 

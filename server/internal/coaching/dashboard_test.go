@@ -148,21 +148,44 @@ func TestCoachedWorkoutComesWithTheMembersCustomExercises(t *testing.T) {
 	assert.Equal(t, api.CoachedWorkout{Workout: saved, CustomExercises: []api.CustomExercise{exercise}}, actual)
 }
 
-func TestAssignedRoutineSyncsOnceWithTheCoachsNameAndExercise(t *testing.T) {
-	t.Parallel()
-	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+// createRoutineAssignment saves a routine of coach that holds one custom exercise.
+func createRoutineAssignment(coach *apitest.Member) api.RoutineAssignment {
 	exercise := apitest.NewCustomExerciseInput(api.LoadTypeExternal)
 	original := apitest.NewRoutineInput(exercise.ID.String())
 	coach.Send(http.MethodPost, "/custom-exercises", exercise).RequireStatus(http.StatusOK)
 	coach.Send(http.MethodPost, "/routines", original).RequireStatus(http.StatusOK)
-	assignment := api.RoutineAssignment{ID: uuid.New(), RoutineID: original.ID}
+	return api.RoutineAssignment{ID: uuid.New(), RoutineID: original.ID}
+}
+
+func TestAssignedRoutineSyncsWithTheCoachsName(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	assignment := createRoutineAssignment(coach)
+
+	coach.Send(http.MethodPost, getMemberPath(owner)+"/routines", assignment).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, new("Daniel"), owner.ListChanges(0).Records.Routines[0].CoachName)
+}
+
+func TestAssignedRoutineUsesACopyOfTheCoachsCustomExercise(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	assignment := createRoutineAssignment(coach)
+
+	coach.Send(http.MethodPost, getMemberPath(owner)+"/routines", assignment).RequireStatus(http.StatusOK)
+
+	actual := owner.ListChanges(0).Records
+	assert.Equal(t, actual.CustomExercises[0].ID.String(), actual.Routines[0].Prescriptions[0].ExerciseID)
+}
+
+func TestRepeatedAssignmentAddsOneRoutine(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	assignment := createRoutineAssignment(coach)
 
 	for range 2 {
 		coach.Send(http.MethodPost, getMemberPath(owner)+"/routines", assignment).RequireStatus(http.StatusOK)
 	}
 
-	actual := owner.ListChanges(0).Records
-	require.Len(t, actual.Routines, 1)
-	assert.Equal(t, new("Daniel"), actual.Routines[0].CoachName)
-	assert.Equal(t, actual.CustomExercises[0].ID.String(), actual.Routines[0].Prescriptions[0].ExerciseID)
+	assert.Len(t, owner.ListChanges(0).Records.Routines, 1)
 }

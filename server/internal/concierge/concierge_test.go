@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"tercet/internal/api"
 	"tercet/internal/apitest"
@@ -53,7 +52,29 @@ func TestEscalationSharesOnlyTheFlaggedMessageAndTheNote(t *testing.T) {
 	assert.Equal(t, []string{"Is a belt useful?", "For squats"}, actual)
 }
 
-func TestCoachReplyJoinsTheThreadOnceUnderTheirName(t *testing.T) {
+func TestCoachReplyJoinsTheThreadUnderTheirName(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	owner.AskCoach("Is a belt useful?")
+	input := api.ChatMessageInput{ID: uuid.New(), Text: "For your top sets."}
+
+	coach.Send(http.MethodPost, getEscalationPath(coach)+"/replies", input).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, new("Daniel"), listMessages(owner)[0].CoachName)
+}
+
+func TestCoachReplyNotifiesTheMember(t *testing.T) {
+	t.Parallel()
+	owner, coach := apitest.NewServer(t).CreateCoachedMember()
+	owner.AskCoach("Is a belt useful?")
+	input := api.ChatMessageInput{ID: uuid.New(), Text: "For your top sets."}
+
+	coach.Send(http.MethodPost, getEscalationPath(coach)+"/replies", input).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.NotificationKindCoachReply, owner.ListNotifications()[0].Kind)
+}
+
+func TestRepeatedCoachReplyIsStoredOnce(t *testing.T) {
 	t.Parallel()
 	owner, coach := apitest.NewServer(t).CreateCoachedMember()
 	owner.AskCoach("Is a belt useful?")
@@ -63,10 +84,7 @@ func TestCoachReplyJoinsTheThreadOnceUnderTheirName(t *testing.T) {
 		coach.Send(http.MethodPost, getEscalationPath(coach)+"/replies", input).RequireStatus(http.StatusOK)
 	}
 
-	actual := listMessages(owner)
-	require.Len(t, actual, 2)
-	assert.Equal(t, new("Daniel"), actual[0].CoachName)
-	assert.Equal(t, api.NotificationKindCoachReply, owner.ListNotifications()[0].Kind)
+	assert.Len(t, listMessages(owner), 2)
 }
 
 func TestResolvingEndsTheCoachsAccess(t *testing.T) {

@@ -30,13 +30,22 @@ func TestFreeTierCannotConnect(t *testing.T) {
 	response.RequireProblem(http.StatusForbidden, api.ProblemCodeTierRequired)
 }
 
-func TestAuthorizationCompletesOnceAndOnlyForItsMember(t *testing.T) {
+func TestAuthorizationCompletesOnlyForItsMember(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	result := f.owner.ApproveWearable()
 
 	f.CreateMemberInTier(api.TierAligned).Send(http.MethodPut, linkPath, result).RequireProblem(http.StatusBadRequest, api.ProblemCodeAuthorizationFailed)
+
 	f.owner.Send(http.MethodPut, linkPath, result).RequireStatus(http.StatusOK)
+}
+
+func TestAuthorizationCompletesOnce(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	result := f.owner.ApproveWearable()
+	f.owner.Send(http.MethodPut, linkPath, result).RequireStatus(http.StatusOK)
+
 	f.owner.Send(http.MethodPut, linkPath, result).RequireProblem(http.StatusBadRequest, api.ProblemCodeAuthorizationFailed)
 }
 

@@ -110,18 +110,24 @@ func TestEmergencyNeverReachesTheModel(t *testing.T) {
 	assert.Empty(t, f.requestBodies)
 }
 
-func TestPromptStaysBoundedAndHoldsAnOldStatement(t *testing.T) {
+// getPromptAfterLongThread asks about a statement that 20 long messages have followed.
+func getPromptAfterLongThread(t *testing.T) string {
+	t.Helper()
 	f := newFixture(t, slices.Repeat([]string{textCompletion}, 30)...)
 	f.owner.SendChatMessage("my half marathon is on 3 May")
 	for range 20 {
 		f.owner.SendChatMessage(strings.Repeat("word ", 400))
 	}
-
 	f.owner.SendChatMessage("when is my marathon?")
+	return f.getLastRequestBody()
+}
 
-	body := f.getLastRequestBody()
-	assert.Contains(t, body, "3 May")
-	assert.Less(t, len(body), 8000)
+func TestPromptOfALongThreadStaysBounded(t *testing.T) {
+	assert.Less(t, len(getPromptAfterLongThread(t)), 8000)
+}
+
+func TestPromptHoldsARelevantOldStatement(t *testing.T) {
+	assert.Contains(t, getPromptAfterLongThread(t), "3 May")
 }
 
 // listToolNames returns the tools that a request offers to the model.
