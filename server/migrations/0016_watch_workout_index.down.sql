@@ -1,0 +1,1 @@
+DROP INDEX watch_workouts_by_time;
