@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tercet/internal/postgres/db"
@@ -18,6 +19,9 @@ import (
 
 const (
 	connectTimeout = 5 * time.Second
+	// cancellationDelay lets a short statement finish after its client has disconnected. Interrupting it
+	// would close the connection, and with it the prepared statements.
+	cancellationDelay = time.Second
 	// defaultPoolSize lets concurrent commits share one disk flush. pgx's default is one connection per core.
 	defaultPoolSize = 16
 )
@@ -41,6 +45,9 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.AfterConnect = configureConnection
+	config.ConnConfig.BuildContextWatcherHandler = func(connection *pgconn.PgConn) ctxwatch.Handler {
+		return &pgconn.DeadlineContextWatcherHandler{Conn: connection.Conn(), DeadlineDelay: cancellationDelay}
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)

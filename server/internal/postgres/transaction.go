@@ -54,6 +54,8 @@ func (t *Transaction) Commit(ctx context.Context) error {
 func (t *Transaction) Close(ctx context.Context) {
 	const idleStatus = 'I'
 	if t.connection.Conn().PgConn().TxStatus() != idleStatus {
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), cancellationDelay)
+		defer cancel()
 		// After a failure the pool closes the connection, which also rolls back.
 		_, _ = t.connection.Exec(ctx, "ROLLBACK")
 	}

@@ -1,6 +1,7 @@
 package postgres_test
 
 import (
+	"context"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -78,7 +79,7 @@ func TestCommitAfterAnIgnoredErrorFails(t *testing.T) {
 	assert.ErrorIs(t, transaction.Commit(t.Context()), pgx.ErrTxCommitRollback)
 }
 
-func TestCloseRollsBackAndKeepsTheConnection(t *testing.T) {
+func TestCloseRollsBack(t *testing.T) {
 	t.Parallel()
 	database, transaction := beginTransaction(t)
 	_, err := transaction.Exec(t.Context(), insertItem, 1)
@@ -87,5 +88,18 @@ func TestCloseRollsBackAndKeepsTheConnection(t *testing.T) {
 	transaction.Close(t.Context())
 
 	assert.Zero(t, scanCount(t, database.Pool.QueryRow(t.Context(), countItems)))
+}
+
+func TestCloseWithACanceledContextKeepsTheConnection(t *testing.T) {
+	t.Parallel()
+	database, transaction := beginTransaction(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	_, err := transaction.Exec(ctx, insertItem, 1)
+	require.NoError(t, err)
+	cancel()
+
+	transaction.Close(ctx)
+
+	require.NoError(t, database.Pool.Ping(t.Context()))
 	assert.EqualValues(t, 1, database.Pool.Stat().NewConnsCount())
 }

@@ -84,7 +84,7 @@ func storeDraft(ctx context.Context, tx *record.Tx, content *catalog.Catalog, wo
 		postgres.QueueRows(&batch, &linkedRows, db.ReplaceWatchWorkouts, workout.UserID, workout.ID, workout.StartedAt, workout.EndedAt, tx.Revision)
 	}
 	err := tx.SendBatch(ctx, &batch)
-	// A set belongs to another workout, or another member created a workout with this id after loadDraft.
+	// A set belongs to another workout, or another member created a workout with this id after the draft was read.
 	if postgres.IsUniqueViolation(err) || (err == nil && len(rows) == 0) {
 		err = problem.ErrNotFound
 	}
