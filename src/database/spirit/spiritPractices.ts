@@ -39,6 +39,16 @@ export function listPractices(sql: SqlConnection, rowCount: number): Promise<Spi
   );
 }
 
+/** Returns the time saved under `practiceIds`. An id without a practice adds nothing. */
+export async function sumPlayedSec(sql: SqlConnection, practiceIds: string[]): Promise<number> {
+  const row = await sql.getFirstAsync<{ playedSec: number }>(
+    `SELECT total(played_sec) AS playedSec FROM spirit_practices
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(practiceIds)],
+  );
+  return row?.playedSec ?? 0;
+}
+
 export async function summarizePractices(
   sql: SqlConnection,
   today: LocalDate,

@@ -25,6 +25,14 @@ export function isPracticeComplete(playedSec: number, durationSec: number): bool
 }
 
 /**
+ * Returns the `durationSec` of a practice that continues a track after `earlierSec` were saved on
+ * other days. The server then completes it when both together reach 80% of `trackDurationSec`.
+ */
+export function computeContinuedDurationSec(trackDurationSec: number, earlierSec: number): number {
+  return Math.max(trackDurationSec - Math.ceil((earlierSec * 100) / COMPLETION_PERCENT), 1);
+}
+
+/**
  * Returns the audio played between two statuses, however far apart they are. A position that
  * outruns the clock is a seek, from the app or the lock screen, and earns only the elapsed time.
  */

@@ -1,9 +1,13 @@
 import { readStoredValue, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
-import { isPracticeComplete } from '@/rules/spirit/practice';
 
 import type { LocalDate } from '../api/generated';
 import type { AppThunk } from '../store';
-import { playbackRestored, type Playback, type PlaybackCheckpoint } from './playbackSlice';
+import {
+  isPlaybackComplete,
+  playbackRestored,
+  type Playback,
+  type PlaybackCheckpoint,
+} from './playbackSlice';
 
 const OPEN_PLAYBACK_KEY: StoredValueKey<PlaybackCheckpoint> = {
   scope: 'draft',
@@ -16,11 +20,21 @@ const getClosedPlaybackKey = (trackId: string): StoredValueKey<PlaybackCheckpoin
 });
 
 function createCheckpoint(playback: Playback): PlaybackCheckpoint | null {
-  const { state, practiceId, startedAt, track, voice, positionSec, playedSec } = playback;
+  const { practiceId, earlierPracticeIds, startedAt, track, voice, positionSec, playedSec } =
+    playback;
   const lastSample = playback.lastSample && { ...playback.lastSample, state: 'paused' as const };
-  return state === 'ended'
+  return playback.state === 'ended'
     ? null
-    : { practiceId, startedAt, track, voice, positionSec, playedSec, lastSample };
+    : {
+        practiceId,
+        earlierPracticeIds,
+        startedAt,
+        track,
+        voice,
+        positionSec,
+        playedSec,
+        lastSample,
+      };
 }
 
 export const storeOpenPlayback =
@@ -28,7 +42,10 @@ export const storeOpenPlayback =
   (_dispatch, _getState, { database }) =>
     database.runTransaction(async (sql) => {
       await writeStoredValue(sql, OPEN_PLAYBACK_KEY, createCheckpoint(playback));
-      await writeStoredValue(sql, getClosedPlaybackKey(playback.track.id), null);
+      // Closing replaces the track's closed checkpoint, but an ended playback may never be closed.
+      if (playback.state === 'ended') {
+        await writeStoredValue(sql, getClosedPlaybackKey(playback.track.id), null);
+      }
     });
 
 /** Brings back, paused, the playback that was open when the app was terminated. */
@@ -46,9 +63,8 @@ export const storeClosedPlayback =
   (playback: Playback): AppThunk =>
   (_dispatch, _getState, { database }) =>
     database.runTransaction(async (sql) => {
-      const { track, playedSec } = playback;
-      const isResumable =
-        track.kind !== 'timer' && !isPracticeComplete(playedSec, track.durationSec);
+      const { track } = playback;
+      const isResumable = track.kind !== 'timer' && !isPlaybackComplete(playback);
       const checkpoint = isResumable ? createCheckpoint(playback) : null;
       await writeStoredValue(sql, getClosedPlaybackKey(track.id), checkpoint);
       await writeStoredValue(sql, OPEN_PLAYBACK_KEY, null);

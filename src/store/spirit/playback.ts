@@ -1,4 +1,3 @@
-import { isPracticeComplete } from '@/rules/spirit/practice';
 import type { Track } from '@/rules/spirit/tracks';
 import { createLocalTimestamp } from '@/rules/timeZone';
 
@@ -8,6 +7,7 @@ import { selectUser } from '../member/selectors';
 import type { AppThunk } from '../store';
 import { findClosedPlayback, storeClosedPlayback } from './checkpoints';
 import {
+  isPlaybackComplete,
   playbackChanged,
   playbackClosed,
   playbackStarted,
@@ -21,9 +21,9 @@ import { loadTrack, loadVoice } from './trackLoading';
 const SEEK_END_MARGIN_SEC = 1;
 
 /** A practice that completed an earlier day keeps that date, so resuming it would not count for `today`. */
-function canResumeOn({ state, startedAt, playedSec, track }: Playback, today: LocalDate): boolean {
-  const isComplete = isPracticeComplete(playedSec, track.durationSec);
-  return state !== 'ended' && (!isComplete || startedAt.localDate === today);
+function canResumeOn(playback: Playback, today: LocalDate): boolean {
+  const { state, startedAt } = playback;
+  return state !== 'ended' && (!isPlaybackComplete(playback) || startedAt.localDate === today);
 }
 
 /** Plays `track`, from where it was left earlier today. Resolves before the audio has loaded. */

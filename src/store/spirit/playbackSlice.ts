@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 
-import { measurePlayedSec, type PlayerSample } from '@/rules/spirit/practice';
+import { isPracticeComplete, measurePlayedSec, type PlayerSample } from '@/rules/spirit/practice';
 import type { Track } from '@/rules/spirit/tracks';
 import type { LocalTimestamp } from '@/rules/timeZone';
 import type { PlayerState } from '@/services/audioPlayer';
@@ -10,6 +10,8 @@ import { rootReducer, type RootState } from '../rootReducer';
 
 export interface Playback {
   practiceId: string;
+  /** The ids that the practice had on earlier days. Time saved under them is part of `playedSec`. */
+  earlierPracticeIds?: string[];
   startedAt: LocalTimestamp;
   track: Track;
   voice: Voice;
@@ -30,7 +32,10 @@ export type PlaybackStart = Pick<Playback, 'practiceId' | 'startedAt' | 'track' 
 
 /** What it takes to continue a playback later. */
 export type PlaybackCheckpoint = PlaybackStart &
-  Pick<Playback, 'positionSec' | 'playedSec' | 'lastSample'>;
+  Pick<Playback, 'earlierPracticeIds' | 'positionSec' | 'playedSec' | 'lastSample'>;
+
+export const isPlaybackComplete = ({ playedSec, track }: Playback) =>
+  isPracticeComplete(playedSec, track.durationSec);
 
 const initialState: { current: Playback | null } = { current: null };
 

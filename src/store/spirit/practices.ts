@@ -1,12 +1,12 @@
-import { listPractices, summarizePractices } from '@/database/spirit/spiritPractices';
-import { isPracticeComplete, MIN_RECORDED_SEC } from '@/rules/spirit/practice';
+import { listPractices, summarizePractices, sumPlayedSec } from '@/database/spirit/spiritPractices';
+import { computeContinuedDurationSec, MIN_RECORDED_SEC } from '@/rules/spirit/practice';
 
 import type { SpiritPracticeInput } from '../api/generated';
 import { createLocalQuery, localApi } from '../api/localApi';
 import { markPillarDone } from '../days/pillarDays';
 import type { AppThunk } from '../store';
 import { writeLocally } from '../sync/localWrite';
-import { selectPlayback, type Playback } from './playbackSlice';
+import { isPlaybackComplete, selectPlayback, type Playback } from './playbackSlice';
 
 export const { useListPracticesQuery, useSummarizePracticesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
@@ -29,16 +29,24 @@ export const saveCurrentPractice = (): AppThunk => async (dispatch, getState) =>
   }
 };
 
-const savePractice = ({ practiceId, track, startedAt, playedSec }: Playback) =>
+/** Leaves out the time that is already saved under `earlierPracticeIds`. */
+const savePractice = (playback: Playback) =>
   writeLocally(async (write) => {
+    const { practiceId, earlierPracticeIds = [], track, startedAt } = playback;
+    const earlierSec = await sumPlayedSec(write.sql, earlierPracticeIds);
+    const playedSec = Math.max(Math.floor(playback.playedSec) - earlierSec, 0);
+    const isComplete = isPlaybackComplete(playback);
+    if (playedSec < MIN_RECORDED_SEC && !isComplete) {
+      return;
+    }
     const { instant, timeZone, localDate } = startedAt;
     const body: SpiritPracticeInput = {
       id: practiceId,
       audioSessionId: track.kind === 'timer' ? undefined : track.id,
       startedAt: instant,
       timeZone,
-      durationSec: track.durationSec,
-      playedSec: Math.floor(playedSec),
+      durationSec: computeContinuedDurationSec(track.durationSec, earlierSec),
+      playedSec,
     };
     const practice = { ...body, localDate, revision: 0 };
     await write.saveRecord('spiritPractices', practice, {
@@ -46,7 +54,7 @@ const savePractice = ({ practiceId, track, startedAt, playedSec }: Playback) =>
       url: '/spirit-practices',
       body,
     });
-    if (isPracticeComplete(playedSec, track.durationSec)) {
+    if (isComplete) {
       await markPillarDone(write, 'spirit', localDate);
     }
   });

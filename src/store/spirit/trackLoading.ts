@@ -1,4 +1,3 @@
-import { isPracticeComplete } from '@/rules/spirit/practice';
 import { createLocalTimestamp } from '@/rules/timeZone';
 import type { PlayerStatus } from '@/services/audioPlayer';
 
@@ -9,6 +8,7 @@ import type { AppThunk } from '../store';
 import { resolveAudioSource } from './audioSources';
 import { storeOpenPlayback } from './checkpoints';
 import {
+  isPlaybackComplete,
   playbackChanged,
   sampleReceived,
   selectPlayback,
@@ -28,9 +28,6 @@ const CHECKPOINT_INTERVAL_SEC = 5;
 
 const getCheckpointIndex = ({ playedSec }: Playback) =>
   Math.floor(playedSec / CHECKPOINT_INTERVAL_SEC);
-
-const isComplete = ({ playedSec, track }: Playback) =>
-  isPracticeComplete(playedSec, track.durationSec);
 
 /**
  * Loads the track in `voice` at the current position. When it cannot get a source, it rejects and
@@ -81,13 +78,13 @@ const handleStatus =
   (dispatch, getState, { services }) => {
     const now = new Date();
     const previous = selectPlayback(getState());
+    if (previous && isPauseExpired(previous, now) && !isPlaybackComplete(previous)) {
+      dispatch(movePracticeToToday(previous, now));
+    }
     dispatch(sampleReceived({ ...status, receivedAtMs: now.getTime() }));
     const playback = selectPlayback(getState());
     if (!previous || !playback) {
       return;
-    }
-    if (isPauseExpired(previous, now) && !isComplete(previous)) {
-      dispatch(movePracticeToToday(previous, now));
     }
     if (
       status.state !== previous.lastSample?.state ||
@@ -97,7 +94,10 @@ const handleStatus =
         console.error('storeOpenPlayback failed', error),
       );
     }
-    if (status.state === 'ended' || (isComplete(playback) && !isComplete(previous))) {
+    if (
+      status.state === 'ended' ||
+      (isPlaybackComplete(playback) && !isPlaybackComplete(previous))
+    ) {
       // Closing the player saves again, and tells the member if that fails too.
       dispatch(saveCurrentPractice()).catch((error: unknown) =>
         console.error('saveCurrentPractice failed', error),
@@ -124,7 +124,10 @@ const movePracticeToToday =
   (dispatch, getState, { services }) => {
     const startedAt = createLocalTimestamp(selectUser(getState()), now);
     if (startedAt.localDate !== playback.startedAt.localDate) {
-      dispatch(playbackChanged({ startedAt, practiceId: services.createUuid() }));
+      const earlierPracticeIds = [...(playback.earlierPracticeIds ?? []), playback.practiceId];
+      dispatch(
+        playbackChanged({ startedAt, practiceId: services.createUuid(), earlierPracticeIds }),
+      );
     }
   };
 
