@@ -1,9 +1,8 @@
+import { pressButton } from '@testing/pressButton';
 import { renderScreen } from '@testing/renderScreen';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { TeamEditorScreen } from './TeamEditorScreen';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 // react-native-dropdown-picker reads the deprecated SafeAreaView, which warns once.
 beforeAll(() => {

@@ -23,6 +23,27 @@ export const deleteCachedLeaderboards =
     }
   };
 
+const leaderboardApi = generatedApi.injectEndpoints({
+  endpoints: (build) => ({
+    listLeaderboardPages: build.infiniteQuery<Leaderboard, string, number>({
+      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+      query: ({ queryArg: teamId, pageParam: offset }) => ({
+        url: `/teams/${teamId}/leaderboard`,
+        params: { offset, limit: LEADERBOARD_PAGE_SIZE },
+      }),
+      providesTags: (_result, _error, teamId) => [{ type: 'leaderboard', id: teamId }],
+    }),
+  }),
+});
+
+/** The editor starts from the leaderboard's team, which must not wait for the refetch. */
+const updateCachedTeam = (team: Team) =>
+  leaderboardApi.util.updateQueryData('listLeaderboardPages', team.id, ({ pages }) => {
+    for (const page of pages) {
+      page.team = team;
+    }
+  });
+
 const TEAM_CHANGE = { invalidatesTags: ['teams', 'leaderboard'] } as const;
 
 export const {
@@ -33,25 +54,21 @@ export const {
   useRemoveTeamMemberMutation,
   useReplaceTeamCodeMutation,
   useSaveTeamMutation,
-} = generatedApi
-  .enhanceEndpoints({
-    endpoints: {
-      listTeams: { providesTags: ['teams'] },
-      saveTeam: TEAM_CHANGE,
-      joinTeam: TEAM_CHANGE,
-      replaceTeamCode: TEAM_CHANGE,
-      removeTeamMember: TEAM_CHANGE,
+} = leaderboardApi.enhanceEndpoints({
+  endpoints: {
+    listTeams: { providesTags: ['teams'] },
+    saveTeam: {
+      ...TEAM_CHANGE,
+      async onQueryStarted(_input, { dispatch, queryFulfilled }) {
+        // The caller of the mutation reports a failure.
+        const response = await queryFulfilled.catch(() => null);
+        if (response) {
+          dispatch(updateCachedTeam(response.data));
+        }
+      },
     },
-  })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      listLeaderboardPages: build.infiniteQuery<Leaderboard, string, number>({
-        infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
-        query: ({ queryArg: teamId, pageParam: offset }) => ({
-          url: `/teams/${teamId}/leaderboard`,
-          params: { offset, limit: LEADERBOARD_PAGE_SIZE },
-        }),
-        providesTags: (_result, _error, teamId) => [{ type: 'leaderboard', id: teamId }],
-      }),
-    }),
-  });
+    joinTeam: TEAM_CHANGE,
+    replaceTeamCode: TEAM_CHANGE,
+    removeTeamMember: TEAM_CHANGE,
+  },
+});
