@@ -5,23 +5,16 @@ import { ChatScreen } from '@/components/domain/chat/ChatScreen';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
-import { useSave } from '@/components/domain/status/useSave';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCachedResponse } from '@/hooks/useCachedResponse';
 import { useChatHistory } from '@/hooks/useChatHistory';
-import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { buildThread } from '@/rules/concierge/thread';
 import { CONCIERGE_KEY, useGetConciergeQuery } from '@/store/concierge/conciergeApi';
-import {
-  CHAT_DRAFT_KEY,
-  chatOutbox,
-  enqueueChatDraft,
-  enqueueChatMessage,
-} from '@/store/concierge/outbox';
+import { CHAT_DRAFT_KEY, chatOutbox, enqueueChatDraft } from '@/store/concierge/outbox';
 
 import { useRunChatAction } from './chatActions';
 import { ConciergeHeader } from './ConciergeHeader';
@@ -29,11 +22,10 @@ import { ReportReplySheet } from './ReportReplySheet';
 import { QuestionStrip, Welcome } from './SuggestedQuestions';
 import { ThreadMessage } from './ThreadMessage';
 import { ThreadSkeleton, TypingIndicator } from './ThreadPlaceholders';
+import { useSendQuestion } from './useSendQuestion';
 
 export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
   const dispatch = useAppDispatch();
-  const { createUuid } = useServices();
-  const { runSave } = useSave();
   const { hasFeature, runWithFeature, upgradeSheet } = useFeatureGate('concierge');
   const concierge = useCachedResponse(CONCIERGE_KEY, useGetConciergeQuery().data);
   const { query, messages } = useChatHistory();
@@ -52,7 +44,7 @@ export function ConciergeScreen({ navigation }: ScreenProps<'Concierge'>) {
     runWithFeature(() => navigation.navigate('AskCoach', { message }));
   }
   const runAction = useRunChatAction(askCoach);
-  const sendQuestion = (text: string) => runSave(enqueueChatMessage({ id: createUuid(), text }));
+  const sendQuestion = useSendQuestion();
 
   const footer = hasFeature ? (
     <ChatComposer
