@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,22 +9,22 @@ import { RowListScreen } from '@/components/domain/layout/RowListScreen';
 import { QueryStatus } from '@/components/domain/status/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { getProblem } from '@/store/api/problems';
+import { commentOutbox } from '@/store/community/commentOutbox';
 import { useGetPostQuery, useListCommentPagesInfiniteQuery } from '@/store/community/communityApi';
 import type { Content } from '@/store/community/moderation';
 import { refreshPost } from '@/store/community/postCache';
 
+import { CommentRow, QueuedCommentRow } from './CommentRow';
 import { CommentBar } from './Composer/CommentBar';
-import { ContentHeader } from './ContentHeader';
 import { ContentMenu } from './ContentMenu';
 import { PostCard } from './PostCard';
-
-const AVATAR_SIZE = 32;
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
   const postId = route.params.post.id;
@@ -34,6 +34,10 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
   const { data: post = route.params.post, error } = useGetPostQuery({ id: postId });
   const query = useListCommentPagesInfiniteQuery(postId, { refetchOnMountOrArgChange: true });
   const comments = query.data?.pages.flatMap(({ items }) => items);
+  const queuedComments = useAppSelector(commentOutbox.selectItems)
+    .filter((queued) => queued.post.id === postId && !comments?.some(({ id }) => id === queued.id))
+    .reverse();
+  const rows = [...queuedComments, ...(comments ?? [])];
   const [menuContent, setMenuContent] = useState<Content | null>(null);
 
   // Keeps the comment count, here and in the feed, equal to the list below it.
@@ -47,6 +51,13 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
           message="It was deleted, or it is hidden from you."
           action={<Button label="Back to the feed" onPress={navigation.goBack} />}
         />
+        {queuedComments.length > 0 && (
+          <RowGroup label="Not sent">
+            {queuedComments.map((comment) => (
+              <QueuedCommentRow key={comment.id} comment={comment} />
+            ))}
+          </RowGroup>
+        )}
       </Screen>
     );
   }
@@ -58,15 +69,14 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
     >
       <RowListScreen
         header={<OnlineTopBar />}
-        data={comments ?? []}
-        renderRow={(comment) => (
-          <View style={styles.comment}>
-            <ContentHeader content={comment} avatarSize={AVATAR_SIZE} onOpenMenu={setMenuContent} />
-            <Text selectable style={styles.commentBody}>
-              {comment.body}
-            </Text>
-          </View>
-        )}
+        data={rows}
+        renderRow={(comment) =>
+          'post' in comment ? (
+            <QueuedCommentRow comment={comment} />
+          ) : (
+            <CommentRow comment={comment} onOpenMenu={setMenuContent} />
+          )
+        }
         {...createPagingProps(query)}
       >
         <PostCard
@@ -77,19 +87,15 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
         <Text variant="overline" role="heading">
           Comments
         </Text>
-        <QueryStatus query={query} hasContent={comments !== undefined} />
-        {comments?.length === 0 && (
+        <QueryStatus query={query} hasContent={comments !== undefined || rows.length > 0} />
+        {comments && rows.length === 0 && (
           <EmptyView title="No comments yet" message="A kind word goes a long way." />
         )}
       </RowListScreen>
-      <CommentBar postId={postId} inputRef={inputRef} />
+      <CommentBar post={post} inputRef={inputRef} />
       {menuContent && <ContentMenu content={menuContent} onClose={() => setMenuContent(null)} />}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  comment: { paddingTop: 8, paddingBottom: 12 },
-  commentBody: { marginLeft: AVATAR_SIZE + 12 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -40,8 +40,8 @@ export const findPost =
     }
   };
 
-/** The server refuses a post until it has the accepted guidelines and the shared workout. */
-const syncPrerequisites =
+/** The server refuses a post or comment until it has the accepted guidelines and any shared workout. */
+export const syncPrerequisites =
   ({ workoutId }: PostSubject): AppThunk =>
   async (dispatch, getState) => {
     const findPendingRecord = ({ sync }: RootState) =>
@@ -54,7 +54,7 @@ const syncPrerequisites =
     }
     const record = findPendingRecord(getState());
     if (record) {
-      throw new Error(`${record.collection} record ${record.recordId} must sync before the post`);
+      throw new Error(`${record.collection} record ${record.recordId} must sync before publishing`);
     }
   };
 

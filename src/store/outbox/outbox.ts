@@ -12,6 +12,8 @@ import { attemptEnded, outboxChanged, selectOutboxes, type OutboxItem } from './
 
 const NO_ITEMS: OutboxItem[] = [];
 
+export type DeliveryStatus = 'sending' | 'offline' | 'delayed' | 'rejected';
+
 /** A stored queue of what the member sent to others. It sends its items in order, until each is accepted or refused. */
 export class Outbox<Item extends OutboxItem> {
   readonly key: StoredValueKey<Item[]>;
@@ -36,6 +38,16 @@ export class Outbox<Item extends OutboxItem> {
   /** False while the outbox waits for a connection or for a retry. */
   readonly selectIsSending = (state: RootState) =>
     this.selectNextItem(state) !== undefined && !selectOutboxes(state).isDelayedByName[this.name];
+
+  selectStatus(state: RootState, { rejection }: Item): DeliveryStatus {
+    if (rejection) {
+      return 'rejected';
+    }
+    if (selectIsOffline(state)) {
+      return 'offline';
+    }
+    return this.selectIsSending(state) ? 'sending' : 'delayed';
+  }
 
   /** Loads the stored items and sends them until the session ends. */
   start(store: MemberStore, sessionSignal: AbortSignal): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { commentOutbox } from '../community/commentOutbox';
 import { postOutbox } from '../community/postOutbox';
 import { chatOutbox } from '../concierge/outbox';
 import { watchLiveEvents } from '../live/liveConnection';
@@ -29,6 +30,7 @@ export async function startBackgroundWork(
   await new UploadQueue(store, sessionSignal).start();
   await chatOutbox.start(store, sessionSignal);
   await postOutbox.start(store, sessionSignal);
+  await commentOutbox.start(store, sessionSignal);
   sessionSignal.addEventListener('abort', () => services.audioPlayer.unloadTrack());
   await store.dispatch(checkDeviceTimeZone());
   // After a new sign-in, the profile to compare with arrives with the first sync.

@@ -6,25 +6,19 @@ import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { MessageInput } from '@/components/ui/MessageInput';
-import { Notice } from '@/components/ui/Notice';
+import type { Post } from '@/store/api/generated';
 
 import { useCommentForm } from './useCommentForm';
 import { useGuidelinesGate } from './useGuidelinesGate';
 
-export function CommentBar({ postId, inputRef }: { postId: string; inputRef: Ref<TextInput> }) {
-  const { control, submitForm, isSubmitting, isWaiting, formError } = useCommentForm(postId);
+export function CommentBar({ post, inputRef }: { post: Post; inputRef: Ref<TextInput> }) {
+  const { control, submitForm, isSubmitting, formError } = useCommentForm(post);
   const { field, fieldState } = useController({ control, name: 'body' });
   const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(submitForm);
   const hasText = field.value.trim() !== '';
 
   return (
     <BottomBar>
-      {isWaiting && (
-        <Notice
-          icon="cloud-offline-outline"
-          message="You’re offline. Stay here and this posts when you reconnect."
-        />
-      )}
       <ErrorText message={formError} />
       {hasText && <ErrorText message={fieldState.error?.message} />}
       <MessageInput

@@ -1,55 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useServerSubmit } from '@/hooks/useServerSubmit';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import { messageSchema } from '@/rules/community/messageSchema';
-import { publishComment } from '@/store/community/comments';
-import { selectIsOffline } from '@/store/sync/syncSlice';
+import type { Post } from '@/store/api/generated';
+import { commentOutbox } from '@/store/community/commentOutbox';
 
-const EARLIER_VERSION_MESSAGE =
-  'Your earlier version was posted after all. Send again to post this one too.';
-
-/** A comment submitted offline waits for the connection, and an edit in the meantime withdraws it. */
-export function useCommentForm(postId: string) {
+/** Submitting moves the text to the outbox. The field is cleared once the comment is on disk. */
+export function useCommentForm(post: Post) {
   const dispatch = useAppDispatch();
   const { createUuid } = useServices();
-  const isOffline = useAppSelector(selectIsOffline);
+  // Both submissions of a double press have this id, and so make one comment.
   const [commentId, setCommentId] = useState(createUuid);
-  const [isWaiting, setIsWaiting] = useState(false);
   const form = useForm({ resolver: zodResolver(messageSchema), defaultValues: { body: '' } });
-
   const submission = useServerSubmit(form, async ({ body }) => {
-    setIsWaiting(isOffline);
-    if (isOffline) {
-      return;
-    }
-    const outcome = await dispatch(publishComment(postId, { id: commentId, body }));
+    await dispatch(commentOutbox.enqueueItem({ id: commentId, body, post }));
     setCommentId(createUuid());
-    if (outcome === 'published') {
-      form.setValue('body', '');
-    } else {
-      form.setError('root', { message: EARLIER_VERSION_MESSAGE });
-    }
+    form.setValue('body', '');
   });
-  const resumeSubmission = useEffectEvent(submission.submitForm);
-
-  useEffect(() => {
-    if (isWaiting && !isOffline) {
-      resumeSubmission();
-    }
-  }, [isWaiting, isOffline]);
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ type }) => type === 'change' && setIsWaiting(false),
-      }),
-    [form],
-  );
-
-  return { ...submission, control: form.control, isWaiting: isWaiting && isOffline };
+  return { ...submission, control: form.control };
 }

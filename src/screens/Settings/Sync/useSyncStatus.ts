@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/rules/format';
+import { commentOutbox } from '@/store/community/commentOutbox';
 import { postOutbox } from '@/store/community/postOutbox';
 import { chatOutbox } from '@/store/concierge/outbox';
 import { selectUploads } from '@/store/media/uploadsSlice';
@@ -20,6 +21,7 @@ export function useSyncStatus(): SyncStatus {
     ...records,
     ...useAppSelector(selectUploads),
     ...useAppSelector(postOutbox.selectItems),
+    ...useAppSelector(commentOutbox.selectItems),
     ...useAppSelector(chatOutbox.selectItems),
   ];
   const hasChanges = changes.length > 0;
