@@ -1,4 +1,5 @@
 import { readStoredValue, writeStoredValue, type StoredValueKey } from '@/database/storedValues';
+import type { SqlConnection } from '@/services/sqlite';
 
 import { createLocalQuery, localApi } from './api/localApi';
 import type { AppThunk } from './store';
@@ -24,23 +25,25 @@ const storedValuesApi = localApi
 
 export const { useGetStoredValueQuery, useGetInitialValueQuery } = storedValuesApi;
 
-/** Stores a draft, preference or cached value. Null deletes it. */
-export const saveStoredValue =
-  <Value>(key: StoredValueKey<Value>, value: NoInfer<Value> | null): AppThunk =>
+const changeStoredValue =
+  (key: StoredValueKey, write: (sql: SqlConnection) => Promise<void>): AppThunk =>
   async (dispatch, _getState, { database }) => {
-    await database.runTransaction((sql) => writeStoredValue(sql, key, value));
+    await database.runTransaction(write);
     dispatch(invalidateStoredValue(key));
   };
 
+/** Stores a draft, preference or cached value. Null deletes it. */
+export const saveStoredValue = <Value>(key: StoredValueKey<Value>, value: NoInfer<Value> | null) =>
+  changeStoredValue(key, (sql) => writeStoredValue(sql, key, value));
+
 /** Like `saveStoredValue`, for a value that depends on the stored one. */
-export const updateStoredValue =
-  <Value>(key: StoredValueKey<Value>, update: (stored: Value | null) => Value | null): AppThunk =>
-  async (dispatch, _getState, { database }) => {
-    await database.runTransaction(async (sql) =>
-      writeStoredValue(sql, key, update(await readStoredValue(sql, key))),
-    );
-    dispatch(invalidateStoredValue(key));
-  };
+export const updateStoredValue = <Value>(
+  key: StoredValueKey<Value>,
+  update: (stored: Value | null) => Value | null,
+) =>
+  changeStoredValue(key, async (sql) =>
+    writeStoredValue(sql, key, update(await readStoredValue(sql, key))),
+  );
 
 /** Announces a value that was written within another transaction. */
 export const invalidateStoredValue = (key: StoredValueKey) =>
