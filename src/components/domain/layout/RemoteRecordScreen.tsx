@@ -10,7 +10,7 @@ import { getRejection } from '@/store/api/problems';
 import { PendingScreen } from './PendingScreen';
 
 interface RemoteRecordScreenProps<Data> {
-  query: { currentData?: Data; error?: unknown; refetch: () => unknown };
+  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
   /** Shown when the server no longer offers the record. */
   missing: { title: string; message: string };
   children: (data: Data) => ReactNode;
