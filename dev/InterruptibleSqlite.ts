@@ -1,5 +1,7 @@
 import type { Sqlite, SqlValue } from '@/services/sqlite';
 
+const TRANSACTION_BOUNDARY = /^(BEGIN|COMMIT|ROLLBACK)\b/;
+
 /** Wraps the device's SQLite so that chosen reads wait or fail, which shows a screen's other states. */
 export class InterruptibleSqlite implements Sqlite {
   private pattern: RegExp | null = null;
@@ -8,7 +10,10 @@ export class InterruptibleSqlite implements Sqlite {
 
   constructor(private readonly sqlite: Sqlite) {}
 
-  /** Holds each read whose statement or parameters match `pattern`. Later statements wait behind it. */
+  /**
+   * Holds each read whose statement or parameters match `pattern`. Later statements wait behind it.
+   * A read inside a transaction is exempt, so that a save completes and the next screen's read is held.
+   */
   holdReads(pattern: string): void {
     this.pattern = new RegExp(pattern);
     this.heldReads = new Promise((resolve) => (this.releaseHeldReads = resolve));
@@ -30,15 +35,26 @@ export class InterruptibleSqlite implements Sqlite {
 
   async openConnection(fileName: string) {
     const connection = await this.sqlite.openConnection(fileName);
+    let isInTransaction = false;
+    const interruptQuery = async (sql: string, parameters: SqlValue[]) => {
+      if (!isInTransaction) {
+        await this.interruptRead(sql, parameters);
+      }
+    };
     return {
-      execAsync: (sql: string) => connection.execAsync(sql),
+      execAsync: (sql: string) => {
+        if (TRANSACTION_BOUNDARY.test(sql)) {
+          isInTransaction = sql.startsWith('BEGIN');
+        }
+        return connection.execAsync(sql);
+      },
       runAsync: (sql: string, parameters: SqlValue[]) => connection.runAsync(sql, parameters),
       getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) => {
-        await this.interruptRead(sql, parameters);
+        await interruptQuery(sql, parameters);
         return connection.getFirstAsync<Row>(sql, parameters);
       },
       getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) => {
-        await this.interruptRead(sql, parameters);
+        await interruptQuery(sql, parameters);
         return connection.getAllAsync<Row>(sql, parameters);
       },
       closeAsync: () => connection.closeAsync(),

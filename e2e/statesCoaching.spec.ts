@@ -65,9 +65,7 @@ const COACHING_SCREENS: Record<string, RemoteScreen> = {
     pathPattern: /^\/form-videos\/[^/]+$/,
     memberOptions: { tier: 'elite' },
     async openScreen(phone) {
-      await openCoaching(phone);
-      await prepareVideo(phone);
-      await phone.pressButton('Send to coach');
+      await sendVideo(phone);
       await phone.getByText('Pending').click();
     },
     loadedText: /^No feedback yet/,
@@ -76,6 +74,13 @@ const COACHING_SCREENS: Record<string, RemoteScreen> = {
 
 function assignMember(coach: TestMember) {
   return createNamedMember('Inés Duarte', { tier: 'elite', coachId: coach.user.id });
+}
+
+async function sendVideo(phone: Phone) {
+  await openCoaching(phone);
+  await prepareVideo(phone);
+  await phone.pressButton('Send to coach');
+  await phone.getByText('Pending').waitFor();
 }
 
 async function openCoachedMember(phone: Phone) {
@@ -99,3 +104,20 @@ for (const [name, screen] of Object.entries(COACHING_SCREENS)) {
   test(`${name}: a skeleton gives way to the error, and Retry recovers`, ({ phone }) =>
     expectRemoteRecovery(phone, name, screen));
 }
+
+test('video-review: a skeleton gives way to the error, and Retry recovers', ({
+  phone,
+  otherPhone: memberPhone,
+}) =>
+  expectRemoteRecovery(phone, 'video-review', {
+    pathPattern: /\/coach\/form-videos\/[^/]+$/,
+    memberOptions: { role: 'coach' },
+    async openScreen(coachPhone, coach) {
+      await memberPhone.launchAs(await assignMember(coach));
+      await sendVideo(memberPhone);
+      await openDashboard(coachPhone);
+      await coachPhone.pressButton(/ Videos?$/);
+      await coachPhone.pressButton(/Back squat Inés Duarte/i);
+    },
+    loadedText: 'Send feedback',
+  }));

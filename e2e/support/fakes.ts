@@ -60,6 +60,18 @@ export function restoreReadsOnNextPress({ page }: Phone): Promise<void> {
   );
 }
 
+/** Like `restoreReadsOnNextPress`, but the reads that match `pattern` are then held. */
+export function holdReadsOnNextPress({ page }: Phone, pattern: string): Promise<void> {
+  return page.evaluate(
+    (argument) =>
+      addEventListener('pointerdown', () => services.sqlite.holdReads(argument), {
+        once: true,
+        capture: true,
+      }),
+    pattern,
+  );
+}
+
 export function listSharedTexts({ page }: Phone): Promise<string[]> {
   return page.evaluate(() => services.sharing.sharedTexts);
 }
