@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFeatureGate } from '@/components/domain/membership/useFeatureGate';
 import { Button } from '@/components/ui/Button';
@@ -90,8 +90,12 @@ export function SourceRow(props: SourceRowProps) {
         trailing={isActionInline ? action : undefined}
       >
         {!isActionInline && action}
-        <ErrorText message={request.errorMessage} />
       </ListRow>
+      {request.errorMessage !== undefined && (
+        <Column style={styles.error}>
+          <ErrorText message={request.errorMessage} />
+        </Column>
+      )}
       {isManaging && (
         <Sheet title={name} onClose={() => setIsManaging(false)}>
           <Text color="foregroundMuted">
@@ -118,3 +122,7 @@ export function SourceRow(props: SourceRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: 12 },
+});
