@@ -104,5 +104,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
 const styles = StyleSheet.create({
   background: { borderRadius: CARD_RADIUS, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { marginRight: -12, marginBottom: -8 },
-  title: { flex: 1, minWidth: 0 },
+  // The padding keeps a title that wraps as far from the content as one that does not.
+  title: { flex: 1, minWidth: 0, paddingVertical: 8 },
 });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { PaidTier } from '@/services/billing';
 import type { Entitlement } from '@/store/api/generated';
@@ -68,16 +69,21 @@ export function TierComparison({ value, onChange }: TierComparisonProps) {
   );
 }
 
+/** In a short window the icon has no disc, so that the sheet's buttons stay in view. */
 function EntitlementRow({ entitlement, tier }: { entitlement: Entitlement; tier: PaidTier }) {
   const { colors } = useTheme();
-  const { icon, label } = FEATURE_DESCRIPTIONS[entitlement.feature];
+  const { icon: iconName, label } = FEATURE_DESCRIPTIONS[entitlement.feature];
   const isIncluded = entitlement.tiers.includes(tier);
   const color = isIncluded ? 'accent' : 'foregroundSubtle';
+  const isShortWindow = useIsShortWindow();
+  const icon = <Icon name={iconName} size={17} color={color} />;
   return (
     <Row accessible aria-label={`${label}: ${isIncluded ? 'included' : 'not included'}`}>
-      <View style={[styles.disc, { backgroundColor: toTint(colors[color]) }]}>
-        <Icon name={icon} size={17} color={color} />
-      </View>
+      {isShortWindow ? (
+        icon
+      ) : (
+        <View style={[styles.disc, { backgroundColor: toTint(colors[color]) }]}>{icon}</View>
+      )}
       <Text color={isIncluded ? 'foreground' : color} style={styles.label}>
         {label}
       </Text>
