@@ -52,9 +52,10 @@ test('a member opens down to the set', async ({ phone }) => {
   };
 
   for (const [section, text] of Object.entries(expectedTexts)) {
-    await phone.getByRole('radio', section).click();
+    const chip = phone.getByRole('radio', section);
+    await chip.click();
     await expect(phone.getByText(text).first()).toBeVisible();
-    await captureScreen(phone, `coach/member-${section.toLowerCase()}`);
+    await captureScreen(phone, `coach/member-${section.toLowerCase()}`, chip);
   }
   await phone
     .getByRole('button', / · Strength/)
@@ -76,9 +77,10 @@ test('each section says when a new member has nothing in it', async ({ phone }) 
   };
 
   for (const [section, text] of Object.entries(expectedTexts)) {
-    await phone.getByRole('radio', section).click();
+    const chip = phone.getByRole('radio', section);
+    await chip.click();
     await expect(phone.getByText(text)).toBeVisible();
-    await captureScreen(phone, `coach/member-${section.toLowerCase()}-empty`);
+    await captureScreen(phone, `coach/member-${section.toLowerCase()}-empty`, chip);
   }
 });
 

@@ -49,7 +49,11 @@ export async function captureScreen(
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await subject?.evaluate((element) => {
+      // In a row that scrolls sideways, the subject stops at the gutter instead of the edge.
+      element.style.scrollMarginInline = '24px';
+      element.scrollIntoView({ block: 'center' });
+    });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       // The page learns of the change with its next frame, which a busy machine delays.
