@@ -62,7 +62,7 @@ test('the result names the heaviest imported records', async ({ phone }) => {
 
   await confirmImport(phone);
 
-  await expect(phone.getByText(/estimated max/)).toHaveText([/^100 kg × 5/, /^60 kg × 8/]);
+  await expect(phone.getByText(/estimated max/)).toHaveText([/^100\skg × 5/, /^60\skg × 8/]);
   await captureScreen(phone, 'import/result');
 });
 

@@ -64,7 +64,7 @@ test('a record from another device reaches the bell live, and its push opens the
   await expect.poll(() => listPushes(phone, member)).toHaveLength(1);
   const [push] = await listPushes(phone, member);
   await phone.page.evaluate((data) => services.push.emitTap(data), push?.data ?? {});
-  await expect(phone.getByLabel(/^Set 1: 70 kg × 8/)).toBeVisible();
+  await expect(phone.getByLabel(/^Set 1: 70\skg × 8/)).toBeVisible();
   await phone.pressButton('Back');
   await expect(phone.getByRole('button', 'Inbox')).toBeVisible();
 });

@@ -93,6 +93,6 @@ test('the history totals a member’s past practice', async ({ phone }) => {
 
   await phone.pressButton(/^History/);
 
-  await expect(phone.getByLabel(/^All time: \d+ h/)).toBeVisible();
+  await expect(phone.getByLabel(/^All time: \d+\sh/)).toBeVisible();
   await captureScreen(phone, 'spirit/history');
 });

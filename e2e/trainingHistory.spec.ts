@@ -82,7 +82,7 @@ test('Records filters its lifts by muscle', async ({ phone }) => {
   await phone.openTab('Physical');
   await phone.pressButton('Records');
   await phone
-    .getByText(/^\+\d+ kg in /)
+    .getByText(/^\+\d+\skg in /)
     .first()
     .waitFor();
   await captureScreen(phone, 'training/records');
@@ -103,7 +103,7 @@ test('a record shows its gain in pounds', async ({ phone }) => {
   await phone.pressButton('Records');
 
   await expect(
-    phone.getByRole('button', /^Bench press 1002.5 lb × 8 .*\+529 lb in 7 days 1,270 lb/),
+    phone.getByRole('button', /^Bench press 1,002.5 lb × 8 .*\+529 lb in 7 days 1,270 lb/),
   ).toBeVisible();
   await captureScreen(phone, 'training/records-pounds');
 });

@@ -38,7 +38,7 @@ test('acceptance 4: arms and strength give 45 to 55 minutes of arm work', async 
   for (const { muscles } of await readExercises(getPreviewRows(phone))) {
     expect(muscles.join()).toMatch(/biceps|triceps|forearms/);
   }
-  await expect(phone.getByText(/^Strength · about (4[5-9]|5[0-5]) min$/)).toBeVisible();
+  await expect(phone.getByText(/^Strength · about (4[5-9]|5[0-5])\smin$/)).toBeVisible();
 });
 
 test('acceptance 5: a leg workout loads no injured knee', async ({ phone }) => {

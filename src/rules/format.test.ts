@@ -5,6 +5,7 @@ import {
   formatDateRange,
   formatList,
   formatMinutes,
+  formatQuantity,
 } from './format';
 
 test.each([
@@ -16,9 +17,9 @@ test.each([
 });
 
 test.each([
-  [51.4, '51 min'],
-  [59.6, '1 h'],
-  [425, '7 h 05'],
+  [51.4, '51\u00a0min'],
+  [59.6, '1\u00a0h'],
+  [425, '7\u00a0h\u00a005'],
 ])('formatMinutes(%d) is %s', (durationMin, expected) => {
   expect(formatMinutes(durationMin)).toBe(expected);
 });
@@ -28,6 +29,10 @@ test.each([
   [1, '1 entry'],
 ])('formatCount(%d) is %s', (count, expected) => {
   expect(formatCount(count, 'entry', 'entries')).toBe(expected);
+});
+
+test('formatQuantity joins the value and the unit with a no-break space', () => {
+  expect(formatQuantity(54, 'bpm')).toBe('54\u00a0bpm');
 });
 
 test('formatList joins the last item with "and"', () => {

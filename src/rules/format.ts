@@ -7,6 +7,8 @@ const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
 /** On Hermes, `toLocaleString` builds a native formatter for every call. */
 const COUNT_FORMAT = new Intl.NumberFormat();
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const DATE_FORMATS = {
   /** Friday 8 January */
   long: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
@@ -56,14 +58,20 @@ export function formatClock(durationSec: number): string {
     : `${minutes}:${seconds}`;
 }
 
+/** Joins `value` and `unit` so that no line breaks between them. For display only, never for parsing. */
+export function formatQuantity(value: number | string, unit: string): string {
+  return `${value}${NO_BREAK_SPACE}${unit}`;
+}
+
 /** Formats a length of time: 51 min, 2 h or 7 h 40. */
 export function formatMinutes(durationMin: number): string {
   const wholeMin = Math.round(durationMin);
   if (wholeMin < 60) {
-    return `${wholeMin} min`;
+    return formatQuantity(wholeMin, 'min');
   }
-  const hours = `${Math.floor(wholeMin / 60)} h`;
-  return wholeMin % 60 === 0 ? hours : `${hours} ${String(wholeMin % 60).padStart(2, '0')}`;
+  const hours = formatQuantity(Math.floor(wholeMin / 60), 'h');
+  const minutes = String(wholeMin % 60).padStart(2, '0');
+  return wholeMin % 60 === 0 ? hours : `${hours}${NO_BREAK_SPACE}${minutes}`;
 }
 
 /** Formats a count with its noun: 1 set, 3 sets, 1,200 entries. */

@@ -24,18 +24,18 @@ test('values typed in pounds and inches come back as typed', () => {
 
 test.each([
   [{}, 'kg', 'Enter your weight, body fat or waist'],
-  [{ weightKg: '501' }, 'kg', 'Enter a number from 1 to 500 kg'],
-  [{ weightKg: '1200' }, 'lb', 'Enter a number from 3 to 1102 lb'],
+  [{ weightKg: '501' }, 'kg', 'Enter a number from 1 to 500\u00a0kg'],
+  [{ weightKg: '1200' }, 'lb', 'Enter a number from 3 to 1102\u00a0lb'],
   [{ weightKg: '82,400' }, 'kg', 'Use up to two decimals'],
   [{ bodyFatPct: '0' }, 'kg', 'Enter a number from 1 to 80%'],
-  [{ waistCm: 'slim' }, 'lb', 'Enter a number from 8 to 118 in'],
+  [{ waistCm: 'slim' }, 'lb', 'Enter a number from 8 to 118\u00a0in'],
 ])('%j in %s is refused with "%s"', (values, unit, expected) => {
   expect(parseForm(values, unit).error.issues.map(({ message }) => message)).toEqual([expected]);
 });
 
 test.each([
-  [0.44, '+0.4 kg'],
-  [-2, '−2 kg'],
+  [0.44, '+0.4\u00a0kg'],
+  [-2, '−2\u00a0kg'],
   [-0.04, 'No change'],
 ])('a change of %d kg reads "%s"', (change, expected) => {
   expect(formatChange(change, getDisplayUnit('weightKg', 'kg'))).toBe(expected);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { BodyMetricInput, WeightUnit } from '@/store/api/generated';
 
 import { parseDecimal, roundToDecimals } from '../decimal';
+import { formatQuantity } from '../format';
 import { convertToKg } from '../units';
 
 export const MEASURES = ['weightKg', 'bodyFatPct', 'waistCm'] as const;
@@ -33,7 +34,8 @@ export function getDisplayUnit(measure: Measure, weightUnit: WeightUnit): Displa
 
 /** Formats a value that is already in `unit`: `82.4 kg` or `21%`. */
 export function formatMeasure(value: number, { symbol }: DisplayUnit): string {
-  return `${roundToDecimals(value, 2)}${symbol === '%' ? '' : ' '}${symbol}`;
+  const roundedValue = roundToDecimals(value, 2);
+  return symbol === '%' ? `${roundedValue}%` : formatQuantity(roundedValue, symbol);
 }
 
 /** Formats a difference that is already in `unit`: `+0.4 kg` or `−2 cm`. */

@@ -38,9 +38,9 @@ test.each([
 });
 
 test.each([
-  [TODAY, 'HRV 52 ms today'],
-  ['2026-03-09', 'HRV 52 ms yesterday'],
-  ['2026-03-08', `HRV 52 ms on ${formatDate('2026-03-08', 'short')}`],
+  [TODAY, 'HRV 52\u00a0ms today'],
+  ['2026-03-09', 'HRV 52\u00a0ms yesterday'],
+  ['2026-03-08', `HRV 52\u00a0ms on ${formatDate('2026-03-08', 'short')}`],
 ])('dates the reading of %s', (localDate, expected) => {
   expect(describeHrv({ hrvMs: 51.6, localDate }, TODAY).reading).toBe(expected);
 });

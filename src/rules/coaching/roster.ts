@@ -6,7 +6,7 @@ import type {
   MemberNeed,
 } from '@/store/api/generated';
 
-import { formatCount, formatDate } from '../format';
+import { formatCount, formatDate, formatQuantity } from '../format';
 import { countDaysBetween } from '../localDate';
 import { normalizeSearchText, parseSearchTerms } from '../searchText';
 
@@ -50,7 +50,7 @@ export function describeHrv({ hrvMs, baselineHrvMs, localDate }: HrvReading, tod
   const date =
     ['today', 'yesterday'][countDaysBetween(localDate, today)] ??
     `on ${formatDate(localDate, 'short')}`;
-  const reading = `HRV ${Math.round(hrvMs)} ms ${date}`;
+  const reading = `HRV ${formatQuantity(Math.round(hrvMs), 'ms')} ${date}`;
   if (!baselineHrvMs) {
     return { reading, comparison: 'No baseline yet', changePct: null, isLow: false };
   }

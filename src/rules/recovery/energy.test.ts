@@ -1,12 +1,12 @@
 import { describeReadings, explainEnergy } from './energy';
 
 test.each([
-  [{ hrvMs: 67.6, sleepMin: 460, restingHr: 54 }, 'HRV 68 · Slept 7 h 40'],
-  [{ recoveryPct: 0, hrvMs: 20, sleepMin: 300 }, 'Recovery 0% · HRV 20\nSlept 5 h'],
-  [{ restingHr: 54 }, 'Resting 54 bpm'],
+  [{ hrvMs: 67.6, sleepMin: 460, restingHr: 54 }, 'HRV 68 · Slept 7\u00a0h\u00a040'],
+  [{ recoveryPct: 0, hrvMs: 20, sleepMin: 300 }, 'Recovery 0% · HRV 20\nSlept 5\u00a0h'],
+  [{ restingHr: 54 }, 'Resting 54\u00a0bpm'],
   [
     { sleepMin: 300, restingHr: 64, energy: { strainSigns: ['shortSleep', 'highRestingHr'] } },
-    'Slept 5 h · Resting 64 bpm',
+    'Slept 5\u00a0h · Resting 64\u00a0bpm',
   ],
 ])('describes the readings %j', (day, expected) => {
   expect(describeReadings(day)).toBe(expected);

@@ -1,6 +1,6 @@
 import type { Energy, EnergyState, RecoveryDay, StrainSign } from '@/store/api/generated';
 
-import { formatList, formatMinutes } from '../format';
+import { formatList, formatMinutes, formatQuantity } from '../format';
 
 export const ENERGY_LABELS: Record<EnergyState, string> = {
   push: 'Push',
@@ -38,7 +38,7 @@ export function describeReadings({
     restingHr !== undefined &&
     (readings.length === 0 || energy?.strainSigns.includes('highRestingHr'))
   ) {
-    readings.push(`Resting ${restingHr} bpm`);
+    readings.push(`Resting ${formatQuantity(restingHr, 'bpm')}`);
   }
   return `${readings.slice(0, 2).join(' · ')}\n${readings.slice(2).join(' · ')}`.trim();
 }

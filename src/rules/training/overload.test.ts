@@ -66,7 +66,7 @@ describe('computeOverloadHint', () => {
 
   test('adds five seconds to the shortest hold', () => {
     const sets = [createSet({ durationSec: 45 }), createSet({ durationSec: 40 })];
-    expect(getHintText('plank', sets)).toBe('Last: 40 s → Today try: 45 s');
+    expect(getHintText('plank', sets)).toBe('Last: 40\u00a0s → Today try: 45\u00a0s');
   });
 
   test.each([

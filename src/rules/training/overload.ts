@@ -1,6 +1,6 @@
 import type { Exercise, LoadType, Mode, WeightUnit, WorkoutSet } from '@/store/api/generated';
 
-import { formatClock, formatCount } from '../format';
+import { formatClock, formatCount, formatQuantity } from '../format';
 import { convertFromKg, convertToKg, formatWeightValue } from '../units';
 import { getPrimaryGroup } from './muscles';
 import { isResistanceMode } from './prescription';
@@ -87,7 +87,7 @@ function computeHoldProgression({ lastSets }: HintRequest): Progression | undefi
 
 /** Formats `40 s`, or `5:00` from two minutes up. */
 export function formatSetDuration(durationSec: number): string {
-  return durationSec < 120 ? `${durationSec} s` : formatClock(durationSec);
+  return durationSec < 120 ? formatQuantity(durationSec, 's') : formatClock(durationSec);
 }
 
 /** Formats `60 × 8`, `12 reps` or a duration. */

@@ -16,8 +16,8 @@ test.each([
   ['', 'kg', 'Enter a weight'],
   ['heavy', 'kg', 'Enter a number, such as 62.5'],
   ['-1', 'kg', 'Enter a weight of 0 or more'],
-  ['500.5', 'kg', 'Enter a weight up to 500 kg'],
-  ['1103', 'lb', 'Enter a weight up to 1102 lb'],
+  ['500.5', 'kg', 'Enter a weight up to 500\u00a0kg'],
+  ['1103', 'lb', 'Enter a weight up to 1102\u00a0lb'],
   ['1,250', 'kg', '1,250 could mean thousands or decimals. Use up to two decimals'],
 ])('rejects the weight %j %s', (text, unit, message) => {
   expect(parseWeightInput(text, unit)).toEqual({ isValid: false, message });

@@ -1,6 +1,7 @@
 import type { WeightUnit } from '@/store/api/generated';
 
 import { parseDecimal, parseInteger } from '../decimal';
+import { formatQuantity } from '../format';
 import { convertFromKg, convertToKg } from '../units';
 
 export const MAX_WEIGHT_KG = 500;
@@ -26,7 +27,7 @@ export function parseWeightInput(text: string, unit: WeightUnit): InputResult {
   const weightKg = convertToKg(result.value, unit);
   if (weightKg > MAX_WEIGHT_KG) {
     const maxWeight = Math.floor(convertFromKg(MAX_WEIGHT_KG, unit));
-    return { isValid: false, message: `Enter a weight up to ${maxWeight} ${unit}` };
+    return { isValid: false, message: `Enter a weight up to ${formatQuantity(maxWeight, unit)}` };
   }
   return { isValid: true, value: weightKg };
 }

@@ -4,16 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatMinutes } from '@/rules/format';
+import { formatDate, formatMinutes, formatQuantity } from '@/rules/format';
 import type { Metric, MetricSeries } from '@/rules/recovery/metricSeries';
 
 import { DailyBars } from './DailyBars';
 
 const METRIC_FORMATS: Record<Metric, { label: string; formatValue: (value: number) => string }> = {
   recoveryPct: { label: 'Recovery', formatValue: (percent) => `${percent}%` },
-  hrvMs: { label: 'Heart-rate variability', formatValue: (ms) => `${Math.round(ms)} ms` },
+  hrvMs: {
+    label: 'Heart-rate variability',
+    formatValue: (ms) => formatQuantity(Math.round(ms), 'ms'),
+  },
   sleepMin: { label: 'Sleep', formatValue: formatMinutes },
-  restingHr: { label: 'Resting heart rate', formatValue: (bpm) => `${Math.round(bpm)} bpm` },
+  restingHr: {
+    label: 'Resting heart rate',
+    formatValue: (bpm) => formatQuantity(Math.round(bpm), 'bpm'),
+  },
 };
 
 /** Two weeks of one metric, with the value of today or of the day under a finger. */

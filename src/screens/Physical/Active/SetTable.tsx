@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { formatQuantity } from '@/rules/format';
 import { computePlateLoad } from '@/rules/training/plates';
 import { FIELDS_BY_LOAD_TYPE } from '@/rules/training/setFields';
 import { addSet, canAddSets } from '@/rules/training/workoutEdits';
@@ -32,7 +33,7 @@ function describePlates(weightKg: number, unit: WeightUnit): string | undefined 
   }
   const plates =
     load.platesPerSide.length > 0 ? `Each side: ${load.platesPerSide.join(' + ')}` : 'Bar only';
-  return load.remainder > 0 ? `${plates}, ${load.remainder} ${unit} short` : plates;
+  return load.remainder > 0 ? `${plates}, ${formatQuantity(load.remainder, unit)} short` : plates;
 }
 
 export function SetTable({

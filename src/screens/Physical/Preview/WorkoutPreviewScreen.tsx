@@ -9,6 +9,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TopBar } from '@/components/ui/TopBar';
 import { useTemporaryInjuriesQuery, useTrainingContext } from '@/hooks/useTrainingContext';
 import type { ScreenProps } from '@/navigation/routes';
+import { formatQuantity } from '@/rules/format';
 import { estimateTotalMinutes } from '@/rules/training/prescription';
 
 import { describeDeviations } from './describeDeviations';
@@ -75,7 +76,10 @@ export function WorkoutPreviewScreen({ navigation, route }: ScreenProps<'Workout
         />
       }
     >
-      <ScreenTitle overline={`${describeModes(modes)} · about ${totalMinutes} min`} title={title} />
+      <ScreenTitle
+        overline={`${describeModes(modes)} · about ${formatQuantity(totalMinutes, 'min')}`}
+        title={title}
+      />
       {notice}
       {warmUp.length > 0 && <WarmUpCard drills={warmUp} context={context} />}
       <PlanExercises plan={plan} context={context} onSwap={swapPrescription} />

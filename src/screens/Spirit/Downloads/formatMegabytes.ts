@@ -1,3 +1,6 @@
+import { formatQuantity } from '@/rules/format';
+
 export function formatMegabytes(sizeBytes: number): string {
-  return `${(sizeBytes / 1e6).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
+  const sizeMb = (sizeBytes / 1e6).toLocaleString(undefined, { maximumFractionDigits: 1 });
+  return formatQuantity(sizeMb, 'MB');
 }
