@@ -2,7 +2,7 @@ import { holdRequests } from '@testing/holdRequests';
 import { pressButton } from '@testing/pressButton';
 import { renderNavigator } from '@testing/renderScreen';
 import { createTeamOnDevice } from '@testing/teams';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { Stack } from '@/navigation/Stack';
 
@@ -14,11 +14,11 @@ beforeAll(() => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 });
 
-async function openEditor() {
+/** A closed sheet stays mounted without its animation, so `teamName` selects the open one. */
+async function openEditor(teamName) {
   await pressButton('Challenge options');
-  // Without its closing animation, the previous sheet stays mounted.
-  const editButtons = await screen.findAllByRole('button', { name: 'Edit challenge' });
-  await userEvent.press(editButtons.at(-1));
+  const sheet = within(await screen.findByLabelText(teamName));
+  await userEvent.press(sheet.getByRole('button', { name: 'Edit challenge' }));
 }
 
 test('the editor reopens with the saved values while the leaderboard refetches', async () => {
@@ -30,13 +30,13 @@ test('the editor reopens with the saved values while the leaderboard refetches',
     </Stack.Navigator>,
     device,
   );
-  await openEditor();
+  await openEditor(team.name);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Spring reset');
   const releaseRequests = holdRequests(device, /\/leaderboard$/);
   await pressButton('Save changes');
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
 
-  await openEditor();
+  await openEditor('Spring reset');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Spring reset');
   releaseRequests();
