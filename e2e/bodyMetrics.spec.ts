@@ -103,6 +103,6 @@ test('a chart of 2,000 points shows the value under a finger', async ({ phone })
   await phone.page.mouse.down();
 
   await expect(chart).toHaveAccessibleName(
-    new RegExp(`^Weight: [^·]+ · ${metrics.at(-1)?.weightKg} kg$`),
+    new RegExp(`^Weight: [^·]+ · ${metrics.at(-1)?.weightKg}\\skg$`),
   );
 });
