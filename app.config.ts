@@ -41,7 +41,7 @@ const config: ExpoConfig = {
     // Journals must not reach a cloud backup.
     allowBackup: false,
     permissions: [
-      // The rest timer's notification has to arrive on the second.
+      // The rest timer's notification needs an exact alarm.
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_HEART_RATE',

@@ -77,7 +77,7 @@ export class FakeWearables implements Wearables {
     };
   }
 
-  /** Stands for the member allowing access in the system's settings. */
+  /** Simulates the member granting access in the system's settings. */
   async openPermissionSettings() {
     this.access = 'granted';
   }

@@ -40,7 +40,7 @@ if (holdReads) {
   sqlite.holdReads(holdReads);
 }
 
-// Lets the debugger console and the Playwright flows drive the stand-ins.
+// Lets the debugger console and the Playwright flows control the fakes.
 Object.assign(globalThis, { services });
 
 registerRootComponent(() => createElement(App, { services }));

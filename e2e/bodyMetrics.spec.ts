@@ -46,7 +46,7 @@ test('a measurement added and edited offline syncs once', async ({ phone }) => {
     .toMatchObject([{ weightKg: 82.4, waistCm: 84 }]);
 });
 
-test('an impossible value is refused beside its field', async ({ phone }) => {
+test('an impossible value is rejected beside its field', async ({ phone }) => {
   await launchOnBodyMetrics(phone);
   await phone.pressButton('Add measurement');
 
@@ -57,7 +57,7 @@ test('an impossible value is refused beside its field', async ({ phone }) => {
   await captureScreen(phone, 'body/metric-editor');
 });
 
-test('a measurement is deleted after a question', async ({ phone }) => {
+test('a measurement is deleted after a confirmation', async ({ phone }) => {
   const member = await launchOnBodyMetrics(phone);
   await addWeight(phone);
   await expect.poll(() => listServerMetrics(member)).toHaveLength(1);

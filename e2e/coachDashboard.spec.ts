@@ -40,7 +40,7 @@ test('a search narrows the members', async ({ phone }) => {
   await captureScreen(phone, 'coach/dashboard-no-match');
 });
 
-test('a member opens down to the set', async ({ phone }) => {
+test('a coach navigates from a member to a logged set', async ({ phone }) => {
   await launchOnDashboard(phone, await signInSeededMember('coach'));
   await phone.pressButton(/^Priya Nair/);
   const expectedTexts = {

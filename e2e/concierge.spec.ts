@@ -48,7 +48,7 @@ test('a message written offline survives a restart and is sent once', async ({ p
   expect(await listSentTexts(member)).toEqual(['My half marathon is on 3 May']);
 });
 
-test('a refused message keeps its text and is sent on Retry', async ({ phone }) => {
+test('a rejected message keeps its text and is sent on Retry', async ({ phone }) => {
   const member = await phone.launchAsNewMember({ tier: 'elite' });
   await openConcierge(phone);
   await rejectRequests(phone, '/concierge/messages');

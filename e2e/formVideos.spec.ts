@@ -13,7 +13,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
 
-test('a clip over 60 seconds is refused before the upload', async ({ phone }) => {
+test('a clip over 60 seconds is rejected before the upload', async ({ phone }) => {
   await phone.launchAs(await signInSeededMember('elite'));
   await openCoaching(phone);
   await expect(phone.getByRole('heading', 'Daniel Moss')).toBeVisible();

@@ -157,7 +157,7 @@ test('Undo empties the history again', async ({ phone }) => {
   await expect(phone.getByText('No workouts yet')).toBeVisible();
 });
 
-test('dates that can be read both ways are asked about', async ({ phone }) => {
+test('ambiguous dates prompt for the date order', async ({ phone }) => {
   await launchOnImportScreen(phone);
   await pickFile(phone, FITNOTES_CSV.replace('2024-03-04', '04/03/2024'));
   await expect(phone.getByRole('heading', 'How are the dates written?')).toBeVisible();
@@ -168,7 +168,7 @@ test('dates that can be read both ways are asked about', async ({ phone }) => {
   await expect(phone.getByText('3 Apr 2024')).toBeVisible();
 });
 
-test('another kind of file is refused with the reason', async ({ phone }) => {
+test('another kind of file is rejected with the reason', async ({ phone }) => {
   await launchOnImportScreen(phone);
 
   await pickFile(phone, 'Item,Price\nOats,2');

@@ -44,7 +44,7 @@ test('Undo brings a deleted entry back on its date', async ({ phone }) => {
     );
 });
 
-test('an edit that conflicts with another device is kept as a labelled copy', async ({ phone }) => {
+test('an edit that conflicts with another device is kept as a labeled copy', async ({ phone }) => {
   const { member, entry } = await openJournalWithEntry(phone);
   await phone.pressButton(/Slow morning/);
   await phone.pressButton('Edit');

@@ -70,7 +70,7 @@ test('a post that waits for the connection can be discarded', async ({ phone }) 
   await expect(phone.getByText('On second thoughts.')).toBeHidden();
 });
 
-test('a refused post shows the reason, and Retry posts it', async ({ phone }) => {
+test('a rejected post shows the reason, and Retry posts it', async ({ phone }) => {
   const member = await createNamedMember('Gus Berg');
   await launchOnFeed(phone, member);
   await phone.page.route(FEED_URL, (route) =>

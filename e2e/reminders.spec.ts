@@ -18,7 +18,7 @@ async function openNotificationSettings(phone: Phone) {
   await phone.pressButton(/^Notifications/);
 }
 
-test('a refused permission leaves every switch off and schedules nothing', async ({ phone }) => {
+test('a denied permission leaves every switch off and schedules nothing', async ({ phone }) => {
   await phone.launchAsNewMember();
   await openNotificationSettings(phone);
   await configureFake(phone, 'localNotifications', { isPermissionGranted: false });
@@ -58,7 +58,7 @@ test('a reminder opens its pillar, and skips a day on which that is done', async
   await expect.poll(getNextTimeMs).toBe(reminderTimeMs + 86_400_000);
 });
 
-test('the rest timer’s notification opens a minimised workout', async ({ phone }) => {
+test('the rest timer’s notification opens a minimized workout', async ({ phone }) => {
   await phone.launchAsNewMember();
   await startChestWorkout(phone);
   await phone.fillField('Set 1 weight', '40');

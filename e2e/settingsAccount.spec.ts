@@ -22,7 +22,7 @@ async function submitPasswordChange(phone: Phone, currentPassword: string) {
   await phone.pressButton('Save password');
 }
 
-test('a wrong current password is refused, and the new one stays typed', async ({ phone }) => {
+test('a wrong current password is rejected, and the new one stays typed', async ({ phone }) => {
   await phone.launchAsNewMember();
 
   await submitPasswordChange(phone, 'not the password');

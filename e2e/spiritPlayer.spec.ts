@@ -53,7 +53,7 @@ test('a session that cannot load says why and plays on Retry', async ({ phone })
   await waitUntilPlayedPast(phone, 1);
 });
 
-test('a refused audio URL is replaced without a message', async ({ phone }) => {
+test('a rejected audio URL is replaced without a message', async ({ phone }) => {
   await phone.launchAsNewMember();
   await phone.page.route('**/objects/**', (route) => route.fulfill({ status: 404 }), { times: 1 });
 

@@ -101,11 +101,11 @@ function defineQueue(pathPattern: RegExp, tileName: RegExp): RemoteScreen {
 }
 
 for (const [name, screen] of Object.entries(COACHING_SCREENS)) {
-  test(`${name}: a skeleton gives way to the error, and Retry recovers`, ({ phone }) =>
+  test(`${name}: a screen whose request fails recovers on Retry`, ({ phone }) =>
     expectRemoteRecovery(phone, name, screen));
 }
 
-test('video-review: a skeleton gives way to the error, and Retry recovers', ({
+test('video-review: a screen whose request fails recovers on Retry', ({
   phone,
   otherPhone: memberPhone,
 }) =>

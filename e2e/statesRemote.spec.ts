@@ -84,6 +84,6 @@ async function openSetting(phone: Phone, name: RegExp) {
 }
 
 for (const [name, screen] of Object.entries(REMOTE_SCREENS)) {
-  test(`${name}: a skeleton gives way to the error, and Retry recovers`, ({ phone }) =>
+  test(`${name}: a screen whose request fails recovers on Retry`, ({ phone }) =>
     expectRemoteRecovery(phone, name, screen));
 }

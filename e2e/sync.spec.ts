@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 
-/** Saves an entry that the server refuses, and returns to the Mental tab. */
+/** Saves an entry that the server rejects, and returns to the Mental tab. */
 async function saveRejectedEntry(phone: Phone) {
   await phone.launchAsNewMember();
   await phone.page.route(/\/journal$/, (route) =>

@@ -9,7 +9,7 @@ import {
   launchOnTeams,
 } from './support/teams';
 
-test('an edit with the end before the start is refused until it is corrected', async ({
+test('an edit with the end before the start is rejected until it is corrected', async ({
   phone,
 }) => {
   await launchOnTeams(phone, (await createTeam()).admin);

@@ -5,7 +5,7 @@ import { finishWorkout, logSet, startChestWorkout } from './support/training';
 // Playwright's own override of the zone could not be changed during a test.
 test.use({ timezoneId: '' });
 
-test('dates stay right when the zone moves east while the app is open', async ({ phone }) => {
+test('dates stay correct when the zone moves east while the app is open', async ({ phone }) => {
   const devTools = await phone.page.context().newCDPSession(phone.page);
   await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'UTC' });
   await phone.page.clock.setFixedTime(new Date('2026-03-04T09:00:00Z'));

@@ -37,7 +37,7 @@ test('a weekly check-in resumed from its draft puts its intention on Today', asy
   await captureScreen(phone, 'today/intention', phone.getByText('Lights out by eleven'));
 });
 
-test('a draft reopened while the phone is still storing it has the last words', async ({
+test('a draft reopened while the phone is still storing it has the latest text', async ({
   phone,
 }) => {
   await phone.launchAsNewMember({ ageDays: 30 });

@@ -8,7 +8,7 @@ import { buildDevServer, spawnDevServer } from '../dev/devServer';
 const ADMIN_URL = process.env.TEST_DATABASE_URL ?? 'postgres:///postgres';
 
 /**
- * The port of each server that is restarted. It is free meanwhile, so no two users share one, and all
+ * The port of each server that is restarted. It is unbound meanwhile, so each has its own, and all
  * lie below the ephemeral range, where no outgoing connection can take them.
  */
 export const RESTART_PORTS = {

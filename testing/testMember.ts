@@ -56,7 +56,7 @@ async function sendJson<Body>(method: string, path: string, body?: object, acces
   });
   const text = await response.text();
   if (!response.ok) {
-    throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
   }
   return JSON.parse(text || 'null') as Body;
 }

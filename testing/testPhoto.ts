@@ -9,5 +9,5 @@ export const TEST_PHOTO = createDataFile(
   'image/png',
 );
 
-/** A file that the server refuses as `unsupportedMediaType`. */
+/** A file that the server rejects as `unsupportedMediaType`. */
 export const INVALID_PHOTO = createDataFile('plain text, and no image', 'image/png');

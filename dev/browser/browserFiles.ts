@@ -7,7 +7,7 @@ export const browserFiles: Files = {
   async downloadFile(url, path, signal, headers) {
     const response = await fetch(url, { signal, headers });
     if (!response.ok) {
-      throw new Error(`the download of ${path} answered ${response.status}`);
+      throw new Error(`the download of ${path} returned status ${response.status}`);
     }
     const blob = await response.blob();
     await (await openCache()).put(`/${path}`, new Response(blob));

@@ -15,7 +15,7 @@ import { BrowserSharing } from './BrowserSharing';
 const CREDENTIALS_KEY = 'credentials';
 const THEME_KEY = 'themePreference';
 
-/** Stand-ins for the device services that a browser lacks. */
+/** Fakes for the device services that a browser lacks. */
 export function createBrowserServices(deviceServices: DeviceServices): Partial<Services> {
   return {
     appearance: {

@@ -56,7 +56,7 @@ export async function captureScreen(
     });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      // The page learns of the change with its next frame, which a busy machine delays.
+      // The page receives the change with its next frame, which a busy machine delays.
       await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       const fileName = `${name}.${viewport.width}.${colorScheme}.png`;

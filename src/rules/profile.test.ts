@@ -11,7 +11,7 @@ import {
 test.each([
   ['   ', 'Enter a name'],
   ['a'.repeat(51), 'Keep it to 50 characters'],
-])('refuses the display name "%s"', (displayName, expected) => {
+])('rejects the display name "%s"', (displayName, expected) => {
   const actual = profileSchema.shape.displayName.safeParse(displayName);
 
   expect(actual.error.issues[0].message).toBe(expected);

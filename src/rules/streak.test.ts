@@ -6,6 +6,6 @@ test('a streak holds through the day after its last one', () => {
   expect(resetLapsedStreak(STREAK, '2026-10-27').current).toBe(12);
 });
 
-test('a streak lapses on the day after that', () => {
+test('a streak lapses two days after its last one', () => {
   expect(resetLapsedStreak(STREAK, '2026-10-28').current).toBe(0);
 });

@@ -109,7 +109,7 @@ test('nothing is reported after a failure', async () => {
   expect(listStates()).toEqual(['failed']);
 });
 
-test('a refused audio session is reported as a failure', async () => {
+test('a rejected audio session is reported as a failure', async () => {
   const { nativePlayer, emitStatus, listStates } = loadTrack();
   nativePlayer.play.mockImplementation(() => {
     throw new Error('Session activation failed');

@@ -3,7 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 export interface Biometrics {
   /** True when the phone has a face, fingerprint or passcode to check. */
   isAvailable(): Promise<boolean>;
-  /** Shows the system prompt. Resolves to false when it fails or is cancelled. */
+  /** Shows the system prompt. Resolves to false when it fails or is canceled. */
   authenticateOwner(promptMessage: string): Promise<boolean>;
 }
 

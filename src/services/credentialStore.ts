@@ -15,7 +15,7 @@ export interface CredentialStore {
 
 const KEY = 'credentials';
 
-// Background audio syncs while the phone is locked, when the default class refuses reads.
+// Background audio syncs while the phone is locked, when the default class denies reads.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceCredentialStore: CredentialStore = {

@@ -2,11 +2,11 @@ import { Paths } from 'expo-file-system';
 
 import { deviceFiles } from './files';
 
-const downloadTo = (path) =>
+const downloadTestFile = (path) =>
   deviceFiles.downloadFile('https://tercet.test/guide.m4a', path, new AbortController().signal);
 
 test('a download is found under the document directory', async () => {
-  await downloadTo('members/1/guide.m4a');
+  await downloadTestFile('members/1/guide.m4a');
 
   expect(await deviceFiles.findFileUri('members/1/guide.m4a')).toBe(
     Paths.join(Paths.document, 'members/1/guide.m4a'),
@@ -14,7 +14,7 @@ test('a download is found under the document directory', async () => {
 });
 
 test('deleting a directory removes its files', async () => {
-  await downloadTo('members/2/guide.m4a');
+  await downloadTestFile('members/2/guide.m4a');
 
   await deviceFiles.deleteDirectory('members/2');
 

@@ -13,7 +13,7 @@ export interface HealthChanges {
 /** The phone's health store, to which watches, rings and straps write. */
 export interface Wearables {
   readonly healthStore: HealthStore;
-  /** Shows the system prompt. HealthKit hides a refusal: it reports `granted` and reads nothing. */
+  /** Shows the system prompt. HealthKit hides a denial: it reports `granted` and reads nothing. */
   requestAccess(): Promise<HealthAccess>;
   /** Without a usable `cursor`, reads everything since `backfillStart`. */
   readChanges(cursor: string | undefined, backfillStart: Date): Promise<HealthChanges>;

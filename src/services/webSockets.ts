@@ -3,7 +3,7 @@ export interface SocketSubscription {
   /** Sent as soon as the connection is open. */
   firstMessage: string;
   onMessage: (message: string) => void;
-  /** Closes the connection. */
+  /** Aborting it closes the connection. */
   signal: AbortSignal;
 }
 

@@ -58,7 +58,7 @@ const DUSK: Scene = {
   ],
 };
 
-/** The art of error states: grey peaks under cloud. */
+/** The art of error states: gray peaks under cloud. */
 export const ERROR_SCENE: Scene = {
   sky: ['#9FA8B0', '#DAD7D0'],
   sun: { x: 0.62, y: 0.46, radius: 0.1, color: '#F6F3EC' },

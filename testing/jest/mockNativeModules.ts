@@ -27,7 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
-// React's frames would otherwise bury a warning's message.
+// React's stack frames would otherwise obscure a warning's message.
 Error.stackTraceLimit = 12;
 
 // Screens wait for a real server, which is slower than the default of one second under load.

@@ -20,12 +20,12 @@ interface RecordedWrite extends Write {
 
 export const OPEN_SET_VALUE = 'open';
 
-const isSet = ({ key }: Write) => key.includes('/set/');
-const isJournal = ({ key }: Write) => key.startsWith('journal/');
+const isSetWrite = ({ key }: Write) => key.includes('/set/');
+const isJournalWrite = ({ key }: Write) => key.startsWith('journal/');
 const formatWrite = ({ key, value }: Write) => `${key} = ${value}`;
 
 /** Every journal text survives, as a copy if need be. Elsewhere one value per key does. */
-const getIdentity = (write: Write) => (isJournal(write) ? write.value : write.key);
+const getIdentity = (write: Write) => (isJournalWrite(write) ? write.value : write.key);
 
 /** Decides what must survive from what the member did and saw. It does not read the queue. */
 export class Model {
@@ -70,13 +70,13 @@ export class Model {
     return this.listDeletions(cell).some(
       (deletion) =>
         deletion.isSaved &&
-        (!isSet(deletion) || [OPEN_SET_VALUE, deletion.replacedValue].includes(cell.value)),
+        (!isSetWrite(deletion) || [OPEN_SET_VALUE, deletion.replacedValue].includes(cell.value)),
     );
   }
 
   private isConflictCopy(cell: Cell): boolean {
     const origin = this.writes.find(({ key, value }) => value === cell.value && key !== cell.key);
-    return isJournal(cell) && this.hasConflict(origin);
+    return isJournalWrite(cell) && this.hasConflict(origin);
   }
 
   /** Reports whether both devices replaced the text that `write`, or an edit before it, started from. */
@@ -107,7 +107,7 @@ export class Model {
   private listReplacements(replaced: Write): RecordedWrite[] {
     return this.writes.filter(
       ({ key, replacedValue }) =>
-        replacedValue === replaced.value && (key === replaced.key || isJournal(replaced)),
+        replacedValue === replaced.value && (key === replaced.key || isJournalWrite(replaced)),
     );
   }
 }

@@ -5,7 +5,7 @@ import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 import { TEXT_STYLES } from '@/theme/typography';
 
-/** The type of an entry, which is the same while writing and while reading. */
+/** The text styles of an entry, which are the same while writing and while reading. */
 export const ENTRY_TEXT_STYLES = StyleSheet.create({
   title: { ...TEXT_STYLES.screenTitle, fontSize: 28, lineHeight: 36 },
   body: { ...TEXT_STYLES.body, fontSize: 17, lineHeight: 28 },

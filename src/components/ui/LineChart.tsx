@@ -27,7 +27,7 @@ interface LineChartProps<Point extends ChartPoint> {
   formatY: (value: number) => string;
   /** Fixes the vertical scale, which otherwise fits the values. */
   yDomain?: [min: number, max: number];
-  /** Adds labelled grid lines. */
+  /** Adds labeled grid lines. */
   hasAxes?: boolean;
   color?: ColorName;
   height?: number;

@@ -24,7 +24,7 @@ export function SkeletonBlock({ width = '100%', height, borderRadius = 8 }: Skel
   return <Animated.View style={[{ width, height, borderRadius, backgroundColor }, PULSE]} />;
 }
 
-/** Stands in for a `ListRow` while it loads. */
+/** Placeholder for a `ListRow` while it loads. */
 export function SkeletonRow() {
   return (
     <Row style={{ paddingVertical: 12 }}>
@@ -37,7 +37,7 @@ export function SkeletonRow() {
   );
 }
 
-/** Stands in for a `RowGroup` while it loads. */
+/** Placeholder for a `RowGroup` while it loads. */
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }) {
   return (
     <View accessible role="progressbar" aria-label="Loading">

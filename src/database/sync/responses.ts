@@ -25,7 +25,7 @@ export async function completeOperation(
     await applyServerChange(sql, operation, null, DELETION_REVISION);
   } else if (record?.revision === undefined) {
     // A captive portal can answer 200. Throwing keeps the operation in the queue.
-    throw new Error(`${operation.method} ${operation.url} did not answer with a record`);
+    throw new Error(`${operation.method} ${operation.url} did not return a record`);
   } else {
     const key = getRecordKey(operation.collection, record);
     // A pull that has passed this revision has already delivered this state or a later one.
@@ -45,7 +45,7 @@ export async function completeOperation(
   await reconcileRecord(sql, operation);
 }
 
-/** Removes a refused operation. Its record keeps the member's content and carries `problem`. */
+/** Removes a rejected operation. Its record keeps the member's content and carries `problem`. */
 export async function rejectOperation(
   sql: SqlConnection,
   operation: Operation,

@@ -101,7 +101,7 @@ async function queueLostRecords<Name extends CollectionName>(
 
 function isLost(record: RecordOf<CollectionName>, serverChange: Change | undefined): boolean {
   if (!serverChange?.record) {
-    // A tombstone stands.
+    // A record with a tombstone stays deleted.
     return serverChange === undefined;
   }
   const serverRecord = serverChange.record;

@@ -11,7 +11,7 @@ import {
 import { enqueueOperation, type QueuedRequest } from './operations';
 import { describeSetChanges } from './queuedSets';
 
-/** A record that is pending or, with `rejection`, that the server refused. */
+/** A record that is pending or, with `rejection`, that the server rejected. */
 export interface UnsyncedRecord extends RecordKey {
   rejection: Problem | null;
 }

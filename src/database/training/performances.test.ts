@@ -8,7 +8,7 @@ beforeEach(async () => {
   sql = await openEmptyConnection();
 });
 
-async function findLastBench(mode) {
+async function findLastBenchPerformance(mode) {
   return (await findLastPerformances(sql, [{ exerciseId: 'bench-press', mode }]))['bench-press'];
 }
 
@@ -22,17 +22,17 @@ test.each([
 ])('the last performance ignores %s', async (_, dayIndex, setOverrides, workoutOverrides) => {
   await storeWorkout(sql, 2, [createLift(60, 8)]);
   await storeWorkout(sql, dayIndex, [createLift(100, 5, setOverrides)], workoutOverrides);
-  expect(await findLastBench('strength')).toMatchObject({ sets: [{ weightKg: 60 }] });
+  expect(await findLastBenchPerformance('strength')).toMatchObject({ sets: [{ weightKg: 60 }] });
 });
 
 test('the last performance for endurance never comes from strength history', async () => {
   await storeWorkout(sql, 1, [createLift(100, 5)]);
-  expect(await findLastBench('endurance')).toBeNull();
+  expect(await findLastBenchPerformance('endurance')).toBeNull();
 });
 
 test('the last performance falls back to the previous workout after a deletion', async () => {
   await storeWorkout(sql, 1, [createLift(60, 8)]);
   const { id } = await storeWorkout(sql, 2, [createLift(70, 8)]);
   await writeRecord(sql, { collection: 'workouts', recordId: id }, null);
-  expect(await findLastBench('strength')).toMatchObject({ sets: [{ weightKg: 60 }] });
+  expect(await findLastBenchPerformance('strength')).toMatchObject({ sets: [{ weightKg: 60 }] });
 });

@@ -19,7 +19,7 @@ import { RISE_OPTIONS, Stack } from '../Stack';
 
 export type CoachingRoutes = {
   Coaching: undefined;
-  /** `exerciseId` is the answer of `FormVideoExercise`. */
+  /** `exerciseId` is the result of `FormVideoExercise`. */
   NewFormVideo: { file: PickedVideo; exerciseId?: string };
   FormVideoExercise: { file: PickedVideo };
   FormVideo: { videoId: string };

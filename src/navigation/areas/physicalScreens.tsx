@@ -35,7 +35,7 @@ export type PhysicalRoutes = {
   Exercise: { exerciseId: string };
   CustomExercise: { exercise: Draft<CustomExerciseInput> };
   Routines: undefined;
-  /** `addedExerciseId` is the answer of `RoutineExercisePicker`. */
+  /** `addedExerciseId` is the result of `RoutineExercisePicker`. */
   RoutineEditor: { routine: Draft<RoutineInput>; addedExerciseId?: string };
   RoutineExercisePicker: { routine: Draft<RoutineInput>; excludedIds: string[] };
   Records: undefined;

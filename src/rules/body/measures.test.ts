@@ -16,7 +16,7 @@ test('pounds and inches are stored as kilograms and centimeters', () => {
   });
 });
 
-test('values typed in pounds and inches come back as typed', () => {
+test('values typed in pounds and inches round-trip unchanged', () => {
   const expected = { ...BLANK_FORM, weightKg: '181.6', bodyFatPct: '21.5', waistCm: '33.25' };
 
   expect(toMetricFormValues(parseForm(expected, 'lb').data, 'lb')).toEqual(expected);
@@ -29,7 +29,7 @@ test.each([
   [{ weightKg: '82,400' }, 'kg', 'Use up to two decimals'],
   [{ bodyFatPct: '0' }, 'kg', 'Enter a number from 1 to 80%'],
   [{ waistCm: 'slim' }, 'lb', 'Enter a number from 8 to 118\u00a0in'],
-])('%j in %s is refused with "%s"', (values, unit, expected) => {
+])('%j in %s is rejected with "%s"', (values, unit, expected) => {
   expect(parseForm(values, unit).error.issues.map(({ message }) => message)).toEqual([expected]);
 });
 

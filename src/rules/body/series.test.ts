@@ -19,7 +19,7 @@ test('several values on one date are averaged', () => {
   expect(createSeries([TODAY, 80], [TODAY, 81])).toMatchObject([{ y: 80.5, valueCount: 2 }]);
 });
 
-test('one heavy day moves the trend only slightly', () => {
+test('one outlier moves the trend only slightly', () => {
   expect(createSeries(['2027-01-01', 80], ['2027-01-02', 82])[1].trend).toBeCloseTo(80.27);
 });
 

@@ -20,7 +20,7 @@ test('lists every need, the most urgent first', () => {
   ]);
 });
 
-test('two inactive days are no need', () => {
+test('lists no need after two inactive days', () => {
   expect(listNeeds({ ...MEMBER, inactiveDayCount: 2 })).toEqual([]);
 });
 

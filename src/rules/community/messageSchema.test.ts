@@ -4,10 +4,10 @@ test('counts an emoji as one character', () => {
   expect(messageSchema.safeParse({ body: '💪'.repeat(1_000) }).success).toBe(true);
 });
 
-test('refuses 1,001 characters', () => {
+test('rejects 1,001 characters', () => {
   expect(messageSchema.safeParse({ body: 'a'.repeat(1_001) }).success).toBe(false);
 });
 
-test('refuses white space alone', () => {
+test('rejects white space alone', () => {
   expect(messageSchema.safeParse({ body: ' \n ' }).success).toBe(false);
 });

@@ -16,7 +16,7 @@ test('a queued message that the server has stored shows once', () => {
   expect(listIds(buildThread([createMessage('a')], [createMessage('a')]))).toEqual(['a']);
 });
 
-test('only the first message of each date starts it', () => {
+test('only the first message of each date has a startedDate', () => {
   const items = buildThread([
     createMessage('c', '2026-03-10T09:00'),
     createMessage('b', '2026-03-10T00:05'),

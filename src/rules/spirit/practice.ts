@@ -34,7 +34,7 @@ export function computeContinuedDurationSec(trackDurationSec: number, earlierSec
 
 /**
  * Returns the audio played between two statuses, however far apart they are. A position that
- * outruns the clock is a seek, from the app or the lock screen, and earns only the elapsed time.
+ * advances faster than the clock is a seek, from the app or the lock screen, and counts only the elapsed time.
  */
 export function measurePlayedSec(previous: PlayerSample, next: PlayerSample): number {
   if (previous.state !== 'playing') {

@@ -8,7 +8,7 @@ test.each([
   ['2027-01-10', '7 days left'],
   ['2027-01-16', 'Last day'],
   ['2027-01-17', 'Finished'],
-])('on %s it says %s', (today, expected) => {
+])('describes the schedule on %s as %s', (today, expected) => {
   expect(describeSchedule(SCHEDULE, today)).toContain(expected);
 });
 

@@ -7,7 +7,7 @@ type Schedule = Pick<Team, 'startDate' | 'endDate'>;
 
 const STATUS_ORDER: TeamStatus[] = ['running', 'upcoming', 'finished'];
 
-/** Both dates count. */
+/** `startDate` and `endDate` are inclusive. */
 export function countChallengeDays({ startDate, endDate }: Schedule): number {
   return countDaysBetween(startDate, endDate) + 1;
 }

@@ -6,7 +6,7 @@ test.each(['abc234', ' ABC 234 ', 'abc-234'])('reads "%s" as ABC234', (code) => 
   expect(teamCodeSchema.parse({ code })).toEqual({ code: 'ABC234' });
 });
 
-test('refuses a code of five characters', () => {
+test('rejects a code of five characters', () => {
   expect(teamCodeSchema.safeParse({ code: 'ABC 23' }).success).toBe(false);
 });
 

@@ -4,7 +4,7 @@ import { ALL_BODY_PARTS, ALL_EQUIPMENT, createRequest, getExercise } from './tes
 
 const EXPERIENCE_LEVELS = ['beginner', 'intermediate', 'advanced'];
 
-function generateWith(overrides) {
+function generateTestWorkout(overrides) {
   return generateWorkout(createRequest(overrides));
 }
 
@@ -17,7 +17,7 @@ describe.each(EXPERIENCE_LEVELS)('%s', (experience) => {
     ['a full gym', ALL_EQUIPMENT],
     ['dumbbells', ['dumbbell']],
   ])('acceptance 4: arms and strength with %s is 45–55 minutes of arm work', (_, equipment) => {
-    const workout = generateWith({ muscles: ['arms'], equipment, experience });
+    const workout = generateTestWorkout({ muscles: ['arms'], equipment, experience });
 
     for (const { muscles } of listExercises(workout)) {
       expect(['biceps', 'triceps', 'forearms']).toContain(muscles[0]);
@@ -26,7 +26,7 @@ describe.each(EXPERIENCE_LEVELS)('%s', (experience) => {
   });
 
   test('acceptance 5: legs with a knee injury has no exercise that loads the knee', () => {
-    const workout = generateWith({ muscles: ['legs'], injuries: ['knee'], experience });
+    const workout = generateTestWorkout({ muscles: ['legs'], injuries: ['knee'], experience });
 
     expect(workout.main.length).toBeGreaterThanOrEqual(4);
     expect(listExercises(workout).flatMap(({ loadsParts }) => loadsParts)).not.toContain('knee');
@@ -35,18 +35,20 @@ describe.each(EXPERIENCE_LEVELS)('%s', (experience) => {
   test.each(TARGET_MINUTES_OPTIONS)(
     'starts %d minutes of chest with bench press',
     (targetMinutes) => {
-      expect(generateWith({ experience, targetMinutes }).main[0].exerciseId).toBe('bench-press');
+      expect(generateTestWorkout({ experience, targetMinutes }).main[0].exerciseId).toBe(
+        'bench-press',
+      );
     },
   );
 
   test.each(MUSCLE_GROUPS)('fills 50 minutes of %s in a full gym', (group) => {
-    const { estimatedMinutes } = generateWith({ muscles: [group], experience });
+    const { estimatedMinutes } = generateTestWorkout({ muscles: [group], experience });
     expect(estimatedMinutes).toBeGreaterThanOrEqual(45);
   });
 });
 
 test('gives a full leg workout to a beginner with a knee injury and no equipment', () => {
-  const workout = generateWith({
+  const workout = generateTestWorkout({
     muscles: ['legs'],
     injuries: ['knee'],
     equipment: [],
@@ -56,24 +58,24 @@ test('gives a full leg workout to a beginner with a knee injury and no equipment
 });
 
 test('targets the glutes with every exercise when they are chosen alone', () => {
-  const { main } = generateWith({ muscles: ['glutes'] });
+  const { main } = generateTestWorkout({ muscles: ['glutes'] });
   expect(listExercises({ main }).filter(({ muscles }) => !muscles.includes('glutes'))).toEqual([]);
 });
 
 test('includes the glutes in legs', () => {
-  const { main } = generateWith({ muscles: ['legs'] });
+  const { main } = generateTestWorkout({ muscles: ['legs'] });
   expect(listExercises({ main }).flatMap(({ muscles }) => muscles)).toContain('glutes');
 });
 
 test('shares one hinge between legs and glutes', () => {
-  const workout = generateWith({ muscles: ['legs', 'glutes'], targetMinutes: 65 });
+  const workout = generateTestWorkout({ muscles: ['legs', 'glutes'], targetMinutes: 65 });
   expect(
     listExercises(workout).filter(({ movementPattern }) => movementPattern === 'hinge'),
   ).toHaveLength(1);
 });
 
 test('orders a mix of modes from strength to flex', () => {
-  const { main } = generateWith({
+  const { main } = generateTestWorkout({
     muscles: ['legs'],
     modes: ['flex', 'cardio', 'endurance', 'mobility', 'strength'],
   });
@@ -87,13 +89,13 @@ test('orders a mix of modes from strength to flex', () => {
 });
 
 test('treats an empty selection as whole-body strength', () => {
-  expect(generateWith({ muscles: [], modes: [] })).toEqual(
-    generateWith({ muscles: MUSCLE_GROUPS }),
+  expect(generateTestWorkout({ muscles: [], modes: [] })).toEqual(
+    generateTestWorkout({ muscles: MUSCLE_GROUPS }),
   );
 });
 
 test('varies the accessory work with the seed', () => {
-  expect(generateWith({ seed: 1 }).main).not.toEqual(generateWith({ seed: 0 }).main);
+  expect(generateTestWorkout({ seed: 1 }).main).not.toEqual(generateTestWorkout({ seed: 0 }).main);
 });
 
 test.each([
@@ -101,16 +103,16 @@ test.each([
   ['equipment', { muscles: ['chest'], equipment: [], experience: 'beginner' }],
   ['selection', { muscles: ['chest'], modes: ['flex'] }],
 ])('names %s as the reason for a shorter workout', (expected, overrides) => {
-  expect(generateWith(overrides).shortfallReason).toBe(expected);
+  expect(generateTestWorkout(overrides).shortfallReason).toBe(expected);
 });
 
 test('reports a chosen muscle that an injury excludes', () => {
-  const workout = generateWith({ muscles: ['chest', 'legs'], injuries: ['shoulder'] });
+  const workout = generateTestWorkout({ muscles: ['chest', 'legs'], injuries: ['shoulder'] });
   expect(workout.omittedMuscles).toEqual(['chest']);
 });
 
 test('reports a chosen mode that an injury excludes', () => {
-  const workout = generateWith({
+  const workout = generateTestWorkout({
     muscles: ['legs'],
     modes: ['strength', 'cardio'],
     injuries: ['knee'],
@@ -119,7 +121,7 @@ test('reports a chosen mode that an injury excludes', () => {
 });
 
 test('returns an empty workout when injuries exclude every exercise', () => {
-  expect(generateWith({ injuries: ALL_BODY_PARTS })).toMatchObject({
+  expect(generateTestWorkout({ injuries: ALL_BODY_PARTS })).toMatchObject({
     warmUp: [],
     main: [],
     estimatedMinutes: 0,

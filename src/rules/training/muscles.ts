@@ -56,7 +56,7 @@ export function listPrimaryGroups(exercises: readonly MuscleTargets[]): MuscleGr
   return MUSCLE_GROUPS.filter((group) => groups.includes(group));
 }
 
-const SECONDARY_MUSCLE_SHARE = 0.3;
+const SECONDARY_MUSCLE_FACTOR = 0.3;
 
 /** Rates each muscle from 0 to 1 against the most worked one. `exercises` has one item per set. */
 export function computeMuscleIntensities(
@@ -67,7 +67,7 @@ export function computeMuscleIntensities(
     loads.set(muscle, (loads.get(muscle) ?? 0) + load);
   for (const { muscles, secondaryMuscles } of exercises) {
     muscles.forEach((muscle) => addLoad(muscle, 1));
-    secondaryMuscles.forEach((muscle) => addLoad(muscle, SECONDARY_MUSCLE_SHARE));
+    secondaryMuscles.forEach((muscle) => addLoad(muscle, SECONDARY_MUSCLE_FACTOR));
   }
   const maxLoad = Math.max(...loads.values());
   return Object.fromEntries([...loads].map(([muscle, load]) => [muscle, load / maxLoad]));

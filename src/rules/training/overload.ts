@@ -41,12 +41,12 @@ function getNextWeightKg(weightKg: number, { exercise, unit }: HintRequest): num
   const group = getPrimaryGroup(exercise);
   const step = (group === 'legs' || group === 'glutes' ? LOWER_BODY_STEP : UPPER_BODY_STEP)[unit];
   const weight = convertFromKg(weightKg, unit);
-  const stepped = Math.max(0, weight + (isAssisted ? -step : step));
+  const steppedWeight = Math.max(0, weight + (isAssisted ? -step : step));
 
   // A weight logged in the other unit, such as 60 kg read as 132.28 lb, matches no plates.
   const isConverted = Math.abs(convertToKg(weight, unit) - weightKg) > CONVERSION_TOLERANCE_KG;
-  const rounded = Math.round(stepped / LOADABLE_INCREMENT) * LOADABLE_INCREMENT;
-  const nextWeightKg = convertToKg(isConverted ? rounded : stepped, unit);
+  const rounded = Math.round(steppedWeight / LOADABLE_INCREMENT) * LOADABLE_INCREMENT;
+  const nextWeightKg = convertToKg(isConverted ? rounded : steppedWeight, unit);
   return nextWeightKg <= MAX_WEIGHT_KG ? nextWeightKg : undefined;
 }
 

@@ -4,13 +4,14 @@ import { formatClock } from '../format';
 import { numberLikeTexts, PROPERTY_OPTIONS } from '../testing/arbitraries';
 import { parseDurationInput, parseRepsInput, parseWeightInput } from './setInput';
 
-const isWholeWithin = (value, min, max) => Number.isInteger(value) && value >= min && value <= max;
+const isIntegerInRange = (value, min, max) =>
+  Number.isInteger(value) && value >= min && value <= max;
 
 test.each([
   ['weight in kg', (text) => parseWeightInput(text, 'kg'), (value) => value >= 0 && value <= 500],
   ['weight in lb', (text) => parseWeightInput(text, 'lb'), (value) => value >= 0 && value <= 500],
-  ['rep count', parseRepsInput, (value) => isWholeWithin(value, 1, 100)],
-  ['duration', parseDurationInput, (value) => isWholeWithin(value, 1, 86_400)],
+  ['rep count', parseRepsInput, (value) => isIntegerInRange(value, 1, 100)],
+  ['duration', parseDurationInput, (value) => isIntegerInRange(value, 1, 86_400)],
 ])('an accepted %s is within the server’s limits', (_name, parseInput, isWithinLimits) => {
   fc.assert(
     fc.property(numberLikeTexts, (text) => {
@@ -21,7 +22,7 @@ test.each([
   );
 });
 
-test('a duration under an hour reads back from the timer’s format', () => {
+test('a duration under an hour round-trips through the timer’s format', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 3599 }), (value) => {
       expect(parseDurationInput(formatClock(value))).toEqual({ isValid: true, value });

@@ -65,15 +65,15 @@ describe('timer', () => {
 
 describe('finishSession', () => {
   const session = completeSet('bench-press/1')({ workout }, START_MS + 10 * MINUTE_MS);
-  const finishAfter = (elapsedMin) =>
+  const finishSessionAfter = (elapsedMin) =>
     finishSession(EXERCISES)(session, START_MS + elapsedMin * MINUTE_MS).workout;
 
   test('keeps the done sets only', () => {
-    expect(finishAfter(15).sets).toMatchObject([{ id: 'bench-press/1' }]);
+    expect(finishSessionAfter(15).sets).toMatchObject([{ id: 'bench-press/1' }]);
   });
 
   test('gives a workout that began empty the muscles and modes of its sets', () => {
-    expect(finishAfter(15)).toMatchObject({ muscles: ['chest'], modes: ['strength'] });
+    expect(finishSessionAfter(15)).toMatchObject({ muscles: ['chest'], modes: ['strength'] });
   });
 
   test.each([
@@ -81,6 +81,8 @@ describe('finishSession', () => {
     ['at the last set when it was left overnight', 900, 10],
     ['at the start when the clock was set back', -60, 0],
   ])('ends %s', (_, elapsedMin, expectedMin) => {
-    expect(Date.parse(finishAfter(elapsedMin).endedAt)).toBe(START_MS + expectedMin * MINUTE_MS);
+    expect(Date.parse(finishSessionAfter(elapsedMin).endedAt)).toBe(
+      START_MS + expectedMin * MINUTE_MS,
+    );
   });
 });

@@ -10,7 +10,7 @@ import { selectUser } from '@/store/member/selectors';
 
 import { NeedLabel } from './NeedLabel';
 
-/** Today's way into the dashboard. It renders nothing for a member who is not a coach. */
+/** Today's link to the dashboard. It renders nothing for a member who is not a coach. */
 export function DashboardCard() {
   const navigation = useNavigation();
   const isCoach = useAppSelector(selectUser).role === 'coach';

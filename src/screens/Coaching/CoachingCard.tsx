@@ -9,7 +9,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useGetCoachingQuery } from '@/store/coaching/coachingApi';
 import { selectHasFeature } from '@/store/member/selectors';
 
-/** Today's way into coaching. It opens in every tier, since stored videos and chats stay readable. */
+/** Today's link to coaching. It opens in every tier, since stored videos and chats stay readable. */
 export function CoachingCard() {
   const navigation = useNavigation();
   const hasFeature = useAppSelector((state) => selectHasFeature(state, 'coaching'));

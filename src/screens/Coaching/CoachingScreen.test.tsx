@@ -21,7 +21,7 @@ beforeEach(async () => {
   device = await TestDevice.createSignedIn(await createTestMember({ tier: 'elite' }));
 });
 
-test('a clip that is too large is refused before it is queued', async () => {
+test('a clip that is too large is rejected before it is queued', async () => {
   const media = { uri: 'file:///clip.mp4', durationSec: 30, sizeBytes: 150 * 2 ** 20 };
   device.services.mediaPicker.videoResult = { status: 'picked', media };
   await renderOffline();

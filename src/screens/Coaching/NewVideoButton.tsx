@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { describeExceededLimit, MAX_VIDEO_DURATION_SEC } from '@/rules/coaching/formVideo';
 import type { PickedVideo } from '@/services/mediaPicker';
 
-/** Picks a clip and opens its form. A clip over a limit is refused here, before any upload. */
+/** Picks a clip and opens its form. A clip over a limit is rejected here, before any upload. */
 export function NewVideoButton() {
   const navigation = useNavigation();
   const { mediaPicker } = useServices();
@@ -18,7 +18,7 @@ export function NewVideoButton() {
   const [exceededLimit, setExceededLimit] = useState<string>();
   const openPicker = () => setIsPicking(true);
 
-  function handlePicked(file: PickedVideo) {
+  function handlePickedVideo(file: PickedVideo) {
     const description = describeExceededLimit(file);
     setExceededLimit(description);
     if (!description) {
@@ -40,7 +40,7 @@ export function NewVideoButton() {
           title="Film one set"
           hint={`Up to ${MAX_VIDEO_DURATION_SEC} seconds. Film from the side at hip height, with your whole body in view.`}
           pickMedia={(source) => mediaPicker.pickVideo(source, MAX_VIDEO_DURATION_SEC)}
-          onPicked={handlePicked}
+          onPicked={handlePickedVideo}
           onClose={() => setIsPicking(false)}
         />
       )}

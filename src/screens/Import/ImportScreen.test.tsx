@@ -4,7 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { ImportScreen } from './ImportScreen';
 
-test('a file over 50 MB is refused before any upload', async () => {
+test('a file over 50 MB is rejected before any upload', async () => {
   const services = await renderScreen('Import', ImportScreen);
   services.documentPicker.document = {
     ...createDataFile('', 'text/csv'),

@@ -15,7 +15,7 @@ import { SKIP_REASON_LABELS } from './labels';
 
 const PREVIEW_ROW_COUNT = 3;
 
-/** The first skipped rows, and the way to all of them. */
+/** The first skipped rows, and a link to the full list. */
 export function SkippedRowsGroup({ rows }: { rows: SkippedRow[] }) {
   const navigation = useNavigation();
   return (

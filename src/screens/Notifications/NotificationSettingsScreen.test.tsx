@@ -12,7 +12,7 @@ async function renderSettings(permissionFields) {
   return renderScreen('NotificationSettings', NotificationSettingsScreen, { device });
 }
 
-test('a refused permission links to the system settings', async () => {
+test('a denied permission links to the system settings', async () => {
   const { operatingSystem } = await renderSettings({ isPermissionGranted: false });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Open system settings' }));

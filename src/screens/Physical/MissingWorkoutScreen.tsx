@@ -14,7 +14,7 @@ interface MissingWorkoutScreenProps {
   missing?: { title: string; message: string };
 }
 
-/** Stands in for a screen whose workout is still loading, or was finished or deleted elsewhere. */
+/** Replaces a screen whose workout is still loading, or was finished or deleted elsewhere. */
 export function MissingWorkoutScreen({ query, missing = CLOSED }: MissingWorkoutScreenProps) {
   // A read that fails or is retried keeps its previous result, which is null for a new workout.
   return query.data === null && !query.isFetching && !query.error ? (

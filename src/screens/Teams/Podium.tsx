@@ -62,7 +62,7 @@ export function Podium({ rows, metric }: PodiumProps) {
                 </Text>
               </>
             ) : (
-              <View style={[styles.vacancy, { borderColor: toTint(colors[color], 0.4) }]} />
+              <View style={[styles.emptyPosition, { borderColor: toTint(colors[color], 0.4) }]} />
             )}
             <View style={[styles.step, stepStyle]}>
               <Text variant="cardTitle" color={color} allowFontScaling={false}>
@@ -80,7 +80,13 @@ const styles = StyleSheet.create({
   podium: { alignItems: 'flex-end', marginHorizontal: -4 },
   position: { width: '33.33%', alignItems: 'center', gap: 2, paddingHorizontal: 4 },
   total: { alignSelf: 'stretch', marginHorizontal: -4 },
-  vacancy: { width: 44, height: 44, borderRadius: 22, borderWidth: 1.5, borderStyle: 'dashed' },
+  emptyPosition: {
+    width: 44,
+    height: 44,
+    borderRadius: 22,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+  },
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -23,7 +23,7 @@ test('a start date after the end date is explained', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/can’t be before the start date/);
 });
 
-test('a refusal by the server is shown, and the form keeps its values', async () => {
+test('a server rejection is shown, and the form keeps its values', async () => {
   await pressButton('Create challenge');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/role/);

@@ -66,7 +66,7 @@ test('a provider in error shows Reconnect', async () => {
   );
 });
 
-test('readings that cannot be read do not pass for a missing wearable', async () => {
+test('a failed read is not shown as a missing wearable', async () => {
   const device = await connectDevice([EARLIER_SAMPLE]);
   const sqlite = new InterruptibleSqlite(device.services.sqlite);
   sqlite.holdReads('recovery_days');

@@ -11,7 +11,7 @@ import { invalidateStoredValue, saveStoredValue } from '../storedValues';
 export interface PostSubject {
   workoutId?: string;
   badge?: BadgeDefinition;
-  /** Keeps a post that was taken back from the outbox apart from the subject's other draft. */
+  /** Keeps a post that was withdrawn from the outbox apart from the subject's other draft. */
   draftId?: string;
 }
 

@@ -41,7 +41,7 @@ async function enqueuePhotoPost(body) {
 }
 
 /** Resolves once the server has stored the next post and the phone has gone offline without the response. */
-function loseNextPostResponse() {
+function dropNextPostResponse() {
   return new Promise((resolve) => {
     network.interceptor = async ({ method, url }, forwardRequest) => {
       const response = await forwardRequest();
@@ -71,7 +71,7 @@ describe('with accepted guidelines', () => {
   });
 
   test('a retry after a lost response and a restart posts once', async () => {
-    await Promise.all([loseNextPostResponse(), enqueuePhotoPost('Hello')]);
+    await Promise.all([dropNextPostResponse(), enqueuePhotoPost('Hello')]);
 
     await device.restartApp();
     network.setOffline(false);
@@ -112,12 +112,12 @@ describe('with accepted guidelines', () => {
   });
 
   test('a post whose response was lost cannot be withdrawn', async () => {
-    await Promise.all([loseNextPostResponse(), dispatch(enqueuePost({}, { body: 'Hello' }))]);
+    await Promise.all([dropNextPostResponse(), dispatch(enqueuePost({}, { body: 'Hello' }))]);
 
     expect(await dispatch(withdrawPost(listQueuedPosts()[0].id))).toBeNull();
   });
 
-  test('a refused post keeps its text and the reason', async () => {
+  test('a rejected post keeps its text and the reason', async () => {
     await dispatch(enqueuePost({ workoutId: randomUUID() }, { body: 'Hello' }));
 
     await waitUntil(() => listQueuedPosts()[0].rejection);

@@ -40,7 +40,7 @@ export const findPost =
     }
   };
 
-/** The server refuses a post or comment until it has the accepted guidelines and any shared workout. */
+/** The server rejects a post or comment until it has the accepted guidelines and any shared workout. */
 export const syncPrerequisites =
   ({ workoutId }: PostSubject): AppThunk =>
   async (dispatch, getState) => {

@@ -65,7 +65,7 @@ test('a message whose response is lost is stored once', async () => {
   expect(await listSentTexts(member)).toEqual(['hello']);
 });
 
-test('a refused message keeps its text and the reason', async () => {
+test('a rejected message keeps its text and the reason', async () => {
   await downgradeMember(member);
 
   await queueText('hello');
@@ -74,7 +74,7 @@ test('a refused message keeps its text and the reason', async () => {
   expect(getOutbox()).toMatchObject([{ text: 'hello', rejection: { code: 'tierRequired' } }]);
 });
 
-test('a rate-limited message does not hold back an emergency', async () => {
+test('a rate-limited message does not block an emergency message', async () => {
   interceptNextMessage(async () =>
     Response.json({ status: 429, code: 'rateLimited' }, { status: 429 }),
   );

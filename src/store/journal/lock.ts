@@ -35,7 +35,7 @@ const authenticateOwner =
     return (await biometrics.authenticateOwner(promptMessage)) ? 'confirmed' : 'failed';
   };
 
-/** Removing the phone's passcode takes that passcode, so its absence must not keep the journal shut. */
+/** Removing the phone's passcode requires that passcode, so `unavailable` counts as `confirmed`. */
 const authenticateIfAvailable =
   (promptMessage: string): AppThunk<Promise<AuthenticationResult>> =>
   async (dispatch) => {

@@ -43,7 +43,7 @@ test('reconnects after the server goes away', async () => {
   expect(listSockets()).toMatchObject([{ url: expect.stringMatching(/^ws:.*\/live$/) }]);
 });
 
-test('reconnects with a refreshed token after the token is refused', async () => {
+test('reconnects with a refreshed token after the token is rejected', async () => {
   device.store.dispatch((_dispatch, _getState, { httpClient }) => {
     httpClient.credentials = { ...httpClient.credentials, accessToken: 'expired' };
   });

@@ -48,7 +48,7 @@ test('a token that expires as the upload starts is refreshed', async () => {
   await expect(uploadPhoto()).resolves.toHaveProperty('storageKey');
 });
 
-test('a refused file is explained in the member’s words', async () => {
+test('a rejected file is explained in the member’s words', async () => {
   const message = await uploadPhoto({ file: INVALID_PHOTO }).catch(describeError);
 
   expect(message).toMatch(/^This kind of file can’t be used/);

@@ -20,7 +20,7 @@ export const setKindMuted = (kind: NotificationKind, isMuted: boolean): AppThunk
     return saveUser(write, patch, patch);
   });
 
-/** Schedules the device's zone for the next midnight when the member has travelled. */
+/** Schedules the device's zone for the next midnight when the member has traveled. */
 export const checkDeviceTimeZone =
   (): AppThunk =>
   async (dispatch, getState, { services }) => {

@@ -7,7 +7,7 @@ import { updateStoredValue } from '../storedValues';
 import { requestNotificationPermission } from './permission';
 import { getReminderKey } from './reminders';
 
-/** Turning a kind on asks for permission first, and changes nothing when that is refused. */
+/** Turning a kind on asks for permission first, and changes nothing when that is denied. */
 export const setKindEnabled =
   (kind: NotificationKind, isEnabled: boolean): AppThunk =>
   async (dispatch) => {

@@ -14,7 +14,7 @@ const NO_ITEMS: OutboxItem[] = [];
 
 export type DeliveryStatus = 'sending' | 'offline' | 'delayed' | 'rejected';
 
-/** A stored queue of what the member sent to others. It sends its items in order, until each is accepted or refused. */
+/** A stored queue of what the member sent to others. It sends its items in order, until each is accepted or rejected. */
 export class Outbox<Item extends OutboxItem> {
   readonly key: StoredValueKey<Item[]>;
 
@@ -128,7 +128,7 @@ export class Outbox<Item extends OutboxItem> {
         await dispatch(this.sendItem(item));
         await dispatch(this.removeItem(item.id));
       } catch (error) {
-        // Retrying a rate-limited item would hold back an emergency message, which has its own limit.
+        // Retrying a rate-limited item would block an emergency message, which has its own limit.
         const problem = getProblem(error);
         const rejection = problem?.code === 'rateLimited' ? problem : getRejection(error);
         if (!rejection) {

@@ -64,13 +64,13 @@ test.each([
   expect(phone.sessionManager.getState().status).toBe('signedIn');
 });
 
-test('a refused refresh signs the member out', async () => {
+test('a rejected refresh signs the member out', async () => {
   await expireSessionWithSyncedEntry();
 
   expect(phone.sessionManager.getState()).toMatchObject({ status: 'signedOut', reason: 'expired' });
 });
 
-test('a refused refresh keeps the synced records for their member', async () => {
+test('a rejected refresh keeps the synced records for their member', async () => {
   await expireSessionWithSyncedEntry();
   phone.services.connectivity.setOffline(true);
 

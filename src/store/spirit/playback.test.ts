@@ -104,9 +104,9 @@ test('the current voice plays on when the other cannot be loaded', async () => {
 });
 
 test('a load that finishes after the player was closed stays silent', async () => {
-  const switching = phone.store.dispatch(switchVoice('coach'));
+  const pendingSwitch = phone.store.dispatch(switchVoice('coach'));
 
-  await Promise.all([phone.store.dispatch(closePlayback()), switching]);
+  await Promise.all([phone.store.dispatch(closePlayback()), pendingSwitch]);
 
   expect(player.track).toBeNull();
 });

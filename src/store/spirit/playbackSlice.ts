@@ -30,7 +30,7 @@ export interface Playback {
 
 export type PlaybackStart = Pick<Playback, 'practiceId' | 'startedAt' | 'track' | 'voice'>;
 
-/** What it takes to continue a playback later. */
+/** The state needed to resume a playback later. */
 export type PlaybackCheckpoint = PlaybackStart &
   Pick<Playback, 'earlierPracticeIds' | 'positionSec' | 'playedSec' | 'lastSample'>;
 

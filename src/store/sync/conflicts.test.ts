@@ -78,7 +78,7 @@ test('an edit that replaces a queued edit does not conflict with the one sent be
   expect(await listLocalBodies(phone)).toEqual(['third']);
 });
 
-test('a deletion arrives', async () => {
+test('a deletion on another device syncs to the phone', async () => {
   await tablet.store.dispatch(deleteJournalEntry(entry.id));
   await tablet.runSync();
 

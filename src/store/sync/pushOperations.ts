@@ -11,7 +11,7 @@ import { selectIsOffline } from './syncSlice';
 const NO_CONTENT = 204;
 
 /**
- * Tries each queued operation once. One that fails holds back only the later operations of its own
+ * Tries each queued operation once. One that fails blocks only the later operations of its own
  * record. Resolves to false when any has to be retried.
  */
 export const pushOperations =

@@ -1,7 +1,7 @@
 const BASE_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 60_000;
 
-/** Doubles with each failure up to a minute, and varies by half so that phones spread out. */
+/** Doubles with each failure up to a minute, with up to 50% jitter between devices. */
 export function computeRetryDelayMs(failureCount: number): number {
   const ceilingMs = Math.min(BASE_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
   return ceilingMs * (0.5 + Math.random() / 2);

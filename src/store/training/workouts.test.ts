@@ -104,7 +104,7 @@ describe('rest notification', () => {
     ['Skip', () => editSession(workout.id, stopTimer)],
     ['finishing', () => finishWorkout(workout.id, context)],
     ['discarding', () => deleteWorkout(workout.id)],
-  ])('is cancelled by %s', async (_, createThunk) => {
+  ])('is canceled by %s', async (_, createThunk) => {
     await logSet(0);
     await dispatchThunk(createThunk());
     expect(listNotifications()).toEqual([]);

@@ -73,7 +73,7 @@ test('time out of range counts toward no zone', async () => {
   expect(await finishAndReadHeartRate()).toMatchObject({ zoneDurationsSec: [0, 0, 10, 0, 5] });
 });
 
-test('a refused permission is not requested again', async () => {
+test('a denied permission is not requested again', async () => {
   sensors.access = 'denied';
   const requestAccess = jest.spyOn(sensors, 'requestAccess');
 
@@ -83,7 +83,7 @@ test('a refused permission is not requested again', async () => {
   expect(requestAccess).toHaveBeenCalledTimes(1);
 });
 
-test('readings start once a refused permission is granted in the system settings', async () => {
+test('readings start once a denied permission is granted in the system settings', async () => {
   sensors.access = 'denied';
   startMonitor();
   await jest.advanceTimersByTimeAsync(60_000);

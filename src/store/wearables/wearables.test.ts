@@ -74,7 +74,7 @@ describe('with an empty health store connected', () => {
     expect(await device.listRecords('recoveryDays')).toMatchObject([{ hrvMs: 68 }]);
   });
 
-  test('an impossible reading does not hold back its batch', async () => {
+  test('an impossible reading does not block its batch', async () => {
     wearables.writeReadings({ samples: [{ ...HRV_SAMPLE, id: 'nan', value: NaN }, HRV_SAMPLE] });
 
     await device.store.dispatch(syncWearables());

@@ -16,7 +16,7 @@ import { MessageInput } from '../../ui/MessageInput';
 interface ChatComposerProps {
   /** Names the stored draft, which survives leaving the screen and a restart. */
   draftKey: StoredValueKey<ChatMessageInput>;
-  /** A stored draft with the id of one of these was sent just before the app ended, and is not shown. */
+  /** A stored draft with the id of one of these was sent just before termination, and is not shown. */
   sentMessages?: ChatMessageInput[];
   placeholder: string;
   /** When it rejects, the text stays, and sending it unchanged repeats the id. */

@@ -10,7 +10,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
-  /** Set it once the form is saved. The screen then closes without the question. */
+  /** Set it once the form is saved. The screen then closes without a confirmation. */
   isSaved: boolean;
 }
 

@@ -10,7 +10,7 @@ interface PendingScreenProps {
   query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
 }
 
-/** Stands in for a screen whose query has no data yet: a skeleton, or the error with Retry. */
+/** Placeholder for a screen whose query has no data yet: a skeleton, or the error with Retry. */
 export function PendingScreen({ query }: PendingScreenProps) {
   // A query keeps its error while it is retried.
   const hasFailed = query.error !== undefined && !query.isFetching;

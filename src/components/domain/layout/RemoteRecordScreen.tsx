@@ -16,7 +16,7 @@ interface RemoteRecordScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the screen of one server record, and withdraws it as soon as the server refuses it. */
+/** Renders the screen of one server record, and hides it as soon as the server rejects the request. */
 export function RemoteRecordScreen<Data>({
   query,
   missing,

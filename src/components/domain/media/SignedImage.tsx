@@ -22,7 +22,7 @@ function createSource(apiUrl: string, image: ImageUrls, size: SignedImageProps['
   return { uri: apiUrl + path, cacheKey: `${size}/${path.split('/').at(-1)}` };
 }
 
-/** A stored photo that fills its parent. The thumbnail stands in for an unavailable full size. */
+/** A stored photo that fills its parent. The thumbnail is the fallback for an unavailable full size. */
 export function SignedImage(props: SignedImageProps) {
   const { image, size, contentFit = 'cover', onExpired } = props;
   const { apiUrl } = useServices();

@@ -22,7 +22,7 @@ interface UploadRowProps {
   leading: ReactNode;
 }
 
-/** A queued file with its progress, the reason that it waits, or the reason that it was refused. */
+/** A queued file with its progress, the reason that it waits, or the reason that it was rejected. */
 export function UploadRow({ upload, title, leading }: UploadRowProps) {
   const { runSave } = useSave();
   const [isConfirming, setIsConfirming] = useState(false);

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 /** Completes the daily challenge on each of the days that lie `ageDaysList` before today. */
-async function practiceOnDays(ageDaysList) {
+async function completeChallengesOnDays(ageDaysList) {
   for (const ageDays of ageDaysList) {
     jest.useFakeTimers({ now: Date.now() - ageDays * DAY_MS, advanceTimers: true });
     await device.store.dispatch(
@@ -30,7 +30,7 @@ async function practiceOnDays(ageDaysList) {
 }
 
 test('a week of daily practice shows 7', async () => {
-  await practiceOnDays([6, 5, 4, 3, 2, 1, 0]);
+  await completeChallengesOnDays([6, 5, 4, 3, 2, 1, 0]);
 
   await renderNavigator(<StreakCounters />, device);
 
@@ -38,10 +38,10 @@ test('a week of daily practice shows 7', async () => {
 });
 
 test('the week shows 7 while the server lacks its last two days', async () => {
-  await practiceOnDays([6, 5, 4, 3, 2]);
+  await completeChallengesOnDays([6, 5, 4, 3, 2]);
   device.services.connectivity.interceptor = (request, forwardRequest) =>
     request.method === 'GET' ? forwardRequest() : createProblemResponse(503, 'unavailable');
-  await practiceOnDays([1, 0]);
+  await completeChallengesOnDays([1, 0]);
 
   await renderNavigator(<StreakCounters />, device);
 

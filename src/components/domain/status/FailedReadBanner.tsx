@@ -10,7 +10,7 @@ import { toTint } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeScope';
 
-/** Shows while any SQLite query has failed, so that a part without its data never passes for empty. */
+/** Shows while any SQLite query has failed, so that a part without its data never appears empty. */
 export function FailedReadBanner() {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();

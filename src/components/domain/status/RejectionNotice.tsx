@@ -17,7 +17,7 @@ interface RejectionNoticeProps extends RecordKey {
   onDiscarded?: () => void;
 }
 
-/** Says why the server refused a record, with Edit and Discard. Otherwise it renders nothing. */
+/** Says why the server rejected a record, with Edit and Discard. Otherwise it renders nothing. */
 export function RejectionNotice({ onEdit, onDiscarded, ...key }: RejectionNoticeProps) {
   const rejection = useAppSelector((state) => selectUnsyncedRecord(state, key)?.rejection);
   const { runSave } = useSave();

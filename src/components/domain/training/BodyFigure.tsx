@@ -36,7 +36,7 @@ const MIN_OPACITY = 0.25;
 
 interface BodyFigureProps {
   side: 'front' | 'back';
-  /** The width is half of it. */
+  /** The width is half of `height`. */
   height: number;
   /** Returns a region's intensity, from 0 to 1. */
   getIntensity?: (region: Slug) => number;

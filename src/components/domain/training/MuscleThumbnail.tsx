@@ -80,7 +80,7 @@ const FIGURES: { hasHead: boolean; regions: Region[] }[] = [
 const HALF_TRANSFORMS = ['scale(1 1)', `translate(${TILE_SIZE} 0) scale(-1 1)`];
 const RESTING_OPACITY = 0.28;
 
-/** Marks `muscles` on the figure that has the first of them. It is light enough for every row of a list. */
+/** Marks `muscles` on the figure that has the first of them. It is cheap enough for every list row. */
 export function MuscleThumbnail({ muscles }: { muscles: readonly Muscle[] }) {
   const { colors } = useTheme();
   const figure = FIGURES.find(({ regions }) =>

@@ -76,13 +76,13 @@ export function selectNextExercise(
   context: PlanContext,
   { mode, groups, fitsBudget }: SelectionCriteria,
 ): Exercise | undefined {
-  const used = plan.map(({ exercise }) => exercise);
+  const usedExercises = plan.map(({ exercise }) => exercise);
   const options = context.candidates.filter(
-    (exercise) => supportsMode(exercise, mode) && !used.includes(exercise),
+    (exercise) => supportsMode(exercise, mode) && !usedExercises.includes(exercise),
   );
   // Strength and endurance fill the same templates.
   const exerciseMode = isResistanceMode(mode) ? 'strength' : mode;
-  const planned = used.filter((exercise) => exercise.mode === exerciseMode);
+  const planned = usedExercises.filter((exercise) => exercise.mode === exerciseMode);
   if (mode === 'cardio') return listCardioOptions(groups, options.filter(fitsBudget), planned)[0];
 
   const groupsByPriority = [...groups].sort(

@@ -30,15 +30,15 @@ function isEquivalent(
 
 /** Replaces accessory exercises with the equivalents that `seed` selects. */
 export function varyPlan(plan: Plan, basePlan: Plan, context: PlanContext, seed: number): Plan {
-  const used = new Set(plan.map(({ exercise }) => exercise));
+  const usedExercises = new Set(plan.map(({ exercise }) => exercise));
   return plan.map((entry) => {
     if (isMainLift(entry, basePlan)) return entry;
     const equivalents = context.candidates.filter(
-      (option) => !used.has(option) && isEquivalent(option, entry, context),
+      (option) => !usedExercises.has(option) && isEquivalent(option, entry, context),
     );
     const variations = [entry.exercise, ...equivalents].slice(0, MAX_VARIATION_COUNT);
     const exercise = variations[Math.abs(seed) % variations.length] ?? entry.exercise;
-    used.add(exercise);
+    usedExercises.add(exercise);
     return { ...entry, exercise };
   });
 }

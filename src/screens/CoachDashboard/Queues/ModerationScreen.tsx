@@ -15,7 +15,7 @@ import { CONTENT_KIND_LABELS, ReportRow } from './ReportRow';
 export function ModerationScreen() {
   const query = useListReportedContentQuery(undefined, REFETCH_ON_MOUNT);
   const runRequest = useRequestToast();
-  const [moderateContent, { isLoading: isDeciding }] = useModerateContentMutation();
+  const [moderateContent, { isLoading: isModerating }] = useModerateContentMutation();
   const [reportToRemove, setReportToRemove] = useState<ReportedContent | null>(null);
 
   const sendDecision = ({ kind, contentId }: ReportedContent, decision: ModerationDecision) =>
@@ -37,7 +37,7 @@ export function ModerationScreen() {
         renderRow={(report) => (
           <ReportRow
             report={report}
-            isDisabled={isDeciding}
+            isDisabled={isModerating}
             onRestore={() => sendDecision(report, 'restore')}
             onRemove={() => setReportToRemove(report)}
             onPhotoExpired={query.refetch}

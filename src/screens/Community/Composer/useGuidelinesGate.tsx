@@ -11,17 +11,17 @@ import { GuidelinesSheet } from './GuidelinesSheet';
 export function useGuidelinesGate(publish: () => void) {
   const { runSave } = useSave();
   const { hasAcceptedGuidelines } = useAppSelector(selectUser);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function acceptGuidelines() {
-    setIsAsking(false);
+    setIsSheetOpen(false);
     runSave(updateProfile({ hasAcceptedGuidelines: true }), publish);
   }
 
   return {
-    runWithGuidelines: () => (hasAcceptedGuidelines ? publish() : setIsAsking(true)),
-    guidelinesSheet: isAsking && (
-      <GuidelinesSheet onAccept={acceptGuidelines} onClose={() => setIsAsking(false)} />
+    runWithGuidelines: () => (hasAcceptedGuidelines ? publish() : setIsSheetOpen(true)),
+    guidelinesSheet: isSheetOpen && (
+      <GuidelinesSheet onAccept={acceptGuidelines} onClose={() => setIsSheetOpen(false)} />
     ),
   };
 }

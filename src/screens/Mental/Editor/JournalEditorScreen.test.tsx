@@ -20,7 +20,7 @@ test('the title of the route is prefilled', () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('After training');
 });
 
-test('a blank body is refused with the reason', async () => {
+test('a blank body is rejected with the reason', async () => {
   await typeBody(' \n ');
 
   await pressSave();
@@ -28,7 +28,7 @@ test('a blank body is refused with the reason', async () => {
   expect(screen.getByText('Write a few words first')).toBeOnTheScreen();
 });
 
-test('a body over the limit is refused with its text intact', async () => {
+test('a body over the limit is rejected with its text intact', async () => {
   const body = 'a'.repeat(50_002);
   await typeBody(body);
 

@@ -79,10 +79,10 @@ describe('with 60 kg typed', () => {
   });
 
   test('a tick shows before it is stored', async () => {
-    const saving = pressFirstCheckbox();
+    const pendingSave = pressFirstCheckbox();
 
     expect(getFirstCheckbox()).toBeChecked();
-    await saving;
+    await pendingSave;
   });
 
   test('ticking a set and syncing it re-renders no other row', async () => {
@@ -142,13 +142,13 @@ test('540 lb is stored in kg and shown as typed', async () => {
   expect(screen.getByLabelText('Set 3 weight')).toHaveDisplayValue('540');
 });
 
-test('refused notifications link to the system settings', async () => {
+test('denied notifications link to the system settings', async () => {
   await renderWorkout({ isPermissionGranted: false });
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
 });
 
-test('the link to the system settings goes once notifications are allowed there', async () => {
+test('the link to the system settings is hidden once notifications are allowed', async () => {
   const { services } = await renderWorkout({ isPermissionGranted: false });
 
   services.localNotifications.isPermissionGranted = true;

@@ -40,10 +40,10 @@ export function PrescriptionList({
   const editedIndex = prescriptions.findIndex(({ exerciseId }) => exerciseId === editedId);
   const edited = prescriptions[editedIndex];
   const others = prescriptions.filter((prescription) => prescription !== edited);
-  const insertEdited = (prescription: Prescription, index: number) =>
+  const insertPrescription = (prescription: Prescription, index: number) =>
     onChange([...others.slice(0, index), prescription, ...others.slice(index)]);
 
-  function removeEdited() {
+  function removePrescription() {
     setEditedId(null);
     onChange(others);
   }
@@ -77,13 +77,15 @@ export function PrescriptionList({
                   label={label}
                   options={values}
                   value={edited[name]}
-                  onChange={(value) => insertEdited({ ...edited, [name]: value }, editedIndex)}
+                  onChange={(value) =>
+                    insertPrescription({ ...edited, [name]: value }, editedIndex)
+                  }
                 />
               ),
           )}
           <RestChips
             restSec={edited.restSec}
-            onChange={(restSec) => insertEdited({ ...edited, restSec }, editedIndex)}
+            onChange={(restSec) => insertPrescription({ ...edited, restSec }, editedIndex)}
           />
           <Row gap={8}>
             <Button
@@ -92,7 +94,7 @@ export function PrescriptionList({
               icon="arrow-up"
               label="Move up"
               isDisabled={editedIndex === 0}
-              onPress={() => insertEdited(edited, editedIndex - 1)}
+              onPress={() => insertPrescription(edited, editedIndex - 1)}
               style={styles.move}
             />
             <Button
@@ -101,7 +103,7 @@ export function PrescriptionList({
               icon="arrow-down"
               label="Move down"
               isDisabled={editedIndex === others.length}
-              onPress={() => insertEdited(edited, editedIndex + 1)}
+              onPress={() => insertPrescription(edited, editedIndex + 1)}
               style={styles.move}
             />
           </Row>
@@ -109,7 +111,7 @@ export function PrescriptionList({
             variant="text"
             color="danger"
             label="Remove from routine"
-            onPress={removeEdited}
+            onPress={removePrescription}
           />
         </Sheet>
       )}

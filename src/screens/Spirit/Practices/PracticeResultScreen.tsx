@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { isPracticeComplete, MIN_RECORDED_SEC } from '@/rules/spirit/practice';
 import { startPlayback } from '@/store/spirit/playback';
 
-import { PracticeFigures, WeekProgress } from './PracticeFigures';
+import { PracticeStats, WeekProgress } from './PracticeStats';
 import { useReflectionAnswer } from './useReflectionAnswer';
 
 export function PracticeResultScreen({ navigation, route }: ScreenProps<'PracticeResult'>) {
@@ -69,7 +69,7 @@ export function PracticeResultScreen({ navigation, route }: ScreenProps<'Practic
           />
         </Column>
       )}
-      {isRecorded && <PracticeFigures playedSec={playedSec} />}
+      {isRecorded && <PracticeStats playedSec={playedSec} />}
       {question ? (
         <Card style={{ gap: 12 }}>
           <Text variant="quote" color="foreground">

@@ -25,7 +25,7 @@ type Source = Omit<WearableLink, 'provider'>;
 interface SourceRowProps {
   source: Source;
   icon: IconName;
-  /** What connecting brings. */
+  /** Describes the data that the source provides. */
   benefit: string;
   request: RequestState;
   onConnect: () => void;
@@ -56,10 +56,10 @@ export function SourceRow(props: SourceRowProps) {
     describeLastSync(source.lastSyncAt, selectNowMs(state)),
   );
   const isActionInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
-  const [isManaging, setIsManaging] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const connectSource = () => runWithFeature(onConnect);
   const closeSheetAndRun = (action: () => void) => () => {
-    setIsManaging(false);
+    setIsSheetOpen(false);
     action();
   };
 
@@ -71,12 +71,12 @@ export function SourceRow(props: SourceRowProps) {
     },
     connected: {
       subtitle: hasFeature ? lastSync : 'Paused on your plan',
-      onPress: () => setIsManaging(true),
+      onPress: () => setIsSheetOpen(true),
     },
     error: {
       subtitle: 'Stopped syncing',
       action: <RowAction label="Reconnect" color="danger" />,
-      onPress: () => setIsManaging(true),
+      onPress: () => setIsSheetOpen(true),
     },
     pending: { subtitle: 'One moment', action: <ActivityIndicator color={colors.accent} /> },
   }[request.isPending ? 'pending' : status];
@@ -96,8 +96,8 @@ export function SourceRow(props: SourceRowProps) {
           <ErrorText message={request.errorMessage} />
         </Column>
       )}
-      {isManaging && (
-        <Sheet title={name} onClose={() => setIsManaging(false)}>
+      {isSheetOpen && (
+        <Sheet title={name} onClose={() => setIsSheetOpen(false)}>
           <Text color="foregroundMuted">
             {status === 'error' ? `Tercet can no longer read from ${name}.` : `${lastSync}.`}{' '}
             Disconnecting stops syncing, and keeps the days and workouts that you already have.

@@ -47,7 +47,7 @@ export function SourcesGroup() {
   const permissionsButton = (
     <Button variant="text" label={`Open ${name}`} onPress={openPermissions} />
   );
-  // This is also all that HealthKit reveals of a refusal.
+  // This is also all that HealthKit reports when access is denied.
   const isEmpty =
     connection?.status === 'connected' && connection.lastSyncAt !== undefined && days?.length === 0;
 

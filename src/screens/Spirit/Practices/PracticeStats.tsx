@@ -14,7 +14,7 @@ const NEXT_STEPS = [
   { pillar: 'mental', title: 'Write a few lines', subtitle: 'Next, when you’re ready' },
 ] as const;
 
-export function PracticeFigures({ playedSec }: { playedSec: number }) {
+export function PracticeStats({ playedSec }: { playedSec: number }) {
   const streak = useStreaks().find(({ pillar }) => pillar === 'spirit');
   const { data: summary } = useSummarizePracticesQuery(useAppSelector(selectLocalDate));
   return (
