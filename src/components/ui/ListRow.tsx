@@ -51,12 +51,12 @@ export function ListRow({
     </Column>
   );
   const content = isStacked ? (
-    <Column isFlexible gap={8}>
+    <Column isFlexible gap={8} style={styles.stack}>
+      {text}
       <Row style={styles.accessories}>
         {leading}
         {trailing}
       </Row>
-      {text}
     </Column>
   ) : (
     <>
@@ -76,5 +76,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 12 },
+  // Reversed, so that the row's accessible name starts with its title.
+  stack: { flexDirection: 'column-reverse' },
   accessories: { justifyContent: 'space-between' },
 });
