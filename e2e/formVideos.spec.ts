@@ -63,24 +63,34 @@ test('a video sent offline survives a restart and uploads with progress', async 
   await expect(phone.getByText('Pending')).toHaveCount(1);
 });
 
-test('after a downgrade a video can be deleted, but no new one sent', async ({ phone }) => {
+test('after a downgrade a video can still be deleted', async ({ phone }) => {
   const member = await phone.launchAsNewMember({ tier: 'elite' });
   await openCoaching(phone);
   await prepareVideo(phone);
   await phone.pressButton('Send to coach');
   await phone.getByText('Pending').waitFor();
-
   await downgradeMember(member);
-
   await expect(phone.getByText('Part of Elite')).toBeVisible();
   await captureScreen(phone, 'coaching/locked');
+
   await phone.pressButton(/Back squat/i);
   await captureScreen(phone, 'coaching/video-pending');
   await phone.pressButton('Delete');
   await captureScreen(phone, 'coaching/video-delete');
   await phone.pressButton('Delete video');
+
   await expect(phone.getByText('No videos yet')).toBeVisible();
+});
+
+test('after a downgrade a new video opens the upgrade sheet', async ({ phone }) => {
+  const member = await phone.launchAsNewMember({ tier: 'elite' });
+  await openCoaching(phone);
+  await phone.getByText('No videos yet').waitFor();
+  await downgradeMember(member);
+  await phone.getByText('Part of Elite').waitFor();
+
   await phone.pressButton('New video');
+
   await expect(phone.getByRole('dialog', 'Have your form checked')).toBeVisible();
 });
 

@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { createStrongCsv, FITNOTES_CSV, HEVY_CSV } from '@testing/importFiles';
 
 import { expect, test } from './support/fixtures';
@@ -177,16 +176,21 @@ test('another kind of file is rejected with the reason', async ({ phone }) => {
   await captureScreen(phone, 'import/unrecognized');
 });
 
-test('an upload shows its progress and can be retried after it fails', async ({ phone }) => {
+test('an upload shows its progress', async ({ phone }) => {
   await launchOnImportScreen(phone);
-  const upload = new Promise<Route>(
-    (resolve) => void phone.page.route('**/imports?*', resolve, { times: 1 }),
-  );
+  await phone.page.route('**/imports?*', () => {});
+
   await pickFile(phone, HEVY_CSV);
+
   await expect(phone.getByRole('progressbar', 'Upload')).toBeVisible();
   await captureScreen(phone, 'import/progress');
+});
 
-  await (await upload).abort();
+test('a failed upload can be retried', async ({ phone }) => {
+  await launchOnImportScreen(phone);
+  await phone.page.route('**/imports?*', (route) => route.abort(), { times: 1 });
+  await pickFile(phone, HEVY_CSV);
+
   await phone.pressButton('Retry');
 
   await expect(phone.getByRole('heading', 'Ready to import')).toBeVisible();

@@ -52,18 +52,25 @@ test('a push tapped at a cold start opens its badge', async ({ phone }) => {
   await captureScreen(phone, 'badges/earned');
 });
 
-test('a record from another device reaches the bell live, and its push opens the workout', async ({
-  phone,
-}) => {
+test('a record from another device raises the unread count without a reload', async ({ phone }) => {
   const member = await createMemberWithWorkouts(1);
   await launchWithDeviceToken(phone, member);
 
   await saveBenchWorkout(member, { ageDays: 1, weightKg: 70 });
 
   await expect(phone.getByRole('button', 'Inbox, 1 unread')).toBeVisible();
+});
+
+test('a record’s push opens its workout as read', async ({ phone }) => {
+  const member = await createMemberWithWorkouts(1);
+  await launchWithDeviceToken(phone, member);
+  await saveBenchWorkout(member, { ageDays: 1, weightKg: 70 });
+  await phone.getByRole('button', 'Inbox, 1 unread').waitFor();
   await expect.poll(() => listPushes(phone, member)).toHaveLength(1);
   const [push] = await listPushes(phone, member);
+
   await phone.page.evaluate((data) => services.push.emitTap(data), push?.data ?? {});
+
   await expect(phone.getByLabel(/^Set 1: 70\skg × 8/)).toBeVisible();
   await phone.pressButton('Back');
   await expect(phone.getByRole('button', 'Inbox')).toBeVisible();

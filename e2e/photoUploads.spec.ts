@@ -41,7 +41,7 @@ test('a large PNG is downsized before it is sent', async ({ phone }) => {
   await expect(phone.page.getByAltText('Your new photo')).toHaveJSProperty('naturalHeight', 2048);
 });
 
-test('an upload that the server refuses shows the cause until it is discarded', async ({
+test('an upload that the server rejects shows the cause until it is discarded', async ({
   phone,
 }) => {
   await phone.launchAsNewMember({ tier: 'aligned' });

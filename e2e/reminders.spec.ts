@@ -31,31 +31,59 @@ test('a denied permission leaves every switch off and schedules nothing', async 
   await captureScreen(phone, 'notifications/settings-denied');
 });
 
-test('a reminder opens its pillar, and skips a day on which that is done', async ({ phone }) => {
+async function getNextReminderTimeMs(phone: Phone): Promise<number> {
+  return Math.min(...(await listReminders(phone)).map(({ deliveryTimeMs }) => deliveryTimeMs));
+}
+
+/** Starts just after midnight, sets the Mental reminder to 19:15, and returns today's reminder time. */
+async function launchWithMentalReminder(phone: Phone): Promise<number> {
   const today = new Date().toISOString().slice(0, 10);
   const reminderTimeMs = Date.parse(`${today}T19:15:00Z`);
-  const getNextTimeMs = async () =>
-    Math.min(...(await listReminders(phone)).map(({ deliveryTimeMs }) => deliveryTimeMs));
   await phone.page.clock.install({ time: new Date(`${today}T00:01:00Z`) });
   await phone.launchAsNewMember({ ageDays: 7 });
   await openNotificationSettings(phone);
   await phone.getByRole('switch', /^Mental/).click();
-  await phone.getByRole('button', /^Mental reminder/).waitFor();
-  await captureScreen(phone, 'notifications/settings');
   await phone.pressButton(/^Mental reminder/);
   await phone.getByLabel('Time picker').fill('19:15');
-  await expect.poll(getNextTimeMs).toBe(reminderTimeMs);
+  await expect.poll(() => getNextReminderTimeMs(phone)).toBe(reminderTimeMs);
+  return reminderTimeMs;
+}
 
+async function tapFirstReminder(phone: Phone): Promise<void> {
   const [reminder] = await listReminders(phone);
   await phone.page.evaluate(
     (data) => services.localNotifications.emitTap(data),
     reminder?.data ?? {},
   );
+}
+
+test('a reminder that is switched on offers its time', async ({ phone }) => {
+  await phone.launchAsNewMember();
+  await openNotificationSettings(phone);
+
+  await phone.getByRole('switch', /^Mental/).click();
+
+  await expect(phone.getByRole('button', /^Mental reminder/)).toBeVisible();
+  await captureScreen(phone, 'notifications/settings');
+});
+
+test('a reminder opens its pillar', async ({ phone }) => {
+  await launchWithMentalReminder(phone);
+
+  await tapFirstReminder(phone);
+
+  await expect(phone.getByRole('button', 'Write')).toBeVisible();
+});
+
+test('a reminder skips a day on which its pillar is done', async ({ phone }) => {
+  const reminderTimeMs = await launchWithMentalReminder(phone);
+  await tapFirstReminder(phone);
+
   await phone.pressButton('Write');
   await phone.fillField('Entry', 'A first line.');
   await phone.pressButton('Save');
 
-  await expect.poll(getNextTimeMs).toBe(reminderTimeMs + 86_400_000);
+  await expect.poll(() => getNextReminderTimeMs(phone)).toBe(reminderTimeMs + 86_400_000);
 });
 
 test('the rest timer’s notification opens a minimized workout', async ({ phone }) => {

@@ -39,7 +39,7 @@ async function listServerPillarDays() {
 beforeEach(async () => {
   member = await createTestMember({ ageDays: 7 });
   phone = await TestDevice.createSignedIn(member);
-  // Starts in the past, because the server refuses a practice with a future date.
+  // Starts in the past, because the server rejects a practice with a future date.
   jest.useFakeTimers({
     now: Date.now() - 2 * DAY_MS,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout', 'clearTimeout'],
