@@ -11,6 +11,7 @@ import {
   writePost,
 } from './support/community';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
 import { captureScreen } from './support/screenshots';
 
 // All members share one feed, so a parallel test's posts would push this test's out of view.
@@ -129,6 +130,49 @@ test('a comment sent offline is posted on reconnecting', async ({ phone }) => {
   await phone.setOffline(false);
 
   await expect(getPost(phone, body)).toContainText('1 comment');
+});
+
+async function sendRejectedComment(phone: Phone, postBody: string): Promise<void> {
+  await savePost(await createNamedMember('Jon Aker'), postBody);
+  await launchOnFeed(phone, await createNamedMember('Kaya Demir'));
+  await getPost(phone, postBody)
+    .getByLabel(/^Comment, /)
+    .click();
+  await phone.getByText('No comments yet').waitFor();
+  await phone.page.route(
+    '**/comments',
+    (route) => route.fulfill({ status: 429, json: { status: 429, code: 'rateLimited' } }),
+    { times: 1 },
+  );
+  await phone.fillField('Your comment', 'That sounds peaceful.');
+  await phone.pressButton('Send comment');
+  await phone.getByText('Not posted').waitFor();
+}
+
+test('a rejected comment can be retried', async ({ phone }) => {
+  const body = 'A slow run by the river.';
+  await sendRejectedComment(phone, body);
+  await captureScreen(phone, 'community/comment-rejected');
+
+  await phone.pressButton('Retry');
+
+  await expect(getPost(phone, body)).toContainText('1 comment');
+});
+
+test('a rejected comment can be discarded on the Sync screen', async ({ phone }) => {
+  await sendRejectedComment(phone, 'A long walk in the hills.');
+  await phone.pressButton('Back');
+  await phone.openTab('Today');
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Sync/);
+  await phone.getByRole('heading', 'Not sent yet').waitFor();
+  await captureScreen(phone, 'settings/sync-comment');
+
+  await phone.pressButton('Discard');
+  await captureScreen(phone, 'community/comment-discard');
+  await phone.pressButton('Discard comment');
+
+  await expect(phone.getByText('That sounds peaceful.')).toBeHidden();
 });
 
 test('an empty feed offers the first post', async ({ phone }) => {

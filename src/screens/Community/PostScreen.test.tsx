@@ -91,10 +91,9 @@ describe('a comment written offline', () => {
     expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
   });
 
-  test('is reached from the Sync screen', async () => {
+  test('is listed on the Sync screen', async () => {
     await pressButton('Back');
-
-    await pressButton(/^1 comment/);
+    await screen.findByRole('button', { name: 'Open post' });
 
     expect(await screen.findByText(COMMENT)).toBeOnTheScreen();
   });
@@ -105,12 +104,13 @@ describe('a comment written offline', () => {
     await screen.findByText('This post is gone');
 
     await pressButton('Discard');
+    await pressButton('Discard comment');
 
     await waitFor(() => expect(screen.queryByText(COMMENT)).toBeNull());
   });
 });
 
-test('Retry sends a refused comment', async () => {
+test('Retry sends a rejected comment', async () => {
   network.interceptor = ({ method }, forwardRequest) =>
     method === 'POST' ? createProblemResponse(429, 'rateLimited') : forwardRequest();
   await sendComment();

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { QueuedCommentRow } from '@/components/domain/community/QueuedCommentRow';
 import { OnlineTopBar } from '@/components/domain/layout/OnlineTopBar';
 import { createPagingProps } from '@/components/domain/layout/pagingProps';
 import { RowListScreen } from '@/components/domain/layout/RowListScreen';
@@ -21,7 +22,7 @@ import { useGetPostQuery, useListCommentPagesInfiniteQuery } from '@/store/commu
 import type { Content } from '@/store/community/moderation';
 import { refreshPost } from '@/store/community/postCache';
 
-import { CommentRow, QueuedCommentRow } from './CommentRow';
+import { CommentRow } from './CommentRow';
 import { CommentBar } from './Composer/CommentBar';
 import { ContentMenu } from './ContentMenu';
 import { PostCard } from './PostCard';
@@ -35,7 +36,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
   const query = useListCommentPagesInfiniteQuery(postId, { refetchOnMountOrArgChange: true });
   const comments = query.data?.pages.flatMap(({ items }) => items);
   const queuedComments = useAppSelector(commentOutbox.selectItems)
-    .filter((queued) => queued.post.id === postId && !comments?.some(({ id }) => id === queued.id))
+    .filter((queued) => queued.postId === postId && !comments?.some(({ id }) => id === queued.id))
     .reverse();
   const rows = [...queuedComments, ...(comments ?? [])];
   const [menuContent, setMenuContent] = useState<Content | null>(null);
@@ -71,10 +72,10 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
         header={<OnlineTopBar />}
         data={rows}
         renderRow={(comment) =>
-          'post' in comment ? (
-            <QueuedCommentRow comment={comment} />
-          ) : (
+          'author' in comment ? (
             <CommentRow comment={comment} onOpenMenu={setMenuContent} />
+          ) : (
+            <QueuedCommentRow comment={comment} />
           )
         }
         {...createPagingProps(query)}
@@ -87,12 +88,16 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
         <Text variant="overline" role="heading">
           Comments
         </Text>
-        <QueryStatus query={query} hasContent={comments !== undefined || rows.length > 0} />
+        <QueryStatus
+          query={query}
+          hasContent={comments !== undefined}
+          sectionName={queuedComments.length > 0 ? 'Comments' : undefined}
+        />
         {comments && rows.length === 0 && (
           <EmptyView title="No comments yet" message="A kind word goes a long way." />
         )}
       </RowListScreen>
-      <CommentBar post={post} inputRef={inputRef} />
+      <CommentBar postId={postId} inputRef={inputRef} />
       {menuContent && <ContentMenu content={menuContent} onClose={() => setMenuContent(null)} />}
     </KeyboardAvoidingView>
   );

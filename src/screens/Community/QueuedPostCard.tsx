@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { QueuedContentHeader } from '@/components/domain/community/QueuedContentHeader';
 import { useSave } from '@/components/domain/status/useSave';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +19,6 @@ import {
 
 import { DraftPhotoPreview } from './Composer/DraftPhotoPreview';
 import { WorkoutPreview } from './Composer/WorkoutPreview';
-import { QueuedContentHeader } from './QueuedContentHeader';
 import { SharedBadgeCard } from './SharedCards';
 
 /** The member's own post until the server confirms it. */

@@ -15,7 +15,7 @@ let network;
 
 const dispatch = (action) => device.store.dispatch(action);
 const enqueueComment = (body) =>
-  dispatch(commentOutbox.enqueueItem({ id: randomUUID(), body, post }));
+  dispatch(commentOutbox.enqueueItem({ id: randomUUID(), body, postId: post.id }));
 const listQueuedComments = () => commentOutbox.selectItems(device.store.getState());
 const waitUntilSent = () => waitUntil(() => listQueuedComments().length === 0);
 
@@ -68,12 +68,13 @@ describe('with accepted guidelines', () => {
     const { listFeedPages } = communityApi.endpoints;
     const feed = { pages: [{ items: [post] }], pageParams: [{}] };
     await dispatch(communityApi.util.upsertQueryData('listFeedPages', undefined, feed));
+    const getCommentCount = () =>
+      listFeedPages.select(undefined)(device.store.getState()).data.pages[0].items[0].commentCount;
 
     await enqueueComment('Hello');
-    await waitUntilSent();
+    await waitUntil(() => getCommentCount() > 0);
 
-    const { data } = listFeedPages.select(undefined)(device.store.getState());
-    expect(data.pages[0].items).toMatchObject([{ commentCount: 1 }]);
+    expect(getCommentCount()).toBe(1);
   });
 
   test('a comment on a deleted post keeps its text and the reason', async () => {

@@ -6,13 +6,12 @@ import { DiscardGuard } from '@/components/domain/layout/DiscardGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { MessageInput } from '@/components/ui/MessageInput';
-import type { Post } from '@/store/api/generated';
 
 import { useCommentForm } from './useCommentForm';
 import { useGuidelinesGate } from './useGuidelinesGate';
 
-export function CommentBar({ post, inputRef }: { post: Post; inputRef: Ref<TextInput> }) {
-  const { control, submitForm, isSubmitting, formError } = useCommentForm(post);
+export function CommentBar({ postId, inputRef }: { postId: string; inputRef: Ref<TextInput> }) {
+  const { control, submitForm, isSubmitting, formError } = useCommentForm(postId);
   const { field, fieldState } = useController({ control, name: 'body' });
   const { runWithGuidelines, guidelinesSheet } = useGuidelinesGate(submitForm);
   const hasText = field.value.trim() !== '';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { QueuedCommentRow } from '@/components/domain/community/QueuedCommentRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -9,15 +10,12 @@ import { commentOutbox } from '@/store/community/commentOutbox';
 import { postOutbox } from '@/store/community/postOutbox';
 import { chatOutbox } from '@/store/concierge/outbox';
 
-/** Leads to the screens on which unsent posts, comments and messages can be retried or discarded. */
+/** Links to the screens of unsent posts and messages. Lists the comments, whose posts may be hidden by now. */
 export function UnsentMessages() {
   const navigation = useNavigation();
   const postCount = useAppSelector(postOutbox.selectItems).length;
   const messageCount = useAppSelector(chatOutbox.selectItems).length;
   const comments = useAppSelector(commentOutbox.selectItems);
-  const commentedPosts = [...new Map(comments.map(({ post }) => [post.id, post])).values()];
-  const countComments = (postId: string) =>
-    comments.filter(({ post }) => post.id === postId).length;
   return (
     postCount + comments.length + messageCount > 0 && (
       <RowGroup label="Not sent yet">
@@ -29,15 +27,6 @@ export function UnsentMessages() {
             onPress={() => navigation.navigate('Tabs', { screen: 'Community' }, { pop: true })}
           />
         )}
-        {commentedPosts.map((post) => (
-          <ListRow
-            key={post.id}
-            leading={<IconTile icon="chatbubble-outline" />}
-            title={formatCount(countComments(post.id), 'comment')}
-            subtitle={`On ${post.author.displayName}’s post`}
-            onPress={() => navigation.navigate('Post', { post })}
-          />
-        ))}
         {messageCount > 0 && (
           <ListRow
             leading={<IconTile icon="chatbubbles-outline" />}
@@ -46,6 +35,9 @@ export function UnsentMessages() {
             onPress={() => navigation.navigate('Concierge')}
           />
         )}
+        {comments.map((comment) => (
+          <QueuedCommentRow key={comment.id} comment={comment} />
+        ))}
       </RowGroup>
     )
   );

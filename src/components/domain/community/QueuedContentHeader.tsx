@@ -1,10 +1,11 @@
-import { MemberAvatar } from '@/components/domain/community/MemberAvatar';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusLabel, type StatusLabelProps } from '@/components/ui/StatusLabel';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectUser } from '@/store/member/selectors';
 import type { DeliveryStatus } from '@/store/outbox/outbox';
+
+import { MemberAvatar } from './MemberAvatar';
 
 interface QueuedContentHeaderProps {
   status: DeliveryStatus;
