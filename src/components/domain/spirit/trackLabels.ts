@@ -14,6 +14,7 @@ export function describeTrack({ kind, minutes }: Track): string {
   return `${TRACK_KIND_LABELS[kind]} · ${formatMinutes(minutes)}`;
 }
 
+/** Shows at least 1 min for any time played: a practice that finishes an earlier day's can be shorter. */
 export function formatPlayedTime(playedSec: number): string {
-  return formatMinutes(playedSec / 60);
+  return formatMinutes(playedSec > 0 ? Math.max(playedSec / 60, 1) : 0);
 }
