@@ -1,6 +1,6 @@
 import { differenceInMinutes, isSameYear } from 'date-fns';
 
-import { formatCount, formatDate } from '../format';
+import { formatCount, formatDate, formatQuantity } from '../format';
 import { toLocalDate } from '../localDate';
 
 const HOUR_MIN = 60;
@@ -14,10 +14,10 @@ export function formatAge(instant: string, nowMs: number): string {
     return 'Just now';
   }
   if (ageMin < HOUR_MIN) {
-    return `${ageMin} min ago`;
+    return `${formatQuantity(ageMin, 'min')} ago`;
   }
   if (ageMin < DAY_MIN) {
-    return `${Math.floor(ageMin / HOUR_MIN)} h ago`;
+    return `${formatQuantity(Math.floor(ageMin / HOUR_MIN), 'h')} ago`;
   }
   if (ageMin < WEEK_MIN) {
     return `${formatCount(Math.floor(ageMin / DAY_MIN), 'day')} ago`;

@@ -10,6 +10,7 @@ import { SkeletonRow } from '@/components/ui/Skeleton';
 import { useAppSelector } from '@/hooks/useStore';
 import { useSuggestedFocus } from '@/hooks/useSuggestedFocus';
 import { useTrainingContext } from '@/hooks/useTrainingContext';
+import { formatQuantity } from '@/rules/format';
 import { selectLocalDate } from '@/store/member/selectors';
 import { useFindActiveSessionQuery, useListRecentWorkoutsQuery } from '@/store/training/queries';
 
@@ -36,7 +37,7 @@ export function PhysicalTask(props: PillarTaskProps) {
     if (!props.isDone) {
       return {
         title: getWorkoutTitle(focus),
-        subtitle: `About ${focus.targetMinutes} min`,
+        subtitle: `About ${formatQuantity(focus.targetMinutes, 'min')}`,
         onPress: () => navigation.navigate('WorkoutPreview', { source: focus }),
       };
     }

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { formatClock } from '@/rules/format';
+import { formatClock, formatQuantity } from '@/rules/format';
 import { ZONES } from '@/rules/wearables/heartRateZones';
 import type { HeartRateSummary } from '@/store/api/generated';
 
@@ -24,7 +24,7 @@ export function ZoneTimesCard({ heartRate }: { heartRate?: HeartRateSummary }) {
           Time in zones
         </Text>
         {heartRate?.maxBpm !== undefined && (
-          <Text variant="caption">Highest {heartRate.maxBpm} bpm</Text>
+          <Text variant="caption">Highest {formatQuantity(heartRate.maxBpm, 'bpm')}</Text>
         )}
       </Row>
       {ZONES.map((zone, index) => {

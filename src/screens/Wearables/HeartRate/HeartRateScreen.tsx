@@ -8,6 +8,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useAppSelector } from '@/hooks/useStore';
 import { useStoredValueQuery } from '@/hooks/useStoredValue';
 import type { ScreenProps } from '@/navigation/routes';
+import { formatQuantity } from '@/rules/format';
 import { getMaxHeartRate } from '@/rules/wearables/heartRateZones';
 import { selectUser } from '@/store/member/selectors';
 import { PAIRED_SENSOR_KEY } from '@/store/wearables/heartRate';
@@ -31,7 +32,7 @@ export function HeartRateScreen({ navigation }: ScreenProps<'HeartRate'>) {
         <ListRow
           leading={<IconTile icon="speedometer-outline" />}
           title="Maximum heart rate"
-          subtitle={`${maxHeartRate} bpm${user.maxHeartRate ? '' : ' until you set yours'}`}
+          subtitle={`${formatQuantity(maxHeartRate, 'bpm')}${user.maxHeartRate ? '' : ' until you set yours'}`}
           onPress={() => navigation.navigate('MaxHeartRate')}
         />
       </RowGroup>
