@@ -39,7 +39,9 @@ describe('when the track ends under another screen', () => {
       </Stack.Navigator>,
       device,
     );
-    await Promise.all([player.waitForNextLoad(), pressButton('Play')]);
+    const pendingLoad = player.waitForNextLoad();
+    await pressButton('Play');
+    await act(() => pendingLoad);
     await pressButton('Open other screen');
     await act(async () => player.reportState('ended'));
   });
