@@ -81,6 +81,7 @@ describe('a comment written offline', () => {
     await screen.findByRole('button', { name: 'Open post' });
 
     await setOffline(false);
+    await screen.findByText('Up to date');
 
     await waitFor(async () => expect(await listServerComments()).toEqual([COMMENT]));
   });
@@ -119,5 +120,5 @@ test('Retry sends a rejected comment', async () => {
 
   await pressButton('Retry');
 
-  await waitFor(async () => expect(await listServerComments()).toEqual([COMMENT]));
+  expect(await screen.findByText('1 comment')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { holdRequests } from '@testing/holdRequests';
 import { renderScreen } from '@testing/renderScreen';
 import { createTeamOnDevice } from '@testing/teams';
-import { screen } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { TeamMembersScreen } from './TeamMembersScreen';
 
@@ -14,6 +14,7 @@ test('a member list that is loading is not shown as empty', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   expect(screen.queryByText('Nobody has joined')).toBeNull();
   releaseRequests();
+  await waitForElementToBeRemoved(() => screen.queryByRole('progressbar', { name: 'Loading' }));
 });
 
 test('a member list that failed to load is not shown as empty', async () => {
