@@ -121,4 +121,5 @@ test('Retry sends a rejected comment', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listServerComments()).toEqual([COMMENT]));
 });
